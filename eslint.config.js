@@ -1,0 +1,69 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const typescriptEslint = require('typescript-eslint');
+
+const TEST_FILES = ['test/**', '**/__tests__/**'];
+const PRODUCTION_FILES = ['index.ts', 'App.tsx', 'src/**', 'modules/**'];
+
+const NON_PRODUCTION_IMPORTS = {
+  regex: '^\\.{1,2}/(.*/)?(dev|test|__tests__)/',
+  message: 'Production code must not import from dev/ or test/.',
+};
+
+/** Native adapters throw on import without their native side, so only entry points import them. */
+const ADAPTER_IMPORTS = {
+  regex: '/services/.*/adapters/',
+  message: 'Import the service interface. Only an entry point imports an adapter.',
+};
+
+const IMPURE_PACKAGE_IMPORTS = {
+  regex: '^(?!\\.|date-fns|@googlemaps/polyline-codec)',
+  message: 'src/engine imports only src/types and pure libraries.',
+};
+
+function restrictImports(...patterns) {
+  return { 'no-restricted-imports': ['error', { patterns }] };
+}
+
+module.exports = defineConfig([
+  globalIgnores(['ios/', 'android/', '**/dist/', '**/.expo/', '**/.build/']),
+  expoConfig,
+  {
+    rules: { eqeqeq: 'error', 'no-empty': 'error', 'no-nested-ternary': 'error' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { project: './tsconfig.json' } },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': 'error',
+    },
+  },
+  {
+    files: PRODUCTION_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      ...restrictImports(NON_PRODUCTION_IMPORTS, ADAPTER_IMPORTS),
+      'no-restricted-globals': ['error', '__DEV__'],
+    },
+  },
+  { files: ['index.ts'], rules: restrictImports(NON_PRODUCTION_IMPORTS) },
+  {
+    files: ['src/engine/**'],
+    ignores: TEST_FILES,
+    rules: {
+      ...restrictImports(NON_PRODUCTION_IMPORTS, IMPURE_PACKAGE_IMPORTS),
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [{ target: './src/engine', from: './src', except: ['./engine', './types'] }] },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'The engine receives time in events.' },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,25 @@
+const PLATFORMS = ['ios', 'android'];
+
+/** Logic with no React Native import runs on plain Node. */
+const nodeProject = {
+  displayName: 'node',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/services/'],
+};
+
+/** Screens, components and native adapters run once per phone platform. */
+function createPlatformProject(platform) {
+  const otherPlatform = PLATFORMS.find((name) => name !== platform);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts'],
+    testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.test\\.tsx?$`],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  };
+}
+
+module.exports = {
+  projects: [nodeProject, ...PLATFORMS.map(createPlatformProject)],
+  testTimeout: 120_000,
+};

@@ -1,0 +1,1 @@
+export const cues = {} as const;

@@ -1,0 +1,31 @@
+import { app } from './app';
+import { common } from './common';
+import { cues } from './cues';
+import { health } from './health';
+import { history } from './history';
+import { home } from './home';
+import { importExport } from './importExport';
+import { level } from './level';
+import { liveDisplay } from './liveDisplay';
+import { routes } from './routes';
+import { run } from './run';
+import { sensors } from './sensors';
+import { settings } from './settings';
+import { watch } from './watch';
+
+export const en = {
+  app,
+  common,
+  cues,
+  health,
+  history,
+  home,
+  importExport,
+  level,
+  liveDisplay,
+  routes,
+  run,
+  sensors,
+  settings,
+  watch,
+} as const;

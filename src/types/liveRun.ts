@@ -1,0 +1,50 @@
+import type { Coordinate, Trail } from './geo';
+import type { RaceMetrics, RacePlan } from './race';
+import type { Device, RunMode, Sample, SensorReadings } from './run';
+
+/** A run is `finishing` from FINISH until it is saved or discarded. */
+export const RUN_STATUSES = ['recording', 'paused', 'autoPaused', 'finishing'] as const;
+export type RunStatus = (typeof RUN_STATUSES)[number];
+
+export const RUN_COMMANDS = ['pause', 'resume', 'finish'] as const;
+export type RunCommand = (typeof RUN_COMMANDS)[number];
+
+export type GpsState = 'searching' | 'weak' | 'good' | 'lost';
+
+/** The values that are fixed when START is pressed. */
+export interface RunPlan {
+  runId: string;
+  mode: RunMode;
+  startedAt: string;
+  utcOffsetMinutes: number;
+  originDevice: Device;
+  autoPause: boolean;
+  race: RacePlan | null;
+}
+
+/** What the engine needs, beside the plan, to continue an interrupted run. */
+export interface RunCheckpoint {
+  samples: readonly Sample[];
+  movingMs: number;
+  lastFlushAt: string;
+}
+
+export interface RunMetrics {
+  status: RunStatus;
+  movingMs: number;
+  distanceM: number;
+  currentPaceSPerKm: number | null;
+  averagePaceSPerKm: number | null;
+  gpsState: GpsState;
+  position: Coordinate | null;
+  /** Has a bounded number of points, and a new identity only when its points change. */
+  trail: Trail;
+  race: RaceMetrics | null;
+}
+
+/** An immutable snapshot of the run in progress. */
+export interface LiveRun {
+  plan: RunPlan;
+  metrics: RunMetrics;
+  sensors: SensorReadings;
+}
