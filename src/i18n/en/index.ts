@@ -7,6 +7,7 @@ import { home } from './home';
 import { importExport } from './importExport';
 import { level } from './level';
 import { liveDisplay } from './liveDisplay';
+import { location } from './location';
 import { routes } from './routes';
 import { run } from './run';
 import { sensors } from './sensors';
@@ -23,6 +24,7 @@ export const en = {
   importExport,
   level,
   liveDisplay,
+  location,
   routes,
   run,
   sensors,
