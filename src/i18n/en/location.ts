@@ -1,1 +1,4 @@
-export const location = {} as const;
+export const location = {
+  notificationTitle: 'Recording your run',
+  notificationBody: 'GPS stays on until you finish.',
+} as const;
