@@ -1,1 +1,19 @@
-export const common = {} as const;
+export const common = {
+  back: 'Back',
+  cancel: 'CANCEL',
+  on: 'ON',
+  off: 'OFF',
+  units: {
+    km: { distance: 'KM', pace: '/KM', shortDistance: 'M' },
+    mi: { distance: 'MI', pace: '/MI', shortDistance: 'FT' },
+  },
+  chart: {
+    empty: 'NO DATA YET',
+  },
+  map: {
+    map: 'MAP',
+    trail: 'TRAIL',
+    showMap: 'Show the street map',
+    showTrail: 'Show the pixel trail',
+  },
+} as const;

@@ -1,0 +1,81 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS } from '../../theme/colors';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';
+import PixelIcon from '../sprites/PixelIcon';
+import FittedText from './FittedText';
+import HeaderBar from './HeaderBar';
+import PressableBase from './PressableBase';
+
+interface ScreenProps {
+  title: string;
+  onBack?: () => void;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** False when children is a virtualized list, which scrolls itself. See LIST_PROPS. */
+  scrollable?: boolean;
+  children: ReactNode;
+}
+
+export default function Screen({
+  title,
+  onBack,
+  footer,
+  scrollable = true,
+  children,
+}: ScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+
+  return (
+    <View style={[styles.screen, { paddingBottom: isAboveTabBar ? 0 : insets.bottom }]}>
+      <HeaderBar>
+        <View style={styles.headerSide}>
+          {onBack && (
+            <PressableBase
+              accessibilityLabel={t('common.back')}
+              onPress={onBack}
+              style={styles.back}
+            >
+              <PixelIcon name="back" color={COLORS.inverseText} />
+            </PressableBase>
+          )}
+        </View>
+        <FittedText
+          role="heading"
+          variant="title"
+          color="inverse"
+          align="center"
+          style={styles.fill}
+        >
+          {title}
+        </FittedText>
+        <View style={styles.headerSide} />
+      </HeaderBar>
+      {/* An edge-to-edge Android window is not resized for the keyboard, so it needs padding too. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {scrollable ? (
+          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: COLORS.background },
+  fill: { flex: 1 },
+  headerSide: { width: MIN_TOUCH_SIZE },
+  back: { alignItems: 'center' },
+  content: { flexGrow: 1, padding: SPACING.lg, gap: SPACING.md },
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.md },
+});

@@ -1,0 +1,20 @@
+import type { SpriteGrid } from './spriteGrid';
+
+export const GHOST_GRID: SpriteGrid = [
+  '................',
+  '.....++++++.....',
+  '...++oooooo++...',
+  '..+oooooooooo+..',
+  '..+oooooooooo+..',
+  '.+oooo##ooo##o+.',
+  '.+oooo##ooo##o+.',
+  '.+oooo##ooo##o+.',
+  '.+ooo-oooooooo+.',
+  '.+ooooooo++ooo+.',
+  '.+-ooooooooooo+.',
+  '.+o-oooooooooo+.',
+  '.+-o-ooooooooo+.',
+  '.+o-o+oooo+ooo+.',
+  '.+-o+.+oo+.+oo+.',
+  '..++...++...++..',
+];
