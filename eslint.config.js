@@ -50,6 +50,8 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', '__DEV__'],
     },
   },
+  // A fake implements an asynchronous interface with nothing to await.
+  { files: ['dev/fakes/**'], rules: { '@typescript-eslint/require-await': 'off' } },
   { files: ['index.ts'], rules: restrictImports(NON_PRODUCTION_IMPORTS) },
   {
     files: ['src/engine/**'],

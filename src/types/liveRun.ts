@@ -1,5 +1,5 @@
 import type { Coordinate, Trail } from './geo';
-import type { RaceMetrics, RacePlan } from './race';
+import type { GhostReference, RaceMetrics, RacePlan } from './race';
 import type { Device, RunMode, Sample, SensorReadings } from './run';
 
 /** A run is `finishing` from FINISH until it is saved or discarded. */
@@ -47,4 +47,10 @@ export interface LiveRun {
   plan: RunPlan;
   metrics: RunMetrics;
   sensors: SensorReadings;
+}
+
+/** The stored form of a run in progress. It refers to its route and ghost without copying them. */
+export interface Draft extends Omit<RunPlan, 'race'>, RunCheckpoint {
+  routeId: string | null;
+  ghost: GhostReference | null;
 }

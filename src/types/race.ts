@@ -21,11 +21,14 @@ export interface GhostTimeline {
   timeMs: number[];
 }
 
-export interface Ghost {
+export interface GhostReference {
   kind: GhostKind;
   /** Null for a target time. */
   runId: string | null;
   raceMs: number;
+}
+
+export interface Ghost extends GhostReference {
   timeline: GhostTimeline;
 }
 

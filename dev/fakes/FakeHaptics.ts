@@ -1,0 +1,9 @@
+import type { HapticIntent, Haptics } from '../../src/services/haptics/Haptics';
+
+export class FakeHaptics implements Haptics {
+  readonly playedIntents: HapticIntent[] = [];
+
+  async play(intent: HapticIntent): Promise<void> {
+    this.playedIntents.push(intent);
+  }
+}

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import type { KeyValueStore } from '../services/keyValueStore/KeyValueStore';
+import type { Draft } from '../types/liveRun';
+import type { Profile } from '../types/profile';
+import type { RouteRecord } from '../types/route';
+import { DraftRepository, listDraftRunIds } from './DraftRepository';
+import { JsonStore } from './JsonStore';
+import { RecordTable } from './RecordTable';
+import { RunRepository } from './RunRepository';
+import { SampleRepository } from './SampleRepository';
+import { profileSchema, routeRecordSchema } from './schemas';
+import { TombstoneTable } from './TombstoneTable';
+
+export interface LoadResult {
+  /** Runs that were interrupted before they were saved or discarded. */
+  drafts: Draft[];
+  /** One error per unreadable value. Such a value stays in storage. */
+  readErrors: unknown[];
+}
+
+/** Every repository, and the operations that span more than one. */
+export class Database {
+  readonly store: JsonStore;
+  readonly runs: RunRepository;
+  readonly routes: TombstoneTable<RouteRecord>;
+  readonly profiles: RecordTable<{ id: string; profile: Profile }>;
+  readonly drafts: DraftRepository;
+  private readonly samples: SampleRepository;
+
+  constructor(keyValueStore: KeyValueStore) {
+    this.store = new JsonStore(keyValueStore);
+    this.samples = new SampleRepository(this.store);
+    this.runs = new RunRepository(this.store, this.samples);
+    this.drafts = new DraftRepository(this.store, this.samples);
+    // The longest route is about 1 MB, half of what Android can read from one value.
+    this.routes = new TombstoneTable(this.store, {
+      name: 'routes',
+      rowSchema: routeRecordSchema,
+      rowsPerPage: 1,
+    });
+    this.profiles = new RecordTable(this.store, {
+      name: 'profile',
+      rowSchema: z.object({ id: z.string(), profile: profileSchema }),
+      rowsPerPage: 1,
+    });
+  }
+
+  /** Reads everything except the samples of saved runs, and writes nothing. */
+  async load(): Promise<LoadResult> {
+    const allKeys = await this.store.getAllKeys();
+    const tables = [this.runs, this.routes, this.profiles];
+    await Promise.all(tables.map((table) => table.load(allKeys)));
+
+    const drafts: Draft[] = [];
+    const readErrors = tables.flatMap((table) => table.loadErrors);
+    for (const runId of listDraftRunIds(allKeys)) {
+      try {
+        if (!this.isDraftObsolete(runId)) drafts.push(await this.drafts.readDraft(runId));
+      } catch (error) {
+        readErrors.push(error);
+      }
+    }
+    return { drafts, readErrors };
+  }
+
+  /**
+   * Removes the Drafts of saved runs, and the samples that no run or Draft refers to. It must not
+   * overlap with putRun, which writes samples before the summary that refers to them.
+   */
+  async removeUnusedValues(): Promise<void> {
+    const allKeys = await this.store.getAllKeys();
+    const draftRunIds = listDraftRunIds(allKeys);
+    await this.drafts.removeDrafts(draftRunIds.filter((runId) => this.isDraftObsolete(runId)));
+
+    const hasUnreadableSummaries = this.runs.loadErrors.length > 0;
+    await this.samples.removeRecordings(allKeys, ({ id, sampleSource }) => {
+      if (this.runs.findRecord(id)?.sampleSource === sampleSource) return false;
+      if (draftRunIds.includes(id) && !this.isDraftObsolete(id)) return false;
+      // An unknown id can belong to a summary on an unreadable page.
+      return this.runs.get(id) !== undefined || !hasUnreadableSummaries;
+    });
+  }
+
+  /** Deletes every run, route and Draft, unreadable ones included, and leaves their tombstones. */
+  async deleteAllRecords(nowMs: number): Promise<void> {
+    await this.drafts.removeDrafts(listDraftRunIds(await this.store.getAllKeys()));
+    await this.runs.deleteAllRecords(nowMs);
+    await this.routes.deleteAllRecords(nowMs);
+    await this.removeUnusedValues();
+  }
+
+  /** A Draft outlives its run's save or deletion when the app stops between the two writes. */
+  private isDraftObsolete(runId: string): boolean {
+    const row = this.runs.get(runId);
+    return row !== undefined && ('deleted' in row || row.sampleSource === 'phone');
+  }
+}

@@ -1,0 +1,75 @@
+import type { Sample } from '../types/run';
+import type { JsonStore } from './JsonStore';
+import { countChunks, decodeChunk, encodeChunk, sampleChunkSchema } from './sampleChunks';
+
+const KEY_PREFIX = 'samples/';
+
+/** One device's recording of the run with this id. A Draft and its saved run share the chunks. */
+export interface RecordingId {
+  id: string;
+  sampleSource: string;
+}
+
+function getRecordingPrefix({ id, sampleSource }: RecordingId): string {
+  return `${KEY_PREFIX}${id}/${sampleSource}/`;
+}
+
+function parseChunkKey(key: string): RecordingId {
+  const [, id, sampleSource] = key.split('/');
+  return { id, sampleSource };
+}
+
+export class SampleRepository {
+  /** By the key prefix of each unfinished recording, the chunks that need no further write. */
+  private readonly storedChunkCounts = new Map<string, number>();
+
+  constructor(private readonly store: JsonStore) {}
+
+  async readChunks(recordingId: RecordingId, chunkCount: number): Promise<Sample[]> {
+    const prefix = getRecordingPrefix(recordingId);
+    const chunks = await Promise.all(
+      Array.from({ length: chunkCount }, (_, chunkIndex) =>
+        this.store.read(`${prefix}${chunkIndex}`, sampleChunkSchema),
+      ),
+    );
+    return chunks.flatMap(decodeChunk);
+  }
+
+  /** Reads the full chunks of an interrupted recording, which later writes then skip. */
+  async reopenRecording(recordingId: RecordingId, chunkCount: number): Promise<Sample[]> {
+    const samples = await this.readChunks(recordingId, chunkCount);
+    this.storedChunkCounts.set(getRecordingPrefix(recordingId), chunkCount);
+    return samples;
+  }
+
+  /** Writes those of the first chunkCount chunks that are not stored yet. */
+  async writeChunks(
+    recordingId: RecordingId,
+    samples: readonly Sample[],
+    chunkCount: number,
+  ): Promise<void> {
+    const prefix = getRecordingPrefix(recordingId);
+    const storedChunkCount = this.storedChunkCounts.get(prefix) ?? 0;
+    for (let chunkIndex = storedChunkCount; chunkIndex < chunkCount; chunkIndex += 1) {
+      await this.store.write(`${prefix}${chunkIndex}`, encodeChunk(samples, chunkIndex));
+      this.storedChunkCounts.set(prefix, chunkIndex + 1);
+    }
+  }
+
+  /** Writes the remaining chunks of a finished recording. */
+  async finishRecording(recordingId: RecordingId, samples: readonly Sample[]): Promise<void> {
+    await this.writeChunks(recordingId, samples, countChunks(samples.length));
+    this.storedChunkCounts.delete(getRecordingPrefix(recordingId));
+  }
+
+  async removeRecordings(
+    allKeys: readonly string[],
+    shouldRemove: (recordingId: RecordingId) => boolean,
+  ): Promise<void> {
+    const keys = allKeys.filter(
+      (key) => key.startsWith(KEY_PREFIX) && shouldRemove(parseChunkKey(key)),
+    );
+    for (const key of keys) this.storedChunkCounts.delete(getRecordingPrefix(parseChunkKey(key)));
+    await this.store.remove(keys);
+  }
+}

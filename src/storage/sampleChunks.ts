@@ -1,0 +1,111 @@
+import { z } from 'zod';
+import { type Sample, SAMPLE_SCALES } from '../types/run';
+
+/** Six minutes at 1 Hz, which keeps a Draft flush under 16 KB. */
+export const SAMPLES_PER_CHUNK = 360;
+
+const SAMPLE_FIELDS = Object.keys(SAMPLE_SCALES) as (keyof Sample)[];
+
+/**
+ * One field of consecutive samples, as differences between integers of SAMPLE_SCALES steps.
+ * Null is a missing value. A column that is shorter than its chunk repeats its last entry.
+ */
+type Column = (number | null)[];
+
+export type SampleChunk = { count: number } & Record<keyof Sample, Column>;
+
+// z.array allocates a result per entry, which is too slow for the samples of a marathon.
+function createColumnSchema(isValidEntry: (entry: unknown) => boolean): z.ZodType<Column> {
+  return z.custom<Column>(
+    (column) => Array.isArray(column) && column.length > 0 && column.every(isValidEntry),
+    'column must be a non-empty array of integers',
+  );
+}
+
+const columnSchema = createColumnSchema(Number.isSafeInteger);
+const nullableColumnSchema = createColumnSchema(
+  (entry) => entry === null || Number.isSafeInteger(entry),
+);
+
+export const sampleChunkSchema: z.ZodType<SampleChunk> = z.object({
+  count: z.int().min(1).max(SAMPLES_PER_CHUNK),
+  t: columnSchema,
+  lat: columnSchema,
+  lon: columnSchema,
+  altM: nullableColumnSchema,
+  accuracyM: columnSchema,
+  hr: nullableColumnSchema,
+  cadence: nullableColumnSchema,
+  distM: columnSchema,
+  movingMs: columnSchema,
+  segmentIndex: columnSchema,
+  pausedDistM: columnSchema,
+});
+
+class ColumnEncoder {
+  private readonly entries: Column = [];
+  private lengthWithoutRepeats = 0;
+  private lastInteger = 0;
+
+  constructor(readonly field: keyof Sample) {}
+
+  append(sample: Sample): void {
+    const value = sample[this.field];
+    const entry =
+      value === null ? null : Math.round(value * SAMPLE_SCALES[this.field]) - this.lastInteger;
+    if (entry !== this.entries.at(-1)) this.lengthWithoutRepeats = this.entries.length + 1;
+    this.entries.push(entry);
+    this.lastInteger += entry ?? 0;
+  }
+
+  getColumn(): Column {
+    return this.entries.slice(0, this.lengthWithoutRepeats);
+  }
+}
+
+/** Builds one chunk incrementally, so that a Draft flush encodes only the new samples. */
+export class SampleChunkEncoder {
+  count = 0;
+  private readonly columnEncoders = SAMPLE_FIELDS.map((field) => new ColumnEncoder(field));
+
+  append(samples: readonly Sample[]): void {
+    for (const columnEncoder of this.columnEncoders) {
+      for (const sample of samples) columnEncoder.append(sample);
+    }
+    this.count += samples.length;
+  }
+
+  getChunk(): SampleChunk {
+    const columns = this.columnEncoders.map((encoder) => [encoder.field, encoder.getColumn()]);
+    return { count: this.count, ...Object.fromEntries(columns) } as SampleChunk;
+  }
+}
+
+export function countChunks(sampleCount: number): number {
+  return Math.ceil(sampleCount / SAMPLES_PER_CHUNK);
+}
+
+/** Encodes the part of samples that belongs to chunkIndex. */
+export function encodeChunk(samples: readonly Sample[], chunkIndex: number): SampleChunk {
+  const startIndex = chunkIndex * SAMPLES_PER_CHUNK;
+  const encoder = new SampleChunkEncoder();
+  encoder.append(samples.slice(startIndex, startIndex + SAMPLES_PER_CHUNK));
+  return encoder.getChunk();
+}
+
+export function decodeChunk(chunk: SampleChunk): Sample[] {
+  const rows = Array.from({ length: chunk.count }, (): Record<string, number | null> => ({}));
+  for (const field of SAMPLE_FIELDS) {
+    const column = chunk[field];
+    const scale = SAMPLE_SCALES[field];
+    const lastIndex = column.length - 1;
+    let integer = 0;
+    for (let index = 0; index < chunk.count; index += 1) {
+      const entry = column[index < lastIndex ? index : lastIndex];
+      integer += entry ?? 0;
+      rows[index][field] = entry === null ? null : integer / scale;
+    }
+  }
+  // Every field is now set, and sampleChunkSchema allows null only where Sample does.
+  return rows as unknown as Sample[];
+}
