@@ -1,0 +1,82 @@
+import plist from '@expo/plist';
+import assert from 'node:assert/strict';
+import {
+  assertSameMembers,
+  readProjectFile,
+  type NativeChecks,
+  type NativeProject,
+} from './nativeProject';
+
+const INFO_PLIST_PATH = 'ios/Pacegeist/Info.plist';
+const ENTITLEMENTS_PATH = 'ios/Pacegeist/Pacegeist.entitlements';
+const XCODE_PROJECT_PATH = 'ios/Pacegeist.xcodeproj/project.pbxproj';
+
+/** A build phase of expo-dev-client removes this key from release builds. */
+const DEBUG_USAGE_DESCRIPTION_KEY = 'NSLocalNetworkUsageDescription';
+
+interface PropertyList {
+  UIBackgroundModes?: string[];
+  [key: string]: unknown;
+}
+
+function readPlist(project: NativeProject, path: string): PropertyList {
+  return { ...(plist.parse(readProjectFile(project, path)) as PropertyList) };
+}
+
+/** Also rejects a library's default text, which does not name what the app does with the access. */
+function assertUsageDescriptions(infoPlist: PropertyList, expectedKeys: string[]): void {
+  const keys = Object.keys(infoPlist).filter(
+    (key) => key.endsWith('UsageDescription') && key !== DEBUG_USAGE_DESCRIPTION_KEY,
+  );
+  assertSameMembers(keys, expectedKeys);
+  for (const key of keys) {
+    assert.doesNotMatch(String(infoPlist[key]), /^Allow \$\(PRODUCT_NAME\)| wants to /);
+  }
+}
+
+export const iosChecks: NativeChecks = {
+  'iOS has exactly the usage descriptions that the app needs': (project) => {
+    assertUsageDescriptions(readPlist(project, INFO_PLIST_PATH), [
+      'NSBluetoothAlwaysUsageDescription',
+      'NSHealthShareUsageDescription',
+      'NSHealthUpdateUsageDescription',
+      'NSLocationAlwaysAndWhenInUseUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
+    ]);
+  },
+
+  'iOS has exactly the background modes that a run needs': (project) => {
+    const { UIBackgroundModes = [] } = readPlist(project, INFO_PLIST_PATH);
+    assertSameMembers(UIBackgroundModes, ['audio', 'bluetooth-central', 'location']);
+  },
+
+  'iOS has only the HealthKit entitlement': (project) => {
+    assert.deepEqual(readPlist(project, ENTITLEMENTS_PATH), {
+      'com.apple.developer.healthkit': true,
+    });
+  },
+
+  'iOS supports Live Activities': (project) => {
+    assert.equal(readPlist(project, INFO_PLIST_PATH).NSSupportsLiveActivities, true);
+  },
+
+  'iOS uses the scene life cycle': (project) => {
+    assert.ok('UIApplicationSceneManifest' in readPlist(project, INFO_PLIST_PATH));
+  },
+
+  'iOS takes its development team from the environment': (project) => {
+    const xcodeProject = readProjectFile(project, XCODE_PROJECT_PATH);
+    const matches = [...xcodeProject.matchAll(/DEVELOPMENT_TEAM = "?(\w*)/g)];
+    const teamIds = matches.map(([, teamId]) => teamId);
+    assertSameMembers(teamIds, [project.environment.APPLE_TEAM_ID]);
+  },
+
+  'iOS links Google Maps only with a key from the environment': (project) => {
+    const expectedKey = project.environment.GOOGLE_MAPS_IOS_API_KEY;
+    const appDelegate = readProjectFile(project, 'ios/Pacegeist/AppDelegate.swift');
+    const podfile = readProjectFile(project, 'ios/Podfile');
+    assert.equal(/provideAPIKey\("(.+)"\)/.exec(appDelegate)?.[1] ?? '', expectedKey);
+    assert.equal(podfile.includes('react-native-maps/Google'), expectedKey !== '');
+  },
+};
