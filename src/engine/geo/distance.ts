@@ -11,3 +11,12 @@ export function computeDistanceM(from: Coordinate, to: Coordinate): number {
   const haversine = latSine * latSine + cosines * lonSine * lonSine;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
+
+/** The distance along a non-empty path to each of its points. */
+export function computeCumulativeDistancesM(path: readonly Coordinate[]): number[] {
+  const distancesM = [0];
+  for (let index = 1; index < path.length; index += 1) {
+    distancesM.push(distancesM[index - 1] + computeDistanceM(path[index - 1], path[index]));
+  }
+  return distancesM;
+}

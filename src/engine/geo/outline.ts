@@ -1,0 +1,72 @@
+import { decode, encode } from '@googlemaps/polyline-codec';
+
+import type { Outline, Trail } from '../../types/geo';
+import type { Sample } from '../../types/run';
+import { computePlanarDistanceM } from './planar';
+import { createProjection, type PlanarPoint } from './projection';
+import { measureRange, type PathRange } from './simplify';
+
+const MAX_POINT_COUNT = 64;
+const MAX_POLYLINE_COUNT = 8;
+const MIN_ERROR_M = 3;
+/** Encoded polylines have five decimal places. */
+const ENCODING_ERROR_M = 1;
+
+/** One range per polyline. When there are too many segments, only the widest gaps stay open. */
+function splitAtPauses(samples: readonly Sample[], path: readonly PlanarPoint[]): PathRange[] {
+  const gaps: { index: number; widthM: number }[] = [];
+  for (let index = 1; index < samples.length; index += 1) {
+    if (samples[index].segmentIndex !== samples[index - 1].segmentIndex) {
+      gaps.push({ index, widthM: computePlanarDistanceM(path[index - 1], path[index]) });
+    }
+  }
+  const gapIndices = gaps
+    .sort((left, right) => right.widthM - left.widthM || left.index - right.index)
+    .slice(0, MAX_POLYLINE_COUNT - 1)
+    .map((gap) => gap.index)
+    .sort((left, right) => left - right);
+  const endIndices = [...gapIndices, samples.length];
+  return [0, ...gapIndices].map((firstIndex, index) =>
+    measureRange(path, firstIndex, endIndices[index] - 1),
+  );
+}
+
+function findWorstRange(ranges: readonly PathRange[]): PathRange {
+  return ranges.reduce((worst, range) => (range.errorM > worst.errorM ? range : worst));
+}
+
+function encodeRanges(samples: readonly Sample[], ranges: readonly PathRange[]): string[] {
+  const polylines: Sample[][] = [];
+  ranges.forEach((range, index) => {
+    const isConnected = index > 0 && ranges[index - 1].lastIndex === range.firstIndex;
+    if (!isConnected) polylines.push([samples[range.firstIndex]]);
+    polylines[polylines.length - 1].push(samples[range.lastIndex]);
+  });
+  return polylines.map((polyline) => encode(polyline.map(({ lat, lon }) => [lat, lon])));
+}
+
+/** Adds the vertex with the largest error until the outline has MAX_POINT_COUNT points. */
+export function createOutline(samples: readonly Sample[]): Outline {
+  if (samples.length === 0) return { polylines: [], toleranceM: 0 };
+  const projection = createProjection(samples[0]);
+  const path = samples.map((sample) => projection.toPlanar(sample));
+  const ranges = splitAtPauses(samples, path);
+  for (let pointCount = 2 * ranges.length; pointCount < MAX_POINT_COUNT; pointCount += 1) {
+    const worst = findWorstRange(ranges);
+    if (worst.errorM <= MIN_ERROR_M) break;
+    ranges.splice(
+      ranges.indexOf(worst),
+      1,
+      measureRange(path, worst.firstIndex, worst.splitIndex),
+      measureRange(path, worst.splitIndex, worst.lastIndex),
+    );
+  }
+  return {
+    polylines: encodeRanges(samples, ranges),
+    toleranceM: Math.ceil(findWorstRange(ranges).errorM) + ENCODING_ERROR_M,
+  };
+}
+
+export function decodeOutline(outline: Outline): Trail {
+  return outline.polylines.map((polyline) => decode(polyline).map(([lat, lon]) => ({ lat, lon })));
+}

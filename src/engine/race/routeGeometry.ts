@@ -1,0 +1,50 @@
+import type { GeoPoint } from '../../types/geo';
+import type { RouteRecord } from '../../types/route';
+import type { RunSummary, Sample } from '../../types/run';
+import { computeCumulativeDistancesM } from '../geo/distance';
+import { createProjection } from '../geo/projection';
+import { simplifyPath } from '../geo/simplify';
+import { roundFix, roundToScale } from '../recording/rounding';
+
+export const MIN_ROUTE_LENGTH_M = 200;
+const MIN_POINT_COUNT = 10;
+const MAX_POINT_COUNT = 10_000;
+const SIMPLIFICATION_TOLERANCE_M = 5;
+const MIN_SOURCE_RUN_DISTANCE_M = 1000;
+const LENGTH_STEPS_PER_M = 10;
+
+export type RouteGeometry = Pick<RouteRecord, 'points' | 'lengthM'>;
+
+/** A point of a route file, or a sample. */
+type SourcePoint = GeoPoint & Partial<Pick<Sample, 'distM' | 'segmentIndex'>>;
+
+/** Samples that added no distance are drift at a standstill, which would lengthen the route. */
+function removeStandstills(points: readonly SourcePoint[]): SourcePoint[] {
+  return points.filter(
+    (point, index) =>
+      index === 0 ||
+      point.distM === undefined ||
+      point.distM !== points[index - 1].distM ||
+      point.segmentIndex !== points[index - 1].segmentIndex,
+  );
+}
+
+function computeLengthM(points: readonly GeoPoint[]): number {
+  return roundToScale(computeCumulativeDistancesM(points)[points.length - 1], LENGTH_STEPS_PER_M);
+}
+
+/** Returns null when there are too few points before simplification, or the route is too short. */
+export function createRouteGeometry(sourcePoints: readonly SourcePoint[]): RouteGeometry | null {
+  if (sourcePoints.length < MIN_POINT_COUNT) return null;
+  const movingPoints = removeStandstills(sourcePoints);
+  const projection = createProjection(movingPoints[0]);
+  const path = movingPoints.map((point) => projection.toPlanar(point));
+  const indices = simplifyPath(path, SIMPLIFICATION_TOLERANCE_M, MAX_POINT_COUNT);
+  const points = indices.map((index) => roundFix(movingPoints[index]));
+  const lengthM = computeLengthM(points);
+  return lengthM >= MIN_ROUTE_LENGTH_M ? { points, lengthM } : null;
+}
+
+export function canMakeRoute(run: RunSummary): boolean {
+  return run.mode === 'free' && run.routeId === null && run.distanceM >= MIN_SOURCE_RUN_DISTANCE_M;
+}

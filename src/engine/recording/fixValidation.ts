@@ -1,0 +1,29 @@
+import type { GeoPoint } from '../../types/geo';
+import { computeDistanceM } from '../geo/distance';
+
+export const MAX_SPEED_MPS = 12;
+/** The start of the year 9000. Later times do not fit an ISO date with a four-digit year. */
+const MAX_TIME_MS = Date.UTC(9000, 0);
+
+/** Whether the time and the coordinate are in range. Each comparison is false for NaN. */
+export function isFixInRange(fix: GeoPoint): boolean {
+  return Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180 && Math.abs(fix.t) <= MAX_TIME_MS;
+}
+
+/** The straight-line speed. `to` must be later than `from`. */
+export function computeSpeedMps(from: GeoPoint, to: GeoPoint): number {
+  return (computeDistanceM(from, to) * 1000) / (to.t - from.t);
+}
+
+/** Whether `to` is later than `from` and a runner could have reached it. */
+export function isPlausibleStep(from: GeoPoint, to: GeoPoint): boolean {
+  return to.t > from.t && computeSpeedMps(from, to) <= MAX_SPEED_MPS;
+}
+
+/** Appends `fix` to a sequence of mutually consistent fixes, or starts a new sequence with it. */
+export function extendSequence(sequence: readonly GeoPoint[], fix: GeoPoint): GeoPoint[] {
+  if (sequence.length === 0) return [fix];
+  const last = sequence[sequence.length - 1];
+  if (fix.t === last.t) return [...sequence];
+  return isPlausibleStep(last, fix) ? [...sequence, fix] : [fix];
+}

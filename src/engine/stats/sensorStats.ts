@@ -1,0 +1,29 @@
+import type { Sample, SensorReadings } from '../../types/run';
+
+/**
+ * Weights each reading by the moving time since the previous sample, so that neither the fix
+ * rate nor a pause shifts the average. Null when the sensor gave no reading in moving time.
+ */
+export function computeSensorAverage(
+  samples: readonly Sample[],
+  sensor: keyof SensorReadings,
+): number | null {
+  let weightedSum = 0;
+  let totalMs = 0;
+  for (let index = 1; index < samples.length; index += 1) {
+    const value = samples[index][sensor];
+    if (value === null) continue;
+    const durationMs = samples[index].movingMs - samples[index - 1].movingMs;
+    weightedSum += value * durationMs;
+    totalMs += durationMs;
+  }
+  return totalMs > 0 ? Math.round(weightedSum / totalMs) : null;
+}
+
+export function findMaxHeartRate(samples: readonly Sample[]): number | null {
+  let maxHr: number | null = null;
+  for (const { hr } of samples) {
+    if (hr !== null && (maxHr === null || hr > maxHr)) maxHr = hr;
+  }
+  return maxHr;
+}

@@ -1,0 +1,47 @@
+import type { Run, Split } from '../../types/run';
+import { findLowerBound, interpolateLinear } from '../interpolation';
+import { computeSensorAverage } from './sensorStats';
+
+/** A shorter remainder has no meaningful pace, so it joins the last full split. */
+const MIN_FINAL_SPLIT_M = 10;
+
+/** The cumulative distance at the end of each split. The last one is totalM. */
+export function computeSplitEndsM(totalM: number, splitLengthM: number): number[] {
+  const fullCount = Math.max(0, Math.floor((totalM - MIN_FINAL_SPLIT_M) / splitLengthM));
+  return [...Array.from({ length: fullCount }, (_, index) => (index + 1) * splitLengthM), totalM];
+}
+
+/** nextIndex is the first sample at or beyond distM, or the sample count when there is none. */
+function interpolateMovingMs(run: Run, nextIndex: number, distM: number): number {
+  const { samples } = run;
+  const from = nextIndex > 0 ? samples[nextIndex - 1] : { distM: 0, movingMs: 0 };
+  const to =
+    nextIndex < samples.length
+      ? samples[nextIndex]
+      : { distM: run.distanceM, movingMs: run.movingMs };
+  const fraction = (distM - from.distM) / (to.distM - from.distM);
+  return Math.round(interpolateLinear(from.movingMs, to.movingMs, fraction));
+}
+
+/** The splits' distances and durations sum to the run's distanceM and movingMs. */
+export function computeSplits(run: Run, splitLengthM: number): Split[] {
+  if (run.distanceM === 0 && run.movingMs === 0) return [];
+  const { samples } = run;
+  const splits: Split[] = [];
+  let start = { distM: 0, movingMs: 0, sampleIndex: 0 };
+  for (const distM of computeSplitEndsM(run.distanceM, splitLengthM)) {
+    const isLast = distM === run.distanceM;
+    const sampleIndex = isLast
+      ? samples.length
+      : findLowerBound(samples, distM, (sample) => sample.distM);
+    const movingMs = isLast ? run.movingMs : interpolateMovingMs(run, sampleIndex, distM);
+    splits.push({
+      index: splits.length,
+      distM: distM - start.distM,
+      durationMs: movingMs - start.movingMs,
+      avgHr: computeSensorAverage(samples.slice(start.sampleIndex, sampleIndex + 1), 'hr'),
+    });
+    start = { distM, movingMs, sampleIndex };
+  }
+  return splits;
+}
