@@ -1,6 +1,6 @@
 import { withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 
-/** expo-task-manager always adds the `fetch` background mode, which a location task does not use. */
+/** expo-task-manager always adds the `fetch` background mode, which the app does not use. */
 const withoutBackgroundFetch: ConfigPlugin = (config) =>
   withInfoPlist(config, (plistConfig) => {
     const modes = plistConfig.modResults.UIBackgroundModes;
