@@ -52,13 +52,14 @@ export default function FittedText({
   const reservedWidth = suffix.length * suffixFontSize + (icon ? ICON_SIZE + SPACING.sm : 0);
   const glyphCount = Math.max(children.toUpperCase().length, minGlyphCount);
   const fontSize = fitFontSize(glyphCount, (size?.width ?? Infinity) - reservedWidth, maxFontSize);
-  const lineHeight = metrics.lineHeight * scale;
+  const lineHeight = Math.ceil((fontSize * metrics.lineHeight) / metrics.fontSize);
+  const minHeight = metrics.lineHeight * scale;
   const textProps = { color, align, allowFontScaling: false };
 
   return (
     <View
       onLayout={handleLayout}
-      style={[styles.row, { justifyContent: JUSTIFICATIONS[align] }, style]}
+      style={[styles.row, { minHeight, justifyContent: JUSTIFICATIONS[align] }, style]}
     >
       {icon && <PixelIcon name={icon} color={TEXT_COLORS[color]} />}
       <PixelText

@@ -8,17 +8,57 @@ function repeatPatch(patch: SpritePatch): FramePatches {
   return { idle: patch, run1: patch, run2: patch, victory: patch };
 }
 
+// prettier-ignore
 const EQUIPMENT_PATCHES: Record<EquipmentId, FramePatches> = {
-  headband: repeatPatch({ x: 1, y: 5, rows: ['+++#+++++++', '..+'] }),
+  headband: repeatPatch({ x: 0, y: 4, rows: [
+    '++...........',
+    '.++.#+++++++#',
+    '..+##########',
+    '++...........',
+  ] }),
   sneakers: {
-    idle: { x: 6, y: 14, rows: ['++-#++-'] },
-    run1: { x: 1, y: 14, rows: ['-++......++++-'] },
-    run2: { x: 5, y: 13, rows: ['++', '..++++-'] },
-    victory: { x: 4, y: 14, rows: ['-++...++-'] },
+    idle: { x: 3, y: 13, rows: [
+      '.###+++####.',
+      '#++o+#+o+++#',
+      '#oooo#ooooo#',
+    ] },
+    run1: { x: 0, y: 11, rows: [
+      'o+#............',
+      'o++#...........',
+      'o+o+.......###.',
+      '###.....#+o+++#',
+      '........#ooooo#',
+    ] },
+    run2: { x: 4, y: 14, rows: [
+      '#++#+o++#',
+      '#oo#oooo#',
+    ] },
+    victory: { x: 2, y: 13, rows: [
+      '.####...####.',
+      '#+++o+#+o+++#',
+      '#ooooo#ooooo#',
+    ] },
   },
-  shades: repeatPatch({ x: 5, y: 6, rows: ['#########', '...#-###', '....###'] }),
-  cape: repeatPatch({ x: 0, y: 9, rows: ['#####', '#++++#', '.#+++#', '..###'] }),
-  crown: repeatPatch({ x: 7, y: 1, rows: ['#.#.#.#', '#######', '#-o-o-#', '#######'] }),
+  shades: repeatPatch({ x: 3, y: 6, rows: [
+    '###########',
+    '..#+##.#+##',
+    '...##...##.',
+  ] }),
+  cape: repeatPatch({ x: 0, y: 9, rows: [
+    '###...',
+    '#++##.',
+    '#++++#',
+    '.#+++#',
+    '..###.',
+  ] }),
+  crown: repeatPatch({ x: 1, y: 0, rows: [
+    '_##_________##_',
+    '#oo#_#_#_#_#oo#',
+    '#o-##o#o#o##-o#',
+    '#o-##ooooo##-o#',
+    '_#o-#-+-+-#-o#_',
+    '__#o#######o#__',
+  ] }),
 };
 
 const gridCache = new Map<string, SpriteGrid>();

@@ -4,7 +4,7 @@ import type { Cell } from '../../utils/pixelPath';
 /** A square of pixels, one string per row. `.` is transparent; see SYMBOL_COLORS for the rest. */
 export type SpriteGrid = readonly string[];
 
-/** Pixels to draw over a grid, with their top left corner at x and y. */
+/** Pixels to draw over a grid, with their top left corner at x and y. `_` erases a pixel. */
 export interface SpritePatch extends Cell {
   rows: readonly string[];
 }
@@ -15,6 +15,7 @@ interface SpriteLayer {
 }
 
 const TRANSPARENT_SYMBOL = '.';
+const ERASE_SYMBOL = '_';
 const SYMBOL_COLORS = { o: TONES.lightest, '-': TONES.light, '+': TONES.dark, '#': TONES.darkest };
 
 function findCells(grid: SpriteGrid, isMatch: (symbol: string) => boolean): Cell[] {
@@ -38,6 +39,7 @@ export function applyPatch(grid: SpriteGrid, patch: SpritePatch): SpriteGrid {
     [...row]
       .map((symbol, x) => {
         const patchSymbol = patch.rows[y - patch.y]?.[x - patch.x] ?? TRANSPARENT_SYMBOL;
+        if (patchSymbol === ERASE_SYMBOL) return TRANSPARENT_SYMBOL;
         return patchSymbol === TRANSPARENT_SYMBOL ? symbol : patchSymbol;
       })
       .join(''),
