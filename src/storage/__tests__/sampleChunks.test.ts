@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createSamples } from '../../../test/support/factories';
 import { decodeChunk, encodeChunk, sampleChunkSchema, SAMPLES_PER_CHUNK } from '../sampleChunks';
 

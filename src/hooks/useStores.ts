@@ -1,0 +1,19 @@
+import { type StoreApi, useStore } from 'zustand';
+import type { Runtime } from '../runtime/createRuntime';
+import { useRuntime } from './useRuntime';
+
+type StoreHook<State> = <Slice>(selector: (state: State) => Slice) => Slice;
+
+function createStoreHook<State>(getStore: (runtime: Runtime) => StoreApi<State>): StoreHook<State> {
+  return function useRuntimeStore(selector) {
+    return useStore(getStore(useRuntime()), selector);
+  };
+}
+
+export const useAppStore = createStoreHook((runtime) => runtime.appStore);
+export const useFinishStore = createStoreHook((runtime) => runtime.finishStore);
+export const useLibraryStore = createStoreHook((runtime) => runtime.libraryStore);
+export const useLiveRunStore = createStoreHook((runtime) => runtime.liveRunStore);
+export const useProfileStore = createStoreHook((runtime) => runtime.profileStore);
+export const useRecoveryStore = createStoreHook((runtime) => runtime.recoveryStore);
+export const useToastStore = createStoreHook((runtime) => runtime.toastStore);

@@ -1,0 +1,77 @@
+import { generateFixes } from '../../../dev/synthetic/generateEvents';
+import { RunScript } from '../../../dev/synthetic/RunScript';
+import { launchPhone } from '../../../test/support/launchPhone';
+
+let phone;
+
+const getLiveRun = () => phone.runtime.liveRunStore.getState().run;
+const startRun = () => phone.runtime.liveRunStore.getState().startRun({ mode: 'free' });
+
+beforeEach(async () => {
+  phone = await launchPhone();
+});
+
+test('sorts a batch of fixes by time', async () => {
+  const { clock, location } = phone.services;
+  await startRun();
+  const fixes = generateFixes(new RunScript().moveTo(40, 0), { startMs: clock.now() });
+
+  clock.advanceTime(10_000);
+  await location.deliverFixes(fixes.reverse());
+
+  expect(getLiveRun().metrics.distanceM).toBeCloseTo(40, 1);
+});
+
+test('advances the moving time while no fix arrives', async () => {
+  await startRun();
+
+  phone.services.clock.advanceTime(3000);
+
+  expect(getLiveRun().metrics.movingMs).toBe(3000);
+});
+
+test('stops tracking at FINISH', async () => {
+  await startRun();
+
+  await phone.runtime.recorder.applyCommand('finish');
+
+  expect(phone.services.location.isTracking).toBe(false);
+});
+
+test('stops tracking when the system delivers fixes and no run is in progress', async () => {
+  const { location } = phone.services;
+  location.isTracking = true;
+
+  await location.deliverFixes(generateFixes(new RunScript()));
+
+  expect(location.isTracking).toBe(false);
+});
+
+test('leaves no run when tracking cannot start', async () => {
+  phone.services.location.permissions.foreground = 'denied';
+
+  await expect(startRun()).rejects.toThrow('denied');
+
+  expect(getLiveRun()).toBeNull();
+});
+
+test('a second START does not replace the run in progress', async () => {
+  await phone.recordRun(new RunScript().moveTo(100, 0));
+
+  await expect(startRun()).rejects.toThrow('still in progress');
+
+  expect(getLiveRun().metrics.distanceM).toBeCloseTo(100, 1);
+});
+
+test.each([
+  ['throws', () => JSON.parse('')],
+  ['rejects', () => Promise.reject(new Error('Listener failed'))],
+])('a listener that %s does not affect the next listener', async (_, failingListener) => {
+  const nextListener = jest.fn();
+  phone.runtime.recorder.addListener(failingListener);
+  phone.runtime.recorder.addListener(nextListener);
+
+  await phone.recordRun(new RunScript().moveTo(100, 0));
+
+  expect(nextListener.mock.lastCall[0].metrics.distanceM).toBeCloseTo(100, 1);
+});

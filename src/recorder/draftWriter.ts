@@ -1,0 +1,53 @@
+import type { Clock } from '../services/clock/Clock';
+import type { DraftRepository } from '../storage/DraftRepository';
+import type { Draft, LiveRun } from '../types/liveRun';
+import type { Sample } from '../types/run';
+import { createTimestamp } from '../utils/timestamps';
+import type { RunRecorder } from './RunRecorder';
+
+const FLUSH_INTERVAL_MS = 10_000;
+
+interface DraftWriterDependencies {
+  recorder: RunRecorder;
+  drafts: DraftRepository;
+  clock: Clock;
+  onFlushed: () => void;
+  onFlushFailed: (error: unknown) => void;
+}
+
+function createDraft({ plan, metrics }: LiveRun, samples: readonly Sample[], nowMs: number): Draft {
+  const { race, ...planWithoutRace } = plan;
+  const ghost = race?.ghost;
+  return {
+    ...planWithoutRace,
+    routeId: race?.route.id ?? null,
+    ghost: ghost ? { kind: ghost.kind, runId: ghost.runId, raceMs: ghost.raceMs } : null,
+    samples,
+    movingMs: metrics.movingMs,
+    lastFlushAt: createTimestamp(nowMs),
+  };
+}
+
+/** Flushes the Draft every 10 s, at each change of status, and at each update after a failure. */
+export function attachDraftWriter(dependencies: DraftWriterDependencies): void {
+  const { recorder, drafts, clock, onFlushed, onFlushFailed } = dependencies;
+  let lastFlushAtMs = -Infinity;
+
+  async function flushDraft(run: LiveRun): Promise<void> {
+    lastFlushAtMs = clock.now();
+    try {
+      await drafts.writeDraft(createDraft(run, recorder.getSamples(), lastFlushAtMs));
+      onFlushed();
+    } catch (error) {
+      lastFlushAtMs = -Infinity;
+      onFlushFailed(error);
+    }
+  }
+
+  recorder.addListener((run, previousRun) => {
+    // The absolute value keeps flushes going when the clock is set back.
+    const isDue = Math.abs(clock.now() - lastFlushAtMs) >= FLUSH_INTERVAL_MS;
+    const hasStatusChanged = run?.metrics.status !== previousRun?.metrics.status;
+    return run && (isDue || hasStatusChanged) ? flushDraft(run) : undefined;
+  });
+}

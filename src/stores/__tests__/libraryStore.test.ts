@@ -1,0 +1,144 @@
+import { RunScript } from '../../../dev/synthetic/RunScript';
+import { createRun, createSamples, START_TIME_MS } from '../../../test/support/factories';
+import { flushPromises, launchPhone, restartPhone } from '../../../test/support/launchPhone';
+import { createTimestamp } from '../../utils/timestamps';
+
+let phone;
+
+const getLibrary = () => phone.runtime.libraryStore.getState();
+const buildRoute = () => phone.buildRoute(new RunScript().moveTo(400, 0), 'Canal');
+
+beforeEach(async () => {
+  phone = await launchPhone();
+});
+
+test('deleting a run removes its samples', async () => {
+  await getLibrary().saveRun(createRun());
+
+  await getLibrary().deleteRun('run-1');
+
+  expect(await phone.services.keyValueStore.getAllKeys()).not.toContain('samples/run-1/phone/0');
+});
+
+test('the highest level outlasts the runs that earned it', async () => {
+  await getLibrary().saveRun(createRun({ distanceM: 20_000 }));
+  await getLibrary().deleteRun('run-1');
+  await flushPromises();
+
+  phone = await restartPhone(phone);
+
+  expect(phone.runtime.profileStore.getState().profile.highestLevel).toBe(3);
+});
+
+test('a batch updates the state once', async () => {
+  const listener = jest.fn();
+  phone.runtime.libraryStore.subscribe(listener);
+
+  await getLibrary().runBatch(async () => {
+    for (const id of ['a', 'b']) await getLibrary().saveRun(createRun({ id }));
+  });
+
+  expect(listener.mock.calls.map(([state]) => state.runs.length)).toEqual([2]);
+});
+
+test('making a route from one run twice gives one route', async () => {
+  await getLibrary().saveRun(createRun());
+
+  await Promise.all([1, 2].map(() => getLibrary().createRouteFromRun('run-1', 'Canal')));
+
+  expect(getLibrary().routes).toMatchObject([{ sourceRunId: 'run-1', bestMs: 1_500_000 }]);
+});
+
+test('a ghost with unreadable samples runs its time at an even pace', async () => {
+  const route = await buildRoute();
+  await phone.services.keyValueStore.setItem(`samples/${route.bestRunId}/phone/0`, 'corrupt');
+
+  const ghost = { kind: 'best', runId: route.bestRunId, raceMs: 100_000 };
+  const plan = await getLibrary().loadRacePlan(route.id, ghost);
+
+  expect(plan.ghost.timeline).toEqual({ progressM: [0, route.lengthM], timeMs: [0, 100_000] });
+});
+
+describe('mergeRun', () => {
+  test('determines the result against the best that the phone knows', async () => {
+    const route = await buildRoute();
+
+    await getLibrary().mergeRun(
+      createRun({ routeId: route.id, raceMs: 110_000, result: 'newBest' }),
+    );
+
+    expect(await getLibrary().loadRun('run-1')).toMatchObject({
+      result: 'slower',
+      previousBestMs: 100_000,
+    });
+  });
+
+  test('does not bring back a deleted run, even when the clock of the watch is ahead', async () => {
+    const run = createRun({
+      sampleSource: 'watch',
+      updatedAt: createTimestamp(START_TIME_MS + 60_000),
+    });
+    await getLibrary().mergeRun(run);
+    await getLibrary().deleteRun(run.id);
+
+    await getLibrary().mergeRun(run);
+
+    expect(getLibrary().runs).toEqual([]);
+  });
+
+  describe.each([
+    ['phone', 600_000, 660_000, 'phone'],
+    ['phone', 600_000, 660_001, 'watch'],
+    ['watch', 660_000, 600_000, 'watch'],
+  ])(
+    'started on the %s, with %i ms on the phone and %i ms on the watch',
+    (originDevice, phoneMs, watchMs, expectedSource) => {
+      const savePhoneCopy = () =>
+        getLibrary().saveRun(createRun({ originDevice, movingMs: phoneMs }));
+      const mergeWatchCopy = () =>
+        getLibrary().mergeRun(
+          createRun({ originDevice, movingMs: watchMs, sampleSource: 'watch' }),
+        );
+
+      test.each([
+        ['phone', [savePhoneCopy, mergeWatchCopy]],
+        ['watch', [mergeWatchCopy, savePhoneCopy]],
+      ])(`keeps the ${expectedSource} copy when the %s copy is stored first`, async (_, steps) => {
+        for (const storeCopy of steps) await storeCopy();
+
+        expect(getLibrary().runs).toMatchObject([{ sampleSource: expectedSource }]);
+      });
+    },
+  );
+});
+
+describe('restoreRun', () => {
+  test('gives a deleted run an updatedAt after its tombstone', async () => {
+    await getLibrary().saveRun(createRun());
+    await getLibrary().deleteRun('run-1');
+    const [tombstone] = getLibrary().tombstones;
+
+    await getLibrary().restoreRun(createRun());
+
+    expect(Date.parse(getLibrary().runs[0].updatedAt)).toBeGreaterThan(
+      Date.parse(tombstone.updatedAt),
+    );
+  });
+
+  test('keeps a newer stored summary', async () => {
+    await getLibrary().saveRun(createRun({ name: 'Newer' }));
+
+    await getLibrary().restoreRun(createRun({ name: 'Older' }));
+
+    expect(getLibrary().runs).toMatchObject([{ name: 'Newer' }]);
+  });
+
+  test('repairs unreadable samples', async () => {
+    await getLibrary().saveRun(createRun());
+    await phone.services.keyValueStore.setItem('samples/run-1/phone/0', 'corrupt');
+
+    await getLibrary().restoreRun(createRun());
+
+    expect((await getLibrary().loadRun('run-1')).samples).toEqual(createSamples(100));
+  });
+});

@@ -1,0 +1,99 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createSourceAttempt } from '../engine/history/attempts';
+import { t } from '../i18n';
+import type { RunRecorder } from '../recorder/RunRecorder';
+import type { CancelTimer, Clock } from '../services/clock/Clock';
+import type { Run } from '../types/run';
+import type { LibraryStore } from './libraryStore';
+import type { ToastStore } from './toastStore';
+
+const SAVE_RETRY_DELAY_MS = 5000;
+
+export interface FinishState {
+  /** The run between FINISH and a successful SAVE or a DISCARD. */
+  finishedRun: Run | null;
+  hasSaveFailed: boolean;
+  /** The id of the last finishedRun, if it was saved. */
+  savedRunId: string | null;
+  /** Never rejects: a failure sets hasSaveFailed and is retried. Only a build uses routeName. */
+  saveRun: (routeName?: string) => Promise<void>;
+  /** Rejects, and keeps the run, when its Draft cannot be removed. */
+  discardRun: () => Promise<void>;
+}
+
+export type FinishStore = StoreApi<FinishState>;
+
+interface FinishDependencies {
+  recorder: RunRecorder;
+  libraryStore: LibraryStore;
+  toastStore: ToastStore;
+  clock: Clock;
+  logError: (error: unknown) => void;
+}
+
+export function createFinishStore(dependencies: FinishDependencies): FinishStore {
+  const { recorder, libraryStore, toastStore, clock, logError } = dependencies;
+  const library = libraryStore.getState();
+  const mutex = new Mutex();
+  let cancelRetry: CancelTimer | null = null;
+
+  /** Returns the build run as the first attempt of its new route, or as a free run if too short. */
+  async function createRoute(run: Run, name: string): Promise<Run> {
+    const route = await library.createRoute({ name, points: run.samples, sourceRunId: run.id });
+    if (route) return { ...run, ...createSourceAttempt(run, route.id) };
+    toastStore.getState().showToast(t('app.routeTooShort'));
+    return { ...run, mode: 'free' };
+  }
+
+  async function saveRun(run: Run, routeName: string): Promise<void> {
+    try {
+      await library.saveRun(run.mode === 'build' ? await createRoute(run, routeName) : run);
+    } catch (error) {
+      logError(error);
+      store.setState({ hasSaveFailed: true });
+      cancelRetry = clock.setTimer(
+        () => void store.getState().saveRun(routeName),
+        SAVE_RETRY_DELAY_MS,
+      );
+      return;
+    }
+    // The run is safe, and the next launch removes a Draft that is left here.
+    await library.removeDraft(run.id).catch(logError);
+    store.setState({ savedRunId: run.id });
+    await recorder.closeRun();
+  }
+
+  async function discardRun(run: Run): Promise<void> {
+    await library.removeDraft(run.id);
+    await recorder.closeRun();
+  }
+
+  /** A second SAVE or DISCARD waits for the first, and then finds no run to act on. */
+  function resolveFinishedRun(action: (run: Run) => Promise<void>): Promise<void> {
+    return mutex.runExclusive(async () => {
+      cancelRetry?.();
+      const { finishedRun } = store.getState();
+      if (finishedRun) await action(finishedRun);
+    });
+  }
+
+  const store: FinishStore = createStore<FinishState>(() => ({
+    finishedRun: null,
+    hasSaveFailed: false,
+    savedRunId: null,
+    saveRun: (routeName = t('app.defaultRouteName')) =>
+      resolveFinishedRun((run) => saveRun(run, routeName)),
+    discardRun: () => resolveFinishedRun(discardRun),
+  }));
+
+  recorder.addListener((run) => {
+    if (run === null) {
+      cancelRetry?.();
+      store.setState({ finishedRun: null, hasSaveFailed: false });
+    } else if (run.metrics.status === 'finishing') {
+      store.setState({ finishedRun: recorder.buildRun(), savedRunId: null });
+    }
+  });
+  return store;
+}

@@ -1,0 +1,107 @@
+import { findBestAttempt, listAttempts } from '../../engine/history/attempts';
+import { replaceCopy, shouldReplaceCopy } from '../../engine/history/mirroredCopies';
+import { determineRaceResult } from '../../engine/race/raceResult';
+import type { Run, RunSummary } from '../../types/run';
+import { createUpdatedAt } from '../../utils/timestamps';
+import type { LibraryContext } from './LibraryContext';
+
+export interface RunActions {
+  /** Reads a run with its samples. Rejects when they are unreadable. */
+  loadRun: (runId: string) => Promise<Run>;
+  /** Stores a run that this phone recorded or imported. Saving it again changes nothing. */
+  saveRun: (run: Run) => Promise<void>;
+  /** Stores a run from the watch, unless it was deleted after its updatedAt. */
+  mergeRun: (run: Run) => Promise<void>;
+  /** Stores a run from a backup, even a deleted one. Resolves to false if it was already there. */
+  restoreRun: (run: Run) => Promise<boolean>;
+  /** Does nothing when the run has been deleted. */
+  updateRun: (runId: string, changes: Partial<RunSummary>) => Promise<void>;
+  deleteRun: (runId: string) => Promise<void>;
+  /** Removes the Draft of a saved or discarded run, with the samples that no saved run uses. */
+  removeDraft: (runId: string) => Promise<void>;
+}
+
+export function createRunActions(context: LibraryContext): RunActions {
+  const { database, clock, applyChange, removeUnusedValues } = context;
+  const { runs, routes, drafts } = database;
+
+  function renewUpdatedAt<Summary extends RunSummary>(run: Summary): Summary {
+    const updatedAt = createUpdatedAt(clock.now(), run.updatedAt, runs.get(run.id)?.updatedAt);
+    return { ...run, updatedAt };
+  }
+
+  /** The best can change during a race, through a deletion or a run from the other device. */
+  function updateRaceResult(run: Run): Run {
+    if (run.result === null || run.routeId === null) return run;
+    const attempts = listAttempts(runs.getRecords(), run.routeId);
+    const previousBestMs =
+      findBestAttempt(attempts.filter(({ id }) => id !== run.id))?.raceMs ?? null;
+    return { ...run, previousBestMs, result: determineRaceResult(run.raceMs, previousBestMs) };
+  }
+
+  async function keepOneCopy(run: Run): Promise<void> {
+    const stored = runs.getRecord(run.id);
+    if (shouldReplaceCopy(stored, run)) {
+      const isRouteSource = routes.getRecords().some((route) => route.sourceRunId === run.id);
+      await runs.putRun(renewUpdatedAt(updateRaceResult(replaceCopy(stored, run, isRouteSource))));
+      await removeUnusedValues();
+    } else {
+      await runs.put(renewUpdatedAt({ ...stored, updatedAt: run.updatedAt }));
+    }
+  }
+
+  async function storeRun(run: Run): Promise<void> {
+    const stored = runs.findRecord(run.id);
+    if (stored && stored.sampleSource !== run.sampleSource) {
+      await keepOneCopy(run);
+    } else if (!stored || run.updatedAt > stored.updatedAt) {
+      await runs.putRun(renewUpdatedAt(updateRaceResult(run)));
+    }
+  }
+
+  async function mergeRun(run: Run): Promise<void> {
+    const row = runs.get(run.id);
+    const wasDeletedLater = row && 'deleted' in row && row.updatedAt >= run.updatedAt;
+    if (!wasDeletedLater) await storeRun(run);
+  }
+
+  async function restoreRun(run: Run): Promise<boolean> {
+    const stored = runs.findRecord(run.id);
+    if (stored && stored.updatedAt >= run.updatedAt) {
+      // The samples are the same, and writing them again repairs any that became unreadable.
+      if (stored.sampleSource === run.sampleSource) {
+        await runs.putRun({ ...stored, samples: run.samples });
+      }
+      return false;
+    }
+    await runs.putRun(runs.get(run.id) ? renewUpdatedAt(run) : run);
+    return true;
+  }
+
+  return {
+    loadRun: async (runId) => {
+      const run = await runs.readRun(runId);
+      return run.routeId === null || routes.findRecord(run.routeId)
+        ? run
+        : { ...run, routeId: null };
+    },
+    saveRun: (run) => applyChange(() => storeRun(run)),
+    mergeRun: (run) => applyChange(() => mergeRun(run)),
+    restoreRun: (run) => applyChange(() => restoreRun(run)),
+    updateRun: (runId, changes) =>
+      applyChange(async () => {
+        const stored = runs.findRecord(runId);
+        if (stored) await runs.put(renewUpdatedAt({ ...stored, ...changes }));
+      }),
+    deleteRun: (runId) =>
+      applyChange(async () => {
+        await runs.deleteRecord(runId, clock.now());
+        await removeUnusedValues();
+      }),
+    removeDraft: (runId) =>
+      applyChange(async () => {
+        await drafts.removeDrafts([runId]);
+        await removeUnusedValues();
+      }),
+  };
+}

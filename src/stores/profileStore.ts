@@ -1,0 +1,90 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clock } from '../services/clock/Clock';
+import type { DeviceLocale } from '../services/locale/DeviceLocale';
+import type { Database } from '../storage/Database';
+import type { Profile } from '../types/profile';
+import { createTimestamp, createUpdatedAt } from '../utils/timestamps';
+
+const PROFILE_ID = 'runner';
+
+export interface LevelUp {
+  previousLevel: number;
+  level: number;
+}
+
+export interface ProfileState {
+  profile: Profile;
+  /** A rise of highestLevel that the runner has not seen yet. */
+  levelUp: LevelUp | null;
+  /** Reads the profile from the loaded database. */
+  refreshProfile: () => void;
+  /** Rejects, and changes nothing, when the write fails. */
+  updateProfile: (changes: Partial<Profile>) => Promise<void>;
+  raiseHighestLevel: (level: number) => Promise<void>;
+  dismissLevelUp: () => void;
+  resetProfile: () => Promise<void>;
+}
+
+export type ProfileStore = StoreApi<ProfileState>;
+
+interface ProfileDependencies {
+  database: Database;
+  clock: Clock;
+  locale: DeviceLocale;
+}
+
+function createDefaultProfile(locale: DeviceLocale): Profile {
+  return {
+    units: locale.getUnits(),
+    autoPause: true,
+    mapTiles: true,
+    liveStyle: 'strip',
+    voiceCues: true,
+    haptics: true,
+    healthExport: false,
+    heartRateDevice: null,
+    equippedItemId: null,
+    highestLevel: 1,
+    dataDeletedAt: null,
+    updatedAt: createTimestamp(0),
+  };
+}
+
+export function createProfileStore({ database, clock, locale }: ProfileDependencies): ProfileStore {
+  const mutex = new Mutex();
+
+  return createStore((set, get) => {
+    async function writeProfile(changes: Partial<Profile>): Promise<void> {
+      const previous = get().profile;
+      const updatedAt = createUpdatedAt(clock.now(), previous.updatedAt);
+      const profile = { ...previous, ...changes, updatedAt };
+      await database.profiles.put({ id: PROFILE_ID, profile });
+      set({ profile });
+    }
+
+    return {
+      profile: createDefaultProfile(locale),
+      levelUp: null,
+      refreshProfile: () => {
+        set({ profile: database.profiles.get(PROFILE_ID)?.profile ?? get().profile });
+      },
+      updateProfile: (changes) => mutex.runExclusive(() => writeProfile(changes)),
+      raiseHighestLevel: (level) =>
+        mutex.runExclusive(async () => {
+          const { highestLevel } = get().profile;
+          if (level <= highestLevel) return;
+          await writeProfile({ highestLevel: level });
+          set({ levelUp: { previousLevel: get().levelUp?.previousLevel ?? highestLevel, level } });
+        }),
+      dismissLevelUp: () => set({ levelUp: null }),
+      resetProfile: async () => {
+        const dataDeletedAt = createTimestamp(clock.now());
+        await get().updateProfile({ ...createDefaultProfile(locale), dataDeletedAt });
+        // Also empties any unreadable page that holds an earlier profile.
+        await database.profiles.replaceAll((row) => ({ ...row, profile: get().profile }));
+        set({ levelUp: null });
+      },
+    };
+  });
+}
