@@ -1,4 +1,5 @@
 import { createProjection, type Projection } from '../engine/geo/projection';
+import { clamp } from '../engine/interpolation';
 import type { Coordinate, Trail } from '../types/geo';
 import { computeRange, rasterizePolylines, type GridSize } from './pixelLine';
 import type { Cell } from './pixelPath';
@@ -45,7 +46,7 @@ export function fitViewport(
 }
 
 function roundToIndex(position: number, cellCount: number): number {
-  return Math.max(0, Math.min(cellCount - 1, Math.round(position)));
+  return clamp(Math.round(position), 0, cellCount - 1);
 }
 
 /** Returns the cell that contains coordinate, or the nearest cell when it is outside viewport. */

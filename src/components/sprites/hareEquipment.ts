@@ -40,9 +40,9 @@ const EQUIPMENT_PATCHES: Record<EquipmentId, FramePatches> = {
     ] },
   },
   shades: repeatPatch({ x: 3, y: 6, rows: [
-    '###########',
-    '..#+##.#+##',
-    '...##...##.',
+    '############',
+    '..#o##o#o###',
+    '..####o#####',
   ] }),
   cape: repeatPatch({ x: 0, y: 9, rows: [
     '###...',
