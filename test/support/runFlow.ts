@@ -1,0 +1,53 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RunScript } from '../../dev/synthetic/RunScript';
+import { performAction, pressControl } from './renderApp';
+
+const HOLD_DURATION_MS = 1500;
+const TOUCH_EVENT = {
+  persist: () => undefined,
+  currentTarget: { measure: () => undefined },
+  nativeEvent: {},
+};
+
+/** Unlike userEvent.longPress, this advances the timers inside act, which the fill needs. */
+export async function holdControl(name, durationMs = HOLD_DURATION_MS) {
+  const control = screen.getByRole('button', { name });
+  fireEvent(control, 'responderGrant', TOUCH_EVENT);
+  await performAction(() => jest.advanceTimersByTime(durationMs));
+  fireEvent(control, 'responderRelease', TOUCH_EVENT);
+  await performAction();
+}
+
+/** Moves the runner, and waits for the screens. */
+export function playScript(phone, script, options = {}) {
+  return performAction(() => phone.playScript(script, options));
+}
+
+/** Delivers one fix, by default an accurate one at the origin of the synthetic courses. */
+export function deliverFix(phone, { eastM = 0, northM = 0, ...fixOverrides } = {}) {
+  return playScript(phone, new RunScript(eastM, northM), { overrideFix: () => fixOverrides });
+}
+
+/** Goes from Pre-run to Live run. */
+export async function pressStart(phone) {
+  await deliverFix(phone);
+  await pressControl('START');
+}
+
+/** Goes from Home to Live run. modeLabel is FREE RUN or BUILD ROUTE. */
+export async function startRun(phone, modeLabel = 'FREE RUN') {
+  await pressControl(modeLabel);
+  await pressStart(phone);
+}
+
+/** Goes from Home to the Pre-run screen of a race. */
+export async function chooseRoute(routeName) {
+  await pressControl('RACE GHOST');
+  await pressControl(new RegExp(routeName, 'i'));
+}
+
+/** Goes from Live run to Run detail. */
+export async function finishAndSave() {
+  await holdControl('FINISH');
+  await pressControl('SAVE');
+}
