@@ -4,11 +4,13 @@ import { deriveHistory, type History } from '../engine/history/history';
 import type { Tombstone } from '../types/tombstone';
 import type { LibraryContext, LibraryDependencies } from './library/LibraryContext';
 import { createRaceActions, type RaceActions } from './library/raceActions';
+import { createRecognitionActions, type RecognitionActions } from './library/recognitionActions';
 import { createRouteActions, type RouteActions } from './library/routeActions';
 import { createRunActions, type RunActions } from './library/runActions';
 
 /** The saved runs and routes. An action rejects when its write fails. */
-export interface LibraryState extends History, RunActions, RouteActions, RaceActions {
+export interface LibraryState
+  extends History, RunActions, RouteActions, RaceActions, RecognitionActions {
   tombstones: readonly Tombstone[];
   /** Reads the state from the loaded database. */
   refreshLibrary: () => void;
@@ -68,6 +70,7 @@ export function createLibraryStore(dependencies: LibraryDependencies): LibrarySt
       ...runActions,
       ...createRouteActions(context, runActions),
       ...createRaceActions(context),
+      ...createRecognitionActions(context),
       refreshLibrary,
       cleanStorage: () => mutex.runExclusive(context.removeUnusedValues),
       runBatch,
