@@ -6,17 +6,13 @@ export function interpolateLinear(from: number, to: number, fraction: number): n
   return from + (to - from) * fraction;
 }
 
-/** Binary search for the first index whose key is at least `key`, or `items.length` if none is. */
-export function findLowerBound<Item>(
-  items: readonly Item[],
-  key: number,
-  getKey: (item: Item) => number,
-): number {
+/** Binary search for the first index whose key is at least `key`, or `keys.length` if none is. */
+export function findLowerBound(keys: readonly number[], key: number): number {
   let low = 0;
-  let high = items.length;
+  let high = keys.length;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (getKey(items[middle]) < key) low = middle + 1;
+    if (keys[middle] < key) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -31,7 +27,7 @@ export function interpolateTable(
   values: readonly number[],
   key: number,
 ): number {
-  const index = findLowerBound(keys, key, (item) => item);
+  const index = findLowerBound(keys, key);
   if (index === 0) return values[0];
   if (index === keys.length) return values[index - 1];
   const fraction = (key - keys[index - 1]) / (keys[index] - keys[index - 1]);

@@ -7,14 +7,25 @@ export interface SegmentQuery {
   toM: number;
 }
 
+/** The smallest subtree that covers the query's range. */
+function findCoveringNode(root: SegmentTree, { fromM, toM }: SegmentQuery): SegmentTree {
+  let node = root;
+  while (node.children !== null) {
+    const middleM = node.children[0].toM;
+    if (fromM <= middleM && middleM <= toM) break;
+    node = node.children[toM < middleM ? 0 : 1];
+  }
+  return node;
+}
+
 /**
  * A binary tree of bounding boxes over the consecutive segments of a path. It keeps the cost of
  * a search logarithmic, however long the searched range is.
  */
 export class SegmentTree {
-  private readonly children: readonly [SegmentTree, SegmentTree] | null = null;
+  readonly children: readonly [SegmentTree, SegmentTree] | null = null;
   private readonly fromM: number;
-  private readonly toM: number;
+  readonly toM: number;
   private readonly minX: number;
   private readonly maxX: number;
   private readonly minY: number;
@@ -47,8 +58,14 @@ export class SegmentTree {
     this.maxY = Math.max(left.maxY, right.maxY);
   }
 
-  /** Appends, in path order, the index of each segment in range whose box contains the point. */
-  collectSegments(query: SegmentQuery, indices: number[]): void {
+  /** Returns, in path order, the index of each segment in range whose box contains the point. */
+  findSegments(query: SegmentQuery): number[] {
+    const indices: number[] = [];
+    findCoveringNode(this, query).collectSegments(query, indices);
+    return indices;
+  }
+
+  private collectSegments(query: SegmentQuery, indices: number[]): void {
     if (this.toM < query.fromM || this.fromM > query.toM) return;
     const { x, y } = query.point;
     if (x < this.minX || x > this.maxX || y < this.minY || y > this.maxY) return;

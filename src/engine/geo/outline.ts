@@ -4,6 +4,7 @@ import type { Outline, Trail } from '../../types/geo';
 import type { Sample } from '../../types/run';
 import { computePlanarDistanceM } from './planar';
 import { createProjection, type PlanarPoint } from './projection';
+import { LAP_TOLERANCE_M, removeRepeatedLaps } from './repeatedLaps';
 import { measureRange, type PathRange } from './simplify';
 
 const MAX_POINT_COUNT = 64;
@@ -46,10 +47,7 @@ function encodeRanges(samples: readonly Sample[], ranges: readonly PathRange[]):
 }
 
 /** Adds the vertex with the largest error until the outline has MAX_POINT_COUNT points. */
-export function createOutline(samples: readonly Sample[]): Outline {
-  if (samples.length === 0) return { polylines: [], toleranceM: 0 };
-  const projection = createProjection(samples[0]);
-  const path = samples.map((sample) => projection.toPlanar(sample));
+function fitOutline(samples: readonly Sample[], path: readonly PlanarPoint[]): Outline {
   const ranges = splitAtPauses(samples, path);
   for (let pointCount = 2 * ranges.length; pointCount < MAX_POINT_COUNT; pointCount += 1) {
     const worst = findWorstRange(ranges);
@@ -65,6 +63,23 @@ export function createOutline(samples: readonly Sample[]): Outline {
     polylines: encodeRanges(samples, ranges),
     toleranceM: Math.ceil(findWorstRange(ranges).errorM) + ENCODING_ERROR_M,
   };
+}
+
+export function createOutline(samples: readonly Sample[]): Outline {
+  if (samples.length === 0) return { polylines: [], toleranceM: 0 };
+  const projection = createProjection(samples[0]);
+  const path = samples.map((sample) => projection.toPlanar(sample));
+  const outline = fitOutline(samples, path);
+  if (outline.toleranceM <= LAP_TOLERANCE_M) return outline;
+
+  // Many laps leave too few points for each one, so their shape is better drawn once.
+  const indices = removeRepeatedLaps(path);
+  const singleLap = fitOutline(
+    indices.map((index) => samples[index]),
+    indices.map((index) => path[index]),
+  );
+  const toleranceM = Math.ceil(singleLap.toleranceM + LAP_TOLERANCE_M);
+  return toleranceM < outline.toleranceM ? { polylines: singleLap.polylines, toleranceM } : outline;
 }
 
 export function decodeOutline(outline: Outline): Trail {

@@ -1,7 +1,7 @@
 import type { RacePhase } from '../../types/race';
 import { computePlanarDistanceM } from '../geo/planar';
 import { interpolateLinear } from '../interpolation';
-import { STOP_SPEED_MPS, STOP_WINDOW_MS } from '../recording/StandstillDetector';
+import { STOP_SPEED_MPS } from '../recording/StandstillDetector';
 import { MAX_LATERAL_M, type Course } from './Course';
 import { CourseMatcher } from './CourseMatcher';
 import { createRaceStep, type RacePosition } from './raceStep';
@@ -12,6 +12,8 @@ export const MIN_COMPLETE_FRACTION = 0.98;
 export const MAX_SKIPPED_FRACTION = 0.1;
 /** Progress this close to the route's length has reached the end. */
 const END_TOLERANCE_M = 0.1;
+/** After completion, this long without progress makes the race time final. */
+const FINISH_TIMEOUT_MS = 10_000;
 
 /** A race from its start until its time is final. */
 export class Attempt {
@@ -43,7 +45,7 @@ export class Attempt {
     const advanceM = matcher.progressM - timer.progressM;
     if (advanceM > this.getMinAdvanceM(to.sample.t)) {
       // The part of a step that lies beyond the finish line is not race time.
-      const courseFraction = isNearEnd ? Math.min(1, advanceM / step.movedM) : 1;
+      const courseFraction = isNearEnd ? Math.min(1, advanceM / step.straightM) : 1;
       const movingMs = interpolateLinear(from.sample.movingMs, to.sample.movingMs, courseFraction);
       timer.recordProgress(matcher.progressM, movingMs);
       this.progressTimeMs = to.sample.t;
@@ -53,12 +55,12 @@ export class Attempt {
       this.phase =
         timer.skippedM > MAX_SKIPPED_FRACTION * course.lengthM ? 'incomplete' : 'complete';
     }
-    if (this.phase !== 'racing') this.isFinal = isAtEnd || !isNearEnd;
+    this.isFinal = isAtEnd;
   }
 
   /** A runner who stops just short of the end has finished, and may walk over the line later. */
   finalizeAfterStop(timeMs: number): void {
-    if (this.phase !== 'racing' && timeMs - this.progressTimeMs >= STOP_WINDOW_MS) {
+    if (this.phase !== 'racing' && timeMs - this.progressTimeMs >= FINISH_TIMEOUT_MS) {
       this.isFinal = true;
     }
   }

@@ -48,7 +48,7 @@ export class Course {
   }
 
   getCoordinate(offsetM: number): Coordinate {
-    const nextIndex = findLowerBound(this.offsetsM, offsetM, (item) => item);
+    const nextIndex = findLowerBound(this.offsetsM, offsetM);
     const index = clamp(nextIndex - 1, 0, this.path.length - 2);
     const fraction = this.getSegmentFraction(index, offsetM);
     return this.projection.toCoordinate(
@@ -61,11 +61,9 @@ export class Course {
     query: SegmentQuery,
     computeCost: (match: CourseMatch) => number,
   ): CourseMatch | null {
-    const indices: number[] = [];
-    this.tree.collectSegments(query, indices);
     let bestMatch: CourseMatch | null = null;
     let bestCost = Infinity;
-    for (const index of indices) {
+    for (const index of this.tree.findSegments(query)) {
       const match = this.matchSegment(index, query);
       if (match === null) continue;
       const cost = computeCost(match);

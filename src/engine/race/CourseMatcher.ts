@@ -15,9 +15,12 @@ const HEADING_BASELINE_M = 5;
 /** The cosine of the largest angle, 60°, at which a runner is moving along the route. */
 export const MIN_ALIGNMENT = 0.5;
 
-/** An advance that exceeds the runner's displacement by more than this is a jump. */
+/** An advance that exceeds the runner's movement by more than this is a jump. */
 const JUMP_THRESHOLD_M = 20;
+/** A jump counts once the runner is this far from the last progress and heads along the route. */
 const JUMP_CONFIRMATION_M = 20;
+/** Enough for a turn between sparse fixes. The estimate for a long gap needs confirmation. */
+const MAX_TRUSTED_UNOBSERVED_M = 60;
 
 /**
  * Follows a runner along a course. Progress cannot come back from a later lap or a return leg,
@@ -34,6 +37,7 @@ export class CourseMatcher {
   private unobservedM = 0;
   private windowEndM = 0;
   private heading: PlanarPoint = { x: 0, y: 0 };
+  private headingWeight = 1;
   private headingOrigin: PlanarPoint;
 
   constructor(
@@ -52,7 +56,7 @@ export class CourseMatcher {
     this.unobservedM += step.unobservedM;
     const reachM = this.progressM + WINDOW_GROWTH_FACTOR * this.movedM + WINDOW_AHEAD_M;
     this.windowEndM = Math.max(this.windowEndM, reachM);
-    this.updateHeading(step.to);
+    this.updateHeading(step);
 
     const offsetM = this.matchPoint(step.to) ?? this.matchFinishCrossing(step);
     this.isOffCourse = offsetM === null;
@@ -65,10 +69,12 @@ export class CourseMatcher {
     this.unobservedM = 0;
   }
 
-  private updateHeading(point: PlanarPoint): void {
-    if (computePlanarDistanceM(this.headingOrigin, point) < HEADING_BASELINE_M) return;
-    this.heading = computeDirection(this.headingOrigin, point);
-    this.headingOrigin = point;
+  private updateHeading({ to, straightM, unobservedM }: RaceStep): void {
+    // A step that hides a turn says little about the direction at its end.
+    this.headingWeight = unobservedM > 0 ? (straightM / (straightM + unobservedM)) ** 2 : 1;
+    if (computePlanarDistanceM(this.headingOrigin, to) < HEADING_BASELINE_M) return;
+    this.heading = computeDirection(this.headingOrigin, to);
+    this.headingOrigin = to;
   }
 
   /** The cosine of the angle between the runner's heading and the route. */
@@ -86,10 +92,11 @@ export class CourseMatcher {
       (candidate) =>
         candidate.lateralM +
         OFFSET_COST_PER_M * Math.abs(candidate.offsetM - expectedM) +
-        HEADING_COST * (1 - this.computeAlignment(candidate)),
+        HEADING_COST * this.headingWeight * (1 - this.computeAlignment(candidate)),
     );
     if (match === null) return null;
-    const isJump = match.offsetM - this.progressM > displacementM + JUMP_THRESHOLD_M;
+    const explainedM = displacementM + Math.min(this.unobservedM, MAX_TRUSTED_UNOBSERVED_M);
+    const isJump = match.offsetM - this.progressM > explainedM + JUMP_THRESHOLD_M;
     const isConfirmed =
       displacementM >= JUMP_CONFIRMATION_M && this.computeAlignment(match) >= MIN_ALIGNMENT;
     return isJump && !isConfirmed ? this.progressM : match.offsetM;
@@ -99,7 +106,7 @@ export class CourseMatcher {
   private matchFinishCrossing(step: RaceStep): number | null {
     const { endPoint, lengthM } = this.course;
     const hasCrossed =
-      step.movedM > MAX_LATERAL_M &&
+      step.straightM > MAX_LATERAL_M &&
       lengthM - this.progressM <= step.movedM &&
       computeSegmentDistanceM(endPoint, step.from, step.to) <= MAX_LATERAL_M;
     return hasCrossed ? lengthM : null;

@@ -13,7 +13,7 @@ export class RaceTimer {
   private progressMovingMs: number;
   /** The distance run, and whether there was a pause, since progressM increased. */
   private timedM = 0;
-  private hasPause = false;
+  private hasManualPause = false;
   /** The furthest offset that the distance run accounts for. */
   private accountedM = 0;
 
@@ -24,12 +24,12 @@ export class RaceTimer {
 
   addStep(step: RaceStep): void {
     this.timedM += step.timedM;
-    this.hasPause ||= step.hasPause;
+    this.hasManualPause ||= step.hasManualPause;
     this.accountedM = Math.max(this.accountedM, this.progressM + this.timedM);
   }
 
   recordProgress(progressM: number, movingMs: number): void {
-    if (this.hasPause) {
+    if (this.hasManualPause) {
       this.skippedM += Math.max(0, progressM - this.progressM - this.timedM);
     } else if (progressM - this.accountedM > MAX_FREE_JUMP_M) {
       this.skippedM += progressM - this.accountedM;
@@ -37,7 +37,7 @@ export class RaceTimer {
     this.progressM = progressM;
     this.progressMovingMs = movingMs;
     this.timedM = 0;
-    this.hasPause = false;
+    this.hasManualPause = false;
   }
 
   /** The average pace over the course distance that was run, or 0 before there is any. */

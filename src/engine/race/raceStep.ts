@@ -3,59 +3,65 @@ import { computePlanarDistanceM } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
 import { MAX_ACCURACY_M, SIGNAL_GAP_MS } from '../recording/gpsState';
 
-/** The run before auto-resume triggers is paid for by the stop before auto-pause triggered. */
-const AUTO_RESUME_ALLOWANCE_M = 30;
+/** Between fixes this far apart, the path can be much longer than the straight line. */
+const SPARSE_INTERVAL_MS = 4000;
 
-/** A sample with its position in the course's projection. */
+/** A sample with the runner's position in the course's projection. */
 export interface RacePosition {
   sample: Sample;
   point: PlanarPoint;
 }
 
-/** The movement between two positions. */
+/** The movement between two consecutive samples. */
 export interface RaceStep {
   from: PlanarPoint;
   to: PlanarPoint;
+  straightM: number;
   /** The estimated length of the runner's path, paused or not. */
   movedM: number;
   /** The part of movedM that was covered in moving time. */
   timedM: number;
-  /** The part of movedM beyond the straight line: curves in a pause or a signal gap. */
+  /** How much further than straightM the runner is expected to be along the course. */
   unobservedM: number;
-  hasPause: boolean;
+  hasManualPause: boolean;
 }
 
 export function hasMoved(from: Sample, to: Sample): boolean {
   return to.distM > from.distM || to.segmentIndex !== from.segmentIndex;
 }
 
-export function createRaceStep(from: RacePosition, to: RacePosition): RaceStep {
-  const previous = from.sample;
-  const { sample } = to;
+export function createRaceStep(
+  { sample: previous, point: from }: RacePosition,
+  { sample, point: to }: RacePosition,
+): RaceStep {
+  const straightM = computePlanarDistanceM(from, to);
   const movingMs = sample.movingMs - previous.movingMs;
-  const straightM = computePlanarDistanceM(from.point, to.point);
   const atAveragePaceM =
     previous.movingMs > 0 ? (movingMs * previous.distM) / previous.movingMs : 0;
+  const isSignalGap = sample.t - previous.t >= SIGNAL_GAP_MS;
   const hasManualPause = sample.segmentIndex !== previous.segmentIndex;
-  const hasPause = hasManualPause || movingMs < sample.t - previous.t;
-
-  let movedM = straightM;
-  let timedM = straightM;
-  if (hasManualPause) {
-    movedM = Math.max(straightM, sample.pausedDistM - previous.pausedDistM);
-    timedM = Math.min(movedM, atAveragePaceM);
-  } else if (hasPause) {
-    timedM = Math.min(movedM, AUTO_RESUME_ALLOWANCE_M);
-  } else if (movingMs >= SIGNAL_GAP_MS && straightM > MAX_ACCURACY_M) {
-    movedM = Math.max(straightM, atAveragePaceM);
-    timedM = movedM;
-  }
-  return {
-    from: from.point,
-    to: to.point,
-    movedM,
-    timedM,
-    unobservedM: movedM - straightM,
-    hasPause,
+  const step = {
+    from,
+    to,
+    straightM,
+    movedM: straightM,
+    timedM: straightM,
+    unobservedM: 0,
+    hasManualPause,
   };
+
+  if (hasManualPause) {
+    step.movedM = Math.max(straightM, sample.pausedDistM - previous.pausedDistM);
+    step.timedM = Math.min(step.movedM, atAveragePaceM);
+    step.unobservedM = step.movedM - straightM;
+  } else if (isSignalGap && movingMs === 0) {
+    // The signal was lost during an auto-pause, so the timer missed the whole step.
+    step.timedM = 0;
+  } else if (movingMs >= SPARSE_INTERVAL_MS) {
+    step.movedM = Math.max(straightM, atAveragePaceM);
+    step.timedM = step.movedM;
+    const isLikelyStop = isSignalGap && straightM <= MAX_ACCURACY_M;
+    step.unobservedM = isLikelyStop ? 0 : step.movedM - straightM;
+  }
+  return step;
 }

@@ -1,7 +1,6 @@
 import type { GeoPoint } from '../../types/geo';
 import type { Sample } from '../../types/run';
 import { computeDistanceM } from '../geo/distance';
-import { findLowerBound } from '../interpolation';
 import { extendSequence, MAX_SPEED_MPS } from './fixValidation';
 
 const REBASE_FIX_COUNT = 5;
@@ -15,9 +14,10 @@ const MAX_CLOCK_SKEW_MS = 30_000;
 
 /** Whether an old fix describes where the runner was at its time, so that the clock is right. */
 function isStaleFix(fix: GeoPoint, ageMs: number, samples: readonly Sample[]): boolean {
-  const nextIndex = findLowerBound(samples, fix.t + 1, (sample) => sample.t);
   const canBeDelayed = ageMs <= MAX_DELIVERY_DELAY_MS;
-  if (nextIndex === 0) return canBeDelayed;
+  if (samples.length === 0 || fix.t < samples[0].t) return canBeDelayed;
+  let nextIndex = samples.length;
+  while (samples[nextIndex - 1].t > fix.t) nextIndex -= 1;
   const previous = samples[nextIndex - 1];
   const distanceM = computeDistanceM(previous, fix);
   if (!canBeDelayed) return previous.t === fix.t && distanceM === 0;

@@ -27,13 +27,12 @@ function interpolateMovingMs(run: Run, nextIndex: number, distM: number): number
 export function computeSplits(run: Run, splitLengthM: number): Split[] {
   if (run.distanceM === 0 && run.movingMs === 0) return [];
   const { samples } = run;
+  const distancesM = samples.map((sample) => sample.distM);
   const splits: Split[] = [];
   let start = { distM: 0, movingMs: 0, sampleIndex: 0 };
   for (const distM of computeSplitEndsM(run.distanceM, splitLengthM)) {
     const isLast = distM === run.distanceM;
-    const sampleIndex = isLast
-      ? samples.length
-      : findLowerBound(samples, distM, (sample) => sample.distM);
+    const sampleIndex = isLast ? samples.length : findLowerBound(distancesM, distM);
     const movingMs = isLast ? run.movingMs : interpolateMovingMs(run, sampleIndex, distM);
     splits.push({
       index: splits.length,
