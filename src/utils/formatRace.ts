@@ -49,7 +49,7 @@ export function formatRaceStatus(race: RaceMetrics, plan: RacePlan, units: Units
       };
     case 'racing': {
       const projection = t('run.race.projected', { time: formatDuration(race.projectedRaceMs) });
-      return { headline: gap ?? t('run.race.noGhost'), detail: prependOpponent(projection, plan) };
+      return { headline: gap ?? t('routes.noGhost'), detail: prependOpponent(projection, plan) };
     }
     case 'complete': {
       const isNewBest = determineRaceResult(race.raceMs, plan.bestMs) === 'newBest';

@@ -40,7 +40,7 @@ export default function LiveMetrics({ run, isCompact }: LiveMetricsProps): React
         <LargeMetric
           variant={variant}
           align="left"
-          label={t('run.live.time')}
+          label={t('history.stats.time')}
           value={formatDuration(metrics.movingMs)}
         />
         <LargeMetric

@@ -24,9 +24,13 @@ export default memo(function LiveStatGrid({
     <StatGrid
       stats={[
         { label: t('run.live.pace'), value: pace, unit: paceUnit },
-        { label: t('run.live.averagePace'), value: averagePace, unit: paceUnit },
-        { label: t('run.live.heartRate'), value: heartRate, unit: t('run.live.heartRateUnit') },
-        { label: t('run.live.cadence'), value: cadence, unit: t('run.live.cadenceUnit') },
+        { label: t('history.stats.averagePace'), value: averagePace, unit: paceUnit },
+        {
+          label: t('run.live.heartRate'),
+          value: heartRate,
+          unit: t('history.stats.heartRateUnit'),
+        },
+        { label: t('history.stats.cadence'), value: cadence, unit: t('history.stats.cadenceUnit') },
       ]}
     />
   );

@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDraftRecovery } from '../../hooks/useDraftRecovery';
+import type { Draft } from '../../types/liveRun';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+import Dialog from '../common/Dialog';
+import DraftSummary from './DraftSummary';
+import LocationExplainer from './LocationExplainer';
+
+interface DraftDialogProps {
+  draft: Draft;
+}
+
+/**
+ * The confirmation replaces the content of the same modal. Nested modals would close together
+ * after DISCARD, and iOS can ignore a dismissal while another is in progress.
+ */
+export default function DraftDialog({ draft }: DraftDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { failure, resumeDraft, saveDraft, discardDraft } = useDraftRecovery(draft);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeConfirmation = (): void => setIsConfirming(false);
+
+  const choices = isConfirming
+    ? [
+        { label: t('run.discard.confirm'), onPress: discardDraft },
+        { label: t('common.cancel'), onPress: closeConfirmation },
+      ]
+    : [
+        { label: t('run.resume'), onPress: resumeDraft },
+        { label: t('run.save'), onPress: saveDraft },
+        { label: t('run.discard.action'), onPress: () => setIsConfirming(true) },
+      ];
+
+  return (
+    <Dialog
+      visible
+      title={t(isConfirming ? 'run.discard.title' : 'run.recovery.title')}
+      message={isConfirming ? t('run.discard.message') : undefined}
+      onDismiss={closeConfirmation}
+    >
+      <DraftSummary draft={draft} />
+      {failure?.kind === 'access' && !isConfirming && <LocationExplainer access={failure.access} />}
+      {failure?.kind === 'error' && (
+        <Banner variant="accent" icon="warning" message={failure.message} />
+      )}
+      {choices.map(({ label, onPress }, index) => (
+        <Button
+          key={label}
+          variant={index === 0 ? 'primary' : 'secondary'}
+          label={label}
+          accessibilityLabel={label}
+          onPress={onPress}
+        />
+      ))}
+    </Dialog>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useBackGuard } from '../../hooks/useBackGuard';
+import { useFinishStore, useToastStore } from '../../hooks/useStores';
+import { isValidName } from '../../utils/names';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+import ButtonRow from '../common/ButtonRow';
+import ConfirmDialog from '../common/ConfirmDialog';
+import RouteNameField from '../routes/RouteNameField';
+
+interface SaveFormProps {
+  needsRouteName: boolean;
+}
+
+/** Belongs in a Screen's footer, which keeps the name and SAVE above the keyboard. */
+export default function SaveForm({ needsRouteName }: SaveFormProps): ReactElement {
+  const { t } = useTranslation();
+  const hasSaveFailed = useFinishStore((state) => state.hasSaveFailed);
+  const saveRun = useFinishStore((state) => state.saveRun);
+  const discardRun = useFinishStore((state) => state.discardRun);
+  const showError = useToastStore((state) => state.showError);
+  const [routeName, setRouteName] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useBackGuard(routeName !== '', t('run.finish.saveFirst'));
+
+  async function submitForm(): Promise<void> {
+    setIsSubmitted(true);
+    if (needsRouteName && !isValidName(routeName)) return;
+    Keyboard.dismiss();
+    await saveRun(needsRouteName ? routeName : undefined);
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    setIsConfirmingDiscard(false);
+    await discardRun().catch((error: unknown) => showError(t('run.discard.failed'), error));
+  }
+
+  return (
+    <>
+      {hasSaveFailed && (
+        <Banner
+          icon="warning"
+          message={t('run.finish.saveFailed')}
+          detail={t('run.finish.saveFailedDetail')}
+        />
+      )}
+      {needsRouteName && (
+        <RouteNameField value={routeName} onChangeText={setRouteName} isSubmitted={isSubmitted} />
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('run.discard.action')}
+          accessibilityLabel={t('run.discard.action')}
+          onPress={() => setIsConfirmingDiscard(true)}
+        />
+        <Button label={t('run.save')} accessibilityLabel={t('run.save')} onPress={submitForm} />
+      </ButtonRow>
+      <ConfirmDialog
+        visible={isConfirmingDiscard}
+        title={t('run.discard.title')}
+        message={t('run.discard.message')}
+        confirmLabel={t('run.discard.confirm')}
+        onConfirm={confirmDiscard}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { SIGNAL_GAP_MS } from '../engine/recording/gpsState';
+import type { GeoPoint } from '../types/geo';
+import { useRuntime } from './useRuntime';
+
+/** An error is only logged, because the caller already shows that there is no fix. */
+function useFixListener(isEnabled: boolean, onFix: (fix: GeoPoint) => void): void {
+  const { location, logError } = useRuntime();
+  const handleFix = useEffectEvent(onFix);
+
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const subscription = location.watchFixes((fix) => handleFix(fix), logError).catch(logError);
+    return () => void subscription.then((stopWatching) => stopWatching?.());
+  }, [isEnabled, location, logError]);
+}
+
+/** Returns the latest fix, or null once it is SIGNAL_GAP_MS old. */
+export function useRecentFix(isEnabled: boolean): GeoPoint | null {
+  const { clock } = useRuntime();
+  const [recentFix, setRecentFix] = useState<GeoPoint | null>(null);
+
+  useFixListener(isEnabled, (fix) => {
+    // The first fix can come from the system's cache.
+    if (clock.now() - fix.t < SIGNAL_GAP_MS) setRecentFix(fix);
+  });
+
+  useEffect(
+    () => (recentFix ? clock.setTimer(() => setRecentFix(null), SIGNAL_GAP_MS) : undefined),
+    [recentFix, clock],
+  );
+
+  return recentFix;
+}
+
+/** Returns the first fix that arrives while isEnabled. It never prompts for permission. */
+export function useFirstFix(isEnabled: boolean): GeoPoint | null {
+  const { location, logError } = useRuntime();
+  const [isGranted, setIsGranted] = useState(false);
+  const [firstFix, setFirstFix] = useState<GeoPoint | null>(null);
+
+  useEffect(() => {
+    location
+      .getPermissions()
+      .then(({ foreground }) => setIsGranted(foreground === 'granted'), logError);
+  }, [location, logError]);
+
+  useFixListener(isEnabled && isGranted && firstFix === null, (fix) =>
+    setFirstFix((previousFix) => previousFix ?? fix),
+  );
+
+  return firstFix;
+}

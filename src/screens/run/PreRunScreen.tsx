@@ -1,0 +1,98 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Banner from '../../components/common/Banner';
+import Screen from '../../components/common/Screen';
+import CoursePreview from '../../components/run/CoursePreview';
+import GhostPicker from '../../components/run/GhostPicker';
+import GpsCard from '../../components/run/GpsCard';
+import LocationExplainer from '../../components/run/LocationExplainer';
+import ModeCard from '../../components/run/ModeCard';
+import StartControls from '../../components/run/StartControls';
+import { classifyAccuracy } from '../../engine/recording/gpsState';
+import { useRecentFix } from '../../hooks/useForegroundFix';
+import { useLocationPermissions } from '../../hooks/useLocationPermissions';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useLibraryStore, useLiveRunStore, useToastStore } from '../../hooks/useStores';
+import type { RootScreenProps } from '../../types/navigation';
+import type { GhostChoice } from '../../types/race';
+import { createStackOverHome } from './stackOverHome';
+
+/** Opens Live run as soon as there is a run: after START, or at once if one was in progress. */
+function useLiveRunRedirect(): void {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const showToast = useToastStore((state) => state.showToast);
+  const hasRun = useLiveRunStore((state) => state.run !== null);
+  const [hadRunOnMount] = useState(hasRun);
+
+  useEffect(() => {
+    if (!hasRun) return;
+    if (hadRunOnMount) showToast(t('run.preRun.runInProgress'));
+    navigation.reset(createStackOverHome({ name: 'LiveRun' }));
+  }, [hasRun, hadRunOnMount, navigation, showToast, t]);
+}
+
+export default function PreRunScreen({
+  navigation,
+  route: { params },
+}: RootScreenProps<'PreRun'>): ReactElement {
+  const { t } = useTranslation();
+  const startRun = useLiveRunStore((state) => state.startRun);
+  const showError = useToastStore((state) => state.showError);
+  const route = useLibraryStore((state) =>
+    params.mode === 'ghost' ? state.routes.find(({ id }) => id === params.routeId) : undefined,
+  );
+  const [ghostChoice, setGhostChoice] = useState<GhostChoice>({ kind: 'best' });
+  const { permissions, requestBackgroundPermission } = useLocationPermissions();
+  const isGranted = permissions?.foreground === 'granted';
+  const fix = useRecentFix(isGranted);
+  useLiveRunRedirect();
+
+  const gpsState = fix ? classifyAccuracy(fix.accuracyM) : 'searching';
+  const isRouteMissing = params.mode === 'ghost' && !route;
+
+  async function handleStart(): Promise<void> {
+    try {
+      await startRun(params.mode === 'ghost' ? { ...params, ghostChoice } : params);
+    } catch (error) {
+      showError(t('run.preRun.startFailed'), error);
+    }
+  }
+
+  return (
+    <Screen
+      title={t(`run.modes.${params.mode}`)}
+      onBack={() => navigation.goBack()}
+      footer={
+        <StartControls
+          isBlocked={!isGranted || isRouteMissing}
+          hasGoodSignal={gpsState === 'good'}
+          onStart={handleStart}
+        />
+      }
+    >
+      {permissions && permissions.foreground !== 'granted' ? (
+        <LocationExplainer access={permissions.foreground} />
+      ) : (
+        <GpsCard gpsState={gpsState} fix={fix} />
+      )}
+      {isGranted && !permissions.isBackgroundGranted && (
+        <Banner
+          variant="accent"
+          icon="warning"
+          message={t('run.access.backgroundWarning')}
+          detail={t('run.access.backgroundAction')}
+          onPress={requestBackgroundPermission}
+        />
+      )}
+      {params.mode !== 'ghost' && <ModeCard mode={params.mode} />}
+      {isRouteMissing && <Banner icon="warning" message={t('routes.detail.missing')} />}
+      {route && (
+        <>
+          <GhostPicker route={route} choice={ghostChoice} onChoiceChange={setGhostChoice} />
+          <CoursePreview route={route} position={fix} />
+        </>
+      )}
+    </Screen>
+  );
+}
