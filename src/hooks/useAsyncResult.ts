@@ -1,31 +1,45 @@
 import { useEffect, useState } from 'react';
 import { useRuntime } from './useRuntime';
 
-export type AsyncResult<Value> =
-  { status: 'loading' | 'failed'; value: null } | { status: 'loaded'; value: Value };
-
 type Loader<Value> = () => Promise<Value>;
+
+interface Outcome<Value> {
+  /** Null while loading, and after a failure. */
+  value: Value | null;
+  hasFailed: boolean;
+}
+
+interface AsyncResult<Value> extends Outcome<Value> {
+  reload: () => void;
+}
 
 /** Calls load whenever its identity changes, and logs a rejection. A stale result is dropped. */
 export function useAsyncResult<Value>(load: Loader<Value>): AsyncResult<Value> {
   const { logError } = useRuntime();
-  const [settled, setSettled] = useState<{ load: Loader<Value>; result: AsyncResult<Value> }>();
+  const [lastOutcome, setLastOutcome] = useState<Outcome<Value> & { load: Loader<Value> }>();
+  const outcome = lastOutcome?.load === load ? lastOutcome : undefined;
+  const isSettled = outcome !== undefined;
 
   useEffect(() => {
+    if (isSettled) return undefined;
     let isCurrent = true;
     load().then(
       (value) => {
-        if (isCurrent) setSettled({ load, result: { status: 'loaded', value } });
+        if (isCurrent) setLastOutcome({ load, value, hasFailed: false });
       },
       (error: unknown) => {
         logError(error);
-        if (isCurrent) setSettled({ load, result: { status: 'failed', value: null } });
+        if (isCurrent) setLastOutcome({ load, value: null, hasFailed: true });
       },
     );
     return () => {
       isCurrent = false;
     };
-  }, [load, logError]);
+  }, [isSettled, load, logError]);
 
-  return settled?.load === load ? settled.result : { status: 'loading', value: null };
+  return {
+    value: outcome?.value ?? null,
+    hasFailed: outcome?.hasFailed ?? false,
+    reload: () => setLastOutcome(undefined),
+  };
 }

@@ -1,5 +1,4 @@
 export const history = {
-  title: 'HISTORY',
   filter: 'Filter runs',
   filters: { all: 'ALL', free: 'FREE', ghost: 'GHOST', build: 'BUILD' },
   empty: {
@@ -15,8 +14,8 @@ export const history = {
     build: 'START A BUILD',
   },
   modes: { free: 'FREE RUN', ghost: 'GHOST RACE', build: 'ROUTE BUILD' },
-  monthTotals_one: '{{count}} RUN · {{distance}} · {{time}}',
-  monthTotals_other: '{{count}} RUNS · {{distance}} · {{time}}',
+  runCount_one: '{{count}} RUN',
+  runCount_other: '{{count}} RUNS',
   stats: {
     distance: 'DISTANCE',
     course: 'COURSE',
@@ -60,7 +59,6 @@ export const history = {
   },
   splits: {
     title: 'SPLITS',
-    paceColumn: 'PACE{{unit}}',
     fastest: 'FASTEST',
     summary: 'Split {{number}}: {{distance}} in {{time}}, {{pace}}',
   },

@@ -1,5 +1,4 @@
 export const routes = {
-  title: 'ROUTES',
   empty: 'NO ROUTES – BUILD ONE',
   build: 'BUILD ROUTE',
   map: 'Map of {{name}}',
@@ -15,6 +14,7 @@ export const routes = {
   detail: {
     title: 'ROUTE',
     missing: 'THIS ROUTE HAS BEEN DELETED',
+    bestTime: 'BEST TIME',
     length: 'LENGTH',
     race: 'RACE',
     rename: 'RENAME',
@@ -24,6 +24,7 @@ export const routes = {
   },
   attempts: {
     title: 'ATTEMPTS',
+    listTitle: 'ALL ATTEMPTS',
     empty: 'RACE THIS ROUTE TO SET ITS FIRST TIME',
     best: 'BEST',
     tied: 'TIED',
@@ -36,12 +37,10 @@ export const routes = {
   offers: {
     title: 'ROUTE MATCH',
     searching: 'SEARCHING',
-    question_one: '{{count}} RUN COMPLETES A ROUTE. COUNT IT AS AN ATTEMPT?',
-    question_other: '{{count}} RUNS COMPLETE A ROUTE. COUNT THEM AS ATTEMPTS?',
-    done_one: 'COUNTED AS AN ATTEMPT',
-    done_other: '{{count}} RUNS COUNTED AS ATTEMPTS',
+    message_one: 'THIS RUN COMPLETES THE ROUTE AND CAN COUNT AS AN ATTEMPT',
+    message_other: 'THESE {{count}} RUNS COMPLETE A ROUTE AND CAN COUNT AS ATTEMPTS',
+    actionLabel: '{{action}} {{time}} on {{date}} as an attempt of {{name}}',
     count: 'COUNT',
-    countLabel: 'Count {{time}} on {{date}} as an attempt of {{name}}',
     counted: 'COUNTED',
     countAll: 'COUNT ALL',
     nextPage: 'MORE {{page}}/{{pageCount}}',

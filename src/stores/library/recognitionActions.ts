@@ -51,6 +51,8 @@ export function createRecognitionActions(context: LibraryContext): RecognitionAc
     const recordingKey = `${summary.id}/${summary.sampleSource}`;
     let run: Run | undefined;
     for (const route of routes) {
+      // A new route is stored just before its source run is linked to it.
+      if (route.sourceRunId === summary.id) continue;
       const cache = getOfferCache(route);
       let offer = cache.get(recordingKey);
       if (offer === undefined && mayCompleteRoute(summary, route)) {

@@ -1,0 +1,63 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { decodeOutline } from '../../engine/geo/outline';
+import { computePaceSPerKm } from '../../engine/stats/pace';
+import { useUnits } from '../../hooks/useProfile';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useSavedRoute } from '../../hooks/useSavedRoute';
+import { SPACING } from '../../theme/spacing';
+import type { RunSummary } from '../../types/run';
+import { formatDistanceWithUnit, formatDuration, formatPaceWithUnit } from '../../utils/format';
+import { formatRunDate, formatRunTime } from '../../utils/formatDate';
+import LabelRow from '../common/LabelRow';
+import PixelText from '../common/PixelText';
+import PressableCard from '../common/PressableCard';
+import TrailThumbnail from '../map/TrailThumbnail';
+import PixelIcon from '../sprites/PixelIcon';
+import { getRunTitle } from './runTitle';
+
+interface RunRowProps {
+  run: RunSummary;
+}
+
+export default memo(function RunRow({ run }: RunRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const units = useUnits();
+  const route = useSavedRoute(run.routeId);
+  const trail = useMemo(() => decodeOutline(run.outline), [run.outline]);
+  const isBest = route?.bestRunId === run.id;
+  const title = getRunTitle(run, route);
+  const date = `${formatRunDate(run, 'dayMonth')} · ${formatRunTime(run)}`;
+  const figures = [
+    formatDistanceWithUnit(run.distanceM, units),
+    formatDuration(run.movingMs),
+    formatPaceWithUnit(computePaceSPerKm(run.movingMs, run.distanceM), units),
+  ];
+  const summaryParts = [title, date, ...figures, isBest && t('routes.attempts.best')];
+
+  return (
+    <PressableCard
+      accessibilityLabel={summaryParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
+      thumbnail={<TrailThumbnail trail={trail} />}
+    >
+      <View style={styles.titleRow}>
+        <PixelText numberOfLines={2} style={styles.title}>
+          {title}
+        </PixelText>
+        {isBest && <PixelIcon name="star" />}
+      </View>
+      <PixelText variant="label" color="muted">
+        {date}
+      </PixelText>
+      <LabelRow labels={figures} color="default" />
+    </PressableCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  title: { flex: 1 },
+});

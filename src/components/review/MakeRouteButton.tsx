@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLibraryStore, useToastStore } from '../../hooks/useStores';
+import type { RunSummary } from '../../types/run';
+import Button from '../common/Button';
+import RouteNameDialog from '../routes/RouteNameDialog';
+
+interface MakeRouteButtonProps {
+  run: RunSummary;
+}
+
+export default function MakeRouteButton({ run }: MakeRouteButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const createRouteFromRun = useLibraryStore((state) => state.createRouteFromRun);
+  const showToast = useToastStore((state) => state.showToast);
+  const [isNaming, setIsNaming] = useState(false);
+  const label = t('history.detail.makeRoute');
+
+  async function makeRoute(name: string): Promise<void> {
+    const route = await createRouteFromRun(run.id, name);
+    showToast(t(route ? 'history.detail.routeMade' : 'history.detail.routeTooShort'));
+  }
+
+  return (
+    <>
+      <Button label={label} accessibilityLabel={label} onPress={() => setIsNaming(true)} />
+      {isNaming && (
+        <RouteNameDialog
+          title={label}
+          initialName={run.name ?? ''}
+          onSave={makeRoute}
+          onClose={() => setIsNaming(false)}
+        />
+      )}
+    </>
+  );
+}

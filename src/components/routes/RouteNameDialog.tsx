@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useRuntime } from '../../hooks/useRuntime';
+import { isValidName } from '../../utils/names';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+import ButtonRow from '../common/ButtonRow';
+import Dialog from '../common/Dialog';
+import RouteNameField from './RouteNameField';
+
+interface RouteNameDialogProps {
+  title: string;
+  initialName: string;
+  /** Receives a valid name. When it rejects, the dialog stays open and shows the failure. */
+  onSave: (name: string) => Promise<void>;
+  onClose: () => void;
+}
+
+/** Visible while mounted. */
+export default function RouteNameDialog({
+  title,
+  initialName,
+  onSave,
+  onClose,
+}: RouteNameDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { logError } = useRuntime();
+  const [name, setName] = useState(initialName);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+
+  const submitName = useExclusiveAction(async () => {
+    setIsSubmitted(true);
+    setHasSaveFailed(false);
+    if (!isValidName(name)) return;
+    try {
+      await onSave(name);
+      onClose();
+    } catch (error) {
+      logError(error);
+      setHasSaveFailed(true);
+    }
+  });
+
+  // Only CANCEL discards typed text. Android's back button also closes the keyboard.
+  const handleDismiss = name === initialName ? onClose : undefined;
+
+  return (
+    <Dialog visible title={title} onDismiss={handleDismiss}>
+      <RouteNameField
+        autoFocus
+        value={name}
+        isSubmitted={isSubmitted}
+        onChangeText={setName}
+        onSubmitEditing={() => void submitName()}
+      />
+      {hasSaveFailed && <Banner icon="warning" message={t('history.notSaved')} />}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          accessibilityLabel={t('common.cancel')}
+          onPress={onClose}
+        />
+        <Button
+          label={t('routes.name.save')}
+          accessibilityLabel={t('routes.name.save')}
+          onPress={submitName}
+        />
+      </ButtonRow>
+    </Dialog>
+  );
+}

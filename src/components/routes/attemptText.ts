@@ -1,0 +1,25 @@
+import { t } from '../../i18n';
+import type { Route } from '../../types/route';
+import type { RunSummary } from '../../types/run';
+import { formatDuration, formatPercent } from '../../utils/format';
+import { isTie } from '../review/raceResultText';
+
+interface AttemptText {
+  time: string;
+  comparison: string;
+}
+
+/** Describes an attempt against the current best of its route. */
+export function describeAttempt(run: RunSummary, route: Route): AttemptText {
+  if (run.raceMs === null || route.bestMs === null) {
+    return {
+      time: t('history.result.incomplete'),
+      comparison: t('routes.attempts.progress', { progress: formatPercent(run.courseProgress) }),
+    };
+  }
+  const time = formatDuration(run.raceMs);
+  if (run.id === route.bestRunId) return { time, comparison: t('routes.attempts.best') };
+  const gapMs = route.bestMs - run.raceMs;
+  if (isTie(gapMs)) return { time, comparison: t('routes.attempts.tied') };
+  return { time, comparison: t('routes.attempts.slower', { gap: formatDuration(gapMs) }) };
+}

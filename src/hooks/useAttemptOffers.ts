@@ -1,0 +1,51 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { AttemptOffer } from '../engine/history/attemptOffers';
+import type { RouteRecord } from '../types/route';
+import type { RunSummary } from '../types/run';
+import { useLibraryStore } from './useStores';
+
+export interface OfferItem {
+  offer: AttemptOffer;
+  run: RunSummary;
+  routeName: string;
+  isAccepted: boolean;
+}
+
+interface OfferSearchState {
+  /** Newest run first. An accepted offer stays listed, so that no other moves under a double tap. */
+  items: OfferItem[];
+  isSearching: boolean;
+}
+
+/** Searches again whenever the identity of runs or routes changes, and stops on unmount. */
+export function useAttemptOffers(
+  runs: readonly RunSummary[],
+  routes: readonly RouteRecord[],
+): OfferSearchState {
+  const findAttemptOffers = useLibraryStore((state) => state.findAttemptOffers);
+  const savedRuns = useLibraryStore((state) => state.runs);
+  const search = useMemo(() => ({ runs, routes }), [runs, routes]);
+  const [completedSearch, setCompletedSearch] = useState<typeof search>();
+  const [offersByRunId, setOffersByRunId] = useState<Partial<Record<string, AttemptOffer>>>({});
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const addOffer = (offer: AttemptOffer): void =>
+      setOffersByRunId((offers) =>
+        offers[offer.runId] === offer ? offers : { ...offers, [offer.runId]: offer },
+      );
+    void findAttemptOffers({ ...search, signal, onOffer: addOffer }).then(() => {
+      if (!signal.aborted) setCompletedSearch(search);
+    });
+    return () => controller.abort();
+  }, [findAttemptOffers, search]);
+
+  const items = savedRuns.flatMap((run) => {
+    const offer = offersByRunId[run.id];
+    const route = offer && routes.find(({ id }) => id === offer.routeId);
+    if (!route || (run.routeId !== null && run.routeId !== route.id)) return [];
+    return { offer, run, routeName: route.name, isAccepted: run.routeId !== null };
+  });
+  return { items, isSearching: completedSearch !== search };
+}

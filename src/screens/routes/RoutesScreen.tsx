@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import Button from '../../components/common/Button';
+import EmptyState from '../../components/common/EmptyState';
+import { LIST_PROPS } from '../../components/common/listProps';
+import Screen from '../../components/common/Screen';
+import RouteCard from '../../components/routes/RouteCard';
+import { useOpenPreRun } from '../../hooks/useOpenPreRun';
+import { useLibraryStore } from '../../hooks/useStores';
+import type { TabScreenProps } from '../../types/navigation';
+
+/** In screen heights. Each mounted card can hold a native map. */
+const LIST_WINDOW_SIZE = 3;
+
+export default function RoutesScreen({ navigation }: TabScreenProps<'Routes'>): ReactElement {
+  const { t } = useTranslation();
+  const openPreRun = useOpenPreRun();
+  const routes = useLibraryStore((state) => state.routes);
+
+  return (
+    <Screen
+      title={t('app.tabs.routes')}
+      scrollable={false}
+      footer={
+        <Button
+          label={t('routes.build')}
+          accessibilityLabel={t('routes.build')}
+          onPress={() => openPreRun('build')}
+        />
+      }
+    >
+      <FlatList
+        {...LIST_PROPS}
+        data={routes}
+        windowSize={LIST_WINDOW_SIZE}
+        renderItem={({ item }) => (
+          <RouteCard
+            route={item}
+            onPress={() => navigation.navigate('RouteDetail', { routeId: item.id })}
+          />
+        )}
+        ListEmptyComponent={<EmptyState message={t('routes.empty')} />}
+      />
+    </Screen>
+  );
+}
