@@ -1,0 +1,3 @@
+import type { WatchLink } from '../WatchLink';
+
+export declare const nativeWatchLink: WatchLink;

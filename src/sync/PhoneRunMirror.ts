@@ -1,0 +1,114 @@
+import { isRunActive } from '../recorder/RunRecorder';
+import type { LiveRun, RunCommand, RunPlan, RunStatus } from '../types/liveRun';
+import { createTimestamp } from '../utils/timestamps';
+import { withTimeout } from '../utils/withTimeout';
+import { LiveSession } from './LiveSession';
+import type { ToPhone, ToWatch } from './messages';
+import type { SyncContext } from './SyncContext';
+
+const START_INTERVAL_MS = 3000;
+const LAUNCH_TIMEOUT_MS = 15_000;
+
+/** The command that brings the watch to each status. Each device auto-pauses by itself. */
+const COMMANDS_BY_STATUS: Record<RunStatus, RunCommand> = {
+  recording: 'resume',
+  autoPaused: 'resume',
+  paused: 'pause',
+  finishing: 'finish',
+};
+
+type RunEnd = ToWatch<'liveEnd'>['payload'];
+
+/** Makes the watch record the phone's run too, and exchanges commands and sensor readings. */
+export class PhoneRunMirror {
+  private session: LiveSession | null = null;
+  private hasWatchEnded = false;
+  private startSentAtMs = -Infinity;
+  private lastEnd: { runId: string; end: RunEnd } | null = null;
+
+  constructor(private readonly context: SyncContext) {
+    context.recorder.addListener((run, previousRun) => {
+      if (run && context.sender.hasPeer()) this.handleRunUpdate(run);
+      else if (!run && previousRun && this.session) this.closeSession(previousRun);
+    });
+  }
+
+  async handleTick(tick: ToPhone<'liveTick'>): Promise<void> {
+    const { recorder, sensorCache } = this.context;
+    if (this.session?.runId !== tick.entityId) return this.repeatEnd(tick.entityId);
+    if (this.hasWatchEnded || this.session.isTickObsolete(tick)) return;
+
+    sensorCache.setReading('hr', 'watch', tick.payload.sensors.hr);
+    sensorCache.setReading('cadence', 'watch', tick.payload.sensors.cadence);
+    const command = this.session.acceptTick(tick);
+    this.setLinkLost(false);
+    if (command) await recorder.applyCommand(command);
+  }
+
+  /** The watch saved or discarded its copy, so its silence is not a lost link. */
+  handleWatchEnd(runId: string): void {
+    if (this.session?.runId !== runId) return;
+    this.hasWatchEnded = true;
+    this.setLinkLost(false);
+  }
+
+  private handleRunUpdate(run: LiveRun): void {
+    if (this.hasWatchEnded) return;
+    const session = (this.session ??= this.openSession(run));
+    if (!session.hasWatchJoined() && isRunActive(run)) this.sendStartIfDue(run.plan);
+    const command = COMMANDS_BY_STATUS[run.metrics.status];
+    if (command !== session.lastCommand?.command) session.issueCommand(command);
+    this.setLinkLost(session.isLinkLost());
+  }
+
+  private openSession(run: LiveRun): LiveSession {
+    const { watchLink, clock, logError } = this.context;
+    if (isRunActive(run)) {
+      withTimeout(watchLink.launchWatchApp(), LAUNCH_TIMEOUT_MS, clock).catch(logError);
+    }
+    this.startSentAtMs = -Infinity;
+    return new LiveSession(run.plan.runId, this.context);
+  }
+
+  private closeSession({ plan: { runId }, metrics: { movingMs } }: LiveRun): void {
+    const isSaved = this.context.finishStore.getState().savedRunId === runId;
+    this.session = null;
+    this.hasWatchEnded = false;
+    this.setLinkLost(false);
+    this.lastEnd = { runId, end: { outcome: isSaved ? 'saved' : 'discarded', movingMs } };
+    this.sendEnd(runId, this.lastEnd.end);
+  }
+
+  private sendStartIfDue({ runId, autoPause, race }: RunPlan): void {
+    const nowMs = this.context.clock.now();
+    if (Math.abs(nowMs - this.startSentAtMs) < START_INTERVAL_MS) return;
+    this.startSentAtMs = nowMs;
+    this.context.sender.sendLive({
+      type: 'liveStart',
+      entityId: runId,
+      updatedAt: createTimestamp(nowMs),
+      payload: {
+        autoPause,
+        race: race && { routeId: race.route.id, ghost: race.ghost, bestMs: race.bestMs },
+      },
+    });
+  }
+
+  /** A run that is neither saved nor just discarded can be a Draft, so the watch keeps recording. */
+  private repeatEnd(runId: string): void {
+    if (this.lastEnd?.runId === runId) return this.sendEnd(runId, this.lastEnd.end);
+    const savedRun = this.context.database.runs.findRecord(runId);
+    if (savedRun) this.sendEnd(runId, { outcome: 'saved', movingMs: savedRun.movingMs });
+  }
+
+  private sendEnd(entityId: string, payload: RunEnd): void {
+    const updatedAt = createTimestamp(this.context.clock.now());
+    this.context.sender.sendLive({ type: 'liveEnd', entityId, updatedAt, payload });
+  }
+
+  private setLinkLost(isMirrorLinkLost: boolean): void {
+    const { syncStore } = this.context;
+    if (syncStore.getState().isMirrorLinkLost === isMirrorLinkLost) return;
+    syncStore.setState({ isMirrorLinkLost });
+  }
+}

@@ -1,0 +1,93 @@
+import type { WatchStatus } from '../services/watchLink/WatchLink';
+import { createSyncStore, type SyncStore } from '../stores/syncStore';
+import { createWatchRunStore, type WatchRunStore } from '../stores/watchRunStore';
+import {
+  decodeMessage,
+  type MessageToPhone,
+  messageToPhoneSchema,
+  type MessageToWatch,
+} from './messages';
+import { MessageSender } from './MessageSender';
+import { Outbox } from './Outbox';
+import { PhoneRunMirror } from './PhoneRunMirror';
+import { RunInbox } from './RunInbox';
+import type { SyncDependencies } from './SyncContext';
+
+export interface WatchSync {
+  syncStore: SyncStore;
+  watchRunStore: WatchRunStore;
+  /** Call it once the library is loaded: an empty library would be synced as deletions. */
+  connectWatch: () => Promise<void>;
+  /** Call it once the profile has its new dataDeletedAt. */
+  deleteWatchData: () => Promise<void>;
+}
+
+/** The phone's side of docs/watch-protocol.md. */
+export function createWatchSync(dependencies: SyncDependencies): WatchSync {
+  const { watchLink, libraryStore, profileStore, logError } = dependencies;
+  const sender = new MessageSender<MessageToWatch>(watchLink, logError);
+  const syncStore = createSyncStore();
+  const context = { ...dependencies, sender, syncStore };
+  const outbox = new Outbox(context);
+  const inbox = new RunInbox(context, outbox);
+  const mirror = new PhoneRunMirror(context);
+  const watchRunStore = createWatchRunStore(context);
+
+  function handleWatchEnd(runId: string): void {
+    mirror.handleWatchEnd(runId);
+    watchRunStore.getState().handleWatchEnd(runId);
+  }
+
+  async function handleMessage(message: MessageToPhone): Promise<void> {
+    switch (message.type) {
+      case 'hello':
+        return outbox.handleHello(message);
+      case 'ack':
+        await outbox.handleAck(message);
+        return inbox.sendDeferredAcks();
+      case 'runUpsert':
+        handleWatchEnd(message.entityId);
+        return inbox.handleRun(message);
+      case 'liveTick':
+        return message.payload.originDevice === 'phone'
+          ? mirror.handleTick(message)
+          : watchRunStore.getState().handleTick(message);
+      case 'liveEnd':
+        return handleWatchEnd(message.entityId);
+    }
+  }
+
+  /** A message that is invalid or cannot be stored gets no ack, so the watch keeps it. */
+  async function receiveMessage(json: string): Promise<void> {
+    try {
+      await handleMessage(decodeMessage(json, messageToPhoneSchema));
+    } catch (error) {
+      logError(error);
+    }
+  }
+
+  function handleStatus(status: WatchStatus): void {
+    if (status === sender.status) return;
+    sender.status = status;
+    syncStore.setState({ status });
+    outbox.handleStatusChange().catch(logError);
+  }
+
+  function handleDataChange(): void {
+    if (sender.hasPeer()) outbox.flushChanges().catch(logError);
+  }
+
+  libraryStore.subscribe(handleDataChange);
+  profileStore.subscribe(handleDataChange);
+  return {
+    syncStore,
+    watchRunStore,
+    connectWatch: () =>
+      watchLink.connect({ onStatus: handleStatus, onMessage: receiveMessage, onError: logError }),
+    deleteWatchData: async () => {
+      watchLink.deleteFiles();
+      // A run can arrive after the records were deleted and before dataDeletedAt was stored.
+      if (sender.hasPeer()) await libraryStore.getState().deleteAllRecords();
+    },
+  };
+}

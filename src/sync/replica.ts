@@ -1,0 +1,67 @@
+import type { LibraryState } from '../stores/libraryStore';
+import type { Profile } from '../types/profile';
+import type { GhostReference } from '../types/race';
+import type { Route } from '../types/route';
+import type { RunSummary } from '../types/run';
+import type { MessageHeader, MessageToWatch } from './messages';
+import { profilePayloadSchema, recentRunPayloadSchema } from './payloads';
+
+export const PROFILE_ENTITY_ID = 'profile';
+export const RECENT_RUN_COUNT = 10;
+
+/** A record that the watch should have a copy of. */
+export interface ReplicaEntity {
+  /** Changes whenever the message would, and costs no sample read. */
+  fingerprint: string;
+  createMessage: (header: MessageHeader) => MessageToWatch | Promise<MessageToWatch>;
+}
+
+/** Entities by id. */
+export type Replica = ReadonlyMap<string, ReplicaEntity>;
+
+function describeProfile(profile: Profile, syncedSince: string): ReplicaEntity {
+  const payload = profilePayloadSchema.parse({ ...profile, syncedSince });
+  return {
+    fingerprint: JSON.stringify(payload),
+    createMessage: (header) => ({ type: 'profileUpsert', ...header, payload }),
+  };
+}
+
+function describeRoute(routeWithBest: Route, library: LibraryState): ReplicaEntity {
+  const { id, name, points, lengthM, createdAt, sourceRunId, updatedAt } = routeWithBest;
+  const route = { id, name, points, lengthM, createdAt, sourceRunId, updatedAt };
+  const { bestRunId, bestMs } = routeWithBest;
+  const best: GhostReference | null =
+    bestMs === null ? null : { kind: 'best', runId: bestRunId, raceMs: bestMs };
+  return {
+    fingerprint: `${updatedAt} ${bestRunId} ${bestMs}`,
+    createMessage: async (header) => {
+      const race = await library.loadRacePlan(id, best);
+      return { type: 'routeUpsert', ...header, payload: { route, ghost: race?.ghost ?? null } };
+    },
+  };
+}
+
+function describeRun(run: RunSummary): ReplicaEntity {
+  return {
+    // Deleting a route unlinks its runs without changing their updatedAt.
+    fingerprint: `${run.updatedAt} ${run.routeId}`,
+    createMessage: (header) => ({
+      type: 'runUpsert',
+      ...header,
+      payload: recentRunPayloadSchema.parse(run),
+    }),
+  };
+}
+
+/** Returns everything that the watch should hold. Its size does not grow with the run count. */
+export function describeReplica(
+  library: LibraryState,
+  profile: Profile,
+  syncedSince: string,
+): Replica {
+  const replica = new Map([[PROFILE_ENTITY_ID, describeProfile(profile, syncedSince)]]);
+  for (const route of library.routes) replica.set(route.id, describeRoute(route, library));
+  for (const run of library.runs.slice(0, RECENT_RUN_COUNT)) replica.set(run.id, describeRun(run));
+  return replica;
+}
