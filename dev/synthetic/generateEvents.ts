@@ -65,3 +65,8 @@ export function generateEvents(script: RunScript, options: SignalOptions = {}): 
   events.sort((left, right) => left.t - right.t);
   return [...events, { t: startMs + script.getDurationMs(), command: 'finish' }];
 }
+
+/** The events as a clock that is shiftMs ahead would stamp them. */
+export function shiftEvents(events: readonly RunEvent[], shiftMs: number): RunEvent[] {
+  return events.map((event) => ({ ...event, t: event.t + shiftMs }));
+}

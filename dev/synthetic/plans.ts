@@ -2,14 +2,18 @@ import { createGhostTimeline } from '../../src/engine/race/ghostTimeline';
 import { createRouteGeometry } from '../../src/engine/race/routeGeometry';
 import { applyEvent, type RunEvent } from '../../src/engine/replayEvents';
 import { RunEngine } from '../../src/engine/RunEngine';
-import type { RunPlan } from '../../src/types/liveRun';
+import type { RunCheckpoint, RunPlan } from '../../src/types/liveRun';
 import type { RacePlan } from '../../src/types/race';
 import type { RouteRecord } from '../../src/types/route';
 import type { Run } from '../../src/types/run';
-import { DEFAULT_START_MS } from './generateEvents';
+import type { CoursePath } from './courses';
+import { DEFAULT_START_MS, generateEvents } from './generateEvents';
+import { RunScript } from './RunScript';
 
 const RUN_ID = '00000000-0000-4000-8000-000000000001';
 const ROUTE_ID = '00000000-0000-4000-8000-000000000002';
+/** 5:00 per kilometre. */
+const GHOST_SPEED_MPS = 10 / 3;
 
 /** A free run from DEFAULT_START_MS, or a ghost race when `race` is given. */
 export function createRunPlan(overrides: Partial<RunPlan> = {}): RunPlan {
@@ -54,4 +58,16 @@ export function createRacePlan(sourceRun: Run): RacePlan {
     ghost: { kind: 'best', runId: id, raceMs: movingMs, timeline },
     bestMs: movingMs,
   };
+}
+
+/** A race on `course` against a ghost at an even 5:00 per kilometre. */
+export function createCourseRacePlan(course: CoursePath): RacePlan {
+  const events = generateEvents(new RunScript(...course[0]).followPath(course, GHOST_SPEED_MPS));
+  return createRacePlan(recordRun(createRunPlan({ mode: 'build' }), events));
+}
+
+/** What a draft flush at timeMs would store. */
+export function createCheckpoint(engine: RunEngine, timeMs: number): RunCheckpoint {
+  const { movingMs } = engine.getMetrics(timeMs);
+  return { samples: engine.samples, movingMs, lastFlushAt: new Date(timeMs).toISOString() };
 }

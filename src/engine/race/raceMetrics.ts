@@ -24,16 +24,19 @@ function computeLiveTimes(
   movingMs: number,
 ): RaceTimes {
   const sampleRaceMs = timer.getRaceMs(tracker.movingMs, timer.skippedM);
+  const runDistanceM = timer.getRunDistanceM();
   let gapMs: number | null = null;
   let projectedMs =
     sampleRaceMs + (tracker.course.lengthM - timer.progressM) * timer.getPaceMsPerM();
   if (ghost !== null) {
-    const ghostMs = Math.round(interpolateGhostTimeMs(ghost.timeline, timer.progressM));
+    // Until there is a pace to charge it at, a late start is not a lead.
+    const progressM = runDistanceM > 0 ? timer.progressM : 0;
+    const ghostMs = Math.round(interpolateGhostTimeMs(ghost.timeline, progressM));
     gapMs = ghostMs - sampleRaceMs;
     // Scaling the ghost's time allows for the hills that are still to come.
     if (ghostMs > 0) projectedMs = (ghost.raceMs * sampleRaceMs) / ghostMs;
   }
-  const canProject = timer.getRunDistanceM() >= MIN_PROJECTION_DISTANCE_M;
+  const canProject = runDistanceM >= MIN_PROJECTION_DISTANCE_M;
   return {
     raceMs: timer.getRaceMs(movingMs, timer.skippedM),
     gapMs,

@@ -1,0 +1,78 @@
+import { createLine } from '../../../dev/synthetic/courses';
+import {
+  DEFAULT_START_MS,
+  generateEvents,
+  generateFixes,
+} from '../../../dev/synthetic/generateEvents';
+import {
+  createCheckpoint,
+  createCourseRacePlan,
+  createRunPlan,
+} from '../../../dev/synthetic/plans';
+import { RunScript } from '../../../dev/synthetic/RunScript';
+import { RunEngine } from '../RunEngine';
+import { expectWithin, replayEvents } from './engineTestKit';
+
+const formatTime = (elapsedMs) => new Date(DEFAULT_START_MS + elapsedMs).toISOString();
+
+test('builds a run that has no samples', () => {
+  const { run } = replayEvents([{ t: DEFAULT_START_MS + 60_000, command: 'finish' }]);
+  expect(run).toMatchObject({
+    movingMs: 60_000,
+    distanceM: 0,
+    elevGainM: 0,
+    avgHr: null,
+    outline: { polylines: [] },
+    routeId: null,
+    result: null,
+    healthStatus: 'none',
+    endedAt: formatTime(60_000),
+    updatedAt: formatTime(60_000),
+  });
+});
+
+test('getMetrics changes no state', () => {
+  const events = generateEvents(new RunScript().moveTo(400, 0));
+  const { engine } = replayEvents(events.slice(0, 50));
+  engine.getMetrics(DEFAULT_START_MS + 3_600_000);
+  expect(replayEvents(events.slice(50), engine).run).toEqual(replayEvents(events).run);
+});
+
+describe('restore', () => {
+  /** Crashes 100.5 s and 400 m into a 1 km race. */
+  function restoreRace() {
+    const engine = new RunEngine(createRunPlan({ race: createCourseRacePlan(createLine(1000)) }));
+    replayEvents(generateFixes(new RunScript().moveTo(400, 0)), engine);
+    return RunEngine.restore(engine.plan, createCheckpoint(engine, DEFAULT_START_MS + 100_500));
+  }
+
+  test('is paused with the same progress and gap', () => {
+    const metrics = restoreRace().getMetrics(DEFAULT_START_MS + 900_000);
+    expect(metrics).toMatchObject({ status: 'paused', movingMs: 100_500, gpsState: 'searching' });
+    expectWithin(metrics.race.progressM, 400, 0.1);
+    expectWithin(metrics.race.gapMs, 20_000, 20);
+  });
+
+  test('followed by FINISH ends the run at the last flush', () => {
+    const { run } = replayEvents(
+      [{ t: DEFAULT_START_MS + 100_500, command: 'finish' }],
+      restoreRace(),
+    );
+    expect(run).toMatchObject({
+      endedAt: formatTime(100_500),
+      movingMs: 100_500,
+      incompleteReason: 'notFinished',
+    });
+    expect(run.samples).toHaveLength(101);
+  });
+
+  test('followed by RESUME charges the distance that was covered in between', () => {
+    const script = new RunScript(460, 0).sendCommand('resume').moveTo(1000, 0);
+    const { run } = replayEvents(
+      generateEvents(script, { startMs: DEFAULT_START_MS + 160_000 }),
+      restoreRace(),
+    );
+    expectWithin(run.distanceM, 936, 0.1);
+    expectWithin(run.raceMs, 250_000, 200);
+  });
+});

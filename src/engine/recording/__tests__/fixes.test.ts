@@ -1,0 +1,119 @@
+import {
+  DEFAULT_ORIGIN,
+  DEFAULT_START_MS,
+  generateFixes,
+} from '../../../../dev/synthetic/generateEvents';
+import { RunScript } from '../../../../dev/synthetic/RunScript';
+import { expectWithin, replayEvents, replayScript } from '../../__tests__/engineTestKit';
+import { computeDistanceM } from '../../geo/distance';
+
+const createKilometre = () => new RunScript().moveTo(1000, 0);
+const FAR_AWAY = { lat: DEFAULT_ORIGIN.lat + 0.01 };
+
+function recordWithFix(second, overrides) {
+  return replayScript(createKilometre(), {
+    overrideFix: (elapsedS) => (elapsedS === second ? overrides : {}),
+  });
+}
+
+describe('fix acceptance', () => {
+  test.each([
+    ['accuracyM above 30', { accuracyM: 30.1 }],
+    ['negative accuracyM', { accuracyM: -1 }],
+    ['NaN accuracyM', { accuracyM: NaN }],
+    ['an implied speed above 12 m/s', { lat: DEFAULT_ORIGIN.lat + 0.00011 }],
+    ['lat above 90', { lat: 91 }],
+    ['NaN lon', { lon: NaN }],
+    ['infinite t', { t: Infinity }],
+    ['the time of the previous fix', { t: DEFAULT_START_MS + 99_000 }],
+    ['a time before START', { t: DEFAULT_START_MS - 1 }],
+  ])('rejects a fix with %s', (_, overrides) => {
+    const { run } = recordWithFix(100, overrides);
+    expect(run.samples).toHaveLength(250);
+    expectWithin(run.distanceM, 1000, 0.1);
+  });
+
+  test('accepts a fix whose accuracyM is exactly 30', () => {
+    expect(recordWithFix(100, { accuracyM: 30 }).run.samples).toHaveLength(251);
+  });
+
+  test('replaces a cached first fix that the next fixes contradict', () => {
+    const { run } = recordWithFix(0, FAR_AWAY);
+    expect(run.samples[0].t).toBe(DEFAULT_START_MS + 1000);
+    expectWithin(run.distanceM, 996, 0.1);
+  });
+
+  test('keeps the first fix when only the second is an outlier', () => {
+    expectWithin(recordWithFix(1, FAR_AWAY).run.distanceM, 1000, 0.1);
+  });
+
+  test('rejects a burst of consistent outliers in the middle of a run', () => {
+    const overrideFix = (elapsedS) => (elapsedS >= 100 && elapsedS < 110 ? FAR_AWAY : {});
+    expectWithin(replayScript(createKilometre(), { overrideFix }).run.distanceM, 1000, 0.1);
+  });
+
+  test('rounds a sample to the stored precision, without negative zero', () => {
+    const overrides = {
+      t: DEFAULT_START_MS + 1000.4,
+      altM: -0.04,
+      accuracyM: 4.6,
+      hr: 150.5,
+      cadence: NaN,
+    };
+    expect(recordWithFix(1, overrides).run.samples[1]).toMatchObject({
+      t: DEFAULT_START_MS + 1000,
+      altM: 0,
+      accuracyM: 5,
+      hr: 151,
+      cadence: null,
+    });
+  });
+});
+
+describe('GPS state', () => {
+  test('is searching before any fix', () => {
+    expect(replayEvents([]).engine.getMetrics(DEFAULT_START_MS + 60_000).gpsState).toBe(
+      'searching',
+    );
+  });
+
+  test('follows the accuracy of the last fix', () => {
+    const { ticks } = recordWithFix(100, { accuracyM: 65 });
+    expect(ticks.slice(99, 102).map((tick) => tick.gpsState)).toEqual(['good', 'weak', 'good']);
+  });
+
+  test('is lost after 15 s without an accepted fix, while time continues', () => {
+    const { engine } = replayEvents(generateFixes(createKilometre()));
+    expect(engine.getMetrics(DEFAULT_START_MS + 265_000)).toMatchObject({
+      gpsState: 'lost',
+      status: 'recording',
+      movingMs: 265_000,
+      currentPaceSPerKm: null,
+    });
+    expect(engine.getMetrics(DEFAULT_START_MS + 264_999).gpsState).toBe('good');
+  });
+
+  test('a signal gap keeps its time and its straight-line distance', () => {
+    const script = new RunScript().moveTo(400, 0).moveTo(400, 400);
+    const { run } = replayScript(script, {
+      overrideFix: (elapsedS) => (elapsedS > 70 && elapsedS < 140 ? null : {}),
+    });
+    expect(run.movingMs).toBe(200_000);
+    expectWithin(run.distanceM, 280 + Math.hypot(120, 160) + 240, 0.1);
+  });
+});
+
+describe('live trail', () => {
+  test('keeps its identity while no point is added', () => {
+    const { ticks } = replayScript(new RunScript().moveTo(80, 0).standStill(20));
+    expect(ticks[40].trail).toBe(ticks[20].trail);
+    expect(ticks[18].trail[0]).toHaveLength(ticks[20].trail[0].length - 1);
+  });
+
+  test('spans a long run with a bounded number of points', () => {
+    const { trail, position } = replayScript(new RunScript().moveTo(20_000, 0)).ticks.at(-1);
+    expectWithin(trail[0].length, 750, 250);
+    expectWithin(computeDistanceM(trail[0][0], DEFAULT_ORIGIN), 0, 0.01);
+    expectWithin(computeDistanceM(trail[0].at(-1), position), 0, 45);
+  });
+});

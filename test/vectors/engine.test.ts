@@ -1,0 +1,24 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { createEngineScenarios } from '../../dev/synthetic/engineScenarios';
+import { computeEngineOutput, serializeVector } from '../../dev/synthetic/engineVectors';
+
+// After a deliberate change of a rule, run `npm run generate-vectors` and update the Swift engine.
+const VECTOR_DIRECTORY = join(__dirname, 'engine');
+const FILE_NAMES = readdirSync(VECTOR_DIRECTORY);
+
+test('every scenario has a committed vector', () => {
+  const expectedNames = Object.keys(createEngineScenarios()).map((name) => `${name}.json`);
+  expect([...FILE_NAMES].sort()).toEqual(expectedNames.sort());
+});
+
+test.each(FILE_NAMES)('the engine reproduces %s', (fileName) => {
+  const { expectedMetrics, expectedRun, ...scenario } = JSON.parse(
+    readFileSync(join(VECTOR_DIRECTORY, fileName), 'utf8'),
+  );
+  expect(JSON.parse(serializeVector(computeEngineOutput(scenario)))).toEqual({
+    expectedMetrics,
+    expectedRun,
+  });
+});
