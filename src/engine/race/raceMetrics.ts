@@ -25,22 +25,18 @@ function computeLiveTimes(
 ): RaceTimes {
   const sampleRaceMs = timer.getRaceMs(tracker.movingMs, timer.skippedM);
   const runDistanceM = timer.getRunDistanceM();
-  let gapMs: number | null = null;
-  let projectedMs =
-    sampleRaceMs + (tracker.course.lengthM - timer.progressM) * timer.getPaceMsPerM();
-  if (ghost !== null) {
-    // Until there is a pace to charge it at, a late start is not a lead.
-    const progressM = runDistanceM > 0 ? timer.progressM : 0;
-    const ghostMs = Math.round(interpolateGhostTimeMs(ghost.timeline, progressM));
-    gapMs = ghostMs - sampleRaceMs;
-    // Scaling the ghost's time allows for the hills that are still to come.
-    if (ghostMs > 0) projectedMs = (ghost.raceMs * sampleRaceMs) / ghostMs;
-  }
+  // Until there is a pace to charge it at, a late start is not a lead.
+  const progressM = runDistanceM > 0 ? timer.progressM : 0;
+  const ghostMs =
+    ghost === null ? 0 : Math.round(interpolateGhostTimeMs(ghost.timeline, progressM));
+  // The share of the ghost's time allows for the hills that are still to come.
+  const completedFraction =
+    ghost !== null && ghostMs > 0 ? ghostMs / ghost.raceMs : progressM / tracker.course.lengthM;
   const canProject = runDistanceM >= MIN_PROJECTION_DISTANCE_M;
   return {
-    raceMs: timer.getRaceMs(movingMs, timer.skippedM),
-    gapMs,
-    projectedRaceMs: canProject ? Math.round(projectedMs) : null,
+    raceMs: sampleRaceMs + movingMs - tracker.movingMs,
+    gapMs: ghost === null ? null : ghostMs - sampleRaceMs,
+    projectedRaceMs: canProject ? Math.round(sampleRaceMs / completedFraction) : null,
   };
 }
 

@@ -18,7 +18,8 @@ export class LiveTrail {
 
     const point: Coordinate = { lat: sample.lat, lon: sample.lon };
     const segments = this.segments.slice();
-    if (isSameSegment) segments[segments.length - 1] = segments[segments.length - 1].concat(point);
+    if (isSameSegment)
+      segments[segments.length - 1] = segments[segments.length - 1].concat([point]);
     else segments.push([point]);
     this.segments = segments;
     this.lastSample = sample;

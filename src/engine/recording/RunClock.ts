@@ -1,5 +1,6 @@
 import type { GeoPoint } from '../../types/geo';
 import type { Sample } from '../../types/run';
+import { findSampleIndex } from '../findSampleIndex';
 import { computeDistanceM } from '../geo/distance';
 import { extendSequence, MAX_SPEED_MPS } from './fixValidation';
 
@@ -15,9 +16,8 @@ const MAX_CLOCK_SKEW_MS = 30_000;
 /** Whether an old fix describes where the runner was at its time, so that the clock is right. */
 function isStaleFix(fix: GeoPoint, ageMs: number, samples: readonly Sample[]): boolean {
   const canBeDelayed = ageMs <= MAX_DELIVERY_DELAY_MS;
-  if (samples.length === 0 || fix.t < samples[0].t) return canBeDelayed;
-  let nextIndex = samples.length;
-  while (samples[nextIndex - 1].t > fix.t) nextIndex -= 1;
+  const nextIndex = findSampleIndex(samples, 't', fix.t + 1);
+  if (nextIndex === 0) return canBeDelayed;
   const previous = samples[nextIndex - 1];
   const distanceM = computeDistanceM(previous, fix);
   if (!canBeDelayed) return previous.t === fix.t && distanceM === 0;

@@ -16,7 +16,7 @@ export function roundReading(value: number | null, scale: number): number | null
 
 export function roundFix(fix: GeoPoint): GeoPoint {
   return {
-    t: roundToScale(fix.t, SAMPLE_SCALES.t),
+    t: Math.round(fix.t),
     lat: roundToScale(fix.lat, SAMPLE_SCALES.lat),
     lon: roundToScale(fix.lon, SAMPLE_SCALES.lon),
     altM: roundReading(fix.altM, SAMPLE_SCALES.altM),

@@ -1,9 +1,13 @@
 import type { Run, Split } from '../../types/run';
-import { findLowerBound, interpolateLinear } from '../interpolation';
+import { findSampleIndex } from '../findSampleIndex';
+import { interpolateLinear } from '../interpolation';
 import { computeSensorAverage } from './sensorStats';
 
 /** A shorter remainder has no meaningful pace, so it joins the last full split. */
 const MIN_FINAL_SPLIT_M = 10;
+
+/** A saved run, or the run in progress. */
+type SampledRun = Pick<Run, 'distanceM' | 'movingMs' | 'samples'>;
 
 /** The cumulative distance at the end of each split. The last one is totalM. */
 export function computeSplitEndsM(totalM: number, splitLengthM: number): number[] {
@@ -11,9 +15,10 @@ export function computeSplitEndsM(totalM: number, splitLengthM: number): number[
   return [...Array.from({ length: fullCount }, (_, index) => (index + 1) * splitLengthM), totalM];
 }
 
-/** nextIndex is the first sample at or beyond distM, or the sample count when there is none. */
-function interpolateMovingMs(run: Run, nextIndex: number, distM: number): number {
+function interpolateMovingMs(run: SampledRun, distM: number): number {
+  if (distM === 0) return 0;
   const { samples } = run;
+  const nextIndex = findSampleIndex(samples, 'distM', distM);
   const from = nextIndex > 0 ? samples[nextIndex - 1] : { distM: 0, movingMs: 0 };
   const to =
     nextIndex < samples.length
@@ -23,17 +28,26 @@ function interpolateMovingMs(run: Run, nextIndex: number, distM: number): number
   return Math.round(interpolateLinear(from.movingMs, to.movingMs, fraction));
 }
 
+/** Returns the duration of the full split at `index`, which the run must have completed. */
+export function computeSplitDurationMs(
+  run: SampledRun,
+  index: number,
+  splitLengthM: number,
+): number {
+  const startMs = interpolateMovingMs(run, index * splitLengthM);
+  return interpolateMovingMs(run, (index + 1) * splitLengthM) - startMs;
+}
+
 /** The splits' distances and durations sum to the run's distanceM and movingMs. */
 export function computeSplits(run: Run, splitLengthM: number): Split[] {
   if (run.distanceM === 0 && run.movingMs === 0) return [];
   const { samples } = run;
-  const distancesM = samples.map((sample) => sample.distM);
   const splits: Split[] = [];
   let start = { distM: 0, movingMs: 0, sampleIndex: 0 };
   for (const distM of computeSplitEndsM(run.distanceM, splitLengthM)) {
     const isLast = distM === run.distanceM;
-    const sampleIndex = isLast ? samples.length : findLowerBound(distancesM, distM);
-    const movingMs = isLast ? run.movingMs : interpolateMovingMs(run, sampleIndex, distM);
+    const sampleIndex = isLast ? samples.length : findSampleIndex(samples, 'distM', distM);
+    const movingMs = isLast ? run.movingMs : interpolateMovingMs(run, distM);
     splits.push({
       index: splits.length,
       distM: distM - start.distM,

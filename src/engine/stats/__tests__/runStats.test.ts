@@ -2,7 +2,7 @@ import { RunScript } from '../../../../dev/synthetic/RunScript';
 import { expectWithin, replayScript } from '../../__tests__/engineTestKit';
 import { computePaceSPerKm } from '../pace';
 import { computeRunSeries } from '../series';
-import { computeSplits } from '../splits';
+import { computeSplitDurationMs, computeSplits } from '../splits';
 
 const recordLine = (lengthM, overrideFix = () => ({})) =>
   replayScript(new RunScript().moveTo(lengthM, 0), { overrideFix }).run;
@@ -51,6 +51,12 @@ describe('splits', () => {
       [1000, 250],
       [200, 50],
     ]);
+  });
+
+  test('have a duration as soon as they are complete', () => {
+    const { run } = replayScript(createFade().moveTo(2001, 0, 2.5));
+    expectWithin(computeSplitDurationMs(run, 0, 1000), 200_000, 20);
+    expectWithin(computeSplitDurationMs(run, 1, 1000), 400_000, 20);
   });
 
   test('can be miles', () => {
