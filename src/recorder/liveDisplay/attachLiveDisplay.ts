@@ -1,0 +1,68 @@
+import { Mutex } from 'async-mutex';
+import type { Clock } from '../../services/clock/Clock';
+import type { LiveDisplay } from '../../services/liveDisplay/LiveDisplay';
+import type { ProfileStore } from '../../stores/profileStore';
+import type { LiveRun } from '../../types/liveRun';
+import { isRunActive, type RunRecorder } from '../RunRecorder';
+import { createContent } from './createContent';
+import { type DisplayStatus, selectDisplayStatus } from './displayStatus';
+
+const UPDATE_INTERVAL_MS = 5000;
+
+interface LiveDisplayDependencies {
+  recorder: RunRecorder;
+  liveDisplay: LiveDisplay;
+  profileStore: ProfileStore;
+  clock: Clock;
+  logError: (error: unknown) => void;
+}
+
+/** Updates the lock screen every 5 s and at each change of status, from START until FINISH. */
+export function attachLiveDisplay(dependencies: LiveDisplayDependencies): void {
+  const { recorder, liveDisplay, profileStore, clock, logError } = dependencies;
+  const mutex = new Mutex();
+  let lastUpdateAtMs = -Infinity;
+  let lastStatus: DisplayStatus | null = null;
+  let isFailing = false;
+
+  /** The recorder never waits for a call. Of consecutive failures, only the first is logged. */
+  function enqueueCall(call: () => Promise<void>): void {
+    mutex.runExclusive(call).then(
+      () => {
+        isFailing = false;
+      },
+      (error: unknown) => {
+        if (!isFailing) logError(error);
+        isFailing = true;
+      },
+    );
+  }
+
+  function endDisplay(): void {
+    enqueueCall(() => liveDisplay.endDisplay());
+  }
+
+  function updateDisplay(run: LiveRun, previousRun: LiveRun | null): void {
+    const nowMs = clock.now();
+    // A periodic update is skipped while a call is pending, so a slow display builds no backlog.
+    const isDue = Math.abs(nowMs - lastUpdateAtMs) >= UPDATE_INTERVAL_MS && !mutex.isLocked();
+    const status = selectDisplayStatus(run.metrics);
+    // An auto-pause stops the timer even while another status is shown.
+    const hasChanged = status !== lastStatus || run.metrics.status !== previousRun?.metrics.status;
+    if (!isDue && !hasChanged) return;
+    lastStatus = status;
+    lastUpdateAtMs = nowMs;
+    const { profile } = profileStore.getState();
+    enqueueCall(() => liveDisplay.showContent(createContent(run, profile, nowMs)));
+  }
+
+  // A crash leaves its display on the lock screen.
+  endDisplay();
+  liveDisplay.addTickListener(() => {
+    recorder.handleTick().catch(logError);
+  });
+  recorder.addListener((run, previousRun) => {
+    if (run && isRunActive(run)) updateDisplay(run, previousRun);
+    else endDisplay();
+  });
+}
