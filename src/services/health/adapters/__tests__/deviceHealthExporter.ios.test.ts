@@ -1,0 +1,146 @@
+import * as HealthKit from '@kingstinct/react-native-healthkit';
+import { Linking } from 'react-native';
+import { createRun, createSamples, START_TIME_MS } from '../../../../../test/support/factories';
+import { deviceHealthExporter } from '../deviceHealthExporter';
+
+jest.mock('@kingstinct/react-native-healthkit', () => ({
+  AuthorizationStatus: { notDetermined: 0, sharingDenied: 1, sharingAuthorized: 2 },
+  WorkoutActivityType: { running: 37 },
+  authorizationStatusFor: jest.fn(),
+  isHealthDataAvailableAsync: jest.fn(),
+  requestAuthorization: jest.fn(),
+  saveQuantitySample: jest.fn(),
+  saveWorkoutSample: jest.fn(),
+}));
+
+const { notDetermined, sharingDenied, sharingAuthorized } = HealthKit.AuthorizationStatus;
+const WORKOUT_TYPE = 'HKWorkoutTypeIdentifier';
+const DISTANCE_TYPE = 'HKQuantityTypeIdentifierDistanceWalkingRunning';
+const HEART_RATE_TYPE = 'HKQuantityTypeIdentifierHeartRate';
+const RUN = createRun({ endedAt: '2026-05-13T12:00:05.000Z', samples: createSamples(2) });
+const START_DATE = new Date(RUN.startedAt);
+const END_DATE = new Date(RUN.endedAt);
+
+const saveWorkoutRoute = jest.fn();
+
+function createMetadata(identifier) {
+  return { HKMetadataKeySyncIdentifier: identifier, HKMetadataKeySyncVersion: START_TIME_MS };
+}
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  HealthKit.isHealthDataAvailableAsync.mockResolvedValue(true);
+  HealthKit.authorizationStatusFor.mockReturnValue(sharingAuthorized);
+  HealthKit.saveWorkoutSample.mockResolvedValue({ saveWorkoutRoute });
+});
+
+describe('permission', () => {
+  test.each([
+    [notDetermined, 'undetermined'],
+    [sharingDenied, 'denied'],
+    [sharingAuthorized, 'granted'],
+  ])('reports authorization %i as %s without a prompt', async (authorization, expected) => {
+    HealthKit.authorizationStatusFor.mockReturnValue(authorization);
+
+    expect(await deviceHealthExporter.getStatus()).toBe(expected);
+    expect(HealthKit.authorizationStatusFor).toHaveBeenCalledWith(WORKOUT_TYPE);
+    expect(HealthKit.requestAuthorization).not.toHaveBeenCalled();
+  });
+
+  test('requests write access only', async () => {
+    await deviceHealthExporter.requestPermission();
+
+    expect(HealthKit.requestAuthorization).toHaveBeenCalledWith({
+      toShare: [WORKOUT_TYPE, 'HKWorkoutRouteTypeIdentifier', DISTANCE_TYPE, HEART_RATE_TYPE],
+    });
+  });
+
+  test('reports a refusal although requestAuthorization resolves to true', async () => {
+    HealthKit.requestAuthorization.mockResolvedValue(true);
+    HealthKit.authorizationStatusFor.mockReturnValue(sharingDenied);
+
+    expect(await deviceHealthExporter.requestPermission()).toBe('denied');
+  });
+
+  test('requests nothing on a device without HealthKit', async () => {
+    HealthKit.isHealthDataAvailableAsync.mockResolvedValue(false);
+
+    expect(await deviceHealthExporter.requestPermission()).toBe('unavailable');
+    expect(HealthKit.requestAuthorization).not.toHaveBeenCalled();
+  });
+
+  test('opens the Health app', async () => {
+    await deviceHealthExporter.openSettings();
+
+    expect(Linking.openURL).toHaveBeenCalledWith('x-apple-health://');
+  });
+});
+
+describe('exportRun', () => {
+  test('saves a running workout with a sync identifier', async () => {
+    await deviceHealthExporter.exportRun(RUN, null);
+
+    expect(HealthKit.saveWorkoutSample.mock.calls).toEqual([
+      [37, [], START_DATE, END_DATE, { distance: 5000 }, createMetadata('run-1/workout')],
+    ]);
+  });
+
+  test('saves the distance and each heart rate under its own sync identifier', async () => {
+    await deviceHealthExporter.exportRun(RUN, null);
+
+    const [first, second] = RUN.samples.map(({ t }) => new Date(t));
+    expect(HealthKit.saveQuantitySample.mock.calls).toEqual([
+      [DISTANCE_TYPE, 'm', 5000, START_DATE, END_DATE, createMetadata('run-1/distance')],
+      [HEART_RATE_TYPE, 'count/min', 140, first, first, createMetadata('run-1/heartRate/0')],
+      [HEART_RATE_TYPE, 'count/min', 141, second, second, createMetadata('run-1/heartRate/1')],
+    ]);
+  });
+
+  test('saves the route, and marks a missing altitude as invalid', async () => {
+    const samples = [RUN.samples[0], { ...RUN.samples[1], altM: null }];
+
+    await deviceHealthExporter.exportRun({ ...RUN, samples }, null);
+
+    expect(saveWorkoutRoute).toHaveBeenCalledWith([
+      {
+        date: new Date(START_TIME_MS),
+        latitude: 52,
+        longitude: 13,
+        altitude: 40,
+        horizontalAccuracy: 4,
+        verticalAccuracy: 4,
+        course: -1,
+        speed: -1,
+      },
+      expect.objectContaining({ altitude: 0, verticalAccuracy: -1 }),
+    ]);
+  });
+
+  test.each([
+    ['a run with no samples', { ...RUN, distanceM: 0, samples: [] }, sharingAuthorized],
+    ['a runner who allows nothing else', RUN, sharingDenied],
+  ])('saves only the workout for %s', async (_, run, otherAuthorization) => {
+    HealthKit.authorizationStatusFor.mockImplementation((type) =>
+      type === WORKOUT_TYPE ? sharingAuthorized : otherAuthorization,
+    );
+
+    await deviceHealthExporter.exportRun(run, null);
+
+    expect(HealthKit.saveWorkoutSample).toHaveBeenCalledTimes(1);
+    expect(HealthKit.saveQuantitySample).not.toHaveBeenCalled();
+    expect(saveWorkoutRoute).not.toHaveBeenCalled();
+  });
+
+  test('bounds the calls and the route of a 24-hour run', async () => {
+    await deviceHealthExporter.exportRun({ ...RUN, samples: createSamples(86_400) }, null);
+
+    expect(HealthKit.saveQuantitySample).toHaveBeenCalledTimes(1 + 300);
+    expect(saveWorkoutRoute.mock.calls[0][0]).toHaveLength(10_000);
+  });
+
+  test('rejects when only the route fails', async () => {
+    saveWorkoutRoute.mockRejectedValue(new Error('finishRoute failed'));
+
+    await expect(deviceHealthExporter.exportRun(RUN, null)).rejects.toThrow('finishRoute failed');
+  });
+});

@@ -1,0 +1,55 @@
+import type { GeoPoint } from '../../types/geo';
+import type { Run, Sample } from '../../types/run';
+
+const MIN_TRACK_POINT_COUNT = 2;
+
+/** Health Connect rejects a whole record for one heart rate outside this range. */
+const MIN_HR = 1;
+const MAX_HR = 300;
+
+type HeartRateSample = Sample & { hr: number };
+
+export interface WorkoutLimits {
+  maxTrackPointCount: number;
+  maxHeartRateCount: number;
+}
+
+/** A run in the form that both health stores accept. */
+export interface Workout {
+  runId: string;
+  /** Increases with each export of the run. */
+  version: number;
+  startMs: number;
+  /** Later than startMs and than every sample. */
+  endMs: number;
+  distanceM: number;
+  track: readonly GeoPoint[];
+  heartRates: readonly HeartRateSample[];
+}
+
+/** Returns at most maxCount evenly spaced items, including the first and the last. */
+function downsampleItems<Item>(items: readonly Item[], maxCount: number): readonly Item[] {
+  if (items.length <= maxCount) return items;
+  const stride = (items.length - 1) / (maxCount - 1);
+  return Array.from({ length: maxCount }, (_, index) => items[Math.round(index * stride)]);
+}
+
+function hasValidHeartRate(sample: Sample): sample is HeartRateSample {
+  return sample.hr !== null && sample.hr >= MIN_HR && sample.hr <= MAX_HR;
+}
+
+export function createWorkout(run: Run, limits: WorkoutLimits): Workout {
+  const startMs = Date.parse(run.startedAt);
+  const samples = run.samples.filter(({ t }) => t >= startMs);
+  const lastSampleMs = samples.at(-1)?.t ?? startMs;
+  const hasTrack = samples.length >= MIN_TRACK_POINT_COUNT;
+  return {
+    runId: run.id,
+    version: Date.parse(run.updatedAt),
+    startMs,
+    endMs: Math.max(Date.parse(run.endedAt), lastSampleMs + 1),
+    distanceM: run.distanceM,
+    track: hasTrack ? downsampleItems(samples, limits.maxTrackPointCount) : [],
+    heartRates: downsampleItems(samples.filter(hasValidHeartRate), limits.maxHeartRateCount),
+  };
+}
