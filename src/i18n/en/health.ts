@@ -1,1 +1,33 @@
-export const health = {} as const;
+export const health = {
+  title: 'HEALTH EXPORT',
+  autoExport: 'EXPORT NEW RUNS',
+  autoExportLabel: 'Export new runs to your health app',
+  permission: {
+    granted: 'PERMISSION GRANTED',
+    undetermined: 'ASKS FOR PERMISSION',
+    denied: 'PERMISSION NEEDED',
+  },
+  status: {
+    none: 'NOT EXPORTED',
+    exporting: 'EXPORTING',
+    exported: 'EXPORTED',
+    failed: 'FAILED – RETRY',
+    refused: 'PERMISSION NEEDED',
+  },
+  failure: {
+    permission: 'YOUR RUN IS SAVED IN PACEGEIST.',
+    timeout: 'YOUR HEALTH APP DID NOT ANSWER.',
+    interrupted: 'PACEGEIST CLOSED DURING THE EXPORT.',
+    error: 'THE RUN DID NOT REACH YOUR HEALTH APP.',
+  },
+  deniedHelp: 'IN YOUR HEALTH APP, ALLOW PACEGEIST TO WRITE WORKOUTS.',
+  unavailable: 'NOT AVAILABLE',
+  unavailableHelp: 'THIS NEEDS APPLE HEALTH OR AN UP-TO-DATE HEALTH CONNECT.',
+  openSettings: 'OPEN HEALTH',
+  openSettingsLabel: 'Open your health app',
+  export: 'EXPORT',
+  exportLabel: 'Export this run to your health app',
+  retry: 'RETRY',
+  retryLabel: 'Retry the health export',
+  exportFailed: 'EXPORT FAILED. TRY AGAIN.',
+} as const;

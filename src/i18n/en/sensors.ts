@@ -1,1 +1,39 @@
-export const sensors = {} as const;
+export const sensors = {
+  title: 'SENSORS',
+  openFailed: 'COULD NOT OPEN SETTINGS',
+  cadence: {
+    title: 'CADENCE',
+    permission: {
+      granted: 'COUNTS YOUR STEPS DURING A RUN',
+      undetermined: 'ASKS FOR PERMISSION ON YOUR NEXT RUN',
+      denied: 'PERMISSION NEEDED',
+      unavailable: 'THIS PHONE HAS NO STEP COUNTER',
+    },
+    deniedHelp: 'ALLOW MOTION OR PHYSICAL ACTIVITY FOR PACEGEIST.',
+    openSettings: 'OPEN SETTINGS',
+    openSettingsLabel: 'Open settings to allow step counting',
+  },
+  strap: {
+    title: 'HEART-RATE STRAP',
+    none: 'NO STRAP',
+    unnamed: 'STRAP {{idSuffix}}',
+    remembered: '{{name}} CONNECTS WHEN A RUN STARTS',
+    scanning: 'SCANNING...',
+    scanHelp: 'WEAR THE STRAP AND CLOSE OTHER APPS THAT USE IT.',
+    noResults: { scanning: 'LOOKING FOR STRAPS', finished: 'NO STRAP FOUND' },
+    select: 'TAP TO USE',
+    scan: 'SCAN',
+    scanLabel: 'Scan for a heart-rate strap',
+    cancelLabel: 'Cancel the scan',
+    forget: 'FORGET',
+    forgetLabel: 'Forget the heart-rate strap',
+    scanFailed: 'SCAN FAILED. TRY AGAIN.',
+    access: {
+      off: 'BLUETOOTH IS OFF. TURN IT ON TO USE A STRAP.',
+      unavailable: 'THIS PHONE HAS NO BLUETOOTH LE.',
+    },
+    deniedHelp: 'ALLOW BLUETOOTH OR NEARBY DEVICES FOR PACEGEIST.',
+    openSettings: 'OPEN SETTINGS',
+    openSettingsLabel: 'Open settings to allow Bluetooth',
+  },
+} as const;

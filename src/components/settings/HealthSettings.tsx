@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useHealthStore, useProfileStore } from '../../hooks/useStores';
+import PixelSwitch from '../common/PixelSwitch';
+import SettingsGroup from '../common/SettingsGroup';
+import SettingsRow from '../common/SettingsRow';
+import PermissionHelp from './PermissionHelp';
+
+export default function HealthSettings(): ReactElement {
+  const { t } = useTranslation();
+  const { healthExporter } = useRuntime();
+  const isEnabled = useProfileStore((state) => state.profile.healthExport);
+  const permission = useHealthStore((state) => state.permission);
+  const setAutoExport = useHealthStore((state) => state.setAutoExport);
+  useRefreshOnReturn(useHealthStore((state) => state.refreshPermission));
+
+  return (
+    <SettingsGroup title={t('health.title')}>
+      {permission === 'unavailable' ? (
+        <SettingsRow label={t('health.unavailable')} subtitle={t('health.unavailableHelp')} />
+      ) : (
+        <SettingsRow
+          label={t('health.autoExport')}
+          subtitle={t(`health.permission.${permission}`)}
+          control={
+            <PixelSwitch
+              value={isEnabled}
+              onValueChange={setAutoExport}
+              accessibilityLabel={t('health.autoExportLabel')}
+            />
+          }
+        >
+          {permission === 'denied' && <PermissionHelp textKey="health" service={healthExporter} />}
+        </SettingsRow>
+      )}
+    </SettingsGroup>
+  );
+}

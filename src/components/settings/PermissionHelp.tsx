@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToastStore } from '../../hooks/useStores';
+import Button from '../common/Button';
+import PixelText from '../common/PixelText';
+
+interface PermissionHelpProps {
+  /** The group of translations that names the permission. */
+  textKey: 'health' | 'sensors.cadence' | 'sensors.strap';
+  service: { openSettings(): Promise<void> };
+}
+
+/** Says how to grant a refused permission, and opens the place to do it. */
+export default function PermissionHelp({ textKey, service }: PermissionHelpProps): ReactElement {
+  const { t } = useTranslation();
+  const showError = useToastStore((state) => state.showError);
+  return (
+    <>
+      <PixelText variant="label">{t(`${textKey}.deniedHelp`)}</PixelText>
+      <Button
+        variant="secondary"
+        label={t(`${textKey}.openSettings`)}
+        accessibilityLabel={t(`${textKey}.openSettingsLabel`)}
+        onPress={() =>
+          service.openSettings().catch((error) => showError(t('sensors.openFailed'), error))
+        }
+      />
+    </>
+  );
+}

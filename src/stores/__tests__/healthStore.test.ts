@@ -1,0 +1,155 @@
+import { RunScript } from '../../../dev/synthetic/RunScript';
+import { ScriptedHealthExporter } from '../../../test/fakes/ScriptedHealthExporter';
+import { createRun } from '../../../test/support/factories';
+import { flushPromises, launchPhone, restartPhone } from '../../../test/support/launchPhone';
+
+const RUN_ID = createRun().id;
+
+let phone;
+let healthExporter;
+
+async function storeRun(actionName = 'saveRun', overrides = {}) {
+  await phone.runtime.libraryStore.getState()[actionName](createRun(overrides));
+  await flushPromises();
+}
+
+async function advanceTime(durationMs) {
+  phone.services.clock.advanceTime(durationMs);
+  await flushPromises();
+}
+
+function getExportStatus(runId = RUN_ID) {
+  const run = phone.runtime.libraryStore.getState().runs.find(({ id }) => id === runId);
+  return [run.healthStatus, run.healthFailureReason];
+}
+
+beforeEach(async () => {
+  healthExporter = new ScriptedHealthExporter();
+  phone = await launchPhone({ healthExporter });
+  await phone.runtime.healthStore.getState().setAutoExport(true);
+});
+
+describe('automatic export', () => {
+  test.each([
+    ['saveRun', 'phone', 'exported'],
+    ['mergeRun', 'watch', 'exported'],
+    ['saveRun', 'import', 'none'],
+    ['restoreRun', 'phone', 'none'],
+  ])('%s with sampleSource %s leaves the status %s', async (actionName, sampleSource, expected) => {
+    await storeRun(actionName, { sampleSource });
+
+    expect(getExportStatus()).toEqual([expected, null]);
+    expect(healthExporter.runsById.has(RUN_ID)).toBe(expected === 'exported');
+  });
+
+  test('does not export a run that was saved while export was off', async () => {
+    const { setAutoExport } = phone.runtime.healthStore.getState();
+    await setAutoExport(false);
+    await storeRun();
+
+    await setAutoExport(true);
+    await flushPromises();
+
+    expect(healthExporter.attempts).toEqual([]);
+  });
+
+  test('passes the route of an attempt', async () => {
+    await phone.buildRoute(new RunScript().moveTo(0, 300), 'Park Loop');
+    await flushPromises();
+
+    expect(healthExporter.attempts).toMatchObject([{ route: { name: 'Park Loop' } }]);
+  });
+
+  test("ignores the watch's copy of a mirrored run when the phone's copy is kept", async () => {
+    await storeRun();
+    await storeRun('mergeRun', { sampleSource: 'watch' });
+
+    expect(healthExporter.attempts).toHaveLength(1);
+  });
+
+  test("replaces the workout when the watch's copy replaces the phone's", async () => {
+    await storeRun();
+    await storeRun('mergeRun', { sampleSource: 'watch', movingMs: 3_000_000 });
+
+    expect(healthExporter.runsById.get(RUN_ID).sampleSource).toBe('watch');
+  });
+
+  test('fails without a prompt when the permission has been reset', async () => {
+    Object.assign(healthExporter, { status: 'undetermined', promptCount: 0 });
+
+    await storeRun();
+    await phone.runtime.healthStore.getState().refreshPermission();
+
+    expect(getExportStatus()).toEqual(['failed', 'permission']);
+    expect(phone.runtime.healthStore.getState().permission).toBe('denied');
+    expect(healthExporter.promptCount).toBe(0);
+  });
+
+  test('logs an error from the health store, and leaves export on', async () => {
+    healthExporter.outcome = 'fail';
+
+    await storeRun();
+
+    expect(getExportStatus()).toEqual(['failed', 'error']);
+    expect(phone.services.loggedErrors).toHaveLength(1);
+    expect(phone.runtime.profileStore.getState().profile.healthExport).toBe(true);
+  });
+});
+
+describe('an export that hangs', () => {
+  beforeEach(async () => {
+    healthExporter.outcome = 'hang';
+    await storeRun();
+    healthExporter.outcome = 'succeed';
+  });
+
+  test('fails after 30 s', async () => {
+    await advanceTime(29_999);
+    expect(getExportStatus()).toEqual(['exporting', null]);
+
+    await advanceTime(1);
+
+    expect(getExportStatus()).toEqual(['failed', 'timeout']);
+  });
+
+  test('does not replace a retry when it completes late', async () => {
+    await advanceTime(30_000);
+    phone.services.clock.setTime(0);
+
+    await phone.runtime.healthStore.getState().exportRun(RUN_ID);
+    healthExporter.resumeExports();
+    await flushPromises();
+
+    const [firstAttempt, retry] = healthExporter.attempts.map(({ run }) => run);
+    expect(Date.parse(retry.updatedAt)).toBeGreaterThan(Date.parse(firstAttempt.updatedAt));
+    expect([...healthExporter.runsById.values()]).toEqual([retry]);
+    expect(getExportStatus()).toEqual(['exported', null]);
+  });
+
+  test('delays the next export only until its timeout', async () => {
+    await storeRun('saveRun', { id: 'run-2' });
+
+    await advanceTime(30_000);
+
+    expect(getExportStatus('run-2')).toEqual(['exported', null]);
+  });
+
+  test('is marked as interrupted after a restart', async () => {
+    phone = await restartPhone(phone);
+
+    expect(getExportStatus()).toEqual(['failed', 'interrupted']);
+  });
+
+  test('causes no error when its run and a queued run are deleted', async () => {
+    await storeRun('saveRun', { id: 'run-2' });
+    const { deleteRun } = phone.runtime.libraryStore.getState();
+
+    await Promise.all([deleteRun(RUN_ID), deleteRun('run-2')]);
+    healthExporter.resumeExports();
+    await flushPromises();
+
+    expect(phone.runtime.libraryStore.getState().runs).toEqual([]);
+    expect(healthExporter.runsById.has('run-2')).toBe(false);
+    expect(phone.services.loggedErrors).toEqual([]);
+  });
+});
