@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { sampleChunkSchema } from '../storage/sampleChunks';
 import {
+  ghostReferenceSchema,
   idSchema,
   profileSchema,
   routeRecordSchema,
@@ -8,17 +9,11 @@ import {
   timestampSchema,
 } from '../storage/schemas';
 import { RUN_COMMANDS, RUN_STATUSES, type RunMetrics } from '../types/liveRun';
-import { type Ghost, GHOST_KINDS, type RaceMetrics } from '../types/race';
+import type { Ghost, RaceMetrics } from '../types/race';
 import { DEVICES } from '../types/run';
 
 const nullableNumberSchema = z.number().nullable();
 const positionSchema = z.object({ lat: z.number(), lon: z.number() }).nullable();
-
-const ghostReferenceSchema = z.object({
-  kind: z.enum(GHOST_KINDS),
-  runId: idSchema.nullable(),
-  raceMs: z.number(),
-});
 
 const ghostSchema = ghostReferenceSchema.extend({
   timeline: z.object({ progressM: z.array(z.number()), timeMs: z.array(z.number()) }),

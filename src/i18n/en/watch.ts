@@ -31,7 +31,6 @@ export const watch = {
   linkLost: 'WATCH LINK LOST. RECORDING CONTINUES.',
   run: {
     title: 'WATCH RUN',
-    banner: 'RUN ON YOUR WATCH',
     useWatchControls: 'WATCH LINK LOST. USE THE BUTTONS ON YOUR WATCH.',
     finished: 'RUN FINISHED. SAVE IT ON YOUR WATCH TO SEE IT HERE.',
     ended: 'THE RUN HAS ENDED. IF YOU SAVED IT, IT APPEARS IN HISTORY AFTER THE NEXT SYNC.',
