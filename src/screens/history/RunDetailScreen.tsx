@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import Card from '../../components/common/Card';
 import FittedText from '../../components/common/FittedText';
 import Screen from '../../components/common/Screen';
+import HealthExportCard from '../../components/health/HealthExportCard';
 import { getRunTitle } from '../../components/history/runTitle';
+import LevelUpCard from '../../components/level/LevelUpCard';
 import DeleteButton from '../../components/review/DeleteButton';
 import DeletedRecordScreen from '../../components/review/DeletedRecordScreen';
 import MakeRouteButton from '../../components/review/MakeRouteButton';
@@ -45,6 +47,7 @@ export default function RunDetailScreen({
 
   return (
     <Screen key={run.id} title={getRunTitle(run, route)} onBack={goBack}>
+      <LevelUpCard />
       <Card title={formatRunDate(run)} detail={formatRunTime(run)}>
         <FittedText variant="display" unit={getDistanceUnitLabel(units)}>
           {formatDistance(run.distanceM, units)}
@@ -55,6 +58,7 @@ export default function RunDetailScreen({
       <AttemptOffers runs={candidateRuns} routes={routes} />
       {/* Sync can replace the samples of a mirrored run with the other device's. */}
       <RunAnalysis key={run.sampleSource} run={run} />
+      <HealthExportCard run={run} />
       {route && <RunRouteSection run={run} route={route} />}
       {canMakeRoute(run) && <MakeRouteButton run={run} />}
       <DeleteButton

@@ -1,0 +1,175 @@
+import { screen } from '@testing-library/react-native';
+import { RunScript } from '../../dev/synthetic/RunScript';
+import { launchPhone } from '../support/launchPhone';
+import { performAction, pressControl } from '../support/renderApp';
+import { pressStart } from '../support/runFlow';
+import {
+  createStraightRun,
+  failNextWrite,
+  failSampleReads,
+  getLabels,
+  getLibrary,
+  openRouteDetail,
+  openRunDetail,
+  saveRun,
+  submitRouteName,
+  trackSampleReads,
+} from './reviewFlow';
+
+const OFFER = / as an attempt of /;
+
+let phone;
+
+beforeEach(async () => {
+  phone = await launchPhone();
+});
+
+/** Returns the state and race time of each offer on the screen, such as `COUNT 1:20`. */
+function getOffers() {
+  return getLabels(OFFER).map((label) => label.split(' on ')[0]);
+}
+
+async function saveMatchingRuns(...durationsS) {
+  const runs = [];
+  for (const durationS of durationsS) {
+    runs.push(await saveRun(phone, createStraightRun(400, durationS)));
+  }
+  return runs;
+}
+
+test('a new route offers the earlier runs that complete it', async () => {
+  await saveRun(phone, createStraightRun(1200, 280));
+  await saveRun(phone, createStraightRun(1200, 300));
+  await openRunDetail(phone, /, 5:00, /);
+
+  await pressControl('MAKE ROUTE');
+  await submitRouteName('Canal Path');
+
+  expect(getLabels(OFFER)).toEqual(['COUNT 4:40 on 14 MAY 2026 as an attempt of Canal Path']);
+});
+
+describe('with a saved route of 400 m in 1:40', () => {
+  beforeEach(async () => {
+    await phone.buildRoute(createStraightRun(400, 100), 'Park Loop');
+  });
+
+  test('a counted free run becomes the best and the ghost, without its cool-down', async () => {
+    const run = await saveRun(phone, createStraightRun(600, 120));
+    await openRunDetail(phone);
+
+    await pressControl(/^COUNT 1:20/);
+    await pressControl('ROUTE: Park Loop');
+    await pressControl('RACE');
+    await pressStart(phone);
+
+    const { race } = phone.runtime.liveRunStore.getState().run.plan;
+    expect(race.ghost).toMatchObject({ kind: 'best', runId: run.id });
+  });
+
+  test('a run in the opposite direction is not offered', async () => {
+    await saveRun(phone, new RunScript(400, 0).moveTo(0, 0));
+
+    await openRunDetail(phone);
+
+    expect(getOffers()).toEqual([]);
+  });
+
+  test('a run that completes two routes is offered for the longer one', async () => {
+    await phone.buildRoute(createStraightRun(800, 200), 'Long Way');
+    await phone.buildRoute(createStraightRun(300, 75), 'Short Way');
+    await saveRun(phone, createStraightRun(800, 160));
+
+    await openRunDetail(phone);
+
+    expect(getLabels(OFFER)).toEqual([expect.stringContaining('Long Way')]);
+  });
+
+  test('the samples of a run that its summary rules out are never read', async () => {
+    await saveRun(phone, new RunScript(0, 2000).moveTo(400, 2000));
+    const [matchingRun] = await saveMatchingRuns(80);
+    const readRunIds = trackSampleReads(phone);
+
+    await openRouteDetail(phone);
+
+    expect(readRunIds).toEqual([matchingRun.id]);
+  });
+
+  test('counting one run moves no other offer and reads no samples again', async () => {
+    await saveMatchingRuns(110, 120);
+    await openRouteDetail(phone);
+    const readRunIds = trackSampleReads(phone);
+
+    await pressControl(/^COUNT 2:00/);
+
+    expect(getOffers()).toEqual(['COUNTED 2:00', 'COUNT 1:50']);
+    expect(readRunIds).toEqual([]);
+  });
+
+  test('offers are shown three at a time', async () => {
+    await saveMatchingRuns(80, 90, 110, 120);
+    await openRouteDetail(phone);
+    expect(getOffers()).toEqual(['COUNT 2:00', 'COUNT 1:50', 'COUNT 1:30']);
+
+    await pressControl('Show more matching runs');
+    expect(getOffers()).toEqual(['COUNT 1:20']);
+  });
+
+  test('COUNT ALL includes the offers on other pages', async () => {
+    await saveMatchingRuns(80, 90, 110, 120);
+    await openRouteDetail(phone);
+
+    await pressControl('COUNT ALL');
+
+    expect(screen.getByLabelText('ATTEMPTS 5')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^1:20, BEST/)).toBeOnTheScreen();
+  });
+
+  test('a failed write is shown and the offer stays', async () => {
+    await saveMatchingRuns(80);
+    await openRouteDetail(phone);
+    failNextWrite(phone);
+
+    await pressControl(/^COUNT 1:20/);
+
+    expect(screen.getByText(/NOT SAVED/)).toBeOnTheScreen();
+    expect(getOffers()).toEqual(['COUNT 1:20']);
+  });
+
+  test('an unreadable run does not hide the other offers', async () => {
+    const [, unreadableRun] = await saveMatchingRuns(80, 90);
+    failSampleReads(phone, unreadableRun.id);
+
+    await openRouteDetail(phone);
+
+    expect(getOffers()).toEqual(['COUNT 1:20']);
+  });
+
+  describe('when reading a run takes longer than a frame', () => {
+    let onRead;
+
+    beforeEach(async () => {
+      const { clock, keyValueStore } = phone.services;
+      await saveMatchingRuns(80, 90);
+      onRead = jest.fn(() => clock.setTime(clock.now() + 20));
+      keyValueStore.onRead = onRead;
+      await openRouteDetail(phone);
+    });
+
+    test('the search yields to the screen between runs', async () => {
+      expect(getOffers()).toEqual(['COUNT 1:30']);
+      expect(screen.getByText('SEARCHING')).toBeOnTheScreen();
+
+      await performAction(() => phone.services.clock.advanceTime(0));
+      expect(getOffers()).toEqual(['COUNT 1:30', 'COUNT 1:20']);
+    });
+
+    test('leaving the screen cancels the search', async () => {
+      await pressControl('Back');
+      onRead.mockClear();
+
+      await performAction(() => phone.services.clock.advanceTime(0));
+
+      expect(onRead).not.toHaveBeenCalled();
+    });
+  });
+});
