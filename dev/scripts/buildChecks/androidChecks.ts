@@ -30,6 +30,7 @@ const EXPECTED_PERMISSIONS = [
   'POST_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',
   'VIBRATE',
+  'WAKE_LOCK',
   'health.WRITE_DISTANCE',
   'health.WRITE_EXERCISE',
   'health.WRITE_EXERCISE_ROUTE',
@@ -133,6 +134,16 @@ export const androidChecks: NativeChecks = {
 
   "Android links the module that sets Health Connect's permission delegate": (project) => {
     assert.equal(isLinked(project, 'react-native-health-connect/android-expo'), true);
+  },
+
+  'Android links the live display module and generates its notification icon': (project) => {
+    const iconPath = 'android/app/src/main/res/drawable-mdpi/location_foreground_service_icon.png';
+    assert.equal(isLinked(project, 'modules/live-display'), true);
+    assert.equal(existsSync(join(project.directory, iconPath)), true);
+  },
+
+  'Android links the step counter module': (project) => {
+    assert.equal(isLinked(project, 'modules/step-counter'), true);
   },
 
   'Android does not link the watch library': (project) => {

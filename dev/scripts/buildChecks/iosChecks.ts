@@ -1,7 +1,10 @@
 import plist from '@expo/plist';
 import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import {
   assertSameMembers,
+  queryProject,
   readProjectFile,
   type NativeChecks,
   type NativeProject,
@@ -78,5 +81,38 @@ export const iosChecks: NativeChecks = {
     const podfile = readProjectFile(project, 'ios/Podfile');
     assert.equal(/provideAPIKey\("(.+)"\)/.exec(appDelegate)?.[1] ?? '', expectedKey);
     assert.equal(podfile.includes('react-native-maps/Google'), expectedKey !== '');
+  },
+
+  'iOS builds the Live Activity widget from targets/widget and embeds it': (project) => {
+    const xcodeProject = readProjectFile(project, XCODE_PROJECT_PATH);
+    assert.match(xcodeProject, /PacegeistWidget\.appex in Embed Foundation Extensions/);
+    assert.match(xcodeProject, /PRODUCT_BUNDLE_IDENTIFIER = "?app\.pacegeist\.widget"?;/);
+    assert.match(xcodeProject, /isa = PBXFileSystemSynchronizedRootGroup;[^]*?path = widget;/);
+  },
+
+  'The widget supports the same iOS versions as the app': (project) => {
+    const xcodeProject = readProjectFile(project, XCODE_PROJECT_PATH);
+    const versions = xcodeProject.match(/(?<=IPHONEOS_DEPLOYMENT_TARGET = "?)[\d.]+/g);
+    assert.equal(new Set(versions).size, 1);
+  },
+
+  'The widget declares its extension point and the pixel font': (project) => {
+    const { NSExtension, UIAppFonts } = readPlist(project, 'targets/widget/Info.plist');
+    const fileNames = readdirSync(join(project.directory, 'targets/widget'));
+    assert.match(JSON.stringify(NSExtension), /"com\.apple\.widgetkit-extension"/);
+    assert.deepEqual(
+      UIAppFonts,
+      fileNames.filter((name) => name.endsWith('.ttf')),
+    );
+  },
+
+  'iOS links the live display module': (project) => {
+    const linking = queryProject(project, [
+      'expo-modules-autolinking',
+      'resolve',
+      '--platform',
+      'apple',
+    ]);
+    assert.match(JSON.stringify(linking), /"podName":"LiveDisplay"/);
   },
 };
