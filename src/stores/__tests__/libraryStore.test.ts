@@ -86,6 +86,16 @@ describe('mergeRun', () => {
     expect(getLibrary().runs).toEqual([]);
   });
 
+  test('a longer copy that lost its GPS signal does not replace a complete one', async () => {
+    await getLibrary().saveRun(createRun());
+
+    await getLibrary().mergeRun(
+      createRun({ sampleSource: 'watch', movingMs: 1_800_000, distanceM: 0 }),
+    );
+
+    expect(getLibrary().runs).toMatchObject([{ sampleSource: 'phone' }]);
+  });
+
   describe.each([
     ['phone', 600_000, 660_000, 'phone'],
     ['phone', 600_000, 660_001, 'watch'],
