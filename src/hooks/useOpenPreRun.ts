@@ -1,7 +1,6 @@
-import { isRunActive } from '../recorder/RunRecorder';
 import type { RunMode } from '../types/run';
+import { useCurrentRunScreen } from './useCurrentRunScreen';
 import { useRootNavigation } from './useRootNavigation';
-import { useRuntime } from './useRuntime';
 
 /**
  * Returns a function that opens Pre-run, or the route choice for a race without a routeId.
@@ -9,11 +8,10 @@ import { useRuntime } from './useRuntime';
  */
 export function useOpenPreRun(): (mode: RunMode, routeId?: string) => void {
   const navigation = useRootNavigation();
-  const { liveRunStore } = useRuntime();
+  const currentRunScreen = useCurrentRunScreen();
 
   return (mode, routeId) => {
-    const { run } = liveRunStore.getState();
-    if (run) navigation.navigate(isRunActive(run) ? 'LiveRun' : 'Finish');
+    if (currentRunScreen) navigation.navigate(currentRunScreen);
     else if (mode !== 'ghost') navigation.navigate('PreRun', { mode });
     else if (routeId === undefined) navigation.navigate('RouteChoice');
     else navigation.navigate('PreRun', { mode, routeId });

@@ -17,3 +17,10 @@ export const useLiveRunStore = createStoreHook((runtime) => runtime.liveRunStore
 export const useProfileStore = createStoreHook((runtime) => runtime.profileStore);
 export const useRecoveryStore = createStoreHook((runtime) => runtime.recoveryStore);
 export const useToastStore = createStoreHook((runtime) => runtime.toastStore);
+export const useHealthStore = createStoreHook((runtime) => runtime.healthStore);
+export const useHeartRateStore = createStoreHook((runtime) => runtime.heartRateStore);
+export const useSyncStore = createStoreHook((runtime) => runtime.syncStore);
+export const useWatchRunStore = createStoreHook((runtime) => runtime.watchRunStore);
+export const useFileTaskStore = createStoreHook((runtime) => runtime.fileTaskStore);
+export const useImportStore = createStoreHook((runtime) => runtime.importStore);
+export const useBackupStore = createStoreHook((runtime) => runtime.backupStore);

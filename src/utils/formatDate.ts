@@ -1,8 +1,5 @@
 import { format } from 'date-fns';
-import { millisecondsInMinute } from 'date-fns/constants';
-import type { RunSummary } from '../types/run';
-
-type RunStart = Pick<RunSummary, 'startedAt' | 'utcOffsetMinutes'>;
+import { getWallTime, type RunStart } from '../engine/history/wallTime';
 
 const DATE_PATTERNS = {
   /** `31 MAY` */
@@ -11,17 +8,14 @@ const DATE_PATTERNS = {
   full: 'd MMM yyyy',
   /** `MAY 2026` */
   monthYear: 'MMMM yyyy',
+  /** `31 MAY 2026 23:30` */
+  dateTime: 'd MMM yyyy HH:mm',
 } as const;
 
 type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Daylight-saving changes happen at night, so this hour exists on every day. */
 const NOON_HOUR = 12;
-
-/** Returns a Date whose UTC fields are the wall time at which the run started. */
-function getWallTime({ startedAt, utcOffsetMinutes }: RunStart): Date {
-  return new Date(Date.parse(startedAt) + utcOffsetMinutes * millisecondsInMinute);
-}
 
 /** Formats date in the phone's time zone. */
 export function formatDate(date: Date | number, style: DateStyle = 'full'): string {

@@ -3,6 +3,7 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TOP_BORDER } from '../../theme/borders';
 import { COLORS } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';
 import PixelIcon from '../sprites/PixelIcon';
@@ -77,5 +78,10 @@ const styles = StyleSheet.create({
   headerSide: { width: MIN_TOUCH_SIZE },
   back: { alignItems: 'center' },
   content: { flexGrow: 1, padding: SPACING.lg, gap: SPACING.md },
-  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.md },
+  footer: {
+    ...TOP_BORDER,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    gap: SPACING.md,
+  },
 });

@@ -15,6 +15,31 @@ export function computeLevel(lifetimeM: number): number {
 }
 
 /** Returns the lifetime distance at which level starts. */
-export function computeLevelThresholdM(level: number): number {
+function computeLevelThresholdM(level: number): number {
   return (level - 1) ** 2 * SECOND_LEVEL_THRESHOLD_M;
+}
+
+export interface LevelProgress {
+  level: number;
+  nextThresholdM: number;
+  /** From 0 at the start of level to 1 at nextThresholdM. */
+  fraction: number;
+}
+
+export function computeLevelProgress(lifetimeM: number): LevelProgress {
+  const level = computeLevel(lifetimeM);
+  const thresholdM = computeLevelThresholdM(level);
+  const nextThresholdM = computeLevelThresholdM(level + 1);
+  return {
+    level,
+    nextThresholdM,
+    fraction: (lifetimeM - thresholdM) / (nextThresholdM - thresholdM),
+  };
+}
+
+/** Returns the items that unlock above previousLevel, up to and including level. */
+export function listUnlockedItems(previousLevel: number, level: number): EquipmentItem[] {
+  return EQUIPMENT_ITEMS.filter(
+    ({ unlockLevel }) => unlockLevel > previousLevel && unlockLevel <= level,
+  );
 }

@@ -1,1 +1,26 @@
-export const level = {} as const;
+export const level = {
+  title: 'LEVEL',
+  level: 'LEVEL {{level}}',
+  open: 'Level {{level}}. Show level and equipment',
+  progress: 'Progress to level {{level}}',
+  distanceOfThreshold: '{{distance}} / {{threshold}}',
+  lifetime: 'LIFETIME',
+  nextThreshold: 'LEVEL {{level}} AT',
+  remaining: '{{distance}} TO GO',
+  equipment: 'EQUIPMENT',
+  items: {
+    headband: 'HEADBAND',
+    sneakers: 'SNEAKERS',
+    shades: 'SHADES',
+    cape: 'CAPE',
+    crown: 'CROWN',
+  },
+  equip: 'EQUIP',
+  equipItem: 'EQUIP {{item}}',
+  unequip: 'TAKE OFF',
+  unequipItem: 'TAKE OFF {{item}}',
+  lockedItem: '{{item}}, locked until level {{level}}',
+  levelUp: 'LEVEL UP!',
+  itemUnlocked: '{{item}} UNLOCKED',
+  dismiss: 'OK',
+} as const;

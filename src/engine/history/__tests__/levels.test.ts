@@ -1,4 +1,4 @@
-import { computeLevel, computeLevelThresholdM } from '../levels';
+import { computeLevel, computeLevelProgress, listUnlockedItems } from '../levels';
 
 test.each([
   [0, 1],
@@ -11,6 +11,14 @@ test.each([
   expect(computeLevel(lifetimeM)).toBe(expectedLevel);
 });
 
-test('level 8 starts at 245 km', () => {
-  expect(computeLevelThresholdM(8)).toBe(245_000);
+test('212.5 km is halfway from level 7 at 180 km to level 8 at 245 km', () => {
+  expect(computeLevelProgress(212_500)).toEqual({
+    level: 7,
+    nextThresholdM: 245_000,
+    fraction: 0.5,
+  });
+});
+
+test('rising from level 2 to level 5 unlocks two items', () => {
+  expect(listUnlockedItems(2, 5).map(({ id }) => id)).toEqual(['sneakers', 'shades']);
 });

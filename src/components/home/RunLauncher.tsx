@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCurrentRunScreen } from '../../hooks/useCurrentRunScreen';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+import ButtonRow from '../common/ButtonRow';
+
+/** The three mode buttons, or the way back to a run that is already in progress. */
+export default function RunLauncher(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const currentRunScreen = useCurrentRunScreen();
+
+  if (currentRunScreen) {
+    return (
+      <Banner
+        icon="play"
+        message={t(`home.currentRun.${currentRunScreen}`)}
+        detail={t('home.returnToRun')}
+        onPress={() => navigation.navigate(currentRunScreen)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Button
+        icon="play"
+        label={t('home.freeRun')}
+        accessibilityLabel={t('home.freeRun')}
+        onPress={() => navigation.navigate('PreRun', { mode: 'free' })}
+      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('home.raceGhost')}
+          accessibilityLabel={t('home.raceGhost')}
+          onPress={() => navigation.navigate('RouteChoice')}
+        />
+        <Button
+          variant="secondary"
+          label={t('home.buildRoute')}
+          accessibilityLabel={t('home.buildRoute')}
+          onPress={() => navigation.navigate('PreRun', { mode: 'build' })}
+        />
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { listUnlockedItems } from '../../engine/history/levels';
+import { useSetting } from '../../hooks/useProfile';
+import { useProfileStore } from '../../hooks/useStores';
+import Button from '../common/Button';
+import ButtonRow from '../common/ButtonRow';
+import Card from '../common/Card';
+import FittedText from '../common/FittedText';
+import PixelText from '../common/PixelText';
+import HareSprite from '../sprites/HareSprite';
+
+/** Shown from a level-up until the runner dismisses it. The hare previews the newest item. */
+export default function LevelUpCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const levelUp = useProfileStore((state) => state.levelUp);
+  const dismissLevelUp = useProfileStore((state) => state.dismissLevelUp);
+  const [, setEquippedItemId] = useSetting('equippedItemId');
+  if (!levelUp) return null;
+
+  const items = listUnlockedItems(levelUp.previousLevel, levelUp.level);
+  const newestItemId = items.at(-1)?.id;
+
+  return (
+    <Card variant="accent">
+      <View style={styles.sprite}>
+        <HareSprite size="xl" pose="victory" equipmentId={newestItemId} />
+      </View>
+      <FittedText role="heading" variant="headline" align="center">
+        {t('level.levelUp')}
+      </FittedText>
+      <FittedText align="center">{t('level.level', { level: levelUp.level })}</FittedText>
+      {items.map(({ id }) => (
+        <PixelText key={id} align="center">
+          {t('level.itemUnlocked', { item: t(`level.items.${id}`) })}
+        </PixelText>
+      ))}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('level.dismiss')}
+          accessibilityLabel={t('level.dismiss')}
+          onPress={dismissLevelUp}
+        />
+        {newestItemId && (
+          <Button
+            label={t('level.equip')}
+            accessibilityLabel={t('level.equipItem', { item: t(`level.items.${newestItemId}`) })}
+            onPress={() => setEquippedItemId(newestItemId).then(dismissLevelUp)}
+          />
+        )}
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  sprite: { alignItems: 'center' },
+});

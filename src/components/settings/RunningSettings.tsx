@@ -1,0 +1,58 @@
+import { type ReactElement, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSetting } from '../../hooks/useProfile';
+import { UNITS } from '../../types/profile';
+import { getDistanceUnitLabel } from '../../utils/format';
+import PixelSwitch from '../common/PixelSwitch';
+import SegmentedControl from '../common/SegmentedControl';
+import SettingsGroup from '../common/SettingsGroup';
+import SettingsRow from '../common/SettingsRow';
+import { TileMapContext } from '../map/TileMapContext';
+
+export default function RunningSettings(): ReactElement {
+  const { t } = useTranslation();
+  const [units, setUnits] = useSetting('units');
+  const [autoPause, setAutoPause] = useSetting('autoPause');
+  const [mapTiles, setMapTiles] = useSetting('mapTiles');
+  const hasTileMap = useContext(TileMapContext) !== null;
+  const mapTilesOnText = t(hasTileMap ? 'settings.mapTilesOn' : 'settings.mapTilesUnavailable');
+
+  return (
+    <SettingsGroup title={t('settings.running')}>
+      <SettingsRow label={t('settings.units')} subtitle={t(`settings.unitNames.${units}`)}>
+        <SegmentedControl
+          options={UNITS.map((value) => ({
+            value,
+            label: getDistanceUnitLabel(value),
+            accessibilityLabel: t(`settings.unitNames.${value}`),
+          }))}
+          value={units}
+          onValueChange={setUnits}
+          accessibilityLabel={t('settings.units')}
+        />
+      </SettingsRow>
+      <SettingsRow
+        label={t('settings.autoPause')}
+        subtitle={t(autoPause ? 'settings.autoPauseOn' : 'settings.autoPauseOff')}
+        control={
+          <PixelSwitch
+            value={autoPause}
+            onValueChange={setAutoPause}
+            accessibilityLabel={t('settings.autoPause')}
+          />
+        }
+      />
+      <SettingsRow
+        label={t('settings.mapTiles')}
+        subtitle={mapTiles ? mapTilesOnText : t('settings.mapTilesOff')}
+        control={
+          <PixelSwitch
+            value={mapTiles}
+            onValueChange={setMapTiles}
+            accessibilityLabel={t('settings.mapTiles')}
+          />
+        }
+      />
+    </SettingsGroup>
+  );
+}

@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import { MemoryKeyValueStore } from '../../dev/fakes/MemoryKeyValueStore';
+import { createRun } from '../support/factories';
+import { launchPhone } from '../support/launchPhone';
+import { pressControl, renderApp } from '../support/renderApp';
+
+const WEEK_MS = 7 * 24 * 3_600_000;
+
+describe('a fresh install', () => {
+  beforeEach(async () => renderApp(await launchPhone()));
+
+  test('shows NO RUNS YET', () => {
+    expect(screen.getByText('NO RUNS YET – PRESS START')).toBeOnTheScreen();
+  });
+
+  test('is at level 1', () => {
+    expect(screen.getByText('LEVEL 1')).toBeOnTheScreen();
+  });
+
+  test('has two empty charts', () => {
+    expect(screen.getAllByText('NO DATA YET')).toHaveLength(2);
+  });
+});
+
+describe('on a Wednesday, with 3 km on Sunday and 5 km today', () => {
+  async function openHome(firstWeekday) {
+    const phone = await launchPhone({
+      locale: { getUnits: () => 'km', getFirstWeekday: () => firstWeekday },
+    });
+    const { saveRun } = phone.runtime.libraryStore.getState();
+    await saveRun(
+      createRun({ id: 'sunday', startedAt: '2026-05-10T09:00:00.000Z', distanceM: 3000 }),
+    );
+    await saveRun(createRun());
+    await renderApp(phone);
+    return phone;
+  }
+
+  test.each([
+    ['Monday', 1, /3\.0 KM, 5\.0 KM$/],
+    ['Sunday', 0, /0\.0 KM, 8\.0 KM$/],
+  ])(
+    'the weekly bars follow a locale whose week starts on %s',
+    async (_, firstWeekday, expectedBars) => {
+      await openHome(firstWeekday);
+
+      expect(screen.getByLabelText(expectedBars)).toBeOnTheScreen();
+    },
+  );
+
+  test("this week's total equals its bar", async () => {
+    await openHome(1);
+
+    expect(screen.getByText('5.0 KM')).toBeOnTheScreen();
+  });
+
+  test('the lifetime total covers both weeks', async () => {
+    await openHome(1);
+
+    expect(screen.getByLabelText('LIFETIME 8.0 KM')).toBeOnTheScreen();
+  });
+
+  test('the pace trend runs from the older to the newer run', async () => {
+    await openHome(1);
+
+    expect(screen.getByLabelText(/from 8:20\/KM to 5:00\/KM/)).toBeOnTheScreen();
+  });
+
+  test('a new week starts while the app stays open', async () => {
+    const phone = await openHome(1);
+
+    await pressControl('ROUTES', 'tab');
+    phone.services.clock.advanceTime(WEEK_MS);
+    await pressControl('HOME', 'tab');
+
+    expect(screen.getByText('0 RUNS')).toBeOnTheScreen();
+  });
+});
+
+test('unreadable runs are reported instead of looking like a fresh install', async () => {
+  await renderApp(await launchPhone({ keyValueStore: new MemoryKeyValueStore({ 'runs/0': '{' }) }));
+
+  expect(screen.getByText('SOME SAVED DATA COULD NOT BE READ')).toBeOnTheScreen();
+  expect(screen.queryByText(/NO RUNS YET/)).toBeNull();
+});

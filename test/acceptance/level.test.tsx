@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+import { createRun } from '../support/factories';
+import { flushPromises, launchPhone, restartPhone } from '../support/launchPhone';
+import { performAction, pressControl, renderApp } from '../support/renderApp';
+import { finishAndSave } from '../support/runFlow';
+import { RunScript } from '../../dev/synthetic/RunScript';
+
+let phone;
+
+async function launchWithLifetime(distanceM) {
+  phone = await launchPhone();
+  await phone.runtime.libraryStore.getState().saveRun(createRun({ distanceM }));
+  await flushPromises();
+  phone = await restartPhone(phone);
+}
+
+const getProfile = () => phone.runtime.profileStore.getState().profile;
+
+describe('the Level screen at 21 km', () => {
+  beforeEach(async () => {
+    await launchWithLifetime(21_000);
+    await renderApp(phone);
+    await pressControl(/Level 3/);
+  });
+
+  test('shows the next threshold', () => {
+    expect(screen.getByLabelText('LEVEL 4 AT 45.0 KM')).toBeOnTheScreen();
+  });
+
+  test('locks the items of higher levels', () => {
+    expect(screen.getByRole('button', { name: 'SHADES, locked until level 5' })).toBeDisabled();
+  });
+
+  test('EQUIP stores the item', async () => {
+    await pressControl('EQUIP SNEAKERS');
+    phone = await restartPhone(phone);
+
+    expect(getProfile().equippedItemId).toBe('sneakers');
+  });
+
+  test('keeps items unlocked after the runs are deleted', async () => {
+    await performAction(() => phone.runtime.libraryStore.getState().deleteRun('run-1'));
+
+    expect(screen.getByText('LEVEL 1')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'EQUIP SNEAKERS' })).toBeEnabled();
+  });
+});
+
+describe('a save that passes 5 km', () => {
+  beforeEach(async () => {
+    await launchWithLifetime(4900);
+    await phone.recordRun(new RunScript().moveTo(200, 0));
+    await renderApp(phone);
+    await finishAndSave();
+  });
+
+  test('shows the unlocked item', () => {
+    expect(screen.getByText('HEADBAND UNLOCKED')).toBeOnTheScreen();
+  });
+
+  test('offers to equip it', async () => {
+    await pressControl('EQUIP HEADBAND');
+
+    expect(getProfile().equippedItemId).toBe('headband');
+  });
+});
