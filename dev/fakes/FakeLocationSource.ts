@@ -15,6 +15,10 @@ export class FakeLocationSource implements LocationSource {
   private trackingListener: TrackingListener | null = null;
   private readonly fixListeners = new Set<(fix: GeoPoint) => void>();
 
+  setPermissions(permissions: LocationPermissions): void {
+    this.permissions = permissions;
+  }
+
   async deliverFixes(fixes: GeoPoint[]): Promise<void> {
     if (this.permissions.foreground !== 'granted') return;
     for (const onFix of this.fixListeners) fixes.forEach((fix) => onFix(fix));

@@ -1,7 +1,14 @@
 import type { Services } from '../../src/services/Services';
+import { FakeFileService } from './FakeFileService';
 import { FakeHaptics } from './FakeHaptics';
+import { FakeHealthExporter } from './FakeHealthExporter';
+import { FakeHeartRateMonitor } from './FakeHeartRateMonitor';
 import { FakeKeepAwake } from './FakeKeepAwake';
+import { FakeLiveDisplay } from './FakeLiveDisplay';
 import { FakeLocationSource } from './FakeLocationSource';
+import { FakeSpeech } from './FakeSpeech';
+import { FakeStepCounter } from './FakeStepCounter';
+import { LoopbackWatchLink } from './LoopbackWatchLink';
 import { ManualClock } from './ManualClock';
 import { MemoryKeyValueStore } from './MemoryKeyValueStore';
 
@@ -12,6 +19,13 @@ export interface FakeServices extends Services {
   location: FakeLocationSource;
   keepAwake: FakeKeepAwake;
   haptics: FakeHaptics;
+  speech: FakeSpeech;
+  liveDisplay: FakeLiveDisplay;
+  healthExporter: FakeHealthExporter;
+  heartRateMonitor: FakeHeartRateMonitor;
+  stepCounter: FakeStepCounter;
+  watchLink: LoopbackWatchLink;
+  files: FakeFileService;
 }
 
 let createdIdCount = 0;
@@ -29,10 +43,18 @@ export function createFakeServices(startTimeMs: number): FakeServices {
     createId: createSequentialId,
     loggedErrors,
     logError: (error) => loggedErrors.push(error),
+    yieldToEventLoop: () => Promise.resolve(),
     keyValueStore: new MemoryKeyValueStore(),
     locale: { getUnits: () => 'km', getFirstWeekday: () => 1 },
     location: new FakeLocationSource(),
     keepAwake: new FakeKeepAwake(),
     haptics: new FakeHaptics(),
+    speech: new FakeSpeech(),
+    liveDisplay: new FakeLiveDisplay(),
+    healthExporter: new FakeHealthExporter(),
+    heartRateMonitor: new FakeHeartRateMonitor(),
+    stepCounter: new FakeStepCounter(),
+    watchLink: new LoopbackWatchLink(),
+    files: new FakeFileService(),
   };
 }

@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import type { Draft } from '../types/liveRun';
-import { GHOST_KINDS } from '../types/race';
 import { DEVICES, RUN_MODES, type Sample } from '../types/run';
 import type { JsonStore } from './JsonStore';
 import {
@@ -12,7 +11,7 @@ import {
   SAMPLES_PER_CHUNK,
 } from './sampleChunks';
 import type { RecordingId, SampleRepository } from './SampleRepository';
-import { idSchema, timestampSchema } from './schemas';
+import { ghostReferenceSchema, idSchema, timestampSchema } from './schemas';
 
 const KEY_PREFIX = 'drafts/';
 
@@ -24,9 +23,7 @@ const storedDraftSchema = z.object({
   originDevice: z.enum(DEVICES),
   autoPause: z.boolean(),
   routeId: idSchema.nullable(),
-  ghost: z
-    .object({ kind: z.enum(GHOST_KINDS), runId: idSchema.nullable(), raceMs: z.number() })
-    .nullable(),
+  ghost: ghostReferenceSchema.nullable(),
   movingMs: z.number(),
   lastFlushAt: timestampSchema,
   fullChunkCount: z.int().nonnegative(),

@@ -93,6 +93,12 @@ export function encodeChunk(samples: readonly Sample[], chunkIndex: number): Sam
   return encoder.getChunk();
 }
 
+export function encodeChunks(samples: readonly Sample[]): SampleChunk[] {
+  return Array.from({ length: countChunks(samples.length) }, (_, chunkIndex) =>
+    encodeChunk(samples, chunkIndex),
+  );
+}
+
 export function decodeChunk(chunk: SampleChunk): Sample[] {
   const rows = Array.from({ length: chunk.count }, (): Record<string, number | null> => ({}));
   for (const field of SAMPLE_FIELDS) {

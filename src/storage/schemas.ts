@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { GeoPoint } from '../types/geo';
 import { EQUIPMENT_IDS, LIVE_STYLES, type Profile, UNITS } from '../types/profile';
-import { GHOST_KINDS, INCOMPLETE_REASONS, RACE_RESULTS } from '../types/race';
+import { GHOST_KINDS, type GhostReference, INCOMPLETE_REASONS, RACE_RESULTS } from '../types/race';
 import type { RouteRecord } from '../types/route';
 import {
   DEVICES,
@@ -58,6 +58,12 @@ export const runSummarySchema = z.object({
   sampleSource: z.enum(SAMPLE_SOURCES),
   updatedAt: timestampSchema,
 }) satisfies z.ZodType<RunSummary>;
+
+export const ghostReferenceSchema = z.object({
+  kind: z.enum(GHOST_KINDS),
+  runId: idSchema.nullable(),
+  raceMs: z.number(),
+}) satisfies z.ZodType<GhostReference>;
 
 const geoPointSchema = z.object({
   lat: z.number(),

@@ -18,6 +18,8 @@ type Task = () => Promise<void>;
 interface AppDependencies extends Core {
   /** Started once the stored data is loaded. A slow or failed one does not hold up the others. */
   launchTasks: readonly Task[];
+  /** Stops the work that could write to the library after it is emptied. */
+  stopWriters: Task;
   /** Remove the data that features keep outside the library and the profile. */
   deletionTasks: readonly Task[];
 }
@@ -47,6 +49,7 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
     },
 
     deleteAllData: async () => {
+      await dependencies.stopWriters();
       await recorder.closeRun();
       recoveryStore.getState().setDrafts([]);
       await libraryStore.getState().deleteAllRecords();

@@ -5,6 +5,8 @@ import type { Run, RunSummary } from '../../types/run';
 import { createUpdatedAt } from '../../utils/timestamps';
 import type { LibraryContext } from './LibraryContext';
 
+type RecordingListener = (runId: string) => void;
+
 export interface RunActions {
   /** Reads a run with its samples. Rejects when they are unreadable. */
   loadRun: (runId: string) => Promise<Run>;
@@ -19,11 +21,19 @@ export interface RunActions {
   deleteRun: (runId: string) => Promise<void>;
   /** Removes the Draft of a saved or discarded run, with the samples that no saved run uses. */
   removeDraft: (runId: string) => Promise<void>;
+  /** Calls listener after a recording from the phone or the watch is stored for the first time. */
+  addRecordingListener: (listener: RecordingListener) => void;
 }
 
 export function createRunActions(context: LibraryContext): RunActions {
   const { database, clock, applyChange, removeUnusedValues } = context;
   const { runs, routes, drafts } = database;
+  const recordingListeners: RecordingListener[] = [];
+
+  function notifyRecordingListeners(run: Run): void {
+    if (run.sampleSource === 'import') return;
+    for (const listener of recordingListeners) listener(run.id);
+  }
 
   function renewUpdatedAt<Summary extends RunSummary>(run: Summary): Summary {
     const updatedAt = createUpdatedAt(clock.now(), run.updatedAt, runs.get(run.id)?.updatedAt);
@@ -45,6 +55,7 @@ export function createRunActions(context: LibraryContext): RunActions {
       const isRouteSource = routes.getRecords().some((route) => route.sourceRunId === run.id);
       await runs.putRun(renewUpdatedAt(updateRaceResult(replaceCopy(stored, run, isRouteSource))));
       await removeUnusedValues();
+      notifyRecordingListeners(run);
     } else {
       await runs.put(renewUpdatedAt({ ...stored, updatedAt: run.updatedAt }));
     }
@@ -56,6 +67,7 @@ export function createRunActions(context: LibraryContext): RunActions {
       await keepOneCopy(run);
     } else if (!stored || run.updatedAt > stored.updatedAt) {
       await runs.putRun(renewUpdatedAt(updateRaceResult(run)));
+      if (!stored) notifyRecordingListeners(run);
     }
   }
 
@@ -103,5 +115,8 @@ export function createRunActions(context: LibraryContext): RunActions {
         await drafts.removeDrafts([runId]);
         await removeUnusedValues();
       }),
+    addRecordingListener: (listener) => {
+      recordingListeners.push(listener);
+    },
   };
 }

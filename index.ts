@@ -1,0 +1,47 @@
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+import App from './App';
+import { hasGoogleMapsKey } from './src/config/maps';
+import { createRuntime } from './src/runtime/createRuntime';
+import { systemClock } from './src/services/clock/adapters/systemClock';
+import { yieldToEventLoop } from './src/services/clock/adapters/yieldToEventLoop';
+import { expoFileService } from './src/services/files/adapters/expoFileService';
+import { expoHaptics } from './src/services/haptics/adapters/expoHaptics';
+import { deviceHealthExporter } from './src/services/health/adapters/deviceHealthExporter';
+import { bleHeartRateMonitor } from './src/services/heartRate/adapters/bleHeartRateMonitor';
+import { expoKeepAwake } from './src/services/keepAwake/adapters/expoKeepAwake';
+import { asyncKeyValueStore } from './src/services/keyValueStore/adapters/asyncKeyValueStore';
+import { nativeLiveDisplay } from './src/services/liveDisplay/adapters/nativeLiveDisplay';
+import { expoDeviceLocale } from './src/services/locale/adapters/expoDeviceLocale';
+import { createExpoLocationSource } from './src/services/location/adapters/expoLocationSource';
+import GoogleTileMap from './src/services/map/adapters/GoogleTileMap';
+import { expoSpeech } from './src/services/speech/adapters/expoSpeech';
+import { deviceStepCounter } from './src/services/stepCounter/adapters/deviceStepCounter';
+import { nativeWatchLink } from './src/services/watchLink/adapters/nativeWatchLink';
+
+// Created at module scope, because the system can run the location task with no component mounted.
+const runtime = createRuntime({
+  clock: systemClock,
+  createId: randomUUID,
+  logError: (error) => console.error(error),
+  yieldToEventLoop,
+  keyValueStore: asyncKeyValueStore,
+  locale: expoDeviceLocale,
+  location: createExpoLocationSource(),
+  keepAwake: expoKeepAwake,
+  haptics: expoHaptics,
+  speech: expoSpeech,
+  liveDisplay: nativeLiveDisplay,
+  healthExporter: deviceHealthExporter,
+  heartRateMonitor: bleHeartRateMonitor,
+  stepCounter: deviceStepCounter,
+  watchLink: nativeWatchLink,
+  files: expoFileService,
+});
+const tileMap = hasGoogleMapsKey() ? GoogleTileMap : null;
+
+preventAutoHideAsync().catch(runtime.logError);
+void runtime.appStore.getState().launchApp();
+registerRootComponent(() => createElement(App, { runtime, tileMap }));

@@ -1,0 +1,61 @@
+import {
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useRuntime } from '../hooks/useRuntime';
+import { isRunActive } from '../recorder/RunRecorder';
+import RunDetailScreen from '../screens/history/RunDetailScreen';
+import LevelScreen from '../screens/level/LevelScreen';
+import RouteDetailScreen from '../screens/routes/RouteDetailScreen';
+import FinishScreen from '../screens/run/FinishScreen';
+import LiveRunScreen from '../screens/run/LiveRunScreen';
+import PreRunScreen from '../screens/run/PreRunScreen';
+import RouteChoiceScreen from '../screens/run/RouteChoiceScreen';
+import WatchRunScreen from '../screens/run/WatchRunScreen';
+import ImportScreen from '../screens/settings/ImportScreen';
+import { COLORS } from '../theme/colors';
+import type { LiveRun } from '../types/liveRun';
+import type { RootStackParamList } from '../types/navigation';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const THEME: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: COLORS.background },
+};
+
+/** Android can recreate the screens while the recorder keeps running. */
+function getInitialState(run: LiveRun | null): InitialState | undefined {
+  if (!run) return undefined;
+  return {
+    index: 1,
+    routes: [{ name: 'Tabs' }, { name: isRunActive(run) ? 'LiveRun' : 'Finish' }],
+  };
+}
+
+export default function RootNavigator(): ReactElement {
+  const { liveRunStore } = useRuntime();
+  return (
+    <NavigationContainer theme={THEME} initialState={getInitialState(liveRunStore.getState().run)}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="RouteChoice" component={RouteChoiceScreen} />
+        <Stack.Screen name="PreRun" component={PreRunScreen} />
+        <Stack.Screen name="RunDetail" component={RunDetailScreen} />
+        <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+        <Stack.Screen name="Level" component={LevelScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Group screenOptions={{ gestureEnabled: false }}>
+          <Stack.Screen name="LiveRun" component={LiveRunScreen} />
+          <Stack.Screen name="WatchRun" component={WatchRunScreen} />
+          <Stack.Screen name="Finish" component={FinishScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
