@@ -178,6 +178,10 @@ function createRaceScenarios(): Record<string, EngineScenario> {
       intervalMs: 3000,
     }),
     'race-manual-pause': createRace(LINE, createPausedLine(20, 2)),
+    'race-slow-climb-in-auto-pause': createRace(
+      LINE,
+      new RunScript().moveTo(100, 0).standStill(10).moveTo(160, 0, 0.8).moveTo(300, 0),
+    ),
     'race-gap-during-auto-pause': createRace(
       LINE,
       new RunScript().moveTo(100, 0).standStill(10).moveTo(300, 0),

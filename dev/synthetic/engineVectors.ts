@@ -1,6 +1,8 @@
+import { createGhostTimeline } from '../../src/engine/race/ghostTimeline';
 import { applyEvent } from '../../src/engine/replayEvents';
 import { RunEngine } from '../../src/engine/RunEngine';
 import type { RunMetrics } from '../../src/types/liveRun';
+import type { GhostTimeline } from '../../src/types/race';
 import type { Run } from '../../src/types/run';
 import type { EngineScenario } from './engineScenarios';
 import { createCheckpoint } from './plans';
@@ -23,6 +25,8 @@ export interface EngineOutput {
   expectedMetrics: ExpectedMetrics[];
   /** buildRun('watch') after the last event. */
   expectedRun: Run;
+  /** The run as a ghost. Null unless it completed a race. */
+  expectedTimeline: GhostTimeline | null;
 }
 
 function describeState({ status, gpsState, race }: Omit<RunMetrics, 'trail'>): string {
@@ -48,7 +52,11 @@ export function computeEngineOutput({ plan, events, restoreIndex }: EngineScenar
     }
     previousState = state;
   });
-  return { expectedMetrics, expectedRun: engine.buildRun('watch') };
+  const expectedRun = engine.buildRun('watch');
+  const { samples, raceMs } = expectedRun;
+  const expectedTimeline =
+    plan.race && raceMs !== null ? createGhostTimeline(plan.race.route, samples, raceMs) : null;
+  return { expectedMetrics, expectedRun, expectedTimeline };
 }
 
 /** Writes coordinates with seven decimal places and other numbers with four. */

@@ -14,11 +14,9 @@ test('every scenario has a committed vector', () => {
 });
 
 test.each(FILE_NAMES)('the engine reproduces %s', (fileName) => {
-  const { expectedMetrics, expectedRun, ...scenario } = JSON.parse(
+  const { plan, events, restoreIndex, ...expectedOutput } = JSON.parse(
     readFileSync(join(VECTOR_DIRECTORY, fileName), 'utf8'),
   );
-  expect(JSON.parse(serializeVector(computeEngineOutput(scenario)))).toEqual({
-    expectedMetrics,
-    expectedRun,
-  });
+  const output = computeEngineOutput({ plan, events, restoreIndex });
+  expect(JSON.parse(serializeVector(output))).toEqual(expectedOutput);
 });

@@ -6,15 +6,18 @@ const MAX_FREE_JUMP_M = 50;
 
 /** Measures race time. Course distance that was not run is charged at the race's average pace. */
 export class RaceTimer {
-  /** The progress after the start that was not run. */
+  /** The progress after the start that was not run in moving time. */
+  chargedM = 0;
+  /** The part of chargedM that can make a race incomplete: all but that of auto-pauses. */
   skippedM = 0;
   /** The furthest progress that has been timed. */
   progressM: number;
   private progressMovingMs: number;
-  /** The distance run, and whether there was a pause, since progressM increased. */
+  /** The totals of the steps since progressM increased. */
   private timedM = 0;
+  private autoPausedM = 0;
   private hasManualPause = false;
-  /** The furthest offset that the distance run accounts for. */
+  /** The furthest offset that the distance covered accounts for. */
   private accountedM = 0;
 
   constructor(readonly start: RaceStart) {
@@ -24,19 +27,24 @@ export class RaceTimer {
 
   addStep(step: RaceStep): void {
     this.timedM += step.timedM;
+    this.autoPausedM += step.autoPausedM;
     this.hasManualPause ||= step.hasManualPause;
-    this.accountedM = Math.max(this.accountedM, this.progressM + this.timedM);
+    this.accountedM = Math.max(this.accountedM, this.progressM + this.timedM + this.autoPausedM);
   }
 
   recordProgress(progressM: number, movingMs: number): void {
-    if (this.hasManualPause) {
-      this.skippedM += Math.max(0, progressM - this.progressM - this.timedM);
-    } else if (progressM - this.accountedM > MAX_FREE_JUMP_M) {
-      this.skippedM += progressM - this.accountedM;
-    }
+    const untimedM = Math.max(0, progressM - this.progressM - this.timedM);
+    const autoPausedM = Math.min(untimedM, this.autoPausedM);
+    let skippedM = 0;
+    if (this.hasManualPause) skippedM = untimedM - autoPausedM;
+    else if (progressM - this.accountedM > MAX_FREE_JUMP_M) skippedM = progressM - this.accountedM;
+    this.skippedM += skippedM;
+    this.chargedM += skippedM + autoPausedM;
+
     this.progressM = progressM;
     this.progressMovingMs = movingMs;
     this.timedM = 0;
+    this.autoPausedM = 0;
     this.hasManualPause = false;
   }
 
@@ -47,12 +55,12 @@ export class RaceTimer {
   }
 
   getRunDistanceM(): number {
-    return this.progressM - this.start.offsetM - this.skippedM;
+    return this.progressM - this.start.offsetM - this.chargedM;
   }
 
-  /** The race time at the run's movingMs, by when skippedM had been skipped. */
-  getRaceMs(movingMs: number, skippedM: number): number {
-    const chargeMs = (this.start.offsetM + skippedM) * this.getPaceMsPerM();
+  /** The race time at the run's movingMs, with a late start and chargedM charged at paceMsPerM. */
+  getRaceMs(movingMs: number, chargedM: number, paceMsPerM: number): number {
+    const chargeMs = (this.start.offsetM + chargedM) * paceMsPerM;
     return Math.round(movingMs - this.start.movingMs + chargeMs);
   }
 }

@@ -13,7 +13,7 @@ const PROGRESS_STEPS_PER_M = 10;
 interface ProgressRecord {
   progressM: number;
   movingMs: number;
-  skippedM: number;
+  chargedM: number;
 }
 
 /** Feeds the samples to the tracker and returns the progress since the last restart. */
@@ -24,11 +24,11 @@ function trackProgress(tracker: RaceTracker, samples: readonly Sample[]): Progre
     tracker.addSample(sample);
     const { attempt } = tracker;
     if (attempt === null) continue;
-    const { start, progressM, skippedM } = attempt.timer;
+    const { start, progressM, chargedM } = attempt.timer;
     if (attempt !== previousAttempt) {
-      records = [{ progressM: start.offsetM, movingMs: start.movingMs, skippedM: 0 }];
+      records = [{ progressM: start.offsetM, movingMs: start.movingMs, chargedM: 0 }];
     }
-    records.push({ progressM, movingMs: sample.movingMs, skippedM });
+    records.push({ progressM, movingMs: sample.movingMs, chargedM });
     if (attempt.isFinal) break;
   }
   return records;
@@ -64,8 +64,10 @@ export function createGhostTimeline(
   const raceClockErrorMs = Math.abs(raceMs - (tracker.getResult().raceMs ?? Infinity));
   const isRaceClock = raceClockErrorMs < Math.abs(raceMs - samples[samples.length - 1].movingMs);
   const timeline: GhostTimeline = { progressM: [0], timeMs: [0] };
-  for (const { progressM, movingMs, skippedM } of records) {
-    const timeMs = isRaceClock ? timer.getRaceMs(movingMs, skippedM) : Math.round(movingMs);
+  for (const { progressM, movingMs, chargedM } of records) {
+    const timeMs = isRaceClock
+      ? timer.getRaceMs(movingMs, chargedM, timer.getPaceMsPerM())
+      : Math.round(movingMs);
     timeline.progressM.push(Math.min(route.lengthM, roundToScale(progressM, PROGRESS_STEPS_PER_M)));
     timeline.timeMs.push(clamp(timeMs, 0, raceMs));
   }

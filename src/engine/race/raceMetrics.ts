@@ -1,12 +1,14 @@
 import type { Coordinate } from '../../types/geo';
 import type { Ghost, RaceMetrics, RacePlan } from '../../types/race';
 import { computeDistanceM } from '../geo/distance';
+import { clamp, interpolateLinear } from '../interpolation';
 import type { Attempt } from './Attempt';
 import { interpolateGhostProgressM, interpolateGhostTimeMs } from './ghostTimeline';
+import type { RaceTimer } from './RaceTimer';
 import type { RaceTracker } from './RaceTracker';
 
-/** The pace over a shorter distance does not predict a finish time. */
-const MIN_PROJECTION_DISTANCE_M = 50;
+/** The pace over a shorter distance does not predict the race's average. */
+const MIN_RELIABLE_PACE_DISTANCE_M = 50;
 
 export interface RunnerState {
   movingMs: number;
@@ -16,6 +18,13 @@ export interface RunnerState {
 
 type RaceTimes = Pick<RaceMetrics, 'raceMs' | 'gapMs' | 'projectedRaceMs'>;
 
+/** Blends from the ghost's pace to the runner's, so that an early charge does not swing the gap. */
+function estimatePaceMsPerM(timer: RaceTimer, ghost: Ghost | null, lengthM: number): number {
+  const weight = clamp(timer.getRunDistanceM() / MIN_RELIABLE_PACE_DISTANCE_M, 0, 1);
+  if (ghost === null || weight === 1) return timer.getPaceMsPerM();
+  return interpolateLinear(ghost.raceMs / lengthM, timer.getPaceMsPerM(), weight);
+}
+
 /** The gap and the projection use the last sample's time, so they do not drift between fixes. */
 function computeLiveTimes(
   tracker: RaceTracker,
@@ -23,16 +32,15 @@ function computeLiveTimes(
   ghost: Ghost | null,
   movingMs: number,
 ): RaceTimes {
-  const sampleRaceMs = timer.getRaceMs(tracker.movingMs, timer.skippedM);
-  const runDistanceM = timer.getRunDistanceM();
-  // Until there is a pace to charge it at, a late start is not a lead.
-  const progressM = runDistanceM > 0 ? timer.progressM : 0;
+  const { progressM, chargedM } = timer;
+  const paceMsPerM = estimatePaceMsPerM(timer, ghost, tracker.course.lengthM);
+  const sampleRaceMs = timer.getRaceMs(tracker.movingMs, chargedM, paceMsPerM);
   const ghostMs =
     ghost === null ? 0 : Math.round(interpolateGhostTimeMs(ghost.timeline, progressM));
   // The share of the ghost's time allows for the hills that are still to come.
   const completedFraction =
     ghost !== null && ghostMs > 0 ? ghostMs / ghost.raceMs : progressM / tracker.course.lengthM;
-  const canProject = runDistanceM >= MIN_PROJECTION_DISTANCE_M;
+  const canProject = timer.getRunDistanceM() >= MIN_RELIABLE_PACE_DISTANCE_M;
   return {
     raceMs: sampleRaceMs + movingMs - tracker.movingMs,
     gapMs: ghost === null ? null : ghostMs - sampleRaceMs,

@@ -2,6 +2,7 @@ import type { Sample } from '../../types/run';
 import { computePlanarDistanceM } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
 import { MAX_ACCURACY_M, SIGNAL_GAP_MS } from '../recording/gpsState';
+import { STOP_WINDOW_MS } from '../recording/StandstillDetector';
 
 /** Between fixes this far apart, the path can be much longer than the straight line. */
 const SPARSE_INTERVAL_MS = 4000;
@@ -21,6 +22,8 @@ export interface RaceStep {
   movedM: number;
   /** The part of movedM that was covered in moving time. */
   timedM: number;
+  /** The part of movedM that was covered during an auto-pause, beyond a normal restart. */
+  autoPausedM: number;
   /** How much further than straightM the runner is expected to be along the course. */
   unobservedM: number;
   hasManualPause: boolean;
@@ -36,9 +39,10 @@ export function createRaceStep(
 ): RaceStep {
   const straightM = computePlanarDistanceM(from, to);
   const movingMs = sample.movingMs - previous.movingMs;
-  const atAveragePaceM =
-    previous.movingMs > 0 ? (movingMs * previous.distM) / previous.movingMs : 0;
-  const isSignalGap = sample.t - previous.t >= SIGNAL_GAP_MS;
+  const averageSpeedMPerMs = previous.movingMs > 0 ? previous.distM / previous.movingMs : 0;
+  const atAveragePaceM = movingMs * averageSpeedMPerMs;
+  const intervalMs = sample.t - previous.t;
+  const isSignalGap = intervalMs >= SIGNAL_GAP_MS;
   const hasManualPause = sample.segmentIndex !== previous.segmentIndex;
   const step = {
     from,
@@ -46,6 +50,7 @@ export function createRaceStep(
     straightM,
     movedM: straightM,
     timedM: straightM,
+    autoPausedM: 0,
     unobservedM: 0,
     hasManualPause,
   };
@@ -54,9 +59,11 @@ export function createRaceStep(
     step.movedM = Math.max(straightM, sample.pausedDistM - previous.pausedDistM);
     step.timedM = Math.min(step.movedM, atAveragePaceM);
     step.unobservedM = step.movedM - straightM;
-  } else if (isSignalGap && movingMs === 0) {
-    // The signal was lost during an auto-pause, so the timer missed the whole step.
-    step.timedM = 0;
+  } else if (movingMs === 0) {
+    // The timer ran until the stop was detected, and that time covers the first metres after it.
+    const detectionMs = isSignalGap ? STOP_WINDOW_MS : Math.max(STOP_WINDOW_MS, intervalMs);
+    step.timedM = Math.min(straightM, detectionMs * averageSpeedMPerMs);
+    step.autoPausedM = straightM - step.timedM;
   } else if (movingMs >= SPARSE_INTERVAL_MS) {
     step.movedM = Math.max(straightM, atAveragePaceM);
     step.timedM = step.movedM;

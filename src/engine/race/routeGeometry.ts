@@ -33,9 +33,8 @@ function computeLengthM(points: readonly GeoPoint[]): number {
   return roundToScale(computeCumulativeDistancesM(points)[points.length - 1], LENGTH_STEPS_PER_M);
 }
 
-/** Returns null when there are too few points before simplification, or the route is too short. */
-export function createRouteGeometry(sourcePoints: readonly SourcePoint[]): RouteGeometry | null {
-  if (sourcePoints.length < MIN_POINT_COUNT) return null;
+/** Returns null when the route is too short. sourcePoints must not be empty. */
+export function simplifyRoute(sourcePoints: readonly SourcePoint[]): RouteGeometry | null {
   const movingPoints = removeStandstills(sourcePoints);
   const projection = createProjection(movingPoints[0]);
   const path = movingPoints.map((point) => projection.toPlanar(point));
@@ -43,6 +42,11 @@ export function createRouteGeometry(sourcePoints: readonly SourcePoint[]): Route
   const points = indices.map((index) => roundFix(movingPoints[index]));
   const lengthM = computeLengthM(points);
   return lengthM >= MIN_ROUTE_LENGTH_M ? { points, lengthM } : null;
+}
+
+/** Returns null when a recording has too few points, or the route is too short. */
+export function createRouteGeometry(sourcePoints: readonly SourcePoint[]): RouteGeometry | null {
+  return sourcePoints.length < MIN_POINT_COUNT ? null : simplifyRoute(sourcePoints);
 }
 
 export function canMakeRoute(run: RunSummary): boolean {

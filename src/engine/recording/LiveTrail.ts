@@ -4,14 +4,16 @@ import type { Sample } from '../../types/run';
 const MAX_POINT_COUNT = 1000;
 const INITIAL_SPACING_M = 5;
 
+type TrailSample = Pick<Sample, 'lat' | 'lon' | 'distM' | 'segmentIndex'>;
+
 /** An immutable trail of bounded size. When it is full, its resolution halves. */
 export class LiveTrail {
   segments: Trail = [];
   private pointCount = 0;
   private spacingM = INITIAL_SPACING_M;
-  private lastSample: Sample | null = null;
+  private lastSample: TrailSample | null = null;
 
-  addSample(sample: Sample): void {
+  addSample(sample: TrailSample): void {
     const last = this.lastSample;
     const isSameSegment = last !== null && last.segmentIndex === sample.segmentIndex;
     if (isSameSegment && sample.distM - last.distM < this.spacingM) return;

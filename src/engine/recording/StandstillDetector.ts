@@ -4,7 +4,7 @@ import { computeSpeedMps } from './fixValidation';
 import { SIGNAL_GAP_MS } from './gpsState';
 
 export const STOP_SPEED_MPS = 0.5;
-const STOP_WINDOW_MS = 5000;
+export const STOP_WINDOW_MS = 5000;
 const RESUME_SPEED_MPS = 1;
 const RESUME_WINDOW_MS = 3000;
 /** A turnaround has no displacement either, but its apex is further away than this. */

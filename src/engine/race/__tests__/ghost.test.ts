@@ -46,6 +46,11 @@ describe('live gap', () => {
     expectWithin(computeDistanceM(DEFAULT_ORIGIN, tick.ghostPosition), 500, 0.1);
   });
 
+  test('stays small when a late start begins slowly', () => {
+    const { ticks } = replayRace(LINE, new RunScript(90, 0).moveTo(96, 0, 1));
+    expectWithin(ticks.at(-1).gapMs, -8000, 4000);
+  });
+
   test('does not drift between fixes', () => {
     const engine = new RunEngine(createRunPlan({ race: createCourseRacePlan(LINE) }));
     replayEvents(generateFixes(new RunScript().moveTo(500, 0)), engine);

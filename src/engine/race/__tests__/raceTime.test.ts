@@ -61,6 +61,10 @@ describe('start', () => {
 describe('distance that was not run is charged at the average pace', () => {
   test.each([
     ['a late start', new RunScript(80, 0).moveTo(1000, 0)],
+    [
+      'a slow 300 m climb in an auto-pause',
+      new RunScript().moveTo(400, 0).standStill(10).moveTo(700, 0, 0.8).moveTo(1000, 0),
+    ],
     ['an early finish', new RunScript().moveTo(984, 0)],
     [
       'a manual pause',
@@ -78,13 +82,18 @@ describe('distance that was not run is charged at the average pace', () => {
   test('after a signal gap that began in an auto-pause', () => {
     const script = new RunScript().moveTo(400, 0).standStill(10).moveTo(1000, 0);
     const overrideFix = (elapsedS) => (elapsedS > 110 && elapsedS < 130 ? null : {});
-    expectWithin(replayRace(LINE, script, { overrideFix }).run.raceMs, (235_000 * 1000) / 920, 200);
+    expectWithin(replayRace(LINE, script, { overrideFix }).run.raceMs, RACE_MS, 200);
   });
 
   test('after a turnaround 60 m early', () => {
     const script = new RunScript().moveTo(940, 0).moveTo(0, 0);
     expectWithin(replayRace(createOutAndBack(1000, 0), script).run.raceMs, 500_000, 200);
   });
+});
+
+test('an ordinary auto-pause costs its 5 s of detection, less the 3 s before auto-resume', () => {
+  const script = new RunScript().moveTo(400, 0).standStill(60).moveTo(1000, 0);
+  expectWithin(replayRace(LINE, script).run.raceMs, RACE_MS + 2000, 20);
 });
 
 describe('completion', () => {
