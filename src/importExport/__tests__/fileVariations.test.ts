@@ -1,0 +1,133 @@
+import fc from 'fast-check';
+import { gzipSync, zipSync } from 'fflate';
+import { FitBuilder } from '../../../dev/sampleFiles/FitBuilder';
+import { BACKUP_V1, GPX, recordLine, TCX } from '../../../test/fixtures/import/importFixtures';
+import { MAX_FIT_BYTES, MAX_IMPORT_BYTES, MAX_POINT_COUNT } from '../limits';
+import { readKinds, readRun } from './fileActions';
+
+const FIT = new FitBuilder().addSession(recordLine(200)).getBytes();
+const GZIP = gzipSync(Buffer.from(GPX));
+
+describe.each([
+  ['GPX', GPX],
+  ['TCX', TCX],
+])('a %s activity', (_format, xml) => {
+  test('becomes a run that starts at its first point and excludes its pause', async () => {
+    expect(await readRun(xml)).toMatchObject({
+      name: 'Tiergarten Süd',
+      startedAt: '2025-06-01T07:00:00.000Z',
+      movingMs: 70_000,
+      // 14 steps of 0.00015 degrees, at 111,195 m per degree.
+      distanceM: expect.closeTo(233.5, 1),
+      maxHr: 150,
+      avgCadence: 170,
+      sampleSource: 'import',
+    });
+  });
+
+  test.each([
+    ['spaces before the declaration', `\n   ${xml}`],
+    ['a byte-order mark', `\ufeff${xml}`],
+    ['no declaration', xml.replace(/<\?xml.*\?>/, '')],
+    ['CRLF', xml.replaceAll('\n', '\r\n')],
+    ['a prefix on every element', xml.replace(/<(\/?)(?:\w+:)?(?=\w)/g, '<$1x:')],
+    ['CDATA', xml.replace('Süd', '<![CDATA[Süd]]>')],
+    ['a character reference', xml.replace('ü', '&#252;')],
+    ['a decomposed accent', xml.normalize('NFD')],
+    ['spaces around values', xml.replace(/>([^<\s][^<]*)</g, '>\n $1 \n<')],
+    ['fractions of seconds', xml.replaceAll('Z<', '.000000Z<')],
+    ['times with no zone', xml.replaceAll('Z<', '<')],
+    ['an empty segment', xml.replace(/<(trkseg|Track)>/g, '<$1/><$1>')],
+    ['gzip', gzipSync(Buffer.from(xml))],
+    [
+      'a character split between two reads',
+      xml.replace(
+        '?>',
+        `?><!--${'€'.repeat(20_000)}-->`.concat(`<!--${'€'.repeat(20_001)}-->`.repeat(7)),
+      ),
+    ],
+  ])('gives the same run with %s', async (_variation, content) => {
+    expect(await readRun(content)).toEqual(await readRun(xml));
+  });
+
+  test.each(['RUN.GPX', 'run.fit', 'download'])('is recognized under the name %s', async (name) => {
+    expect(await readRun(xml, { name })).toEqual(await readRun(xml));
+  });
+
+  test.each([
+    ['T09:0', '+02:00', 120],
+    ['T03:3', '-0330', -210],
+  ])('takes its UTC offset from times such as %s0:00%s', async (time, zone, utcOffsetMinutes) => {
+    const content = xml.replaceAll('T07:0', time).replaceAll('Z<', `${zone}<`);
+    expect(await readRun(content)).toEqual({ ...(await readRun(xml)), utcOffsetMinutes });
+  });
+
+  test.each([
+    ['no time', xml.replace(/<time>[^<]*07:00:10Z<\/time>/i, '')],
+    ['a placeholder time', xml.replace('2025-06-01T07:00:10Z', '1970-01-01T00:00:00Z')],
+    ['no position', xml.replace('52.500300', '')],
+    ['the position 0, 0', xml.replace(/52\.500300(.*?)13\.350000/, (_, middle) => `0${middle}0`)],
+  ])('keeps its totals when a point has %s', async (_defect, content) => {
+    const { distanceM, movingMs, samples } = await readRun(xml);
+    const run = await readRun(content);
+    expect(run).toMatchObject({ distanceM, movingMs });
+    expect(run.samples).toHaveLength(samples.length - 1);
+  });
+});
+
+test.each([
+  ['an empty file', 'empty', ''],
+  ['an empty gzip', 'empty', gzipSync(new Uint8Array())],
+  ['a GPX that ends after a point', 'truncated', GPX.slice(0, GPX.indexOf('</trkseg>'))],
+  ['half a FIT', 'truncated', FIT.slice(0, FIT.length / 2)],
+  ['half a gzip', 'truncated', GZIP.slice(0, GZIP.length / 2)],
+  ['mismatched tags', 'damaged', GPX.replace('</trkpt>', '')],
+  ['a zip archive', 'zipArchive', zipSync({ 'run.fit': FIT })],
+  ['UTF-16', 'notUtf8', Buffer.from(`\ufeff${GPX}`, 'utf16le')],
+  ['Latin-1', 'notUtf8', Buffer.from(GPX, 'latin1')],
+  ['local date notation', 'invalidTimes', GPX.replaceAll('2025-06-01T', '01/06/2025 ')],
+  ['a sign-in page', 'unknownFormat', '<!DOCTYPE html><html><body>Sign in<br></body></html>'],
+  ['a photo', 'unknownFormat', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 16)],
+  ['a backup', 'backupFile', BACKUP_V1],
+  ['waypoints', 'waypointsOnly', '<gpx><wpt lat="52.5" lon="13.3"/></gpx>'],
+  ['a FIT without records', 'noTrack', new FitBuilder().getBytes()],
+  ['a treadmill run', 'noPositions', TCX.replace(/<Position>.*<\/Position>/g, '')],
+  ['an oversized FIT', 'tooLarge', Buffer.concat([FIT], MAX_FIT_BYTES + 1)],
+  ['too many points', 'tooManyPoints', `<gpx><trk>${'<trkpt/>'.repeat(MAX_POINT_COUNT + 1)}`],
+])('rejects %s as %s', async (_description, errorCode, content) => {
+  expect(await readKinds(content)).toEqual([errorCode]);
+});
+
+test('rejects a file above MAX_IMPORT_BYTES without reading it', async () => {
+  const file = { sizeBytes: MAX_IMPORT_BYTES + 1, readBytes: jest.fn() };
+  expect(await readKinds(GPX, file)).toEqual(['tooLarge']);
+  expect(file.readBytes).not.toHaveBeenCalled();
+});
+
+test('stops reading an oversized file whose size is unknown', async () => {
+  let chunk;
+  const readBytes = async (_offset, length) => (chunk ??= new Uint8Array(length));
+  expect(await readKinds(GPX, { sizeBytes: 0, readBytes })).toEqual(['tooLarge']);
+});
+
+test('rejects a gzip that expands beyond MAX_IMPORT_BYTES', async () => {
+  const member = gzipSync(new Uint8Array(MAX_IMPORT_BYTES / 100));
+  expect(await readKinds(Buffer.concat(Array(101).fill(member)))).toEqual(['tooLargeDecompressed']);
+});
+
+test('reports a failed read as unreadable', async () => {
+  const readBytes = () => Promise.reject(new Error('The provider is offline'));
+  expect(await readKinds(GPX, { readBytes })).toEqual(['unreadable']);
+});
+
+test.each([
+  ['GPX', Buffer.from(GPX)],
+  ['FIT', FIT],
+  ['gzip', GZIP],
+])('any changed byte in a %s gives items or an error code', async (_format, bytes) => {
+  const property = fc.asyncProperty(fc.nat(bytes.length - 1), fc.nat(255), async (index, value) => {
+    const kinds = await readKinds(Uint8Array.from(bytes).fill(value, index, index + 1));
+    expect(kinds).not.toContain(undefined);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 200 });
+});

@@ -1,0 +1,67 @@
+import type { PickedFile } from '../../services/files/FileService';
+import { decodeChunk } from '../../storage/sampleChunks';
+import type { LibraryStore } from '../../stores/libraryStore';
+import type { ProfileStore } from '../../stores/profileStore';
+import type { RunSummary } from '../../types/run';
+import { withErrorCode } from '../FileError';
+import { createStepReporter, type ProgressReporter } from '../progress';
+import type { BackupRecord } from './backupFormat';
+import { readBackup } from './readBackup';
+
+/** The file is read once to validate it and once to store it. */
+const PASS_COUNT = 2;
+
+export interface RestoreSummary {
+  runCount: number;
+  routeCount: number;
+  /** Runs and routes of which the phone already had the same or a later version. */
+  unchangedCount: number;
+}
+
+interface RestoreTarget {
+  libraryStore: LibraryStore;
+  profileStore: ProfileStore;
+}
+
+/** An export that was in progress during the backup will never report its result. */
+function settleHealthStatus(summary: RunSummary): RunSummary {
+  if (summary.healthStatus !== 'exporting') return summary;
+  return { ...summary, healthStatus: 'failed', healthFailureReason: 'interrupted' };
+}
+
+/** Merges a backup by id. It writes nothing unless the whole file is valid. */
+export async function restoreBackup(
+  { libraryStore, profileStore }: RestoreTarget,
+  file: PickedFile,
+  reportProgress: ProgressReporter,
+): Promise<RestoreSummary> {
+  const { restoreRun, restoreRoute } = libraryStore.getState();
+  const summary = { runCount: 0, routeCount: 0, unchangedCount: 0 };
+
+  async function storeRecord(record: BackupRecord): Promise<void> {
+    if (record.type === 'profile') {
+      const { profile, updateProfile } = profileStore.getState();
+      const highestLevel = Math.max(profile.highestLevel, record.profile.highestLevel);
+      await updateProfile({ ...record.profile, highestLevel });
+    } else if (record.type === 'route') {
+      const wasStored = await restoreRoute(record.route);
+      summary[wasStored ? 'routeCount' : 'unchangedCount'] += 1;
+    } else if (record.type === 'run') {
+      const samples = record.chunks.flatMap(decodeChunk);
+      const wasStored = await restoreRun({ ...settleHealthStatus(record.summary), samples });
+      summary[wasStored ? 'runCount' : 'unchangedCount'] += 1;
+    }
+  }
+
+  await readBackup(
+    file,
+    () => Promise.resolve(),
+    createStepReporter(reportProgress, 0, PASS_COUNT),
+  );
+  await readBackup(
+    file,
+    (record) => withErrorCode('storageFull', () => storeRecord(record)),
+    createStepReporter(reportProgress, 1, PASS_COUNT),
+  );
+  return summary;
+}

@@ -1,0 +1,64 @@
+import { encodeChunks } from '../../storage/sampleChunks';
+import { routeRecordSchema } from '../../storage/schemas';
+import type { LibraryStore } from '../../stores/libraryStore';
+import type { ProfileStore } from '../../stores/profileStore';
+import type { Run } from '../../types/run';
+import type { ProgressReporter } from '../progress';
+import { BACKUP_HEADER, type BackupRecord, portableProfileSchema } from './backupFormat';
+
+export interface BackupSummary {
+  runCount: number;
+  routeCount: number;
+  /** Runs that were left out, because their samples could not be read. */
+  unreadableRunCount: number;
+}
+
+interface BackupSource {
+  libraryStore: LibraryStore;
+  profileStore: ProfileStore;
+  logError: (error: unknown) => void;
+}
+
+function createRunRecord({ samples, ...summary }: Run): BackupRecord {
+  return { type: 'run', summary, chunks: encodeChunks(samples) };
+}
+
+/** Writes one line per call of writeText, and holds the samples of one run at a time. */
+export async function writeBackup(
+  { libraryStore, profileStore, logError }: BackupSource,
+  writeText: (text: string) => void,
+  reportProgress: ProgressReporter,
+): Promise<BackupSummary> {
+  const { runs, routes, loadRun } = libraryStore.getState();
+  const summary = { runCount: 0, routeCount: routes.length, unreadableRunCount: 0 };
+  let recordCount = 0;
+
+  function writeRecord(record: BackupRecord): void {
+    writeText(`${JSON.stringify(record)}\n`);
+    recordCount += 1;
+  }
+
+  writeText(`${JSON.stringify(BACKUP_HEADER)}\n`);
+  // A restore follows this order, so highestLevel is known before any run can cause a level-up.
+  writeRecord({
+    type: 'profile',
+    profile: portableProfileSchema.parse(profileStore.getState().profile),
+  });
+  for (const route of routes) writeRecord({ type: 'route', route: routeRecordSchema.parse(route) });
+  for (const [index, { id }] of runs.entries()) {
+    await reportProgress(index / runs.length);
+    const run = await loadRun(id).catch((error: unknown) => {
+      logError(error);
+      return null;
+    });
+    if (run) {
+      writeRecord(createRunRecord(run));
+      summary.runCount += 1;
+    } else {
+      summary.unreadableRunCount += 1;
+    }
+  }
+  writeRecord({ type: 'end', recordCount });
+  await reportProgress(1);
+  return summary;
+}
