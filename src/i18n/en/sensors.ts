@@ -24,7 +24,6 @@ export const sensors = {
     select: 'TAP TO USE',
     scan: 'SCAN',
     scanLabel: 'Scan for a heart-rate strap',
-    cancelLabel: 'Cancel the scan',
     forget: 'FORGET',
     forgetLabel: 'Forget the heart-rate strap',
     scanFailed: 'SCAN FAILED. TRY AGAIN.',
