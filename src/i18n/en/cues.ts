@@ -1,1 +1,52 @@
-export const cues = {} as const;
+export const cues = {
+  events: {
+    raceStart: 'Race started. Go!',
+    leadTaken: "You're ahead of your ghost.",
+    leadLost: 'Your ghost has taken the lead.',
+    offCourse: "You're off course.",
+    backOnCourse: 'Back on course.',
+    raceIncomplete: 'Race incomplete.',
+    gpsLost: 'GPS signal lost.',
+    gpsRestored: 'GPS signal is back.',
+    paused: 'Paused.',
+    autoPaused: 'Auto-paused.',
+    resumed: 'Resumed.',
+  },
+  split: {
+    km: 'Kilometre {{number}}, in {{duration}}.',
+    mi: 'Mile {{number}}, in {{duration}}.',
+  },
+  gap: {
+    ahead: "You're {{duration}} ahead.",
+    behind: "You're {{duration}} behind.",
+    even: "You're level with your ghost.",
+  },
+  result: {
+    newBest: 'New best! You finished in {{duration}}.',
+    slower: 'You finished in {{duration}}.',
+    fasterThanBest: "That's {{duration}} faster than before.",
+    slowerThanBest: "That's {{duration}} off your best.",
+    ghostBeaten: 'You beat your ghost by {{duration}}.',
+  },
+  runFinish: 'Run finished. {{distance}} in {{duration}}.',
+  distance: {
+    km_one: '{{count}} kilometre',
+    km_other: '{{count}} kilometres',
+    mi_one: '{{count}} mile',
+    mi_other: '{{count}} miles',
+  },
+  duration: {
+    hours_one: '{{count}} hour',
+    hours_other: '{{count}} hours',
+    minutes_one: '{{count}} minute',
+    minutes_other: '{{count}} minutes',
+    seconds_one: '{{count}} second',
+    seconds_other: '{{count}} seconds',
+    subsecond: 'less than a second',
+  },
+  settings: {
+    title: 'CUES',
+    voiceCues: { label: 'VOICE', description: 'SPLITS, GAP AND WARNINGS' },
+    haptics: { label: 'VIBRATION', description: 'CUES AND BUTTONS' },
+  },
+} as const;

@@ -1,0 +1,28 @@
+import { impactAsync, notificationAsync } from 'expo-haptics';
+import { expoHaptics } from '../expoHaptics';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+  notificationAsync: jest.fn(),
+}));
+
+beforeEach(() => jest.resetAllMocks());
+
+test.each([
+  ['holdProgress', [['light']], []],
+  ['confirm', [['heavy']], []],
+  ['success', [], [['success']]],
+  ['warning', [], [['warning']]],
+])('%s plays exactly one effect', async (intent, expectedImpacts, expectedNotifications) => {
+  await expoHaptics.play(intent);
+
+  expect(impactAsync.mock.calls).toEqual(expectedImpacts);
+  expect(notificationAsync.mock.calls).toEqual(expectedNotifications);
+});
+
+test('rejects when the library does', async () => {
+  impactAsync.mockRejectedValue(new Error('Haptics are unavailable'));
+
+  await expect(expoHaptics.play('confirm')).rejects.toThrow('Haptics are unavailable');
+});
