@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { t } from '../../i18n';
 import type { LiveDisplayContent } from '../../services/liveDisplay/LiveDisplay';
 import type { LiveRun, RunMetrics } from '../../types/liveRun';
@@ -6,6 +7,7 @@ import { formatDistance, formatDuration, formatGap, formatPace } from '../../uti
 import { formatGapWithDirection, formatRaceStatus } from '../../utils/formatRace';
 import { type DisplayStatus, selectDisplayStatus } from './displayStatus';
 import { drawIcon, drawStrip, drawTrail } from './drawBitmaps';
+import { memoizeLast } from './memoizeLast';
 
 // Constant text is translated once, because t is slow on an interpreter.
 const TEXT = t('liveDisplay.content', { returnObjects: true });
@@ -18,6 +20,11 @@ interface MetricText {
   compact: string;
   full: string;
 }
+
+const formatGapText = memoizeLast((roundedGapMs: number): MetricText => ({
+  compact: formatGap(roundedGapMs),
+  full: formatGapWithDirection(roundedGapMs),
+}));
 
 /** The first metric is the headline. During a race, every style includes the gap. */
 function listMetrics(metrics: RunMetrics, { liveStyle, units }: DisplaySettings): MetricText[] {
@@ -32,7 +39,7 @@ function listMetrics(metrics: RunMetrics, { liveStyle, units }: DisplaySettings)
 
   const gapMs = metrics.race?.gapMs ?? null;
   if (gapMs !== null) {
-    const gap = { compact: formatGap(gapMs), full: formatGapWithDirection(gapMs) };
+    const gap = formatGapText(Math.round(gapMs / millisecondsInSecond) * millisecondsInSecond);
     texts.splice(liveStyle === 'strip' ? 0 : 1, 0, gap);
   }
   return texts;

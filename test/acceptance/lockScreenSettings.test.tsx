@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+import { RunScript } from '../../dev/synthetic/RunScript';
+import { launchPhone } from '../support/launchPhone';
+import { performAction, pressControl, renderApp } from '../support/renderApp';
+
+const SCRIPT = new RunScript().moveTo(40, 0).sendCommand('pause').standStill(1);
+
+let phone;
+
+beforeEach(async () => {
+  phone = await launchPhone();
+  await renderApp(phone);
+  await pressControl('SETTINGS', 'tab');
+});
+
+test('choosing TRAIL puts the trail on the lock screen', async () => {
+  expect(screen.getByRole('radio', { name: 'RACE STRIP' })).toBeChecked();
+
+  await pressControl('TRAIL', 'radio');
+  expect(screen.getByText('A PIXEL MAP OF YOUR RUN')).toBeOnTheScreen();
+  await performAction(() => phone.recordRun(SCRIPT));
+
+  expect(phone.services.liveDisplay.content).toMatchObject({
+    headline: '0.04 KM',
+    trail: { base64: expect.any(String) },
+  });
+});
+
+test.each([
+  ['VOICE', [], ['confirm']],
+  ['VIBRATION', ['Paused.'], []],
+])('turning %s off leaves the other cue on', async (name, expectedTexts, expectedIntents) => {
+  await pressControl(name, 'switch');
+  expect(screen.getByRole('switch', { name })).not.toBeChecked();
+  await performAction(() => phone.recordRun(SCRIPT));
+
+  expect(phone.services.speech.spokenTexts).toEqual(expectedTexts);
+  expect(phone.services.haptics.playedIntents).toEqual(expectedIntents);
+});
