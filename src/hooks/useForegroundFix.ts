@@ -6,7 +6,10 @@ import { useRuntime } from './useRuntime';
 /** An error is only logged, because the caller already shows that there is no fix. */
 function useFixListener(isEnabled: boolean, onFix: (fix: GeoPoint) => void): void {
   const { location, logError } = useRuntime();
-  const handleFix = useEffectEvent(onFix);
+  // Stopping is asynchronous, so a fix can still arrive after isEnabled turns false.
+  const handleFix = useEffectEvent((fix: GeoPoint) => {
+    if (isEnabled) onFix(fix);
+  });
 
   useEffect(() => {
     if (!isEnabled) return undefined;

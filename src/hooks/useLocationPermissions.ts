@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import type { LocationPermissions } from '../services/location/LocationSource';
+import { useRefreshOnReturn } from './useRefreshOnReturn';
 import { useRuntime } from './useRuntime';
 import { useToastStore } from './useStores';
 
@@ -25,11 +25,14 @@ export function useLocationPermissions(): LocationPermissionsState {
 
   useEffect(() => {
     location.requestPermissions().then(setPermissions, handleError);
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') location.getPermissions().then(setPermissions, handleError);
-    });
-    return () => subscription.remove();
   }, [location, handleError]);
+
+  useRefreshOnReturn(
+    useCallback(
+      () => location.getPermissions().then(setPermissions, handleError),
+      [location, handleError],
+    ),
+  );
 
   return {
     permissions,

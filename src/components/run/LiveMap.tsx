@@ -46,6 +46,8 @@ export default function LiveMap({ run: { plan, metrics }, notice }: LiveMapProps
 const styles = StyleSheet.create({
   container: { flexGrow: 1, minHeight: MIN_HEIGHT },
   banners: {
+    ...StyleSheet.absoluteFill,
+    overflow: 'hidden',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

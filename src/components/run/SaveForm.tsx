@@ -47,7 +47,8 @@ export default function SaveForm({ needsRouteName }: SaveFormProps): ReactElemen
           detail={t('run.finish.saveFailedDetail')}
         />
       )}
-      {needsRouteName && (
+      {/* A retry uses the submitted name, so an edit after a failure would be lost. */}
+      {needsRouteName && !hasSaveFailed && (
         <RouteNameField value={routeName} onChangeText={setRouteName} isSubmitted={isSubmitted} />
       )}
       <ButtonRow>

@@ -24,7 +24,7 @@ export default memo(function StatusBadge({ message, variant }: StatusBadgeProps)
 const styles = StyleSheet.create({
   badge: {
     paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    paddingTop: SPACING.xxs,
     backgroundColor: COLORS.inverseBackground,
   },
 });

@@ -58,17 +58,19 @@ export default function TargetTimeDialog({
       ) : (
         <PixelText align="center">{t('run.target.pace', { pace })}</PixelText>
       )}
-      <Button
-        label={t('run.target.confirm')}
-        accessibilityLabel={t('run.target.confirm')}
-        onPress={submitTarget}
-      />
-      <Button
-        variant="secondary"
-        label={t('common.cancel')}
-        accessibilityLabel={t('common.cancel')}
-        onPress={onCancel}
-      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          accessibilityLabel={t('common.cancel')}
+          onPress={onCancel}
+        />
+        <Button
+          label={t('run.target.confirm')}
+          accessibilityLabel={t('run.target.confirm')}
+          onPress={submitTarget}
+        />
+      </ButtonRow>
     </Dialog>
   );
 }

@@ -6,6 +6,7 @@ import GapCard from '../../components/review/GapCard';
 import RaceResultCard from '../../components/review/RaceResultCard';
 import RunStatGrid from '../../components/review/RunStatGrid';
 import SaveForm from '../../components/run/SaveForm';
+import TrailPreview from '../../components/run/TrailPreview';
 import { createRouteGeometry, MIN_ROUTE_LENGTH_M } from '../../engine/race/routeGeometry';
 import { useUnits } from '../../hooks/useProfile';
 import { useFinishStore, useLiveRunStore } from '../../hooks/useStores';
@@ -44,7 +45,7 @@ export default function FinishScreen({
       title={routeName ?? t(`history.modes.${run.mode}`)}
       footer={<SaveForm needsRouteName={needsRouteName} />}
     >
-      <RaceResultCard run={run} />
+      {run.result === null ? <TrailPreview outline={run.outline} /> : <RaceResultCard run={run} />}
       {run.mode === 'build' && !needsRouteName && (
         <Banner
           variant="accent"

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import LiveRunView from '../../components/run/LiveRunView';
 import { useKeepAwakeOnFocus } from '../../hooks/useKeepAwakeOnFocus';
-import { useLiveRunStore } from '../../hooks/useStores';
+import { useLiveRunStore, useSyncStore } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../types/navigation';
 
 export default function LiveRunScreen({
@@ -12,6 +12,7 @@ export default function LiveRunScreen({
   const run = useLiveRunStore((state) => state.run);
   const isFlushFailing = useLiveRunStore((state) => state.isFlushFailing);
   const applyCommand = useLiveRunStore((state) => state.applyCommand);
+  const isWatchLinkLost = useSyncStore((state) => state.isMirrorLinkLost);
   const status = run?.metrics.status;
   useKeepAwakeOnFocus();
 
@@ -21,6 +22,7 @@ export default function LiveRunScreen({
     else if (status === undefined) navigation.popToTop();
   }, [status, navigation]);
 
-  const notice = isFlushFailing ? t('run.live.flushFailing') : undefined;
+  const watchNotice = isWatchLinkLost ? t('watch.linkLost') : undefined;
+  const notice = isFlushFailing ? t('run.live.flushFailing') : watchNotice;
   return run && <LiveRunView run={run} onCommand={applyCommand} notice={notice} />;
 }

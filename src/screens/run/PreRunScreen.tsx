@@ -9,34 +9,20 @@ import LocationExplainer from '../../components/run/LocationExplainer';
 import ModeCard from '../../components/run/ModeCard';
 import StartControls from '../../components/run/StartControls';
 import { classifyAccuracy } from '../../engine/recording/gpsState';
+import { useCurrentRunScreen } from '../../hooks/useCurrentRunScreen';
 import { useRecentFix } from '../../hooks/useForegroundFix';
 import { useLocationPermissions } from '../../hooks/useLocationPermissions';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useLibraryStore, useLiveRunStore, useToastStore } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../types/navigation';
 import type { GhostChoice } from '../../types/race';
 import { createStackOverHome } from './stackOverHome';
-
-/** Opens Live run as soon as there is a run: after START, or at once if one was in progress. */
-function useLiveRunRedirect(): void {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  const showToast = useToastStore((state) => state.showToast);
-  const hasRun = useLiveRunStore((state) => state.run !== null);
-  const [hadRunOnMount] = useState(hasRun);
-
-  useEffect(() => {
-    if (!hasRun) return;
-    if (hadRunOnMount) showToast(t('run.preRun.runInProgress'));
-    navigation.reset(createStackOverHome({ name: 'LiveRun' }));
-  }, [hasRun, hadRunOnMount, navigation, showToast, t]);
-}
 
 export default function PreRunScreen({
   navigation,
   route: { params },
 }: RootScreenProps<'PreRun'>): ReactElement {
   const { t } = useTranslation();
+  const currentRunScreen = useCurrentRunScreen();
   const startRun = useLiveRunStore((state) => state.startRun);
   const showError = useToastStore((state) => state.showError);
   const route = useLibraryStore((state) =>
@@ -46,7 +32,11 @@ export default function PreRunScreen({
   const { permissions, requestBackgroundPermission } = useLocationPermissions();
   const isGranted = permissions?.foreground === 'granted';
   const fix = useRecentFix(isGranted);
-  useLiveRunRedirect();
+
+  // Follows the stores and not the button, because the watch can start a run too.
+  useEffect(() => {
+    if (currentRunScreen) navigation.reset(createStackOverHome({ name: currentRunScreen }));
+  }, [currentRunScreen, navigation]);
 
   const gpsState = fix ? classifyAccuracy(fix.accuracyM) : 'searching';
   const isRouteMissing = params.mode === 'ghost' && !route;

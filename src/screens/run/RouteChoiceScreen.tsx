@@ -14,6 +14,9 @@ import type { RootScreenProps } from '../../types/navigation';
 import { formatDistanceToStart } from '../../utils/formatRace';
 import { sortByStartDistance } from '../../utils/routeOrder';
 
+/** In screen heights. Each mounted card can hold a native map. */
+const LIST_WINDOW_SIZE = 3;
+
 export default function RouteChoiceScreen({
   navigation,
 }: RootScreenProps<'RouteChoice'>): ReactElement {
@@ -35,6 +38,7 @@ export default function RouteChoiceScreen({
       <FlatList
         {...LIST_PROPS}
         data={entries}
+        windowSize={LIST_WINDOW_SIZE}
         keyExtractor={({ route }) => route.id}
         onTouchStart={() => setIsListTouched(true)}
         ListHeaderComponent={routes.length > 0 ? <LabelRow labels={[orderLabel]} /> : null}
