@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
-import { performAction, pressControl } from './renderApp';
+import { restartPhone } from './launchPhone';
+import { performAction, pressControl, renderApp } from './renderApp';
 
 const HOLD_DURATION_MS = 1500;
 const TOUCH_EVENT = {
@@ -16,6 +17,23 @@ export async function holdControl(name, durationMs = HOLD_DURATION_MS) {
   await performAction(() => jest.advanceTimersByTime(durationMs));
   fireEvent(control, 'responderRelease', TOUCH_EVENT);
   await performAction();
+}
+
+/** Presses twice before the screen can update. */
+export function doubleTapControl(name) {
+  const control = screen.getByRole('button', { name });
+  return performAction(() => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+}
+
+/** Force-quits the mounted app and opens it again. Resolves to the new phone. */
+export async function restartApp(phone) {
+  screen.unmount();
+  const restartedPhone = await restartPhone(phone);
+  await renderApp(restartedPhone);
+  return restartedPhone;
 }
 
 /** Moves the runner, and waits for the screens. */

@@ -1,0 +1,178 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RunScript } from '../../dev/synthetic/RunScript';
+import { launchPhone } from '../support/launchPhone';
+import { performAction, pressControl, renderApp } from '../support/renderApp';
+import {
+  chooseRoute,
+  deliverFix,
+  finishAndSave,
+  holdControl,
+  playScript,
+  pressStart,
+  restartApp,
+} from '../support/runFlow';
+
+let phone;
+let route;
+
+/** The route runs 300 m east. Its best is 2:30, and its last attempt 3:20. */
+beforeEach(async () => {
+  phone = await launchPhone();
+  route = await phone.buildRoute(new RunScript().moveTo(300, 0, 2), 'Park Loop');
+  const request = { mode: 'ghost', routeId: route.id, ghostChoice: { kind: 'best' } };
+  await phone.recordRun(new RunScript().moveTo(300, 0, 1.5), request);
+  await phone.saveRun();
+  await renderApp(phone);
+  await chooseRoute('Park Loop');
+});
+
+function runCourse(fromM, toM, speedMps) {
+  return playScript(phone, new RunScript(fromM, 0).moveTo(toM, 0, speedMps));
+}
+
+async function enterTarget(minutes, seconds) {
+  await pressControl('TARGET', 'radio');
+  fireEvent.changeText(screen.getByLabelText('MIN'), minutes);
+  fireEvent.changeText(screen.getByLabelText('SEC'), seconds);
+}
+
+describe('against the best', () => {
+  test('Pre-run shows the time to beat and the distance to the start', async () => {
+    await deliverFix(phone, { northM: 120 });
+
+    expect(screen.getByRole('radio', { name: 'BEST' })).toBeChecked();
+    expect(screen.getByText('2:30')).toBeOnTheScreen();
+    expect(screen.getByText('120 M TO START')).toBeOnTheScreen();
+  });
+
+  test('a warm-up shows the distance to the start', async () => {
+    await pressStart(phone);
+    await playScript(phone, new RunScript(0, 200).moveTo(0, 120));
+
+    expect(screen.getByText('120 M TO START')).toBeOnTheScreen();
+  });
+
+  test('Live run shows both positions, the distance to go and the projected finish', async () => {
+    await pressStart(phone);
+    await runCourse(0, 120, 4);
+
+    expect(screen.getByText('COURSE 40%')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/The ghost is at 20%/)).toBeOnTheScreen();
+    expect(screen.getByText('0.18 KM TO GO')).toBeOnTheScreen();
+    expect(screen.getByText(/PROJECTED 1:15/)).toBeOnTheScreen();
+  });
+
+  test('a faster race shows AHEAD, then NEW BEST, and updates the best time of the route', async () => {
+    await pressStart(phone);
+    await runCourse(0, 120, 4);
+    expect(screen.getByText('+0:30 AHEAD')).toBeOnTheScreen();
+
+    await runCourse(120, 300, 4);
+    expect(screen.getByText('NEW BEST 1:15')).toBeOnTheScreen();
+
+    await holdControl('FINISH');
+    expect(screen.getByText('NEW BEST')).toBeOnTheScreen();
+    expect(screen.getByText('GAP TO GHOST')).toBeOnTheScreen();
+
+    await pressControl('SAVE');
+    await pressControl('Back');
+    await pressControl('ROUTES', 'tab');
+    expect(screen.getByText('BEST 1:15')).toBeOnTheScreen();
+  });
+
+  test('a new best is the time to beat after a restart', async () => {
+    await pressStart(phone);
+    await runCourse(0, 300, 4);
+    await finishAndSave();
+    await restartApp(phone);
+    await chooseRoute('Park Loop');
+
+    expect(screen.getByText('1:15')).toBeOnTheScreen();
+  });
+
+  test('a slower race shows BEHIND, then the gap to the best', async () => {
+    await pressStart(phone);
+    await runCourse(0, 120, 1.5);
+    expect(screen.getByText('-0:20 BEHIND')).toBeOnTheScreen();
+
+    await runCourse(120, 300, 1.5);
+    await holdControl('FINISH');
+    expect(screen.getByText('0:50 SLOWER THAN BEST 2:30')).toBeOnTheScreen();
+  });
+
+  test('80 m off course freezes progress but not distance, until the runner returns', async () => {
+    await pressStart(phone);
+    await playScript(phone, new RunScript().moveTo(120, 0).moveTo(120, 80).moveTo(160, 80));
+    expect(screen.getByText('OFF COURSE')).toBeOnTheScreen();
+    expect(screen.getByText('COURSE 40%')).toBeOnTheScreen();
+    expect(screen.getByLabelText('DISTANCE KM 0.24')).toBeOnTheScreen();
+
+    await playScript(phone, new RunScript(160, 80).moveTo(160, 0).moveTo(240, 0));
+    expect(screen.queryByText('OFF COURSE')).toBeNull();
+    expect(screen.getByText('COURSE 80%')).toBeOnTheScreen();
+  });
+
+  test('a race that skips too much shows INCOMPLETE at the end of the course', async () => {
+    await pressStart(phone);
+    await runCourse(0, 100, 4);
+    await pressControl('PAUSE');
+    await runCourse(100, 200, 4);
+    await pressControl('RESUME');
+    await runCourse(200, 300, 4);
+
+    expect(screen.getByText('INCOMPLETE')).toBeOnTheScreen();
+  });
+
+  test('RACE during a run returns to that run', async () => {
+    await pressStart(phone);
+    await runCourse(0, 120, 4);
+    await pressControl('Back');
+    await pressControl('ROUTES', 'tab');
+    await pressControl(/Park Loop/);
+    await pressControl('RACE');
+
+    expect(screen.getByText('COURSE 40%')).toBeOnTheScreen();
+  });
+});
+
+describe('the ghost choice', () => {
+  test('LAST races the latest attempt, and beating only that is no new best', async () => {
+    await pressControl('LAST', 'radio');
+    expect(screen.getByText('3:20')).toBeOnTheScreen();
+
+    await pressStart(phone);
+    await runCourse(0, 300, 300 / 180);
+    expect(screen.getByText('FINISHED 3:00')).toBeOnTheScreen();
+    expect(screen.getByText('VS LAST · +0:20 AHEAD')).toBeOnTheScreen();
+  });
+
+  test('TARGET races an even pace, and losing to it can still be a new best', async () => {
+    await enterTarget('1', '0');
+    expect(screen.getByText('EVEN PACE 3:20/KM')).toBeOnTheScreen();
+
+    await pressControl('SET');
+    await pressStart(phone);
+    await runCourse(0, 300, 4);
+    expect(screen.getByText('NEW BEST 1:15')).toBeOnTheScreen();
+    expect(screen.getByText('VS TARGET · -0:15 BEHIND')).toBeOnTheScreen();
+  });
+
+  test('an impossible target shows the valid range, and CANCEL keeps the previous ghost', async () => {
+    await enterTarget('0', '5');
+    await pressControl('SET');
+    expect(screen.getByText('ENTER A TIME FROM 0:25 TO 10:00')).toBeOnTheScreen();
+
+    await pressControl('CANCEL');
+    expect(screen.getByRole('radio', { name: 'BEST' })).toBeChecked();
+  });
+
+  test('a route without attempts shows NO GHOST YET, and its first race is a new best', async () => {
+    const { runs, deleteRun } = phone.runtime.libraryStore.getState();
+    await performAction(() => Promise.all(runs.map((run) => deleteRun(run.id))));
+    expect(screen.getByText('NO GHOST YET')).toBeOnTheScreen();
+
+    await pressStart(phone);
+    await runCourse(0, 300, 1.5);
+    expect(screen.getByText('NEW BEST 3:20')).toBeOnTheScreen();
+  });
+});

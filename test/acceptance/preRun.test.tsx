@@ -1,0 +1,136 @@
+import { screen } from '@testing-library/react-native';
+import { generateFixes } from '../../dev/synthetic/generateEvents';
+import { RunScript } from '../../dev/synthetic/RunScript';
+import { launchPhone } from '../support/launchPhone';
+import { performAction, pressControl, renderApp } from '../support/renderApp';
+import { deliverFix, doubleTapControl, pressStart } from '../support/runFlow';
+import { captureSystemEvents } from '../support/systemEvents';
+
+const { returnToForeground } = captureSystemEvents();
+
+async function openPreRun(permissions = {}) {
+  const phone = await launchPhone();
+  Object.assign(phone.services.location.permissions, permissions);
+  await renderApp(phone);
+  await pressControl('FREE RUN');
+  return phone;
+}
+
+function getStartButton() {
+  return screen.getByRole('button', { name: 'START' });
+}
+
+describe('location access', () => {
+  test.each([
+    ['denied', 'LOCATION NEEDED'],
+    ['approximate', 'PRECISE LOCATION NEEDED'],
+    ['disabled', 'LOCATION IS OFF'],
+  ])('%s shows an explainer, links to settings and disables START', async (foreground, title) => {
+    const phone = await openPreRun({ foreground });
+    await pressControl('OPEN SETTINGS');
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(phone.services.location.openedSettings).toEqual([foreground]);
+    expect(getStartButton()).toBeDisabled();
+    expect(screen.queryByText('START ANYWAY')).toBeNull();
+  });
+
+  test('is requested on first use', async () => {
+    const phone = await openPreRun({ foreground: 'undetermined' });
+    await deliverFix(phone);
+
+    expect(getStartButton()).toBeEnabled();
+  });
+
+  test('is checked again when the app returns from settings', async () => {
+    const phone = await openPreRun({ foreground: 'denied' });
+    phone.services.location.permissions = { foreground: 'granted', isBackgroundGranted: true };
+    await returnToForeground();
+    await deliverFix(phone);
+
+    expect(screen.queryByText('LOCATION NEEDED')).toBeNull();
+    expect(getStartButton()).toBeEnabled();
+  });
+
+  test('denied in the background shows a warning and still starts the run', async () => {
+    const phone = await openPreRun({ isBackgroundGranted: false });
+    expect(screen.getByText('TRACKING MAY STOP WHILE LOCKED')).toBeOnTheScreen();
+
+    await pressStart(phone);
+    expect(screen.getByText('PAUSE')).toBeOnTheScreen();
+  });
+
+  test('granted from the background warning removes the warning', async () => {
+    await openPreRun({ isBackgroundGranted: false });
+    await pressControl('TRACKING MAY STOP WHILE LOCKED');
+
+    expect(screen.queryByText('TRACKING MAY STOP WHILE LOCKED')).toBeNull();
+  });
+});
+
+describe('the GPS state', () => {
+  test('goes from searching to weak to good, and enables START at an accuracy of 30 m', async () => {
+    const phone = await openPreRun();
+    expect(screen.getByText('GPS SEARCHING')).toBeOnTheScreen();
+    expect(getStartButton()).toBeDisabled();
+
+    await deliverFix(phone, { accuracyM: 31 });
+    expect(screen.getByText('GPS WEAK')).toBeOnTheScreen();
+    expect(screen.getByText('ACCURACY 31 M')).toBeOnTheScreen();
+    expect(getStartButton()).toBeDisabled();
+
+    await deliverFix(phone, { accuracyM: 30 });
+    expect(screen.getByText('GPS GOOD')).toBeOnTheScreen();
+    expect(getStartButton()).toBeEnabled();
+  });
+
+  test('returns to searching 15 s after the last fix', async () => {
+    const phone = await openPreRun();
+    await deliverFix(phone);
+    await performAction(() => phone.services.clock.advanceTime(15_000));
+
+    expect(screen.getByText('GPS SEARCHING')).toBeOnTheScreen();
+    expect(getStartButton()).toBeDisabled();
+  });
+
+  test('ignores a cached fix', async () => {
+    const phone = await openPreRun();
+    const cachedFixes = generateFixes(new RunScript(), {
+      startMs: phone.services.clock.now() - 60_000,
+    });
+    await performAction(() => phone.services.location.deliverFixes(cachedFixes));
+
+    expect(screen.getByText('GPS SEARCHING')).toBeOnTheScreen();
+  });
+});
+
+describe('START', () => {
+  test('works without a fix after START ANYWAY', async () => {
+    await openPreRun();
+    await pressControl('START ANYWAY');
+    await pressControl('START');
+
+    expect(screen.getByText('PAUSE')).toBeOnTheScreen();
+    expect(screen.getByText('GPS SEARCHING')).toBeOnTheScreen();
+  });
+
+  test('shows a failure, and can be pressed again', async () => {
+    const phone = await openPreRun();
+    jest.spyOn(phone.services.location, 'startTracking').mockRejectedValueOnce(new Error('Busy'));
+
+    await pressStart(phone);
+    expect(screen.getByText(/THE RUN COULD NOT START/)).toBeOnTheScreen();
+
+    await pressControl('START');
+    expect(screen.getByText('PAUSE')).toBeOnTheScreen();
+  });
+
+  test('acts once on a double tap', async () => {
+    const phone = await openPreRun();
+    await deliverFix(phone);
+    await doubleTapControl('START');
+
+    expect(screen.getByText('PAUSE')).toBeOnTheScreen();
+    expect(phone.services.loggedErrors).toEqual([]);
+  });
+});
