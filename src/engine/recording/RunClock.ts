@@ -2,7 +2,7 @@ import type { GeoPoint } from '../../types/geo';
 import type { Sample } from '../../types/run';
 import { findSampleIndex } from '../findSampleIndex';
 import { computeDistanceM } from '../geo/distance';
-import { extendSequence, MAX_SPEED_MPS } from './fixValidation';
+import { extendSequence, isTimeInRange, MAX_SPEED_MPS } from './fixValidation';
 
 const REBASE_FIX_COUNT = 5;
 /** A smaller step back of the clock only costs its own duration. */
@@ -39,7 +39,7 @@ export class RunClock {
 
   /** The system clock can move with the fixes' clock or apart from it, so the offset may not apply. */
   convertSystemTime(systemMs: number): number {
-    if (!Number.isFinite(systemMs)) return this.lastEventMs;
+    if (!isTimeInRange(systemMs)) return this.lastEventMs;
     const isUnchanged = systemMs >= this.lastEventMs - this.getSkewToleranceMs();
     return Math.max(this.lastEventMs, Math.round(systemMs) + (isUnchanged ? 0 : this.offsetMs));
   }

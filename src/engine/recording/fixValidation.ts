@@ -5,9 +5,13 @@ export const MAX_SPEED_MPS = 12;
 /** The start of the year 9000. Later times do not fit an ISO date with a four-digit year. */
 const MAX_TIME_MS = Date.UTC(9000, 0);
 
-/** Whether the time and the coordinate are in range. Each comparison is false for NaN. */
+/** False for NaN, like every range check here. */
+export function isTimeInRange(timeMs: number): boolean {
+  return timeMs >= 0 && timeMs <= MAX_TIME_MS;
+}
+
 export function isFixInRange(fix: GeoPoint): boolean {
-  return Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180 && Math.abs(fix.t) <= MAX_TIME_MS;
+  return Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180 && isTimeInRange(fix.t);
 }
 
 /** The straight-line speed. `to` must be later than `from`. */

@@ -109,6 +109,11 @@ describe('commands', () => {
     );
   });
 
+  test.each([NaN, 1e300, -1])('a command with the time %p applies at the last event', (t) => {
+    const events = [...generateEvents(runAndStop(0)).slice(0, -1), { t, command: 'finish' }];
+    expect(replayEvents(events).run.movingMs).toBe(100_000);
+  });
+
   test('nothing changes after FINISH', () => {
     const script = runAndStop(0)
       .sendCommand('finish')
