@@ -86,7 +86,8 @@ export class SimulatedWatch {
   }
 
   saveRun(): void {
-    if (this.engine) this.sync.queueRun(this.engine.buildRun('watch'));
+    const run = this.engine?.buildRun('watch');
+    if (run && (run.originDevice === 'watch' || run.samples.length > 0)) this.sync.queueRun(run);
     this.closeRun();
   }
 

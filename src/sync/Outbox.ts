@@ -54,6 +54,12 @@ export class Outbox {
     return this.queuedFlush;
   }
 
+  async resendPending(): Promise<void> {
+    await this.loadState();
+    this.sentUntil = null;
+    await this.flushChanges();
+  }
+
   async handleStatusChange(): Promise<void> {
     const { sender } = this.context;
     this.retryTimer.cancelRetry();
@@ -72,12 +78,6 @@ export class Outbox {
     await this.loadState();
     const nowMs = this.context.clock.now();
     this.state = applyAck(applyInstallId(this.state, ack.payload.installId, nowMs), ack, nowMs);
-    await this.flushChanges();
-  }
-
-  private async resendPending(): Promise<void> {
-    await this.loadState();
-    this.sentUntil = null;
     await this.flushChanges();
   }
 

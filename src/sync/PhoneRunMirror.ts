@@ -24,7 +24,7 @@ export class PhoneRunMirror {
   private session: LiveSession | null = null;
   private hasWatchEnded = false;
   private startSentAtMs = -Infinity;
-  private lastEnd: { runId: string; end: RunEnd } | null = null;
+  private readonly endsByRunId = new Map<string, RunEnd>();
 
   constructor(private readonly context: SyncContext) {
     context.recorder.addListener((run, previousRun) => {
@@ -35,7 +35,7 @@ export class PhoneRunMirror {
 
   async handleTick(tick: ToPhone<'liveTick'>): Promise<void> {
     const { recorder, sensorCache } = this.context;
-    if (this.session?.runId !== tick.entityId) return this.repeatEnd(tick.entityId);
+    if (this.session?.runId !== tick.entityId) return this.sendEnd(tick.entityId);
     if (this.hasWatchEnded || this.session.isTickObsolete(tick)) return;
 
     sensorCache.setReading('hr', 'watch', tick.payload.sensors.hr);
@@ -75,8 +75,8 @@ export class PhoneRunMirror {
     this.session = null;
     this.hasWatchEnded = false;
     this.setLinkLost(false);
-    this.lastEnd = { runId, end: { outcome: isSaved ? 'saved' : 'discarded', movingMs } };
-    this.sendEnd(runId, this.lastEnd.end);
+    this.endsByRunId.set(runId, { outcome: isSaved ? 'saved' : 'discarded', movingMs });
+    this.sendEnd(runId);
   }
 
   private sendStartIfDue({ runId, autoPause, race }: RunPlan): void {
@@ -94,14 +94,17 @@ export class PhoneRunMirror {
     });
   }
 
-  /** A run that is neither saved nor just discarded can be a Draft, so the watch keeps recording. */
-  private repeatEnd(runId: string): void {
-    if (this.lastEnd?.runId === runId) return this.sendEnd(runId, this.lastEnd.end);
+  /** A run with no known end can be a Draft, which the watch must keep recording. */
+  private findEnd(runId: string): RunEnd | undefined {
     const savedRun = this.context.database.runs.findRecord(runId);
-    if (savedRun) this.sendEnd(runId, { outcome: 'saved', movingMs: savedRun.movingMs });
+    return (
+      this.endsByRunId.get(runId) ?? (savedRun && { outcome: 'saved', movingMs: savedRun.movingMs })
+    );
   }
 
-  private sendEnd(entityId: string, payload: RunEnd): void {
+  private sendEnd(entityId: string): void {
+    const payload = this.findEnd(entityId);
+    if (!payload) return;
     const updatedAt = createTimestamp(this.context.clock.now());
     this.context.sender.sendLive({ type: 'liveEnd', entityId, updatedAt, payload });
   }

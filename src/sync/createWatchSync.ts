@@ -77,6 +77,15 @@ export function createWatchSync(dependencies: SyncDependencies): WatchSync {
     if (sender.hasPeer()) outbox.flushChanges().catch(logError);
   }
 
+  async function deleteWatchData(): Promise<void> {
+    watchLink.deleteFiles();
+    if (!sender.hasPeer()) return;
+    // A run can arrive after the records were deleted and before dataDeletedAt was stored.
+    await libraryStore.getState().deleteAllRecords();
+    // The deleted files included the ones that tell the watch of this deletion.
+    await outbox.resendPending();
+  }
+
   libraryStore.subscribe(handleDataChange);
   profileStore.subscribe(handleDataChange);
   return {
@@ -84,10 +93,6 @@ export function createWatchSync(dependencies: SyncDependencies): WatchSync {
     watchRunStore,
     connectWatch: () =>
       watchLink.connect({ onStatus: handleStatus, onMessage: receiveMessage, onError: logError }),
-    deleteWatchData: async () => {
-      watchLink.deleteFiles();
-      // A run can arrive after the records were deleted and before dataDeletedAt was stored.
-      if (sender.hasPeer()) await libraryStore.getState().deleteAllRecords();
-    },
+    deleteWatchData,
   };
 }

@@ -23,7 +23,7 @@ export const outboxStateSchema = z.object({
   entries: z.array(entrySchema),
 });
 
-export type OutboxEntry = z.infer<typeof entrySchema>;
+type OutboxEntry = z.infer<typeof entrySchema>;
 export type OutboxState = z.infer<typeof outboxStateSchema>;
 
 export function createOutboxState(nowMs: number, previous?: OutboxState): OutboxState {

@@ -13,12 +13,13 @@ export function createShortRun(speedMps = 4) {
 /** A phone and a simulated watch that share a link, a clock and the runner's position. */
 export class PairedDevices {
   clock = new ManualClock(START_TIME_MS);
-  link = new LoopbackWatchLink('reachable');
+  link = new LoopbackWatchLink('unreachable');
   phoneLaunchCount = 0;
 
   async launchApps(serviceOverrides = {}) {
     await this.setPhone(launchPhone({ ...this.createPhoneServices(), ...serviceOverrides }));
     await this.launchWatch();
+    await this.setLinkStatus('reachable');
     return this;
   }
 

@@ -164,9 +164,11 @@ describe('DELETE ALL DATA', () => {
     expect(listRunIds()).toEqual([runId]);
   });
 
-  test('deletes the transferred files', async () => {
-    const deleteFiles = jest.spyOn(devices.link, 'deleteFiles');
+  test('replaces the queued files with ones that carry the deletion', async () => {
+    await devices.setLinkStatus('unreachable');
+    await devices.buildRoute();
     await deleteAllData();
-    expect(deleteFiles).toHaveBeenCalled();
+    const queuedTypes = devices.link.queuedFiles.map(({ json }) => JSON.parse(json).type);
+    expect(new Set(queuedTypes)).toEqual(new Set(['profileUpsert', 'delete']));
   });
 });

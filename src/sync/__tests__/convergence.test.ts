@@ -118,6 +118,6 @@ test('converges with no run lost, doubled or resurrected, whatever the link does
       fc.array(faultArbitrary, { minLength: 1, maxLength: 13 }),
       runSimulation,
     ),
-    { seed: Number(process.env.S ?? 5), numRuns: Number(process.env.N ?? 100) },
+    { seed: 5, numRuns: 100 },
   );
 });
