@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
-import { createRun } from '../support/factories';
 import { launchPhone } from '../support/launchPhone';
 import { performAction, pressControl, renderApp } from '../support/renderApp';
-import { createStraightRun, getLabels, getLibrary, openRunDetail, saveRace } from './reviewFlow';
+import {
+  createStraightRun,
+  getLabels,
+  getLibrary,
+  openRunDetail,
+  openSavedRun,
+  saveRace,
+} from './reviewFlow';
 
 const NEW_BEST = { result: 'newBest', raceMs: 1_548_000, previousBestMs: 1_579_000 };
 const SLOWER = { result: 'slower', raceMs: 1_548_000, previousBestMs: 1_500_000 };
@@ -35,9 +41,7 @@ test.each([
   ['INCOMPLETE', /BEFORE THE FINISH/, { result: 'incomplete', incompleteReason: 'notFinished' }],
   ['INCOMPLETE', /SKIPPED MORE THAN 10%/, { result: 'incomplete', incompleteReason: 'skipped' }],
 ])('the result reads %s, %s', async (headline, explanation, overrides) => {
-  await getLibrary(phone).saveRun(createRun({ mode: 'ghost', ...overrides }));
-
-  await openRunDetail(phone, /GHOST RACE/);
+  await openSavedRun(phone, { mode: 'ghost', ...overrides });
 
   expect(screen.getByRole('heading', { name: headline })).toBeOnTheScreen();
   expect(screen.getByText(explanation)).toBeOnTheScreen();

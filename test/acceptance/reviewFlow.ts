@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
+import { createRun } from '../support/factories';
 import { performAction, pressControl, renderApp } from '../support/renderApp';
 
 const DAY_MS = 86_400_000;
@@ -36,6 +37,12 @@ export async function openRunDetail(phone, name = /FREE RUN/) {
   await pressControl(name);
 }
 
+/** Stores one run from the factory and opens it. */
+export async function openSavedRun(phone, overrides = {}) {
+  await getLibrary(phone).saveRun(createRun(overrides));
+  await openRunDetail(phone, /13 MAY · /);
+}
+
 export async function openRouteDetail(phone, name = /^Park Loop/) {
   await openTab(phone, 'ROUTES');
   await pressControl(name);
@@ -44,14 +51,6 @@ export async function openRouteDetail(phone, name = /^Park Loop/) {
 export async function submitRouteName(name) {
   fireEvent.changeText(screen.getByLabelText('ROUTE NAME'), name);
   await pressControl('SAVE');
-}
-
-export function doubleTapButton(name) {
-  const button = screen.getByRole('button', { name });
-  return performAction(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
 }
 
 /** Returns the matching accessibility labels in the order of the screen. */

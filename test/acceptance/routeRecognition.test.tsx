@@ -66,6 +66,16 @@ describe('with a saved route of 400 m in 1:40', () => {
     expect(race.ghost).toMatchObject({ kind: 'best', runId: run.id });
   });
 
+  test('the run of a deleted route is offered to a route that it completes', async () => {
+    const oldRoute = await phone.buildRoute(createStraightRun(400, 90), 'Old Loop');
+    await getLibrary(phone).deleteRoute(oldRoute.id);
+    await openRouteDetail(phone);
+
+    await pressControl(/^COUNT 1:30/);
+
+    expect(screen.getByLabelText(/^1:30, BEST/)).toBeOnTheScreen();
+  });
+
   test('a run in the opposite direction is not offered', async () => {
     await saveRun(phone, new RunScript(400, 0).moveTo(0, 0));
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { createSamples } from '../support/factories';
 import { launchPhone } from '../support/launchPhone';
 import { performAction, pressControl } from '../support/renderApp';
+import { doubleTapControl } from '../support/runFlow';
 import {
   createStraightRun,
-  doubleTapButton,
   getLabels,
   getLibrary,
   openRouteDetail,
@@ -68,7 +68,7 @@ describe('a route without attempts', () => {
 
   test('a double tap on DELETE ROUTE returns to Routes and no further', async () => {
     await pressControl('DELETE');
-    await doubleTapButton('DELETE ROUTE');
+    await doubleTapControl('DELETE ROUTE');
 
     expect(screen.getByRole('tab', { name: 'ROUTES', selected: true })).toBeOnTheScreen();
   });
@@ -107,6 +107,18 @@ describe('a route with attempts of 1:40, 1:20 and 1:30', () => {
       '1:20, BEST, 14 MAY 2026',
       '1:40, 0:20 SLOWER, 13 MAY 2026',
     ]);
+  });
+
+  test.each([
+    [90_600, '1:31, 0:11 SLOWER'],
+    [80_450, '1:20, TIED'],
+  ])('a raceMs of %i against a best of 80400 reads %s', async (raceMs, expectedText) => {
+    const [latestRun, bestRun] = getLibrary(phone).runs;
+    await getLibrary(phone).updateRun(bestRun.id, { raceMs: 80_400 });
+    await getLibrary(phone).updateRun(latestRun.id, { raceMs });
+    await openRouteDetail(phone);
+
+    expect(getLabels(ATTEMPT_ROW)[0]).toContain(expectedText);
   });
 
   test('the chart plots the complete attempts from first to last', async () => {

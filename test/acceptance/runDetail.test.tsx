@@ -1,16 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
 import { createRun } from '../support/factories';
 import { launchPhone } from '../support/launchPhone';
 import { performAction, pressControl } from '../support/renderApp';
 import {
   createStraightRun,
-  doubleTapButton,
-  failNextWrite,
   failSampleReads,
   getLabels,
   getLibrary,
   openRunDetail,
+  openSavedRun,
   openTab,
   saveRun,
   submitRouteName,
@@ -24,11 +23,6 @@ let phone;
 beforeEach(async () => {
   phone = await launchPhone();
 });
-
-async function openSavedRun(overrides = {}) {
-  await getLibrary(phone).saveRun(createRun(overrides));
-  await openRunDetail(phone);
-}
 
 describe('figures', () => {
   test('a run with sensors shows their values and three charts', async () => {
@@ -60,13 +54,13 @@ describe('figures', () => {
   });
 
   test('a pace of 359.6 s/km reads 6:00', async () => {
-    await openSavedRun({ distanceM: 1000, movingMs: 359_600 });
+    await openSavedRun(phone, { distanceM: 1000, movingMs: 359_600 });
 
     expect(screen.getByLabelText('AVG PACE 6:00 /KM')).toBeOnTheScreen();
   });
 
   test('zero distance gives a dash and no NaN', async () => {
-    await openSavedRun({ distanceM: 0, movingMs: 5000, samples: [] });
+    await openSavedRun(phone, { distanceM: 0, movingMs: 5000, samples: [] });
 
     expect(screen.getByLabelText('AVG PACE –')).toBeOnTheScreen();
     expect(screen.queryByText(/NaN|Infinity/)).toBeNull();
@@ -82,6 +76,14 @@ describe('figures', () => {
       'Split 2: 1.00 KM in 3:20, 3:20/KM, FASTEST',
       'Split 3: 0.20 KM in 0:25, 2:05/KM',
     ]);
+  });
+
+  test('the splits of a marathon start collapsed', async () => {
+    await openSavedRun(phone, { distanceM: 42_195, movingMs: 12_600_000 });
+    expect(getLabels(/^Split/)).toHaveLength(10);
+
+    await pressControl('ALL 43 SPLITS');
+    expect(getLabels(/^Split/)).toHaveLength(43);
   });
 
   test('after a switch to miles, an old 5 km run in 25:00 reads in miles and feet', async () => {
@@ -118,7 +120,7 @@ describe('samples', () => {
   });
 
   test('a change of the summary does not read them again', async () => {
-    await openSavedRun();
+    await openSavedRun(phone);
     const readRunIds = trackSampleReads(phone);
 
     await performAction(() => getLibrary(phone).updateRun('run-1', { name: 'Tempo' }));
@@ -130,7 +132,7 @@ describe('samples', () => {
   describe('when they are unreadable', () => {
     beforeEach(async () => {
       failSampleReads(phone, 'run-1');
-      await openSavedRun();
+      await openSavedRun(phone);
     });
 
     test('an error shows below the summary', () => {
@@ -146,96 +148,18 @@ describe('samples', () => {
       expect(screen.getByText('SPLITS')).toBeOnTheScreen();
     });
 
+    test('MAKE ROUTE gives that reason, and not a failed write', async () => {
+      await pressControl('MAKE ROUTE');
+      await submitRouteName('Canal Path');
+
+      expect(phone.runtime.toastStore.getState().toast.message).toMatch(/COULD NOT BE READ/);
+    });
+
     test('the run can be deleted', async () => {
       await pressControl('DELETE');
       await pressControl('DELETE RUN');
 
       expect(screen.getByText('NO RUNS IN YOUR HISTORY')).toBeOnTheScreen();
     });
-  });
-});
-
-describe('MAKE ROUTE', () => {
-  test.each([
-    ['a free run below 1 km', { distanceM: 999 }],
-    ['a ghost race', { mode: 'ghost' }],
-  ])('is not offered for %s', async (_, overrides) => {
-    await getLibrary(phone).saveRun(createRun(overrides));
-    await openRunDetail(phone, /25:00/);
-
-    expect(getLabels(/^(MAKE ROUTE|DELETE)$/)).toEqual(['DELETE']);
-  });
-
-  test('acceptance check 10: a 3 km free run becomes a route with sourceRunId set', async () => {
-    const run = await saveRun(phone, createStraightRun(3000, 900));
-    await openRunDetail(phone);
-
-    await pressControl('MAKE ROUTE');
-    await submitRouteName('Canal Path');
-    await pressControl('Back');
-    await pressControl('ROUTES', 'tab');
-
-    expect(screen.getByLabelText('Canal Path, 3.00 KM, 1 ATTEMPT, BEST 15:00')).toBeOnTheScreen();
-    expect(getLibrary(phone).routes).toMatchObject([{ sourceRunId: run.id, bestRunId: run.id }]);
-  });
-
-  test('a double tap on SAVE stores the route once', async () => {
-    await openSavedRun();
-    await doubleTapButton('MAKE ROUTE');
-    fireEvent.changeText(screen.getByLabelText('ROUTE NAME'), 'Canal Path');
-    const putRoute = jest.spyOn(phone.runtime.database.routes, 'put');
-
-    await doubleTapButton('SAVE');
-
-    expect(putRoute).toHaveBeenCalledTimes(1);
-  });
-
-  test('a failed write shows in the dialog, which keeps the name for a retry', async () => {
-    await openSavedRun();
-    await pressControl('MAKE ROUTE');
-    failNextWrite(phone);
-
-    await submitRouteName('Canal Path');
-    expect(screen.getByText(/NOT SAVED/)).toBeOnTheScreen();
-
-    await pressControl('SAVE');
-    expect(screen.getByRole('button', { name: 'ROUTE: Canal Path' })).toBeOnTheScreen();
-  });
-});
-
-describe('DELETE', () => {
-  beforeEach(async () => {
-    await openSavedRun();
-    await pressControl('DELETE');
-  });
-
-  test('CANCEL keeps the run', async () => {
-    await pressControl('CANCEL');
-
-    expect(getLibrary(phone).runs).toHaveLength(1);
-  });
-
-  test('a double tap deletes once and returns to History', async () => {
-    const deleteRecord = jest.spyOn(phone.runtime.database.runs, 'deleteRecord');
-
-    await doubleTapButton('DELETE RUN');
-
-    expect(deleteRecord).toHaveBeenCalledTimes(1);
-    expect(screen.getByRole('tab', { name: 'HISTORY', selected: true })).toBeOnTheScreen();
-  });
-
-  test('a failed write closes the dialog and says so', async () => {
-    failNextWrite(phone);
-
-    await pressControl('DELETE RUN');
-
-    expect(screen.queryByText('DELETE RUN?')).toBeNull();
-    expect(screen.getByText(/NOT DELETED/)).toBeOnTheScreen();
-  });
-
-  test('a deletion from elsewhere replaces the open screen with a notice', async () => {
-    await performAction(() => getLibrary(phone).deleteRun('run-1'));
-
-    expect(screen.getByText('THIS RUN HAS BEEN DELETED')).toBeOnTheScreen();
   });
 });

@@ -30,12 +30,10 @@ export default memo(function RunRow({ run }: RunRowProps): ReactElement {
   const isBest = route?.bestRunId === run.id;
   const title = getRunTitle(run, route);
   const date = `${formatRunDate(run, 'dayMonth')} · ${formatRunTime(run)}`;
-  const figures = [
-    formatDistanceWithUnit(run.distanceM, units),
-    formatDuration(run.movingMs),
-    formatPaceWithUnit(computePaceSPerKm(run.movingMs, run.distanceM), units),
-  ];
-  const summaryParts = [title, date, ...figures, isBest && t('routes.attempts.best')];
+  const distance = formatDistanceWithUnit(run.distanceM, units);
+  const time = formatDuration(run.movingMs);
+  const pace = formatPaceWithUnit(computePaceSPerKm(run.movingMs, run.distanceM), units);
+  const summaryParts = [title, date, distance, time, pace, isBest && t('routes.attempts.best')];
 
   return (
     <PressableCard
@@ -52,7 +50,7 @@ export default memo(function RunRow({ run }: RunRowProps): ReactElement {
       <PixelText variant="label" color="muted">
         {date}
       </PixelText>
-      <LabelRow labels={figures} color="default" />
+      <LabelRow labels={[distance, `${time} · ${pace}`]} color="default" />
     </PressableCard>
   );
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLibraryStore, useToastStore } from '../../hooks/useStores';
+import { UnreadableValueError } from '../../storage/JsonStore';
 import type { RunSummary } from '../../types/run';
 import Button from '../common/Button';
 import RouteNameDialog from '../routes/RouteNameDialog';
@@ -13,12 +14,19 @@ export default function MakeRouteButton({ run }: MakeRouteButtonProps): ReactEle
   const { t } = useTranslation();
   const createRouteFromRun = useLibraryStore((state) => state.createRouteFromRun);
   const showToast = useToastStore((state) => state.showToast);
+  const showError = useToastStore((state) => state.showError);
   const [isNaming, setIsNaming] = useState(false);
   const label = t('history.detail.makeRoute');
 
   async function makeRoute(name: string): Promise<void> {
-    const route = await createRouteFromRun(run.id, name);
-    showToast(t(route ? 'history.detail.routeMade' : 'history.detail.routeTooShort'));
+    try {
+      const route = await createRouteFromRun(run.id, name);
+      showToast(t(route ? 'history.detail.routeMade' : 'history.detail.routeTooShort'));
+    } catch (error) {
+      // The dialog shows a failed write itself, and stays open for a retry.
+      if (!(error instanceof UnreadableValueError)) throw error;
+      showError(t('history.detail.unreadable'), error);
+    }
   }
 
   return (

@@ -10,6 +10,7 @@ import { formatDuration, formatGap, getDistanceUnitLabel } from '../../utils/for
 import FittedText from '../common/FittedText';
 import { formatSplitLabel } from './splitLabel';
 import SplitRow from './SplitRow';
+import SplitTable from './SplitTable';
 
 /** Keeps the bars of an even race short. */
 const MIN_FULL_SCALE_MS = 5 * millisecondsInSecond;
@@ -26,40 +27,39 @@ export default function SplitGainTable({ gains, units }: SplitGainTableProps): R
   const getBarWidth = (timeMs: number): `${number}%` =>
     `${(100 * Math.max(0, timeMs)) / fullScaleMs}%`;
 
-  return (
-    <View style={styles.table}>
-      <SplitRow label={getDistanceUnitLabel(units)} values={[t('history.stats.time')]}>
-        {[t('history.gap.lost'), t('history.gap.gained')].map((label) => (
-          <FittedText key={label} variant="label" color="muted" align="center" style={styles.side}>
-            {label}
-          </FittedText>
-        ))}
-      </SplitRow>
-      {gains.map((gain) => (
-        <SplitRow
-          key={gain.index}
-          label={formatSplitLabel(gain, units)}
-          values={[formatGap(gain.gainMs)]}
-          accessibilityLabel={t(`history.gap.${gain.gainMs < 0 ? 'splitLost' : 'splitGained'}`, {
-            number: gain.index + 1,
-            time: formatDuration(gain.gainMs),
-          })}
-        >
-          <View style={styles.side}>
-            <View style={[styles.lossBar, { width: getBarWidth(-gain.gainMs) }]} />
-          </View>
-          <View style={styles.axis} />
-          <View style={styles.side}>
-            <View style={[styles.gainBar, { width: getBarWidth(gain.gainMs) }]} />
-          </View>
-        </SplitRow>
+  const header = (
+    <SplitRow label={getDistanceUnitLabel(units)} values={[t('history.stats.time')]}>
+      {[t('history.gap.lost'), t('history.gap.gained')].map((label) => (
+        <FittedText key={label} variant="label" color="muted" align="center" style={styles.side}>
+          {label}
+        </FittedText>
       ))}
-    </View>
+    </SplitRow>
   );
+  const renderGain = (gain: SplitGain): ReactElement => (
+    <SplitRow
+      key={gain.index}
+      label={formatSplitLabel(gain, units)}
+      values={[formatGap(gain.gainMs)]}
+      accessibilityLabel={t(`history.gap.${gain.gainMs < 0 ? 'splitLost' : 'splitGained'}`, {
+        number: gain.index + 1,
+        time: formatDuration(gain.gainMs),
+      })}
+    >
+      <View style={styles.side}>
+        <View style={[styles.lossBar, { width: getBarWidth(-gain.gainMs) }]} />
+      </View>
+      <View style={styles.axis} />
+      <View style={styles.side}>
+        <View style={[styles.gainBar, { width: getBarWidth(gain.gainMs) }]} />
+      </View>
+    </SplitRow>
+  );
+
+  return <SplitTable header={header} rows={gains} renderRow={renderGain} />;
 }
 
 const styles = StyleSheet.create({
-  table: { marginTop: SPACING.xs, gap: SPACING.xs },
   side: { flex: 1 },
   axis: { alignSelf: 'stretch', width: BORDER_WIDTH, backgroundColor: COLORS.border },
   lossBar: { alignSelf: 'flex-end', height: SPACING.md, backgroundColor: COLORS.secondaryFill },

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/spacing';
-import { TEXT_VARIANTS } from '../../theme/typography';
 import FittedText from '../common/FittedText';
 
-const GLYPH_WIDTH = TEXT_VARIANTS.label.fontSize;
-const LABEL_WIDTH = '0.00'.length * GLYPH_WIDTH;
-const VALUE_WIDTH = '+0:00'.length * GLYPH_WIDTH;
+/** Fits `0.20` at the full label size. */
+const LABEL_WIDTH = 44;
+/** Fits `+0:12` at the full label size. */
+const VALUE_WIDTH = 54;
 
 interface SplitRowProps {
   label: string;
@@ -42,7 +42,7 @@ export default function SplitRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs },
-  label: { width: LABEL_WIDTH + SPACING.xs },
+  label: { width: LABEL_WIDTH },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  value: { width: VALUE_WIDTH + SPACING.xxs },
+  value: { width: VALUE_WIDTH },
 });

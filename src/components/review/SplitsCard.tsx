@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { computePaceSPerKm } from '../../engine/stats/pace';
 import { useUnits } from '../../hooks/useProfile';
 import { COLORS } from '../../theme/colors';
-import { SPACING } from '../../theme/spacing';
 import type { Split } from '../../types/run';
 import {
   formatDistanceWithUnit,
@@ -19,6 +18,7 @@ import Card from '../common/Card';
 import FittedText from '../common/FittedText';
 import { formatSplitLabel } from './splitLabel';
 import SplitRow from './SplitRow';
+import SplitTable from './SplitTable';
 
 interface SplitsCardProps {
   splits: readonly Split[];
@@ -75,21 +75,16 @@ export default memo(function SplitsCard({
   }
 
   const paceUnit = getPaceUnitLabel(units);
+  const columnLabels = hasHeartRate ? [paceUnit, heartRateUnit] : [paceUnit];
+  const header = <SplitRow label={getDistanceUnitLabel(units)} values={columnLabels} />;
   return (
     <Card title={t('history.splits.title')}>
-      <View style={styles.table}>
-        <SplitRow
-          label={getDistanceUnitLabel(units)}
-          values={hasHeartRate ? [paceUnit, heartRateUnit] : [paceUnit]}
-        />
-        {splits.map(renderSplit)}
-      </View>
+      <SplitTable header={header} rows={splits} renderRow={renderSplit} />
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  table: { gap: SPACING.xs },
   bar: { alignSelf: 'stretch', backgroundColor: COLORS.tertiaryFill },
   fastestBar: { backgroundColor: COLORS.primaryFill },
 });

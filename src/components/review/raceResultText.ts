@@ -9,7 +9,7 @@ interface RaceResultText {
 }
 
 /** A gap that is displayed as 0:00. */
-export function isTie(gapMs: number): boolean {
+function isTie(gapMs: number): boolean {
   return formatDuration(gapMs) === formatDuration(0);
 }
 
@@ -48,7 +48,7 @@ export function describeGhostResult({ raceMs, ghostKind, ghostMs }: RunSummary):
   const gapMs = ghostMs - raceMs;
   const values = {
     gap: formatDuration(gapMs),
-    ghost: t(`history.result.ghosts.${ghostKind}`),
+    ghost: t(`run.ghosts.${ghostKind}`),
     time: formatDuration(ghostMs),
   };
   if (isTie(gapMs)) return t('history.result.tiedWithGhost', values);

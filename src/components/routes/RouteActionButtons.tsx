@@ -4,6 +4,7 @@ import { useLibraryStore } from '../../hooks/useStores';
 import type { Route } from '../../types/route';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
+import ShareGpxButton from '../importExport/ShareGpxButton';
 import DeleteButton from '../review/DeleteButton';
 import RouteNameDialog from './RouteNameDialog';
 
@@ -34,6 +35,7 @@ export default function RouteActionButtons({ route }: RouteActionButtonsProps): 
           onDelete={() => deleteRoute(route.id)}
         />
       </ButtonRow>
+      <ShareGpxButton route={route} />
       {isRenaming && (
         <RouteNameDialog
           title={renameLabel}

@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../hooks/useProfile';
 import type { Route } from '../../types/route';
 import { formatDistanceWithUnit, formatDuration } from '../../utils/format';
+import LabelRow from '../common/LabelRow';
 import PixelText from '../common/PixelText';
 import PressableCard from '../common/PressableCard';
 import RunMap from '../map/RunMap';
+
+/** A longer name would take more than two lines at the title size on a narrow screen. */
+const MAX_TITLE_LENGTH = 18;
 
 interface RouteCardProps {
   route: Route;
@@ -35,10 +39,10 @@ export default function RouteCard({ route, detail, onPress }: RouteCardProps): R
         />
       }
     >
-      <PixelText variant="title">{route.name}</PixelText>
-      <PixelText variant="label" color="muted">
-        {`${length} · ${attempts}`}
+      <PixelText variant={route.name.length > MAX_TITLE_LENGTH ? 'body' : 'title'}>
+        {route.name}
       </PixelText>
+      <LabelRow labels={[length, attempts]} />
       <PixelText>{best}</PixelText>
       {detail !== undefined && (
         <PixelText variant="label" color="muted">

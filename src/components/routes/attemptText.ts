@@ -1,12 +1,16 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { t } from '../../i18n';
 import type { Route } from '../../types/route';
 import type { RunSummary } from '../../types/run';
 import { formatDuration, formatPercent } from '../../utils/format';
-import { isTie } from '../review/raceResultText';
 
 interface AttemptText {
   time: string;
   comparison: string;
+}
+
+function roundToSecond(timeMs: number): number {
+  return Math.round(timeMs / millisecondsInSecond) * millisecondsInSecond;
 }
 
 /** Describes an attempt against the current best of its route. */
@@ -19,7 +23,8 @@ export function describeAttempt(run: RunSummary, route: Route): AttemptText {
   }
   const time = formatDuration(run.raceMs);
   if (run.id === route.bestRunId) return { time, comparison: t('routes.attempts.best') };
-  const gapMs = route.bestMs - run.raceMs;
-  if (isTie(gapMs)) return { time, comparison: t('routes.attempts.tied') };
+  // The gap is listed beside both times, so it must equal their displayed difference.
+  const gapMs = roundToSecond(route.bestMs) - roundToSecond(run.raceMs);
+  if (gapMs === 0) return { time, comparison: t('routes.attempts.tied') };
   return { time, comparison: t('routes.attempts.slower', { gap: formatDuration(gapMs) }) };
 }

@@ -5,6 +5,7 @@ import FittedText from '../../components/common/FittedText';
 import Screen from '../../components/common/Screen';
 import HealthExportCard from '../../components/health/HealthExportCard';
 import { getRunTitle } from '../../components/history/runTitle';
+import ShareGpxButton from '../../components/importExport/ShareGpxButton';
 import LevelUpCard from '../../components/level/LevelUpCard';
 import DeleteButton from '../../components/review/DeleteButton';
 import DeletedRecordScreen from '../../components/review/DeletedRecordScreen';
@@ -61,6 +62,7 @@ export default function RunDetailScreen({
       <HealthExportCard run={run} />
       {route && <RunRouteSection run={run} route={route} />}
       {canMakeRoute(run) && <MakeRouteButton run={run} />}
+      <ShareGpxButton runId={run.id} />
       <DeleteButton
         title={t('history.detail.deleteTitle')}
         message={t('history.detail.deleteMessage')}
