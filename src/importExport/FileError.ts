@@ -38,6 +38,11 @@ export function getErrorCode(error: unknown): FileErrorCode {
   return error instanceof FileError ? error.code : 'damaged';
 }
 
+/** False for a defect of the file, which its message explains in full and which needs no log. */
+export function isSystemFailure(error: unknown): boolean {
+  return !(error instanceof FileError) || ['unreadable', 'storageFull'].includes(error.code);
+}
+
 export function describeErrorCode(code: FileErrorCode): string {
   return t(`importExport.errors.${code}`, {
     maxImportMb: MAX_IMPORT_BYTES / BYTES_PER_MB,

@@ -4,7 +4,7 @@ import type { RouteRecord } from '../types/route';
 import type { Run } from '../types/run';
 import type { ConversionOptions, ImportItem } from './convertTrack';
 import { DuplicateIndex } from './DuplicateIndex';
-import { type FileErrorCode, getErrorCode } from './FileError';
+import { type FileErrorCode, getErrorCode, isSystemFailure } from './FileError';
 import { type ProgressReporter, TaskCancelledError } from './progress';
 import { readImportItems } from './readImportItems';
 
@@ -50,7 +50,7 @@ export class FileImporter {
       return await readImportItems(file, this.options, reportProgress);
     } catch (error) {
       if (error instanceof TaskCancelledError) throw error;
-      this.logError(error);
+      if (isSystemFailure(error)) this.logError(error);
       return [{ kind: 'rejected', errorCode: getErrorCode(error) }];
     }
   }
@@ -77,6 +77,7 @@ export class FileImporter {
   private async storeRoute(route: RouteRecord): Promise<StoredResult> {
     const storedId = this.duplicates.findRouteId(route);
     if (storedId) return { status: 'duplicate', id: storedId };
+    // createRoute is for recordings: it would simplify the points again, and require ten.
     await this.library.restoreRoute(route);
     this.duplicates.addRoute(route);
     return { status: 'imported', id: route.id };

@@ -1,5 +1,4 @@
-import type { Clock } from '../services/clock/Clock';
-import type { FileService } from '../services/files/FileService';
+import type { Services } from '../services/Services';
 import { type BackupStore, createBackupStore } from '../stores/backupStore';
 import { createFileTaskStore, type FileTaskStore } from '../stores/fileTaskStore';
 import { createImportStore, type ImportStore } from '../stores/importStore';
@@ -15,12 +14,10 @@ export interface ImportExport {
   resetImportExport: () => Promise<void>;
 }
 
-interface ImportExportDependencies {
-  clock: Clock;
-  createId: () => string;
-  logError: (error: unknown) => void;
-  yieldToEventLoop: () => Promise<void>;
-  files: FileService;
+interface ImportExportDependencies extends Pick<
+  Services,
+  'clock' | 'createId' | 'logError' | 'yieldToEventLoop' | 'files'
+> {
   libraryStore: LibraryStore;
   profileStore: ProfileStore;
   toastStore: ToastStore;

@@ -1,7 +1,7 @@
 import type { PickedFile } from '../services/files/FileService';
 import { FileError, type FileErrorCode, withErrorCode } from './FileError';
 
-/** Parsing one chunk blocks the UI for about a tenth of a second. */
+/** Parsing one chunk takes about 0.1 s without a JIT, and blocks the UI for that long. */
 const CHUNK_BYTES = 128 * 1024;
 
 interface SizeLimit {

@@ -3,7 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { BACKUP_EXTENSION } from '../importExport/backup/backupFormat';
 import { restoreBackup, type RestoreSummary } from '../importExport/backup/restoreBackup';
 import { type BackupSummary, writeBackup } from '../importExport/backup/writeBackup';
-import { type FileErrorCode, getErrorCode, withErrorCode } from '../importExport/FileError';
+import {
+  type FileErrorCode,
+  getErrorCode,
+  isSystemFailure,
+  withErrorCode,
+} from '../importExport/FileError';
 import { createFileName } from '../importExport/fileNames';
 import { type ProgressReporter, TaskCancelledError } from '../importExport/progress';
 import type { Clock } from '../services/clock/Clock';
@@ -92,7 +97,7 @@ export function createBackupStore(dependencies: BackupDependencies): BackupStore
           const file = await withErrorCode('unreadable', () => files.pickFile());
           if (file) await runTask('restore', (reportProgress) => restoreFile(file, reportProgress));
         } catch (error) {
-          logError(error);
+          if (isSystemFailure(error)) logError(error);
           set({ outcome: { type: 'restoreFailed', errorCode: getErrorCode(error) } });
         }
       },

@@ -47,7 +47,7 @@ export const importExport = {
     unreadableRun: 'NOT SHARED – THIS RUN COULD NOT BE READ',
   },
   errors: {
-    unreadable: 'THE FILE COULD NOT BE OPENED. CHECK THAT IT IS ON THIS PHONE, AND FREE SPACE.',
+    unreadable: 'THE FILE COULD NOT BE OPENED. DOWNLOAD IT FIRST, OR FREE SOME SPACE.',
     empty: 'THE FILE IS EMPTY.',
     truncated: 'THE FILE IS CUT OFF. COPY OR EXPORT IT AGAIN.',
     damaged: 'THE FILE IS DAMAGED. COPY OR EXPORT IT AGAIN.',

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { gzipSync, zipSync } from 'fflate';
 import { FitBuilder } from '../../../dev/sampleFiles/FitBuilder';
 import { BACKUP_V1, GPX, recordLine, TCX } from '../../../test/fixtures/import/importFixtures';

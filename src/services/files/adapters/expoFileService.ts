@@ -30,6 +30,16 @@ function readRange(file: File, offset: number, length: number): Uint8Array {
   }
 }
 
+/** On iOS, File.write appends with a call that raises an Objective-C exception on a full disk. */
+function appendText(file: File, text: string): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(new TextEncoder().encode(text));
+  } finally {
+    handle.close();
+  }
+}
+
 /**
  * iOS supplies a copy in a directory that the system empties, so it is moved at once. Android
  * supplies the runner's own document, which may not be seekable and whose URI lacks the file name.
@@ -78,7 +88,7 @@ export const expoFileService: FileService = {
     const file = new File(directory, fileName);
     file.create({ intermediates: true });
     return {
-      appendText: (text) => file.write(text, { append: true }),
+      appendText: (text) => appendText(file, text),
       openShareSheet: () => shareAsync(file.uri, SHARING_OPTIONS[kind]),
       deleteFile: () => deleteDirectory(directory),
     };

@@ -43,9 +43,6 @@ jest.mock('expo-file-system', () => {
     list() {
       return [new MockPath(this, 'Run.gpx')];
     }
-    write(text, options) {
-      mockCalls.push(['write', this.uri, text, options]);
-    }
     open(mode) {
       mockCalls.push(['open', this.uri, mode]);
       return {
@@ -53,6 +50,7 @@ jest.mock('expo-file-system', () => {
           mockCalls.push(['readBytes', this.offset, length]);
           return Uint8Array.of(7);
         },
+        writeBytes: (bytes) => mockCalls.push(['writeBytes', ...bytes]),
         close: () => mockCalls.push(['close']),
       };
     }
@@ -60,7 +58,7 @@ jest.mock('expo-file-system', () => {
   return {
     File: MockPath,
     Directory: MockPath,
-    FileMode: { ReadOnly: 'r' },
+    FileMode: { ReadOnly: 'r', Append: 'wa' },
     Paths: { cache: 'file:///cache' },
   };
 });
@@ -118,13 +116,15 @@ test.each([
   const uri = `${ROOT_URI}/${kind}/output`;
   mockExistingUris.add(`${ROOT_URI}/${kind}`);
   const file = expoFileService.createOutputFile(kind, 'output');
-  file.appendText('text');
+  file.appendText('ü');
   await file.openShareSheet();
 
   expect(mockCalls).toEqual([
     ['delete', `${ROOT_URI}/${kind}`],
     ['create', uri, { intermediates: true }],
-    ['write', uri, 'text', { append: true }],
+    ['open', uri, 'wa'],
+    ['writeBytes', 0xc3, 0xbc],
+    ['close'],
   ]);
   expect(shareAsync).toHaveBeenCalledWith(uri, { mimeType });
 });
