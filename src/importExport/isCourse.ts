@@ -4,7 +4,8 @@ import { SIGNAL_GAP_MS } from '../engine/recording/gpsState';
 import { hasTime, type Track } from './Track';
 import { listFixes, type TrackFix } from './trackFixes';
 
-const SAME_SPEED_TOLERANCE = 0.02;
+/** Allows for times that are rounded to whole seconds. */
+const SAME_SPEED_TOLERANCE = 0.03;
 const SAME_DURATION_TOLERANCE = 0.1;
 
 /** A planner divides each step's length by one speed. A device samples on a clock instead. */
