@@ -14,6 +14,8 @@ export const MAX_SKIPPED_FRACTION = 0.1;
 const END_TOLERANCE_M = 0.1;
 /** After completion, this long without progress makes the race time final. */
 const FINISH_TIMEOUT_MS = 10_000;
+/** With whole seconds, a displayed gap is the difference of the two displayed times. */
+const RESULT_RESOLUTION_MS = 1000;
 
 /** A race from its start until its time is final. */
 export class Attempt {
@@ -67,7 +69,8 @@ export class Attempt {
 
   /** The time run plus the charge for the rest, which is the whole route at the average pace. */
   getFinishRaceMs(): number {
-    return Math.round(this.timer.getPaceMsPerM() * this.course.lengthM);
+    const exactMs = this.timer.getPaceMsPerM() * this.course.lengthM;
+    return Math.round(exactMs / RESULT_RESOLUTION_MS) * RESULT_RESOLUTION_MS;
   }
 
   /** After completion, GPS drift towards the end must not extend the race. */
