@@ -6,8 +6,6 @@ import type { TimedPoint } from './Track';
 export const ASSUMED_ACCURACY_M = 5;
 /** A higher median cadence counts both legs. */
 const MAX_CADENCE_PER_LEG = 110;
-/** Averages weight a reading by the time before it, so one after a longer gap would distort them. */
-const MAX_READING_GAP_MS = 60_000;
 
 export type TrackFix = GeoPoint & SensorReadings;
 
@@ -26,14 +24,10 @@ export function listFixes(points: readonly TimedPoint[]): TrackFix[] {
   const fixes: TrackFix[] = [];
   let hr: number | null = null;
   let cadence: number | null = null;
-  let previousTimeMs = Infinity;
   for (const point of points) {
     const { t, position, altM } = point;
-    if (t - previousTimeMs <= MAX_READING_GAP_MS) {
-      if (point.hr !== null) hr = point.hr;
-      if (point.cadence !== null) cadence = point.cadence * cadenceFactor;
-    }
-    previousTimeMs = t;
+    if (point.hr !== null) hr = point.hr;
+    if (point.cadence !== null) cadence = point.cadence * cadenceFactor;
     if (position === null || t === fixes.at(-1)?.t) continue;
     const { lat, lon } = position;
     fixes.push({ t, lat, lon, altM, accuracyM: ASSUMED_ACCURACY_M, hr, cadence });

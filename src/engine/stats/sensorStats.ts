@@ -1,5 +1,8 @@
 import type { Sample, SensorReadings } from '../../types/run';
 
+/** One reading after a long signal gap does not represent the whole gap. */
+const MAX_READING_WEIGHT_MS = 30_000;
+
 /**
  * Weights each reading by the moving time since the previous sample, so that neither the fix
  * rate nor a pause shifts the average. Null when the sensor gave no reading in moving time.
@@ -13,7 +16,8 @@ export function computeSensorAverage(
   for (let index = 1; index < samples.length; index += 1) {
     const value = samples[index][sensor];
     if (value === null) continue;
-    const durationMs = samples[index].movingMs - samples[index - 1].movingMs;
+    const intervalMs = samples[index].movingMs - samples[index - 1].movingMs;
+    const durationMs = Math.min(intervalMs, MAX_READING_WEIGHT_MS);
     weightedSum += value * durationMs;
     totalMs += durationMs;
   }

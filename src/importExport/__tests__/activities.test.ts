@@ -78,9 +78,9 @@ describe('sensor readings', () => {
     expect(await readRun(GPX.replaceAll('>85<', '>170<'))).toMatchObject({ avgCadence: 170 });
   });
 
-  test('the reading after a long gap does not stand for that gap', async () => {
-    const samples = [...SAMPLES.slice(0, 30), { ...SAMPLES[100], hr: 90 }];
-    expect(await readRun(encodeRunGpx(samples))).toMatchObject({ avgHr: 150 });
+  test('the reading after a 70 s gap counts for only 30 s', async () => {
+    const samples = [...SAMPLES.slice(0, 31), { ...SAMPLES[100], hr: 90 }];
+    expect(await readRun(encodeRunGpx(samples))).toMatchObject({ avgHr: 120 });
   });
 
   test('readings in points of their own go to the next fix', async () => {
