@@ -5,7 +5,8 @@ import type { Sample } from '../types/run';
 import { createTimestamp } from '../utils/timestamps';
 import type { RunRecorder } from './RunRecorder';
 
-const FLUSH_INTERVAL_MS = 10_000;
+/** A flush waits for the next update, up to a second later, and a crash must lose at most 10 s. */
+const FLUSH_INTERVAL_MS = 9000;
 
 interface DraftWriterDependencies {
   recorder: RunRecorder;
@@ -28,7 +29,7 @@ function createDraft({ plan, metrics }: LiveRun, samples: readonly Sample[], now
   };
 }
 
-/** Flushes the Draft every 10 s, at each change of status, and at each update after a failure. */
+/** Flushes the Draft periodically, at each change of status, and at each update after a failure. */
 export function attachDraftWriter(dependencies: DraftWriterDependencies): void {
   const { recorder, drafts, clock, onFlushed, onFlushFailed } = dependencies;
   let lastFlushAtMs = -Infinity;
