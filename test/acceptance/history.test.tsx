@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createTimestamp } from '../../src/utils/timestamps';
 import { createRun, createRunSummary, START_TIME_MS } from '../support/factories';
-import { launchPhone } from '../support/launchPhone';
+import { getLibrary, launchPhone } from '../support/launchPhone';
 import { performAction, pressControl } from '../support/renderApp';
-import { createStraightRun, getLabels, getLibrary, openTab, trackSampleReads } from './reviewFlow';
+import { createStraightRun, getLabels, openTab, trackSampleReads } from '../support/reviewFlow';
 
 const RUN_ROW = /, \d+ [A-Z]{3} · /;
 const MONTH_HEADER = /^[A-Z]+ \d{4}, /;

@@ -3,10 +3,10 @@ import { encodeCourseGpx, encodeRunGpx } from '../../dev/sampleFiles/encodeXml';
 import { RunScript } from '../../dev/synthetic/RunScript';
 import { createShortRun, PairedDevices } from '../fakes/PairedDevices';
 import { BACKUP_V1, GPX, recordLine, TCX } from '../fixtures/import/importFixtures';
-import { launchPhone } from '../support/launchPhone';
+import { getLibrary, launchPhone } from '../support/launchPhone';
 import { performAction, pressControl } from '../support/renderApp';
 import { holdControl, playScript, pressStart } from '../support/runFlow';
-import { getLibrary, openRouteDetail, openRunDetail, openTab } from './reviewFlow';
+import { openRouteDetail, openRunDetail, openTab } from '../support/reviewFlow';
 
 const NAME = '<Tom & "Jo">';
 

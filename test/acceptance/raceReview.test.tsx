@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
-import { launchPhone } from '../support/launchPhone';
+import { getLibrary, launchPhone } from '../support/launchPhone';
 import { performAction, pressControl, renderApp } from '../support/renderApp';
 import {
   createStraightRun,
   getLabels,
-  getLibrary,
   openRunDetail,
   openSavedRun,
   saveRace,
-} from './reviewFlow';
+} from '../support/reviewFlow';
 
 const NEW_BEST = { result: 'newBest', raceMs: 1_548_000, previousBestMs: 1_579_000 };
 const SLOWER = { result: 'slower', raceMs: 1_548_000, previousBestMs: 1_500_000 };

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
-import { launchPhone } from '../support/launchPhone';
+import { getLibrary, launchPhone } from '../support/launchPhone';
 import { performAction, pressControl } from '../support/renderApp';
 import { pressStart } from '../support/runFlow';
 import {
@@ -8,13 +8,12 @@ import {
   failNextWrite,
   failSampleReads,
   getLabels,
-  getLibrary,
   openRouteDetail,
   openRunDetail,
   saveRun,
   submitRouteName,
   trackSampleReads,
-} from './reviewFlow';
+} from '../support/reviewFlow';
 
 const OFFER = / as an attempt of /;
 

@@ -1,17 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { createSamples } from '../support/factories';
-import { launchPhone } from '../support/launchPhone';
+import { getLibrary, launchPhone } from '../support/launchPhone';
 import { performAction, pressControl } from '../support/renderApp';
 import { doubleTapControl } from '../support/runFlow';
 import {
   createStraightRun,
   getLabels,
-  getLibrary,
   openRouteDetail,
   openTab,
   saveRace,
   submitRouteName,
-} from './reviewFlow';
+} from '../support/reviewFlow';
 
 const ATTEMPT_ROW = /, \d+ MAY 2026$/;
 

@@ -1,20 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
 import { createRun } from '../support/factories';
-import { launchPhone } from '../support/launchPhone';
+import { getLibrary, launchPhone } from '../support/launchPhone';
 import { performAction, pressControl } from '../support/renderApp';
 import {
   createStraightRun,
   failSampleReads,
   getLabels,
-  getLibrary,
   openRunDetail,
   openSavedRun,
   openTab,
   saveRun,
   submitRouteName,
   trackSampleReads,
-} from './reviewFlow';
+} from '../support/reviewFlow';
 
 const CHART = / over distance, from /;
 

@@ -1,17 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { launchPhone } from '../support/launchPhone';
+import { getLibrary, launchPhone } from '../support/launchPhone';
 import { performAction, pressControl } from '../support/renderApp';
 import { doubleTapControl } from '../support/runFlow';
 import {
   createStraightRun,
   failNextWrite,
   getLabels,
-  getLibrary,
   openRunDetail,
   openSavedRun,
   saveRun,
   submitRouteName,
-} from './reviewFlow';
+} from '../support/reviewFlow';
 
 let phone;
 

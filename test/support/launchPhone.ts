@@ -14,6 +14,10 @@ export function restartPhone(phone, serviceOverrides = {}) {
   return launchPhone({ keyValueStore, ...serviceOverrides }, phone.services.clock.now());
 }
 
+export function getLibrary(phone) {
+  return phone.runtime.libraryStore.getState();
+}
+
 /** Waits for the work that the runtime started in the background. */
 export function flushPromises() {
   return new Promise(jest.requireActual('timers').setImmediate);

@@ -1,15 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOP_BORDER } from '../../theme/borders';
 import { COLORS } from '../../theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';
-import PixelIcon from '../sprites/PixelIcon';
+import BackButton from './BackButton';
 import FittedText from './FittedText';
 import HeaderBar from './HeaderBar';
-import PressableBase from './PressableBase';
 
 interface ScreenProps {
   title: string;
@@ -28,24 +26,13 @@ export default function Screen({
   scrollable = true,
   children,
 }: ScreenProps): ReactElement {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
 
   return (
     <View style={[styles.screen, { paddingBottom: isAboveTabBar ? 0 : insets.bottom }]}>
       <HeaderBar>
-        <View style={styles.headerSide}>
-          {onBack && (
-            <PressableBase
-              accessibilityLabel={t('common.back')}
-              onPress={onBack}
-              style={styles.back}
-            >
-              <PixelIcon name="back" color={COLORS.inverseText} />
-            </PressableBase>
-          )}
-        </View>
+        <View style={styles.headerSide}>{onBack && <BackButton onPress={onBack} />}</View>
         <FittedText
           role="heading"
           variant="title"
@@ -76,7 +63,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.background },
   fill: { flex: 1 },
   headerSide: { width: MIN_TOUCH_SIZE },
-  back: { alignItems: 'center' },
   content: { flexGrow: 1, padding: SPACING.lg, gap: SPACING.md },
   footer: {
     ...TOP_BORDER,

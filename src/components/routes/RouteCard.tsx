@@ -11,6 +11,9 @@ import RunMap from '../map/RunMap';
 /** A longer name would take more than two lines at the title size on a narrow screen. */
 const MAX_TITLE_LENGTH = 18;
 
+/** In screen heights. Each mounted card can hold a native map. */
+export const ROUTE_LIST_WINDOW_SIZE = 3;
+
 interface RouteCardProps {
   route: Route;
   /** An extra line, such as the distance to the route's start. */

@@ -4,9 +4,8 @@ import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import { isValidName } from '../../utils/names';
 import Banner from '../common/Banner';
-import Button from '../common/Button';
-import ButtonRow from '../common/ButtonRow';
 import Dialog from '../common/Dialog';
+import FormButtons from '../common/FormButtons';
 import RouteNameField from './RouteNameField';
 
 interface RouteNameDialogProps {
@@ -56,19 +55,7 @@ export default function RouteNameDialog({
         onSubmitEditing={() => void submitName()}
       />
       {hasSaveFailed && <Banner icon="warning" message={t('history.notSaved')} />}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          accessibilityLabel={t('common.cancel')}
-          onPress={onClose}
-        />
-        <Button
-          label={t('routes.name.save')}
-          accessibilityLabel={t('routes.name.save')}
-          onPress={submitName}
-        />
-      </ButtonRow>
+      <FormButtons submitLabel={t('routes.name.save')} onSubmit={submitName} onCancel={onClose} />
     </Dialog>
   );
 }

@@ -2,14 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { COLORS } from '../../theme/colors';
 import { SPACING } from '../../theme/spacing';
 import type { GpsState } from '../../types/liveRun';
+import BackButton from '../common/BackButton';
 import FittedText from '../common/FittedText';
 import HeaderBar from '../common/HeaderBar';
 import PixelText from '../common/PixelText';
 import PressableBase from '../common/PressableBase';
-import PixelIcon from '../sprites/PixelIcon';
 
 const SIDE_WIDTH = 76;
 
@@ -33,15 +32,7 @@ export default memo(function RunStatusBar({
   return (
     <HeaderBar>
       <View style={styles.side}>
-        {!isLocked && (
-          <PressableBase
-            accessibilityLabel={t('common.back')}
-            onPress={() => navigation.goBack()}
-            style={styles.back}
-          >
-            <PixelIcon name="back" color={COLORS.inverseText} />
-          </PressableBase>
-        )}
+        {!isLocked && <BackButton onPress={() => navigation.goBack()} />}
       </View>
       <View style={styles.center}>
         <PixelText role="heading" color="inverse" align="center" numberOfLines={1}>
@@ -67,7 +58,6 @@ export default memo(function RunStatusBar({
 
 const styles = StyleSheet.create({
   side: { width: SIDE_WIDTH },
-  back: { paddingLeft: SPACING.md },
   center: { flex: 1 },
   lock: { paddingRight: SPACING.md },
 });

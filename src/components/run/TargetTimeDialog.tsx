@@ -5,9 +5,9 @@ import { useUnits } from '../../hooks/useProfile';
 import { formatPaceWithUnit } from '../../utils/format';
 import { createTimeFields, parseTargetTime, TIME_FIELD_NAMES } from '../../utils/targetTime';
 import Banner from '../common/Banner';
-import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import Dialog from '../common/Dialog';
+import FormButtons from '../common/FormButtons';
 import PixelText from '../common/PixelText';
 import TextField from '../common/TextField';
 
@@ -58,19 +58,11 @@ export default function TargetTimeDialog({
       ) : (
         <PixelText align="center">{t('run.target.pace', { pace })}</PixelText>
       )}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          accessibilityLabel={t('common.cancel')}
-          onPress={onCancel}
-        />
-        <Button
-          label={t('run.target.confirm')}
-          accessibilityLabel={t('run.target.confirm')}
-          onPress={submitTarget}
-        />
-      </ButtonRow>
+      <FormButtons
+        submitLabel={t('run.target.confirm')}
+        onSubmit={submitTarget}
+        onCancel={onCancel}
+      />
     </Dialog>
   );
 }

@@ -1,8 +1,8 @@
 import { RunScript } from '../../../dev/synthetic/RunScript';
 import { BACKUP_V1, GPX } from '../../../test/fixtures/import/importFixtures';
 import { createRun, createSamples } from '../../../test/support/factories';
-import { flushPromises, launchPhone } from '../../../test/support/launchPhone';
-import { createBackup, getLibrary, restoreContent } from './fileActions';
+import { getLibrary, flushPromises, launchPhone } from '../../../test/support/launchPhone';
+import { createBackup, restoreContent } from './fileActions';
 
 const LINES = BACKUP_V1.split('\n');
 

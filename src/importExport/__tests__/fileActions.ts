@@ -22,10 +22,6 @@ export function readKinds(content, options = {}) {
   );
 }
 
-export function getLibrary(phone) {
-  return phone.runtime.libraryStore.getState();
-}
-
 export async function importContents(phone, ...contents) {
   const files = contents.map((content, index) => ({ name: `file-${index}`, content }));
   phone.services.files.multipleSelection = files;

@@ -2,9 +2,9 @@ import { encodeCourseGpx, encodeRunGpx, encodeTcx } from '../../../dev/sampleFil
 import { FitBuilder } from '../../../dev/sampleFiles/FitBuilder';
 import { RunScript } from '../../../dev/synthetic/RunScript';
 import { GPX, recordLine } from '../../../test/fixtures/import/importFixtures';
-import { flushPromises, launchPhone } from '../../../test/support/launchPhone';
+import { getLibrary, flushPromises, launchPhone } from '../../../test/support/launchPhone';
 import { shareRouteGpx, shareRunGpx } from '../shareGpx';
-import { getLibrary, importContents, readItems, readRun } from './fileActions';
+import { importContents, readItems, readRun } from './fileActions';
 
 const SAMPLES = recordLine(400);
 

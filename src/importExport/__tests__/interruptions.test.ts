@@ -1,8 +1,13 @@
 import { encodeCourseGpx, encodeRunGpx } from '../../../dev/sampleFiles/encodeXml';
 import { BACKUP_V1, GPX, recordLine } from '../../../test/fixtures/import/importFixtures';
-import { flushPromises, launchPhone, restartPhone } from '../../../test/support/launchPhone';
+import {
+  getLibrary,
+  flushPromises,
+  launchPhone,
+  restartPhone,
+} from '../../../test/support/launchPhone';
 import { shareRouteGpx } from '../shareGpx';
-import { createBackup, getLibrary, importContents, restoreContent } from './fileActions';
+import { createBackup, importContents, restoreContent } from './fileActions';
 
 const CONTENTS = [
   GPX,

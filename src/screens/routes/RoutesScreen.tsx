@@ -5,13 +5,10 @@ import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import { LIST_PROPS } from '../../components/common/listProps';
 import Screen from '../../components/common/Screen';
-import RouteCard from '../../components/routes/RouteCard';
+import RouteCard, { ROUTE_LIST_WINDOW_SIZE } from '../../components/routes/RouteCard';
 import { useOpenPreRun } from '../../hooks/useOpenPreRun';
 import { useLibraryStore } from '../../hooks/useStores';
 import type { TabScreenProps } from '../../types/navigation';
-
-/** In screen heights. Each mounted card can hold a native map. */
-const LIST_WINDOW_SIZE = 3;
 
 export default function RoutesScreen({ navigation }: TabScreenProps<'Routes'>): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +30,7 @@ export default function RoutesScreen({ navigation }: TabScreenProps<'Routes'>): 
       <FlatList
         {...LIST_PROPS}
         data={routes}
-        windowSize={LIST_WINDOW_SIZE}
+        windowSize={ROUTE_LIST_WINDOW_SIZE}
         renderItem={({ item }) => (
           <RouteCard
             route={item}

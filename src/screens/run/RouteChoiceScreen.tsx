@@ -5,7 +5,7 @@ import EmptyState from '../../components/common/EmptyState';
 import LabelRow from '../../components/common/LabelRow';
 import { LIST_PROPS } from '../../components/common/listProps';
 import Screen from '../../components/common/Screen';
-import RouteCard from '../../components/routes/RouteCard';
+import RouteCard, { ROUTE_LIST_WINDOW_SIZE } from '../../components/routes/RouteCard';
 import { useFirstFix } from '../../hooks/useForegroundFix';
 import { useUnits } from '../../hooks/useProfile';
 import { useLibraryStore } from '../../hooks/useStores';
@@ -13,9 +13,6 @@ import { SPACING } from '../../theme/spacing';
 import type { RootScreenProps } from '../../types/navigation';
 import { formatDistanceToStart } from '../../utils/formatRace';
 import { sortByStartDistance } from '../../utils/routeOrder';
-
-/** In screen heights. Each mounted card can hold a native map. */
-const LIST_WINDOW_SIZE = 3;
 
 export default function RouteChoiceScreen({
   navigation,
@@ -38,7 +35,7 @@ export default function RouteChoiceScreen({
       <FlatList
         {...LIST_PROPS}
         data={entries}
-        windowSize={LIST_WINDOW_SIZE}
+        windowSize={ROUTE_LIST_WINDOW_SIZE}
         keyExtractor={({ route }) => route.id}
         onTouchStart={() => setIsListTouched(true)}
         ListHeaderComponent={routes.length > 0 ? <LabelRow labels={[orderLabel]} /> : null}

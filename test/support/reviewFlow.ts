@@ -1,13 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
-import { createRun } from '../support/factories';
-import { pressControl, renderApp } from '../support/renderApp';
+import { createRun } from './factories';
+import { getLibrary } from './launchPhone';
+import { pressControl, renderApp } from './renderApp';
 
 const DAY_MS = 86_400_000;
-
-export function getLibrary(phone) {
-  return phone.runtime.libraryStore.getState();
-}
 
 /** Heads east from the origin at an even pace. */
 export function createStraightRun(distanceM, durationS) {
