@@ -1,0 +1,64 @@
+import { MemoryKeyValueStore } from '../../dev/fakes/MemoryKeyValueStore';
+import storedValues from '../fixtures/storage-v1.json';
+import { flushPromises, getLibrary, launchPhone } from '../support/launchPhone';
+
+// The fixture is what version 1 wrote to a phone. A later format must migrate it, not edit it.
+
+let phone;
+
+beforeEach(async () => {
+  phone = await launchPhone({ keyValueStore: new MemoryKeyValueStore(storedValues) });
+});
+
+test('opens the route with its best', () => {
+  expect(getLibrary(phone).routes).toMatchObject([
+    { name: 'Canal 운하', attemptCount: 2, bestMs: 320_000 },
+  ]);
+});
+
+test('opens each run with every sample', async () => {
+  const { runs, loadRun } = getLibrary(phone);
+  const [race, build] = await Promise.all(runs.map(({ id }) => loadRun(id)));
+
+  expect([race.samples.length, build.samples.length]).toEqual([321, 401]);
+  expect(race.samples.at(-1)).toEqual({
+    t: 1_778_404_340_000,
+    lat: 52.5216946,
+    lon: 13.3619223,
+    altM: 35,
+    accuracyM: 5,
+    hr: 150,
+    cadence: 170,
+    distM: 1595,
+    movingMs: 320_000,
+    segmentIndex: 1,
+    pausedDistM: 5,
+  });
+});
+
+test('opens the tombstone', () => {
+  expect(getLibrary(phone).tombstones).toHaveLength(1);
+});
+
+test('opens the profile', () => {
+  expect(phone.runtime.profileStore.getState().profile).toMatchObject({
+    units: 'mi',
+    liveStyle: 'trail',
+    highestLevel: 2,
+    equippedItemId: 'headband',
+  });
+});
+
+test('opens the Draft with every sample', () => {
+  expect(phone.runtime.recoveryStore.getState().drafts[0].samples).toHaveLength(401);
+});
+
+test("opens the watch's sync state", async () => {
+  phone.services.watchLink.setStatus('unreachable');
+  await flushPromises();
+
+  expect(phone.runtime.syncStore.getState()).toMatchObject({
+    queuedCount: 0,
+    lastSyncAt: '2026-05-10T10:12:45.000Z',
+  });
+});

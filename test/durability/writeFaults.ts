@@ -1,0 +1,52 @@
+import { flushPromises } from '../support/launchPhone';
+
+/** Each fault decides, from the index of a write and the index under test, whether it fails. */
+export const WRITE_FAULTS = [
+  ['fails', (writeIndex, faultIndex) => writeIndex === faultIndex],
+  ['is interrupted', (writeIndex, faultIndex) => writeIndex >= faultIndex],
+];
+
+/**
+ * Runs scenario once for each storage write that it makes, with the fault at that write.
+ * The scenario calls injectFault(phone) at the point from which writes count.
+ */
+export async function repeatForEachWrite(shouldFail, scenario) {
+  let faultIndex = -1;
+  let writeCount = 0;
+
+  function injectFault(phone) {
+    const fault = { timeMs: null };
+    phone.services.keyValueStore.onWrite = (key) => {
+      writeCount += 1;
+      if (!shouldFail(writeCount - 1, faultIndex)) return;
+      fault.timeMs ??= phone.services.clock.now();
+      throw new Error(`Injected fault at write ${faultIndex}, key "${key}"`);
+    };
+    return fault;
+  }
+
+  // The last iteration has its fault after the last write, so it is the run without a fault.
+  while (faultIndex < writeCount) {
+    faultIndex += 1;
+    writeCount = 0;
+    await scenario(injectFault);
+    await flushPromises();
+  }
+  expect(faultIndex).toBeGreaterThan(0);
+}
+
+/** Asserts that storage is readable, and that bests and totals agree with the runs. Returns the runs. */
+export async function assertConsistentLibrary(phone) {
+  const { runs, routes, lifetimeM, loadRun } = phone.runtime.libraryStore.getState();
+  expect(phone.runtime.appStore.getState().unreadableValueCount).toBe(0);
+  expect(lifetimeM).toBeCloseTo(runs.reduce((totalM, run) => totalM + run.distanceM, 0));
+  for (const route of routes) {
+    const attempts = runs.filter((run) => run.routeId === route.id);
+    expect(route.bestMs ?? Infinity).toBe(
+      Math.min(...attempts.map((run) => run.raceMs ?? Infinity)),
+    );
+  }
+  const loadedRuns = await Promise.all(runs.map(({ id }) => loadRun(id)));
+  for (const run of loadedRuns) expect(run.samples.at(-1)?.distM ?? 0).toBe(run.distanceM);
+  return loadedRuns;
+}
