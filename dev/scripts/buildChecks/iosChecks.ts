@@ -115,4 +115,40 @@ export const iosChecks: NativeChecks = {
     ]);
     assert.match(JSON.stringify(linking), /"podName":"LiveDisplay"/);
   },
+
+  'iOS builds the watch app from targets/watch and embeds it': (project) => {
+    const xcodeProject = readProjectFile(project, XCODE_PROJECT_PATH);
+    assert.match(xcodeProject, /PacegeistWatch\.app in Embed Watch Content/);
+    assert.match(xcodeProject, /PRODUCT_BUNDLE_IDENTIFIER = "?app\.pacegeist\.watchkitapp"?;/);
+    assert.match(xcodeProject, /WKCompanionAppBundleIdentifier = "?app\.pacegeist"?;/);
+    assert.match(xcodeProject, /isa = PBXFileSystemSynchronizedRootGroup;[^]*?path = watch;/);
+  },
+
+  'The watch app has only the HealthKit entitlement': (project) => {
+    const path = '.targets/PacegeistWatch/generated.entitlements';
+    assert.ok(readProjectFile(project, XCODE_PROJECT_PATH).includes(`ENTITLEMENTS = ${path};`));
+    assert.deepEqual(readPlist(project, `ios/${path}`), { 'com.apple.developer.healthkit': true });
+  },
+
+  'The watch app can record in the background without the phone': (project) => {
+    const infoPlist = readPlist(project, 'targets/watch/Info.plist');
+    assert.equal(infoPlist.WKRunsIndependentlyOfCompanionApp, true);
+    assert.deepEqual(infoPlist.WKBackgroundModes, ['workout-processing']);
+    assert.deepEqual(infoPlist.UIBackgroundModes, ['location']);
+    assertUsageDescriptions(infoPlist, [
+      'NSHealthShareUsageDescription',
+      'NSHealthUpdateUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
+    ]);
+  },
+
+  'The watch app has its icon and the pixel font': (project) => {
+    const iconPath = 'targets/watch/Assets.xcassets/AppIcon.appiconset/Contents.json';
+    assert.match(readProjectFile(project, iconPath), /"platform": "watchos"/);
+    assert.deepEqual(
+      readPlist(project, 'targets/watch/Info.plist').UIAppFonts,
+      readdirSync(join(project.directory, 'targets/watch')).filter((name) => name.endsWith('.ttf')),
+    );
+  },
 };
