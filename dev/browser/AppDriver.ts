@@ -32,6 +32,18 @@ export class AppDriver {
     await this.page.getByText(text).filter({ visible: true }).first().waitFor();
   }
 
+  /** Waits until the toast has appeared and gone. */
+  async waitForToast(message: string): Promise<void> {
+    await this.waitForText(message);
+    await this.page.getByText(message).waitFor({ state: 'hidden' });
+  }
+
+  /** Goes from Pre-run to Live run. */
+  async startRun(): Promise<void> {
+    await this.pressControl('START');
+    await this.waitForText('PAUSE');
+  }
+
   async pressSimulatorControl(name: string, role: ControlRole = 'radio'): Promise<void> {
     await this.pressControl('Simulator');
     await this.pressControl(name, role);

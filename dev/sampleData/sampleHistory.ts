@@ -111,8 +111,8 @@ export function loadSampleHistory(
 /** Adds the longest values that a screen must fit: a 40-character name, 100 km and 10 hours. */
 export function loadExtremeHistory(runtime: Runtime): Promise<void> {
   const workouts = [2.6, 2.75].map((speedMps, index) => ({
-    routeName: 'Twenty Laps of the Lake on Midsummer Eve',
-    path: repeatLaps(SAMPLE_COURSES.lake.path, 20),
+    routeName: 'Twenty-One Laps of the Lake at Midsummer',
+    path: repeatLaps(SAMPLE_COURSES.lake.path, 21),
     startMs: addDays(runtime.clock.now(), index - 2).getTime(),
     speedMps,
     fixIntervalMs: 5000,
