@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { flushPromises } from '../../../../../test/support/launchPhone';
 import { createExpoLocationSource } from '../expoLocationSource';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -38,7 +39,7 @@ function createFixture() {
   library.hasServicesEnabledAsync.mockResolvedValue(true);
   library.hasStartedLocationUpdatesAsync.mockImplementation(async () => {
     const { isRegistered } = task;
-    await new Promise(setImmediate);
+    await flushPromises();
     return isRegistered;
   });
   library.startLocationUpdatesAsync.mockImplementation(async () => {
@@ -104,7 +105,7 @@ describe('the tracking task', () => {
     const { listener } = createFixture();
     let isStored = false;
     listener.onFixes.mockImplementation(async () => {
-      await new Promise(setImmediate);
+      await flushPromises();
       isStored = true;
     });
     await runTask({ locations: [createLocation()] });
