@@ -100,7 +100,7 @@ export class RunRecorder {
     const sensors = this.dependencies.sensorCache.getReadings();
     const sortedFixes = [...fixes].sort((left, right) => left.t - right.t);
     for (const fix of sortedFixes) engine.addFix(fix, sensors);
-    return this.publishSnapshot();
+    await this.publishSnapshot();
   }
 
   private async startTracking(engine: RunEngine): Promise<void> {
@@ -150,7 +150,7 @@ export class RunRecorder {
         logError(error);
       }
     }
-    await Promise.all(pendingResults);
+    if (pendingResults.length > 0) await Promise.all(pendingResults);
   }
 
   private setEngine(engine: RunEngine): void {

@@ -5,15 +5,15 @@ const MAX_READING_AGE_MS = 10_000;
 
 type SensorKind = keyof SensorReadings;
 
-/** A chest strap on the phone has the better heart rate, and the wrist has the better cadence. */
-const DEVICE_PRIORITIES: Record<SensorKind, readonly Device[]> = {
-  hr: ['phone', 'watch'],
-  cadence: ['watch', 'phone'],
-};
-
 interface Reading {
   value: number | null;
   receivedAtMs: number;
+}
+
+function getFreshValue(reading: Reading | undefined, nowMs: number): number | null {
+  return reading && Math.abs(nowMs - reading.receivedAtMs) <= MAX_READING_AGE_MS
+    ? reading.value
+    : null;
 }
 
 /** Holds the latest heart rate and cadence from each device, until they become stale. */
@@ -33,20 +33,13 @@ export class SensorCache {
     };
   }
 
+  /** A chest strap on the phone has the better heart rate, and the wrist has the better cadence. */
   getReadings(): SensorReadings {
-    return { hr: this.getValue('hr'), cadence: this.getValue('cadence') };
-  }
-
-  private getValue(kind: SensorKind): number | null {
-    for (const device of DEVICE_PRIORITIES[kind]) {
-      const reading = this.readings[kind][device];
-      if (
-        reading?.value &&
-        Math.abs(this.clock.now() - reading.receivedAtMs) <= MAX_READING_AGE_MS
-      ) {
-        return reading.value;
-      }
-    }
-    return null;
+    const { hr, cadence } = this.readings;
+    const nowMs = this.clock.now();
+    return {
+      hr: getFreshValue(hr.phone, nowMs) ?? getFreshValue(hr.watch, nowMs),
+      cadence: getFreshValue(cadence.watch, nowMs) ?? getFreshValue(cadence.phone, nowMs),
+    };
   }
 }

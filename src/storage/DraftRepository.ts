@@ -1,15 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import type { Draft } from '../types/liveRun';
-import { DEVICES, RUN_MODES, type Sample } from '../types/run';
+import { DEVICES, RUN_MODES } from '../types/run';
 import type { JsonStore } from './JsonStore';
-import {
-  decodeChunk,
-  type SampleChunk,
-  SampleChunkEncoder,
-  sampleChunkSchema,
-  SAMPLES_PER_CHUNK,
-} from './sampleChunks';
+import { decodeChunk, sampleChunkSchema, SAMPLES_PER_CHUNK } from './sampleChunks';
 import type { RecordingId, SampleRepository } from './SampleRepository';
 import { ghostReferenceSchema, idSchema, timestampSchema } from './schemas';
 
@@ -46,7 +40,6 @@ export function listDraftRunIds(allKeys: readonly string[]): string[] {
  */
 export class DraftRepository {
   private readonly writeMutex = new Mutex();
-  private lastChunk: { firstSample: Sample; encoder: SampleChunkEncoder } | null = null;
 
   constructor(
     private readonly store: JsonStore,
@@ -63,7 +56,8 @@ export class DraftRepository {
   writeDraft({ samples, ...header }: Draft): Promise<void> {
     // Encoded before any await, because samples grows while an earlier write is pending.
     const fullChunkCount = Math.floor(samples.length / SAMPLES_PER_CHUNK);
-    const lastChunk = this.encodeLastChunk(samples, fullChunkCount * SAMPLES_PER_CHUNK);
+    const hasPartialChunk = samples.length % SAMPLES_PER_CHUNK > 0;
+    const lastChunk = hasPartialChunk ? this.samples.encodeChunk(samples, fullChunkCount) : null;
     return this.writeMutex.runExclusive(async () => {
       await this.samples.writeChunks(getRecordingId(header.runId), samples, fullChunkCount);
       await this.store.write(KEY_PREFIX + header.runId, { ...header, fullChunkCount, lastChunk });
@@ -75,17 +69,5 @@ export class DraftRepository {
     return this.writeMutex.runExclusive(() =>
       this.store.remove(runIds.map((runId) => KEY_PREFIX + runId)),
     );
-  }
-
-  private encodeLastChunk(samples: readonly Sample[], startIndex: number): SampleChunk | null {
-    if (startIndex === samples.length) return null;
-    const firstSample = samples[startIndex];
-    // firstSample changes with each new chunk, and when the engine replaces a cached first fix.
-    if (this.lastChunk?.firstSample !== firstSample) {
-      this.lastChunk = { firstSample, encoder: new SampleChunkEncoder() };
-    }
-    const { encoder } = this.lastChunk;
-    encoder.append(samples.slice(startIndex + encoder.count));
-    return encoder.getChunk();
   }
 }

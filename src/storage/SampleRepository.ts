@@ -1,6 +1,13 @@
 import type { Sample } from '../types/run';
 import type { JsonStore } from './JsonStore';
-import { countChunks, decodeChunk, encodeChunk, sampleChunkSchema } from './sampleChunks';
+import {
+  countChunks,
+  decodeChunk,
+  type SampleChunk,
+  SampleChunkEncoder,
+  sampleChunkSchema,
+  SAMPLES_PER_CHUNK,
+} from './sampleChunks';
 
 const KEY_PREFIX = 'samples/';
 
@@ -22,6 +29,8 @@ function parseChunkKey(key: string): RecordingId {
 export class SampleRepository {
   /** By the key prefix of each unfinished recording, the chunks that need no further write. */
   private readonly storedChunkCounts = new Map<string, number>();
+  /** By the first sample of each chunk that is not stored yet. */
+  private readonly encoders = new WeakMap<Sample, SampleChunkEncoder>();
 
   constructor(private readonly store: JsonStore) {}
 
@@ -42,6 +51,15 @@ export class SampleRepository {
     return samples;
   }
 
+  /** Encodes only the samples that were appended to the chunk since the last call. */
+  encodeChunk(samples: readonly Sample[], chunkIndex: number): SampleChunk {
+    const startIndex = chunkIndex * SAMPLES_PER_CHUNK;
+    const encoder = this.encoders.get(samples[startIndex]) ?? new SampleChunkEncoder();
+    this.encoders.set(samples[startIndex], encoder);
+    encoder.append(samples.slice(startIndex + encoder.count, startIndex + SAMPLES_PER_CHUNK));
+    return encoder.getChunk();
+  }
+
   /** Writes those of the first chunkCount chunks that are not stored yet. */
   async writeChunks(
     recordingId: RecordingId,
@@ -51,7 +69,8 @@ export class SampleRepository {
     const prefix = getRecordingPrefix(recordingId);
     const storedChunkCount = this.storedChunkCounts.get(prefix) ?? 0;
     for (let chunkIndex = storedChunkCount; chunkIndex < chunkCount; chunkIndex += 1) {
-      await this.store.write(`${prefix}${chunkIndex}`, encodeChunk(samples, chunkIndex));
+      await this.store.write(`${prefix}${chunkIndex}`, this.encodeChunk(samples, chunkIndex));
+      this.encoders.delete(samples[chunkIndex * SAMPLES_PER_CHUNK]);
       this.storedChunkCounts.set(prefix, chunkIndex + 1);
     }
   }

@@ -45,17 +45,22 @@ export const sampleChunkSchema: z.ZodType<SampleChunk> = z.object({
 class ColumnEncoder {
   private readonly entries: Column = [];
   private lengthWithoutRepeats = 0;
+  private lastEntry: number | null | undefined;
   private lastInteger = 0;
 
   constructor(readonly field: keyof Sample) {}
 
-  append(sample: Sample): void {
-    const value = sample[this.field];
-    const entry =
-      value === null ? null : Math.round(value * SAMPLE_SCALES[this.field]) - this.lastInteger;
-    if (entry !== this.entries.at(-1)) this.lengthWithoutRepeats = this.entries.length + 1;
-    this.entries.push(entry);
-    this.lastInteger += entry ?? 0;
+  append(samples: readonly Sample[]): void {
+    const { entries, field } = this;
+    const scale = SAMPLE_SCALES[field];
+    for (let index = 0; index < samples.length; index += 1) {
+      const value = samples[index][field];
+      const entry = value === null ? null : Math.round(value * scale) - this.lastInteger;
+      entries.push(entry);
+      if (entry !== this.lastEntry) this.lengthWithoutRepeats = entries.length;
+      this.lastEntry = entry;
+      this.lastInteger += entry ?? 0;
+    }
   }
 
   getColumn(): Column {
@@ -69,9 +74,7 @@ export class SampleChunkEncoder {
   private readonly columnEncoders = SAMPLE_FIELDS.map((field) => new ColumnEncoder(field));
 
   append(samples: readonly Sample[]): void {
-    for (const columnEncoder of this.columnEncoders) {
-      for (const sample of samples) columnEncoder.append(sample);
-    }
+    for (const columnEncoder of this.columnEncoders) columnEncoder.append(samples);
     this.count += samples.length;
   }
 

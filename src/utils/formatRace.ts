@@ -12,6 +12,8 @@ import { getShortUnitLengthM } from './units';
 
 /** From this many metres or feet, a distance reads better in kilometres or miles. */
 const MAX_SHORT_UNIT_COUNT = 1000;
+/** Translated once, because the gap is formatted at every fix. */
+const GAP_DIRECTIONS = t('run.race.gapDirections', { returnObjects: true });
 
 export interface RaceStatusText {
   headline: string;
@@ -21,8 +23,8 @@ export interface RaceStatusText {
 /** Formats gapMs as `+0:12 AHEAD`, `-0:12 BEHIND` or `0:00 EVEN`. */
 export function formatGapWithDirection(gapMs: number): string {
   const gap = formatGap(gapMs);
-  if (gap === formatGap(0)) return t('run.race.even', { gap });
-  return t(gapMs > 0 ? 'run.race.ahead' : 'run.race.behind', { gap });
+  if (gap === formatGap(0)) return `${gap} ${GAP_DIRECTIONS.even}`;
+  return `${gap} ${gapMs > 0 ? GAP_DIRECTIONS.ahead : GAP_DIRECTIONS.behind}`;
 }
 
 /** Formats distanceM as `120 M TO START` or `2.4 KM TO START`. */

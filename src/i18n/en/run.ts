@@ -53,9 +53,7 @@ export const run = {
     settingsFailed: 'SETTINGS COULD NOT BE OPENED',
   },
   race: {
-    ahead: '{{gap}} AHEAD',
-    behind: '{{gap}} BEHIND',
-    even: '{{gap}} EVEN',
+    gapDirections: { ahead: 'AHEAD', behind: 'BEHIND', even: 'EVEN' },
     toStart: '{{distance}} TO START',
     startHint: 'THE RACE BEGINS AT THE LINE',
     opponent: 'VS {{ghost}}',

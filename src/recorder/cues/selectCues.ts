@@ -129,9 +129,14 @@ export function reduceCueState(state: CueState, { kind }: Cue, movingMs: number)
 /** Returns the cues for the change between two consecutive snapshots of one run. */
 export function selectCues(input: CueInput, state: CueState): Cue[] {
   const { status, distanceM, movingMs } = input.run.metrics;
-  const candidates: (Cue | null)[] =
-    status === 'finishing'
-      ? [selectResultCue(input), { kind: 'runFinish', distanceM, movingMs }]
-      : RULES.map((selectCue) => selectCue(input, state));
-  return candidates.filter((cue) => cue !== null);
+  if (status === 'finishing') {
+    const finishCue: Cue = { kind: 'runFinish', distanceM, movingMs };
+    return [selectResultCue(input), finishCue].filter((cue) => cue !== null);
+  }
+  const cues: Cue[] = [];
+  for (let index = 0; index < RULES.length; index += 1) {
+    const cue = RULES[index](input, state);
+    if (cue) cues.push(cue);
+  }
+  return cues;
 }
