@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Run, RunSummary } from '../types/run';
 import type { JsonStore } from './JsonStore';
-import { countChunks } from './sampleChunks';
+import { countChunks, decodeChunk, type SampleChunk } from './sampleChunks';
 import type { SampleRepository } from './SampleRepository';
 import { runSummarySchema } from './schemas';
 import { TombstoneTable } from './TombstoneTable';
@@ -10,6 +10,11 @@ const RUNS_PER_PAGE = 50;
 
 interface StoredRun extends RunSummary {
   chunkCount: number;
+}
+
+/** A run with its samples as they are stored, which a backup copies without decoding them. */
+export interface EncodedRun extends RunSummary {
+  chunks: SampleChunk[];
 }
 
 /** The table of run summaries, joined with their samples on request. */
@@ -25,14 +30,25 @@ export class RunRepository extends TombstoneTable<StoredRun> {
     });
   }
 
-  async readRun(runId: string): Promise<Run> {
+  async readEncodedRun(runId: string): Promise<EncodedRun> {
     const { chunkCount, ...summary } = this.getRecord(runId);
-    return { ...summary, samples: await this.samples.readChunks(summary, chunkCount) };
+    return { ...summary, chunks: await this.samples.readChunks(summary, chunkCount) };
+  }
+
+  async readRun(runId: string): Promise<Run> {
+    const { chunks, ...summary } = await this.readEncodedRun(runId);
+    return { ...summary, samples: chunks.flatMap(decodeChunk) };
   }
 
   /** Writes the summary last, so that a run is never listed without its samples. */
   async putRun({ samples, ...summary }: Run): Promise<void> {
     await this.samples.finishRecording(summary, samples);
     await this.put({ ...summary, chunkCount: countChunks(samples.length) });
+  }
+
+  /** Writes in the same order as putRun. */
+  async putEncodedRun({ chunks, ...summary }: EncodedRun): Promise<void> {
+    await this.samples.copyChunks(summary, chunks);
+    await this.put({ ...summary, chunkCount: chunks.length });
   }
 }

@@ -3,6 +3,7 @@ import type { JsonStore } from './JsonStore';
 import {
   countChunks,
   decodeChunk,
+  encodeChunk,
   type SampleChunk,
   SampleChunkEncoder,
   sampleChunkSchema,
@@ -34,30 +35,35 @@ export class SampleRepository {
 
   constructor(private readonly store: JsonStore) {}
 
-  async readChunks(recordingId: RecordingId, chunkCount: number): Promise<Sample[]> {
+  readChunks(recordingId: RecordingId, chunkCount: number): Promise<SampleChunk[]> {
     const prefix = getRecordingPrefix(recordingId);
-    const chunks = await Promise.all(
+    return Promise.all(
       Array.from({ length: chunkCount }, (_, chunkIndex) =>
         this.store.read(`${prefix}${chunkIndex}`, sampleChunkSchema),
       ),
     );
-    return chunks.flatMap(decodeChunk);
+  }
+
+  /** Writes a whole recording that is already encoded. */
+  async copyChunks(recordingId: RecordingId, chunks: readonly SampleChunk[]): Promise<void> {
+    for (const [chunkIndex, chunk] of chunks.entries()) {
+      await this.store.write(`${getRecordingPrefix(recordingId)}${chunkIndex}`, chunk);
+    }
   }
 
   /** Reads the full chunks of an interrupted recording, which later writes then skip. */
   async reopenRecording(recordingId: RecordingId, chunkCount: number): Promise<Sample[]> {
-    const samples = await this.readChunks(recordingId, chunkCount);
+    const chunks = await this.readChunks(recordingId, chunkCount);
     this.storedChunkCounts.set(getRecordingPrefix(recordingId), chunkCount);
-    return samples;
+    return chunks.flatMap(decodeChunk);
   }
 
   /** Encodes only the samples that were appended to the chunk since the last call. */
   encodeChunk(samples: readonly Sample[], chunkIndex: number): SampleChunk {
-    const startIndex = chunkIndex * SAMPLES_PER_CHUNK;
-    const encoder = this.encoders.get(samples[startIndex]) ?? new SampleChunkEncoder();
-    this.encoders.set(samples[startIndex], encoder);
-    encoder.append(samples.slice(startIndex + encoder.count, startIndex + SAMPLES_PER_CHUNK));
-    return encoder.getChunk();
+    const firstSample = samples[chunkIndex * SAMPLES_PER_CHUNK];
+    const encoder = this.encoders.get(firstSample) ?? new SampleChunkEncoder();
+    this.encoders.set(firstSample, encoder);
+    return encodeChunk(samples, chunkIndex, encoder);
   }
 
   /** Writes those of the first chunkCount chunks that are not stored yet. */

@@ -88,18 +88,15 @@ export function countChunks(sampleCount: number): number {
   return Math.ceil(sampleCount / SAMPLES_PER_CHUNK);
 }
 
-/** Encodes the part of samples that belongs to chunkIndex. */
-export function encodeChunk(samples: readonly Sample[], chunkIndex: number): SampleChunk {
+/** Encodes the part of samples that belongs to chunkIndex. encoder can already hold its start. */
+export function encodeChunk(
+  samples: readonly Sample[],
+  chunkIndex: number,
+  encoder = new SampleChunkEncoder(),
+): SampleChunk {
   const startIndex = chunkIndex * SAMPLES_PER_CHUNK;
-  const encoder = new SampleChunkEncoder();
-  encoder.append(samples.slice(startIndex, startIndex + SAMPLES_PER_CHUNK));
+  encoder.append(samples.slice(startIndex + encoder.count, startIndex + SAMPLES_PER_CHUNK));
   return encoder.getChunk();
-}
-
-export function encodeChunks(samples: readonly Sample[]): SampleChunk[] {
-  return Array.from({ length: countChunks(samples.length) }, (_, chunkIndex) =>
-    encodeChunk(samples, chunkIndex),
-  );
 }
 
 export function decodeChunk(chunk: SampleChunk): Sample[] {

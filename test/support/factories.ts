@@ -1,3 +1,4 @@
+import { encodeChunk } from '../../src/storage/sampleChunks';
 import { createTimestamp } from '../../src/utils/timestamps';
 
 /** A Wednesday, at noon UTC. */
@@ -57,4 +58,10 @@ export function createRunSummary(overrides = {}) {
 /** For tests of storage and merging, in which the samples need not agree with the summary. */
 export function createRun(overrides = {}) {
   return createRunSummary({ samples: createSamples(100), ...overrides });
+}
+
+/** A run as a backup holds it. Its samples must fit in one chunk. */
+export function createEncodedRun(overrides = {}) {
+  const { samples, ...summary } = createRun(overrides);
+  return { ...summary, chunks: [encodeChunk(samples, 0)] };
 }

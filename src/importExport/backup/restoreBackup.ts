@@ -1,5 +1,4 @@
 import type { PickedFile } from '../../services/files/FileService';
-import { decodeChunk } from '../../storage/sampleChunks';
 import type { LibraryStore } from '../../stores/libraryStore';
 import type { ProfileStore } from '../../stores/profileStore';
 import type { RunSummary } from '../../types/run';
@@ -47,8 +46,8 @@ export async function restoreBackup(
       const wasStored = await restoreRoute(record.route);
       summary[wasStored ? 'routeCount' : 'unchangedCount'] += 1;
     } else if (record.type === 'run') {
-      const samples = record.chunks.flatMap(decodeChunk);
-      const wasStored = await restoreRun({ ...settleHealthStatus(record.summary), samples });
+      const { chunks } = record;
+      const wasStored = await restoreRun({ ...settleHealthStatus(record.summary), chunks });
       summary[wasStored ? 'runCount' : 'unchangedCount'] += 1;
     }
   }

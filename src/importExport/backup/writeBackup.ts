@@ -1,8 +1,6 @@
-import { encodeChunks } from '../../storage/sampleChunks';
 import { routeRecordSchema } from '../../storage/schemas';
 import type { LibraryStore } from '../../stores/libraryStore';
 import type { ProfileStore } from '../../stores/profileStore';
-import type { Run } from '../../types/run';
 import type { ProgressReporter } from '../progress';
 import { BACKUP_HEADER, type BackupRecord, portableProfileSchema } from './backupFormat';
 
@@ -19,17 +17,13 @@ interface BackupSource {
   logError: (error: unknown) => void;
 }
 
-function createRunRecord({ samples, ...summary }: Run): BackupRecord {
-  return { type: 'run', summary, chunks: encodeChunks(samples) };
-}
-
 /** Writes one line per call of writeText, and holds the samples of one run at a time. */
 export async function writeBackup(
   { libraryStore, profileStore, logError }: BackupSource,
   writeText: (text: string) => void,
   reportProgress: ProgressReporter,
 ): Promise<BackupSummary> {
-  const { runs, routes, loadRun } = libraryStore.getState();
+  const { runs, routes, loadEncodedRun } = libraryStore.getState();
   const summary = { runCount: 0, routeCount: routes.length, unreadableRunCount: 0 };
   let recordCount = 0;
 
@@ -47,12 +41,13 @@ export async function writeBackup(
   for (const route of routes) writeRecord({ type: 'route', route: routeRecordSchema.parse(route) });
   for (const [index, { id }] of runs.entries()) {
     await reportProgress(index / runs.length);
-    const run = await loadRun(id).catch((error: unknown) => {
+    const run = await loadEncodedRun(id).catch((error: unknown) => {
       logError(error);
       return null;
     });
     if (run) {
-      writeRecord(createRunRecord(run));
+      const { chunks, ...runSummary } = run;
+      writeRecord({ type: 'run', summary: runSummary, chunks });
       summary.runCount += 1;
     } else {
       summary.unreadableRunCount += 1;

@@ -1,6 +1,6 @@
 import { RunScript } from '../../../dev/synthetic/RunScript';
 import { ScriptedHealthExporter } from '../../../test/fakes/ScriptedHealthExporter';
-import { createRun } from '../../../test/support/factories';
+import { createEncodedRun, createRun } from '../../../test/support/factories';
 import { flushPromises, launchPhone, restartPhone } from '../../../test/support/launchPhone';
 
 const RUN_ID = createRun().id;
@@ -9,7 +9,8 @@ let phone;
 let healthExporter;
 
 async function storeRun(actionName = 'saveRun', overrides = {}) {
-  await phone.runtime.libraryStore.getState()[actionName](createRun(overrides));
+  const run = actionName === 'restoreRun' ? createEncodedRun(overrides) : createRun(overrides);
+  await phone.runtime.libraryStore.getState()[actionName](run);
   await flushPromises();
 }
 

@@ -1,5 +1,10 @@
 import { RunScript } from '../../../dev/synthetic/RunScript';
-import { createRun, createSamples, START_TIME_MS } from '../../../test/support/factories';
+import {
+  createEncodedRun,
+  createRun,
+  createSamples,
+  START_TIME_MS,
+} from '../../../test/support/factories';
 import { flushPromises, launchPhone, restartPhone } from '../../../test/support/launchPhone';
 import { createTimestamp } from '../../utils/timestamps';
 
@@ -128,7 +133,7 @@ describe('restoreRun', () => {
     await getLibrary().deleteRun('run-1');
     const [tombstone] = getLibrary().tombstones;
 
-    await getLibrary().restoreRun(createRun());
+    await getLibrary().restoreRun(createEncodedRun());
 
     expect(Date.parse(getLibrary().runs[0].updatedAt)).toBeGreaterThan(
       Date.parse(tombstone.updatedAt),
@@ -138,7 +143,7 @@ describe('restoreRun', () => {
   test('keeps a newer stored summary', async () => {
     await getLibrary().saveRun(createRun({ name: 'Newer' }));
 
-    await getLibrary().restoreRun(createRun({ name: 'Older' }));
+    await getLibrary().restoreRun(createEncodedRun({ name: 'Older' }));
 
     expect(getLibrary().runs).toMatchObject([{ name: 'Newer' }]);
   });
@@ -147,7 +152,7 @@ describe('restoreRun', () => {
     await getLibrary().saveRun(createRun());
     await phone.services.keyValueStore.setItem('samples/run-1/phone/0', 'corrupt');
 
-    await getLibrary().restoreRun(createRun());
+    await getLibrary().restoreRun(createEncodedRun());
 
     expect((await getLibrary().loadRun('run-1')).samples).toEqual(createSamples(100));
   });

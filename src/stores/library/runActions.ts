@@ -1,6 +1,7 @@
 import { findBestAttempt, listAttempts } from '../../engine/history/attempts';
 import { replaceCopy, shouldReplaceCopy } from '../../engine/history/mirroredCopies';
 import { determineRaceResult } from '../../engine/race/raceResult';
+import type { EncodedRun } from '../../storage/RunRepository';
 import type { Run, RunSummary } from '../../types/run';
 import { createUpdatedAt } from '../../utils/timestamps';
 import type { LibraryContext } from './LibraryContext';
@@ -10,12 +11,14 @@ type RecordingListener = (runId: string) => void;
 export interface RunActions {
   /** Reads a run with its samples. Rejects when they are unreadable. */
   loadRun: (runId: string) => Promise<Run>;
+  /** Like loadRun, for a backup. */
+  loadEncodedRun: (runId: string) => Promise<EncodedRun>;
   /** Stores a run that this phone recorded or imported. Saving it again changes nothing. */
   saveRun: (run: Run) => Promise<void>;
   /** Stores a run from the watch, unless it was deleted after its updatedAt. */
   mergeRun: (run: Run) => Promise<void>;
   /** Stores a run from a backup, even a deleted one. Resolves to false if it was already there. */
-  restoreRun: (run: Run) => Promise<boolean>;
+  restoreRun: (run: EncodedRun) => Promise<boolean>;
   /** Does nothing when the run has been deleted. */
   updateRun: (runId: string, changes: Partial<RunSummary>) => Promise<void>;
   deleteRun: (runId: string) => Promise<void>;
@@ -77,26 +80,26 @@ export function createRunActions(context: LibraryContext): RunActions {
     if (!wasDeletedLater) await storeRun(run);
   }
 
-  async function restoreRun(run: Run): Promise<boolean> {
+  async function restoreRun(run: EncodedRun): Promise<boolean> {
     const stored = runs.findRecord(run.id);
     if (stored && stored.updatedAt >= run.updatedAt) {
       // The samples are the same, and writing them again repairs any that became unreadable.
       if (stored.sampleSource === run.sampleSource) {
-        await runs.putRun({ ...stored, samples: run.samples });
+        await runs.putEncodedRun({ ...stored, chunks: run.chunks });
       }
       return false;
     }
-    await runs.putRun(runs.get(run.id) ? renewUpdatedAt(run) : run);
+    await runs.putEncodedRun(runs.get(run.id) ? renewUpdatedAt(run) : run);
     return true;
   }
 
+  function unlinkDeletedRoute<Summary extends RunSummary>(run: Summary): Summary {
+    return run.routeId === null || routes.findRecord(run.routeId) ? run : { ...run, routeId: null };
+  }
+
   return {
-    loadRun: async (runId) => {
-      const run = await runs.readRun(runId);
-      return run.routeId === null || routes.findRecord(run.routeId)
-        ? run
-        : { ...run, routeId: null };
-    },
+    loadRun: async (runId) => unlinkDeletedRoute(await runs.readRun(runId)),
+    loadEncodedRun: async (runId) => unlinkDeletedRoute(await runs.readEncodedRun(runId)),
     saveRun: (run) => applyChange(() => storeRun(run)),
     mergeRun: (run) => applyChange(() => mergeRun(run)),
     restoreRun: (run) => applyChange(() => restoreRun(run)),
