@@ -54,14 +54,21 @@ export function measureRange(
   return { firstIndex, lastIndex, errorM: Math.sqrt(maxSquaredError), splitIndex };
 }
 
-function selectVertices(path: readonly PlanarPoint[], toleranceM: number): number[] {
+/** A larger tolerance visits a subset of the same ranges, so measuredRanges keeps them. */
+function selectVertices(
+  path: readonly PlanarPoint[],
+  toleranceM: number,
+  measuredRanges: Map<number, PathRange>,
+): number[] {
   const indices = [0];
   const pendingEnds: number[] = [];
   let firstIndex = 0;
   while (firstIndex < path.length - 1) {
     const lastIndex =
       pendingEnds.pop() ?? Math.min(firstIndex + BLOCK_POINT_COUNT, path.length - 1);
-    const range = measureRange(path, firstIndex, lastIndex);
+    const rangeKey = firstIndex * path.length + lastIndex;
+    const range = measuredRanges.get(rangeKey) ?? measureRange(path, firstIndex, lastIndex);
+    measuredRanges.set(rangeKey, range);
     if (range.errorM > toleranceM) {
       pendingEnds.push(lastIndex, range.splitIndex);
     } else {
@@ -82,11 +89,12 @@ export function simplifyPath(
   maxPointCount: number,
 ): number[] {
   const pointLimit = Math.max(maxPointCount, Math.ceil(path.length / BLOCK_POINT_COUNT) + 1);
+  const measuredRanges = new Map<number, PathRange>();
   let currentToleranceM = toleranceM;
-  let indices = selectVertices(path, currentToleranceM);
+  let indices = selectVertices(path, currentToleranceM, measuredRanges);
   while (indices.length > pointLimit) {
     currentToleranceM *= TOLERANCE_GROWTH_FACTOR;
-    indices = selectVertices(path, currentToleranceM);
+    indices = selectVertices(path, currentToleranceM, measuredRanges);
   }
   return indices;
 }
