@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { BACKUP_EXTENSION } from '../importExport/backup/backupFormat';
 import { restoreBackup, type RestoreSummary } from '../importExport/backup/restoreBackup';

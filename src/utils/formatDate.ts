@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { getWallTime, type RunStart } from '../engine/history/wallTime';
 
 const DATE_PATTERNS = {

@@ -1,5 +1,5 @@
-import { parseISO } from 'date-fns';
 import { minutesInHour } from 'date-fns/constants';
+import { parseISO } from 'date-fns/parseISO';
 import { FileError } from '../FileError';
 import { MAX_POINT_COUNT } from '../limits';
 import { createTrack, createTrackPoint, type PointFields, type Track } from '../Track';
