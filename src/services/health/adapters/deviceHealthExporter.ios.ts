@@ -8,6 +8,7 @@ import {
   saveWorkoutSample,
   WorkoutActivityType,
 } from '@kingstinct/react-native-healthkit';
+import { millisecondsInDay } from 'date-fns/constants';
 import { Linking } from 'react-native';
 import type { GeoPoint } from '../../../types/geo';
 import type { PermissionStatus } from '../../../types/permission';
@@ -22,6 +23,9 @@ const WRITTEN_TYPES = [WORKOUT_TYPE, ROUTE_TYPE, DISTANCE_TYPE, HEART_RATE_TYPE]
 
 /** The library saves one heart rate per call, and all calls share the export's timeout. */
 const LIMITS: WorkoutLimits = { maxTrackPointCount: 10_000, maxHeartRateCount: 300 };
+
+/** For a longer sample, HealthKit raises an Objective-C exception that crashes the app. */
+const MAX_DURATION_MS = 4 * millisecondsInDay;
 
 /** Core Location's value for a course, speed or accuracy that is not known. */
 const UNKNOWN_VALUE = -1;
@@ -120,6 +124,10 @@ export const deviceHealthExporter: HealthExporter = {
 
   async exportRun(run) {
     const workout = createWorkout(run, LIMITS);
+    const durationMs = workout.endMs - workout.startMs;
+    if (durationMs > MAX_DURATION_MS) {
+      throw new RangeError(`durationMs must be at most ${MAX_DURATION_MS}, received ${durationMs}`);
+    }
     if (workout.distanceM > 0 && canWrite(DISTANCE_TYPE)) await saveDistance(workout);
     if (canWrite(HEART_RATE_TYPE)) await saveHeartRates(workout);
     // Last, because the library cannot give the workout's route a sync identifier.

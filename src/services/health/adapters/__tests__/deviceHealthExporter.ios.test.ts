@@ -138,6 +138,15 @@ describe('exportRun', () => {
     expect(saveWorkoutRoute.mock.calls[0][0]).toHaveLength(10_000);
   });
 
+  test('rejects a run that spans more than four days, and saves nothing', async () => {
+    const run = { ...RUN, endedAt: '2026-05-17T12:00:01.000Z' };
+
+    await expect(deviceHealthExporter.exportRun(run, null)).rejects.toThrow(RangeError);
+
+    expect(HealthKit.saveQuantitySample).not.toHaveBeenCalled();
+    expect(HealthKit.saveWorkoutSample).not.toHaveBeenCalled();
+  });
+
   test('rejects when only the route fails', async () => {
     saveWorkoutRoute.mockRejectedValue(new Error('finishRoute failed'));
 
