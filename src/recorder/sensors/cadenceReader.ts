@@ -3,6 +3,9 @@ import type { StepCounter } from '../../services/stepCounter/StepCounter';
 import type { SensorCache } from '../SensorCache';
 import { attachSensorPolling, type PollingDependencies } from './sensorPolling';
 
+/** How far back an interval starts. One that spans START or a resume would include a standstill. */
+const STEP_LOOKBACK_MS = 18_000;
+
 interface CadenceDependencies extends PollingDependencies {
   stepCounter: StepCounter;
   sensorCache: SensorCache;
@@ -10,7 +13,8 @@ interface CadenceDependencies extends PollingDependencies {
 
 /** Reports the phone's cadence during a run. The first run prompts for the permission. */
 export function attachCadenceReader(dependencies: CadenceDependencies): void {
-  const { stepCounter, sensorCache, clock } = dependencies;
+  const { recorder, stepCounter, sensorCache, clock } = dependencies;
+  let statusChangedAtMs = -Infinity;
 
   async function startCountingIfAllowed(): Promise<boolean> {
     const isAllowed = (await stepCounter.requestPermission()) === 'granted';
@@ -18,12 +22,15 @@ export function attachCadenceReader(dependencies: CadenceDependencies): void {
     return isAllowed;
   }
 
+  recorder.addListener((run, previousRun) => {
+    if (run?.metrics.status !== previousRun?.metrics.status) statusChangedAtMs = clock.now();
+  });
   attachSensorPolling(dependencies, () => {
     const hasStarted = startCountingIfAllowed();
     return {
       async poll() {
         const steps = (await hasStarted) ? await stepCounter.readRecentSteps(clock.now()) : null;
-        if (!steps) return;
+        if (!steps || Math.abs(clock.now() - statusChangedAtMs) < STEP_LOOKBACK_MS) return;
         const cadence = (steps.stepCount * millisecondsInMinute) / steps.durationMs;
         sensorCache.setReading('cadence', 'phone', cadence);
       },

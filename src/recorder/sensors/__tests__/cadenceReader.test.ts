@@ -37,6 +37,38 @@ test('records steps per minute with no timer firing', async () => {
   expect((await phone.saveRun()).avgCadence).toBe(172);
 });
 
+describe('an interval that includes a standstill', () => {
+  /** Reports the last 15 s of a runner who sets off now, at 180 steps per minute. */
+  function simulateStandingStart() {
+    const startMs = phone.services.clock.now();
+    jest.spyOn(stepCounter, 'readRecentSteps').mockImplementation(async (nowMs) => ({
+      stepCount: (3 * Math.min(nowMs - startMs, 15_000)) / 1000,
+      durationMs: 15_000,
+    }));
+  }
+
+  test('does not lower avgCadence after START', async () => {
+    simulateStandingStart();
+
+    await recordOneMinute();
+
+    expect((await phone.saveRun()).avgCadence).toBe(180);
+  });
+
+  test('does not lower avgCadence after RESUME', async () => {
+    simulateStandingStart();
+    await recordOneMinute();
+    await phone.runtime.recorder.applyCommand('pause');
+    phone.services.clock.advanceTime(60_000);
+    simulateStandingStart();
+
+    await phone.runtime.recorder.applyCommand('resume');
+    await phone.playScript(new RunScript(0, 240).moveTo(0, 480));
+
+    expect((await phone.saveRun()).avgCadence).toBe(180);
+  });
+});
+
 test('reads the step counter every 4 s, not at every fix', async () => {
   const readRecentSteps = jest.spyOn(stepCounter, 'readRecentSteps');
 
