@@ -7,9 +7,25 @@ import type { KeyValueStore } from '../KeyValueStore';
  */
 const MIN_FILE_VALUE_LENGTH = 1025;
 
+/** Holds an empty value, because only a short value or a new key makes iOS write the manifest. */
+const MANIFEST_FLUSH_KEY = 'manifestFlush';
+
+/** iOS no longer treats these keys as new, although its manifest on disk can lack them. */
+const failedKeys = new Set<string>();
+
+async function setItem(key: string, value: string): Promise<void> {
+  try {
+    await AsyncStorage.setItem(key, value.padEnd(MIN_FILE_VALUE_LENGTH));
+    if (failedKeys.delete(key)) await AsyncStorage.setItem(MANIFEST_FLUSH_KEY, '');
+  } catch (error) {
+    failedKeys.add(key);
+    throw error;
+  }
+}
+
 export const asyncKeyValueStore: KeyValueStore = {
   getAllKeys: () => AsyncStorage.getAllKeys(),
   getItem: async (key) => (await AsyncStorage.getItem(key))?.trimEnd() ?? null,
-  setItem: (key, value) => AsyncStorage.setItem(key, value.padEnd(MIN_FILE_VALUE_LENGTH)),
+  setItem,
   removeItems: (keys) => AsyncStorage.multiRemove(keys),
 };

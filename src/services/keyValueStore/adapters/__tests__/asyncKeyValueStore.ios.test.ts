@@ -49,3 +49,22 @@ test('keeps a value that shrinks while the manifest cannot be written', async ()
 
   expect([LONG_VALUE, 'short']).toContain(await asyncKeyValueStore.getItem('key'));
 });
+
+describe('after a new key could not be added to the manifest', () => {
+  beforeEach(async () => {
+    canWriteManifest = false;
+    await Promise.allSettled([asyncKeyValueStore.setItem('key', LONG_VALUE)]);
+  });
+
+  test('a retry rejects while the failure lasts', async () => {
+    await expect(asyncKeyValueStore.setItem('key', LONG_VALUE)).rejects.toThrow('manifest');
+  });
+
+  test('a retry that resolves has stored the value', async () => {
+    canWriteManifest = true;
+
+    await asyncKeyValueStore.setItem('key', LONG_VALUE);
+
+    expect(await asyncKeyValueStore.getItem('key')).toBe(LONG_VALUE);
+  });
+});
