@@ -4,6 +4,9 @@ import type { KeepAwake } from '../KeepAwake';
 const LOCK_TAG = 'live-run';
 
 export const expoKeepAwake: KeepAwake = {
-  activate: () => activateKeepAwakeAsync(LOCK_TAG),
+  activate: async () => {
+    // Android cannot release the tag of a destroyed activity, and ignores a tag that is still held.
+    await Promise.all([deactivateKeepAwake(LOCK_TAG), activateKeepAwakeAsync(LOCK_TAG)]);
+  },
   deactivate: () => deactivateKeepAwake(LOCK_TAG),
 };
