@@ -3,7 +3,7 @@ import type { DraftRepository } from '../storage/DraftRepository';
 import type { Draft, LiveRun } from '../types/liveRun';
 import type { Sample } from '../types/run';
 import { createTimestamp } from '../utils/timestamps';
-import type { RunRecorder } from './RunRecorder';
+import { isRunActive, type RunRecorder } from './RunRecorder';
 
 /** A flush waits for the next update, up to a second later, and a crash must lose at most 10 s. */
 const FLUSH_INTERVAL_MS = 9000;
@@ -46,6 +46,8 @@ export function attachDraftWriter(dependencies: DraftWriterDependencies): void {
   }
 
   recorder.addListener((run, previousRun) => {
+    // An interrupted run ends at lastFlushAt, which another flush would move to the current time.
+    if (previousRun === null && !isRunActive(run)) return undefined;
     // The absolute value keeps flushes going when the clock is set back.
     const isDue = Math.abs(clock.now() - lastFlushAtMs) >= FLUSH_INTERVAL_MS;
     const hasStatusChanged = run?.metrics.status !== previousRun?.metrics.status;

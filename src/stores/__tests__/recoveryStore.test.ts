@@ -43,6 +43,13 @@ test('a finished Draft ends at its last flush', async () => {
   });
 });
 
+test('a finished Draft that is not saved keeps its end time', async () => {
+  await getRecoveryState().finishDraft(draft);
+  phone = await restartPhone(phone);
+
+  expect(getRecoveryState().drafts[0].lastFlushAt).toBe(draft.lastFlushAt);
+});
+
 test('the Draft stays on offer when tracking cannot start', async () => {
   phone.services.location.permissions.foreground = 'denied';
 
