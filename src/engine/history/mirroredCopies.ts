@@ -1,5 +1,4 @@
 import type { Run, RunSummary } from '../../types/run';
-import { createSourceAttempt } from './attempts';
 
 const MAX_MOVING_TIME_DIFFERENCE_MS = 60_000;
 /** A device with no GPS signal never auto-pauses, so its copy gains time but no distance. */
@@ -22,11 +21,28 @@ export function shouldReplaceCopy(stored: RunSummary, incoming: RunSummary): boo
     : isMuchLonger(incoming, stored);
 }
 
-/** Returns incoming with what the runner has already done with the stored copy. */
-export function replaceCopy(stored: RunSummary, incoming: Run, isRouteSource: boolean): Run {
+/** A device that missed the start has no raceMs, so kept then takes the race of dropped. */
+export function mergeRaceFields<Copy extends RunSummary>(kept: Copy, dropped: RunSummary): Copy {
+  if (kept.raceMs !== null || dropped.raceMs === null) return kept;
   return {
-    ...incoming,
-    ...(isRouteSource && stored.routeId !== null && createSourceAttempt(incoming, stored.routeId)),
+    ...kept,
+    mode: dropped.mode,
+    routeId: dropped.routeId,
+    courseProgress: dropped.courseProgress,
+    raceMs: dropped.raceMs,
+    result: dropped.result,
+    incompleteReason: dropped.incompleteReason,
+    previousBestMs: dropped.previousBestMs,
+    ghostKind: dropped.ghostKind,
+    ghostRunId: dropped.ghostRunId,
+    ghostMs: dropped.ghostMs,
+  };
+}
+
+/** Returns incoming with what the runner has already done with the stored copy. */
+export function replaceCopy(stored: RunSummary, incoming: Run): Run {
+  return {
+    ...mergeRaceFields(incoming, stored),
     healthStatus: stored.healthStatus,
     healthFailureReason: stored.healthFailureReason,
   };

@@ -101,6 +101,38 @@ describe('mergeRun', () => {
     expect(getLibrary().runs).toMatchObject([{ sampleSource: 'phone' }]);
   });
 
+  test.each([
+    ['phone', 'watch'],
+    ['watch', 'phone'],
+  ])('a longer copy with no raceMs keeps the best, stored in order %s, %s', async (...sources) => {
+    const { id: routeId } = await buildRoute();
+    const copies = {
+      phone: { movingMs: 90_000, raceMs: 90_000, result: 'newBest' },
+      watch: { movingMs: 300_000, raceMs: null, result: 'incomplete' },
+    };
+
+    for (const sampleSource of sources) {
+      await getLibrary().mergeRun(createRun({ ...copies[sampleSource], routeId, sampleSource }));
+    }
+
+    expect(getLibrary().routes[0].bestMs).toBe(90_000);
+    expect(await getLibrary().loadRun('run-1')).toMatchObject({
+      sampleSource: 'watch',
+      result: 'newBest',
+    });
+  });
+
+  test('a longer copy of a source run does not change the best of its route', async () => {
+    const route = await buildRoute();
+
+    await getLibrary().mergeRun(
+      createRun({ id: route.sourceRunId, sampleSource: 'watch', movingMs: 500_000 }),
+    );
+
+    expect(getLibrary().runs).toMatchObject([{ sampleSource: 'watch', mode: 'build' }]);
+    expect(getLibrary().routes[0].bestMs).toBe(route.bestMs);
+  });
+
   describe.each([
     ['phone', 600_000, 660_000, 'phone'],
     ['phone', 600_000, 660_001, 'watch'],

@@ -1,5 +1,9 @@
 import { findBestAttempt, listAttempts } from '../../engine/history/attempts';
-import { replaceCopy, shouldReplaceCopy } from '../../engine/history/mirroredCopies';
+import {
+  mergeRaceFields,
+  replaceCopy,
+  shouldReplaceCopy,
+} from '../../engine/history/mirroredCopies';
 import { determineRaceResult } from '../../engine/race/raceResult';
 import type { EncodedRun } from '../../storage/RunRepository';
 import type { Run, RunSummary } from '../../types/run';
@@ -55,19 +59,18 @@ export function createRunActions(context: LibraryContext): RunActions {
   async function keepOneCopy(run: Run): Promise<void> {
     const stored = runs.getRecord(run.id);
     if (shouldReplaceCopy(stored, run)) {
-      const isRouteSource = routes.getRecords().some((route) => route.sourceRunId === run.id);
-      await runs.putRun(renewUpdatedAt(updateRaceResult(replaceCopy(stored, run, isRouteSource))));
+      await runs.putRun(renewUpdatedAt(replaceCopy(stored, run)));
       await removeUnusedValues();
       notifyRecordingListeners(run);
     } else {
-      await runs.put(renewUpdatedAt({ ...stored, updatedAt: run.updatedAt }));
+      await runs.put(renewUpdatedAt({ ...mergeRaceFields(stored, run), updatedAt: run.updatedAt }));
     }
   }
 
   async function storeRun(run: Run): Promise<void> {
     const stored = runs.findRecord(run.id);
     if (stored && stored.sampleSource !== run.sampleSource) {
-      await keepOneCopy(run);
+      await keepOneCopy(updateRaceResult(run));
     } else if (!stored || run.updatedAt > stored.updatedAt) {
       await runs.putRun(renewUpdatedAt(updateRaceResult(run)));
       if (!stored) notifyRecordingListeners(run);
