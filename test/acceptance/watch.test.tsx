@@ -126,6 +126,18 @@ test('a run that is discarded on the watch leaves the phone', async () => {
   expect(screen.queryByText('RUN IN PROGRESS ON WATCH')).toBeNull();
 });
 
+test('a run that follows a discarded one opens its own detail once saved', async () => {
+  const { id: routeId } = await devices.buildRoute();
+  await startOnWatch();
+  await performAction(() => devices.watch.closeRun());
+
+  await performAction(() => devices.watch.startRun(routeId));
+  await moveEast(0, 240);
+  await pressOnWatch('finish');
+  await performAction(() => devices.watch.saveRun());
+  expect(screen.getByText('NEW BEST')).toBeOnTheScreen();
+});
+
 describe('Settings', () => {
   async function openSettings(phone) {
     await renderApp(phone);

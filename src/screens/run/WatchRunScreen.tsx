@@ -14,7 +14,8 @@ export default function WatchRunScreen({ navigation }: RootScreenProps<'WatchRun
   const run = useWatchRunStore((state) => state.run);
   const isLinkLost = useWatchRunStore((state) => state.isLinkLost);
   const sendCommand = useWatchRunStore((state) => state.sendCommand);
-  const [runId] = useState(run?.plan.runId);
+  const [runId, setRunId] = useState(run?.plan.runId);
+  if (run && run.plan.runId !== runId) setRunId(run.plan.runId);
   const syncedRunId = useLibraryStore((state) => state.runs.find(({ id }) => id === runId)?.id);
   useKeepAwakeOnFocus();
 
