@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { gzipSync, zipSync } from 'fflate';
 import { FitBuilder } from '../../../dev/sampleFiles/FitBuilder';
 import { BACKUP_V1, GPX, recordLine, TCX } from '../../../test/fixtures/import/importFixtures';
+import { decompressGzip } from '../formats/decompressGzip';
 import { MAX_FIT_BYTES, MAX_IMPORT_BYTES, MAX_POINT_COUNT } from '../limits';
 import { readKinds, readRun } from './fileActions';
 
@@ -113,6 +114,20 @@ test('stops reading an oversized file whose size is unknown', async () => {
 test('rejects a gzip that expands beyond MAX_IMPORT_BYTES', async () => {
   const member = gzipSync(new Uint8Array(MAX_IMPORT_BYTES / 100));
   expect(await readKinds(Buffer.concat(Array(101).fill(member)))).toEqual(['tooLargeDecompressed']);
+});
+
+test('accepts a gzip whose start is far more compressed than its end', async () => {
+  const start = gzipSync(new Uint8Array(MAX_IMPORT_BYTES / 5));
+  const end = gzipSync(new Uint8Array(MAX_IMPORT_BYTES / 100), { level: 0 });
+  await expect(decompressGzip([start, end], async () => undefined)).resolves.not.toHaveLength(0);
+});
+
+test('refuses an oversized gzip before it has decompressed MAX_IMPORT_BYTES', async () => {
+  const start = gzipSync(new Uint8Array(MAX_IMPORT_BYTES / 5));
+  const invalidEnd = new Uint8Array(start.length * 10).fill(0xff);
+  expect(await readKinds(Buffer.concat([start, start, invalidEnd]))).toEqual([
+    'tooLargeDecompressed',
+  ]);
 });
 
 test('reports a failed read as unreadable', async () => {

@@ -5,8 +5,18 @@ import { MAX_IMPORT_BYTES } from '../limits';
 /** Deflate expands by up to 1,032 times, so one slice gives at most 9 MB. */
 const SLICE_BYTES = 8 * 1024;
 
-/** After this much output, the compression ratio so far predicts the total size. */
-const SIZE_ESTIMATE_BYTES = MAX_IMPORT_BYTES / 10;
+/**
+ * After this much output, a file is refused early if both its trailer and its compression ratio so
+ * far put it above the limit. The ratio varies within a file, and a truncated file has no trailer.
+ */
+const EARLY_REFUSAL_BYTES = MAX_IMPORT_BYTES / 10;
+/** A gzip file ends with the decompressed size of its last member, as a little-endian uint32. */
+const SIZE_FIELD_BYTES = 4;
+
+function readDeclaredBytes(chunks: readonly Uint8Array[]): number {
+  const lastBytes = chunks.slice(-2).flatMap((chunk) => [...chunk.subarray(-SIZE_FIELD_BYTES)]);
+  return lastBytes.slice(-SIZE_FIELD_BYTES).reduceRight((size, byte) => size * 256 + byte, 0);
+}
 
 /** Awaits yieldControl after each slice of the input. */
 export async function decompressGzip(
@@ -15,14 +25,14 @@ export async function decompressGzip(
 ): Promise<Uint8Array[]> {
   const outputChunks: Uint8Array[] = [];
   const inputBytes = chunks.reduce((total, chunk) => total + chunk.length, 0);
+  const declaredBytes = readDeclaredBytes(chunks);
   let consumedBytes = 0;
   let sizeBytes = 0;
   const gunzip = new Gunzip((chunk) => {
     sizeBytes += chunk.length;
-    const estimatedBytes = (sizeBytes * inputBytes) / consumedBytes;
-    if (sizeBytes > SIZE_ESTIMATE_BYTES && estimatedBytes > MAX_IMPORT_BYTES) {
-      throw new FileError('tooLargeDecompressed');
-    }
+    const expectedBytes = Math.min(declaredBytes, (sizeBytes * inputBytes) / consumedBytes);
+    const maxBytes = expectedBytes > MAX_IMPORT_BYTES ? EARLY_REFUSAL_BYTES : MAX_IMPORT_BYTES;
+    if (sizeBytes > maxBytes) throw new FileError('tooLargeDecompressed');
     if (chunk.length > 0) outputChunks.push(chunk);
   });
 
