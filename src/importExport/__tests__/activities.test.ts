@@ -23,8 +23,8 @@ describe('pauses', () => {
   const scriptWithStop = new RunScript().moveTo(200, 0).standStill(60).moveTo(400, 0);
   const samplesWithStop = recordActivity(scriptWithStop, { startMs: ACTIVITY_START_MS }).samples;
 
-  test('a lap is not a pause', async () => {
-    const tcx = encodeTcx(recordLine(400, { intervalMs: 5000 }));
+  test.each([5000, 25_000])('a lap is not a pause with points every %d ms', async (intervalMs) => {
+    const tcx = encodeTcx(recordLine(400, { intervalMs }));
     const content = tcx.replaceAll('</Trackpoint>', '$&</Track></Lap><Lap><Track>');
     expectTotals(await readRun(content), 400, 100);
   });
