@@ -24,7 +24,8 @@ export interface TimerEvent {
 
 /** One activity or course of a file, in any format. */
 export interface Track {
-  kind: 'activity' | 'course';
+  /** A GPX <trk> is `undeclared`, because both devices and planners write it. */
+  kind: 'activity' | 'course' | 'undeclared';
   /** Empty when the file has none. */
   name: string;
   sport: Sport;

@@ -35,5 +35,5 @@ export function isCourse({ kind, points }: Track): boolean {
   if (timedPoints.length < locatedPoints.length / 2) return true;
   const fixes = listFixes(timedPoints);
   const hasConstantTime = fixes.length === 1 && timedPoints.length > 1;
-  return hasConstantTime || hasComputedTimes(fixes);
+  return hasConstantTime || (kind === 'undeclared' && hasComputedTimes(fixes));
 }

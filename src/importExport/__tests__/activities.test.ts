@@ -194,15 +194,21 @@ describe('courses', () => {
     expect(items).toMatchObject([{ route: { name: 'Lake 4.5', lengthM: 400 } }]);
   });
 
-  test('times that a planner computed from one speed give a route', async () => {
-    const points = [0, 3, 20, 22, 45, 50, 90, 100].map((index) => ({
-      ...SAMPLES[index],
-      t: ACTIVITY_START_MS + index * 1437,
-      hr: null,
-      cadence: null,
-    }));
-    expect(await readKinds(encodeRunGpx(points))).toEqual(['route']);
-  });
+  test.each([
+    ['GPX track', 'route', encodeRunGpx],
+    ['TCX activity', 'run', encodeTcx],
+  ])(
+    'a %s with times computed from one speed is a %s',
+    async (_format, expectedKind, encodePoints) => {
+      const points = [0, 3, 20, 22, 45, 50, 90, 100].map((index) => ({
+        ...SAMPLES[index],
+        t: ACTIVITY_START_MS + index * 1437,
+        hr: null,
+        cadence: null,
+      }));
+      expect(await readKinds(encodePoints(points))).toEqual([expectedKind]);
+    },
+  );
 
   test('a <rte> beside a <trk> is ignored', async () => {
     const [rte] = /<rte>[^]*<\/rte>/.exec(rteGpx);

@@ -22,7 +22,7 @@ export class GpxReader extends XmlTrackReader {
         this.segmentIndex += 1;
         break;
       case 'trk':
-        this.startTrack('activity');
+        this.startTrack('undeclared');
         break;
       case 'rte':
         this.startTrack('course');
@@ -68,7 +68,7 @@ export class GpxReader extends XmlTrackReader {
     const allTracks = super.getTracks().filter((track) => track.points.length > 0);
     if (allTracks.length === 0 && this.hasWaypoints) throw new FileError('waypointsOnly');
     // Beside a <trk>, a <rte> holds only the turns of the same path.
-    const trkTracks = allTracks.filter((track) => track.kind === 'activity');
+    const trkTracks = allTracks.filter((track) => track.kind === 'undeclared');
     const tracks = trkTracks.length > 0 ? trkTracks : allTracks;
     return tracks.map((track) => ({ ...track, name: track.name || this.documentName }));
   }
