@@ -53,7 +53,7 @@ export async function parseXml(
   const getTracks = attachReader(parser);
   for (const [index, chunk] of chunks.entries()) {
     const text = await withErrorCode('notUtf8', () => decoder.decode(chunk, { stream: true }));
-    await withErrorCode('damaged', () => parser.write(text));
+    await withErrorCode('invalidXml', () => parser.write(text));
     await reportProgress((index + 1) / chunks.length);
   }
   await withErrorCode('truncated', () => parser.close());
