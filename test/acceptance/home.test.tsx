@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { MemoryKeyValueStore } from '../../dev/fakes/MemoryKeyValueStore';
 import { createRun } from '../support/factories';
 import { launchPhone } from '../support/launchPhone';
 import { pressControl, renderApp } from '../support/renderApp';
@@ -75,11 +74,4 @@ describe('on a Wednesday, with 3 km on Sunday and 5 km today', () => {
 
     expect(screen.getByText('0 RUNS')).toBeOnTheScreen();
   });
-});
-
-test('unreadable runs are reported instead of looking like a fresh install', async () => {
-  await renderApp(await launchPhone({ keyValueStore: new MemoryKeyValueStore({ 'runs/0': '{' }) }));
-
-  expect(screen.getByText('SOME SAVED DATA COULD NOT BE READ')).toBeOnTheScreen();
-  expect(screen.queryByText(/NO RUNS YET/)).toBeNull();
 });

@@ -8,7 +8,7 @@ import HareSprite from '../sprites/HareSprite';
 import Button, { type ButtonProps } from './Button';
 import PixelText from './PixelText';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   /** Selects the sprite: the hare stands for `empty`, runs for `loading`; `error` is the ghost. */
   variant?: 'empty' | 'loading' | 'error';
   message: string;

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
-import EmptyState from '../../components/common/EmptyState';
+import EmptyListState from '../../components/common/EmptyListState';
 import { LIST_PROPS } from '../../components/common/listProps';
 import Screen from '../../components/common/Screen';
 import SegmentedControl from '../../components/common/SegmentedControl';
@@ -51,7 +51,7 @@ export default function HistoryScreen(): ReactElement {
         renderSectionHeader={({ section }) => <MonthHeader month={section.month} />}
         renderItem={({ item }) => <RunRow run={item} />}
         ListEmptyComponent={
-          <EmptyState message={t(`history.empty.${filter}`)} action={startAction} />
+          <EmptyListState message={t(`history.empty.${filter}`)} action={startAction} />
         }
       />
     </Screen>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import Button from '../../components/common/Button';
-import EmptyState from '../../components/common/EmptyState';
+import EmptyListState from '../../components/common/EmptyListState';
 import { LIST_PROPS } from '../../components/common/listProps';
 import Screen from '../../components/common/Screen';
 import RouteCard, { ROUTE_LIST_WINDOW_SIZE } from '../../components/routes/RouteCard';
@@ -37,7 +37,7 @@ export default function RoutesScreen({ navigation }: TabScreenProps<'Routes'>): 
             onPress={() => navigation.navigate('RouteDetail', { routeId: item.id })}
           />
         )}
-        ListEmptyComponent={<EmptyState message={t('routes.empty')} />}
+        ListEmptyComponent={<EmptyListState message={t('routes.empty')} />}
       />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import EmptyState from '../../components/common/EmptyState';
+import EmptyListState from '../../components/common/EmptyListState';
 import LabelRow from '../../components/common/LabelRow';
 import { LIST_PROPS } from '../../components/common/listProps';
 import Screen from '../../components/common/Screen';
@@ -48,7 +48,7 @@ export default function RouteChoiceScreen({
           />
         )}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyListState
             message={t('routes.empty')}
             action={{
               label: t('routes.build'),
