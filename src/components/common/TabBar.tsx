@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOP_BORDER } from '../../theme/borders';
 import { COLORS, TEXT_COLORS } from '../../theme/colors';
@@ -8,6 +8,9 @@ import type { IconName } from '../sprites/icons';
 import PixelIcon from '../sprites/PixelIcon';
 import FittedText from './FittedText';
 import PressableBase from './PressableBase';
+
+/** iOS ignores `tablist` and `tab`: VoiceOver announces tabs only inside a `tabbar`. */
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 interface TabBarProps {
   tabs: readonly { label: string; icon: IconName }[];
@@ -19,7 +22,7 @@ export default function TabBar({ tabs, selectedIndex, onSelect }: TabBarProps): 
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
   const maxLabelLength = Math.max(...tabs.map(({ label }) => label.length));
   return (
-    <View role="tablist" style={styles.bar}>
+    <View accessibilityRole={BAR_ROLE} style={styles.bar}>
       {tabs.map(({ label, icon }, index) => {
         const isSelected = index === selectedIndex;
         const color = isSelected ? 'inverse' : 'default';

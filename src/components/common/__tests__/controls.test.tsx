@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { MISSING_VALUE } from '../../../utils/format';
 import Button from '../Button';
@@ -104,6 +104,12 @@ test('TabBar reports the index of the pressed tab', () => {
   renderInSafeArea(<TabBar tabs={tabs} selectedIndex={0} onSelect={handler} />);
   fireEvent.press(screen.getByRole('tab', { selected: false }));
   expect(handler).toHaveBeenCalledWith(1);
+});
+
+test("TabBar has the role that the platform's screen reader announces", () => {
+  renderInSafeArea(<TabBar tabs={[]} selectedIndex={0} onSelect={handler} />);
+  const expectedRole = { ios: 'tabbar', android: 'tablist' }[Platform.OS];
+  expect(screen.root).toHaveProp('accessibilityRole', expectedRole);
 });
 
 test('StatGrid omits the unit of a missing value', () => {
