@@ -16,6 +16,14 @@ async function launchWithLifetime(distanceM) {
 
 const getProfile = () => phone.runtime.profileStore.getState().profile;
 
+test('the last metres before a level do not read as zero', async () => {
+  await launchWithLifetime(4970);
+  await renderApp(phone);
+  await pressControl(/Level 1/);
+
+  expect(screen.getByText('0.03 KM TO GO')).toBeOnTheScreen();
+});
+
 describe('the Level screen at 21 km', () => {
   beforeEach(async () => {
     await launchWithLifetime(21_000);

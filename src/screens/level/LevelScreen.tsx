@@ -38,7 +38,7 @@ export default function LevelScreen({ navigation }: RootScreenProps<'Level'>): R
         />
         <PixelText align="center">
           {t('level.remaining', {
-            distance: formatDistanceWithUnit(nextThresholdM - lifetimeM, units, 1),
+            distance: formatDistanceWithUnit(nextThresholdM - lifetimeM, units),
           })}
         </PixelText>
       </Card>
