@@ -21,6 +21,7 @@ async function captureHistory(
   await app.waitForToast('SAMPLE DATA LOADED');
   await capture(`level-up${suffix}`);
   await app.pressControl(/^EQUIP/);
+  await capture(`home${suffix}-tall`, TALL_HEIGHT);
   await captureTabs(app, capture, suffix);
   for (const [tab, name] of [
     ['ROUTES', 'route-detail'],
@@ -70,6 +71,7 @@ async function tourTypicalHistory(app: AppDriver, capture: Capture): Promise<voi
   await captureHistory(app, capture, /Lake 5K/, '');
   await app.pressControl(/Show level/);
   await capture('level');
+  await capture('level-tall', TALL_HEIGHT);
   await app.pressControl('Back');
 
   await app.pressControl('RACE GHOST');
