@@ -28,6 +28,11 @@ function getOffers() {
   return getLabels(OFFER).map((label) => label.split(' on ')[0]);
 }
 
+async function openRouteOffers() {
+  await openRouteDetail(phone);
+  await pressControl('ROUTE MATCH');
+}
+
 async function saveMatchingRuns(...durationsS) {
   const runs = [];
   for (const durationS of durationsS) {
@@ -43,6 +48,7 @@ test('a new route offers the earlier runs that complete it', async () => {
 
   await pressControl('MAKE ROUTE');
   await submitRouteName('Canal Path');
+  await pressControl('ROUTE MATCH');
 
   expect(getLabels(OFFER)).toEqual(['COUNT 4:40 on 14 MAY 2026 as an attempt of Canal Path']);
 });
@@ -68,7 +74,7 @@ describe('with a saved route of 400 m in 1:40', () => {
   test('the run of a deleted route is offered to a route that it completes', async () => {
     const oldRoute = await phone.buildRoute(createStraightRun(400, 90), 'Old Loop');
     await getLibrary(phone).deleteRoute(oldRoute.id);
-    await openRouteDetail(phone);
+    await openRouteOffers();
 
     await pressControl(/^COUNT 1:30/);
 
@@ -98,14 +104,14 @@ describe('with a saved route of 400 m in 1:40', () => {
     const [matchingRun] = await saveMatchingRuns(80);
     const readRunIds = trackSampleReads(phone);
 
-    await openRouteDetail(phone);
+    await openRouteOffers();
 
     expect(readRunIds).toEqual([matchingRun.id]);
   });
 
   test('counting one run moves no other offer and reads no samples again', async () => {
     await saveMatchingRuns(110, 120);
-    await openRouteDetail(phone);
+    await openRouteOffers();
     const readRunIds = trackSampleReads(phone);
 
     await pressControl(/^COUNT 2:00/);
@@ -114,9 +120,18 @@ describe('with a saved route of 400 m in 1:40', () => {
     expect(readRunIds).toEqual([]);
   });
 
+  test('Route detail shows only the number of offers until they are opened', async () => {
+    await saveMatchingRuns(80, 90);
+
+    await openRouteDetail(phone);
+
+    expect(screen.getByText('2 OTHER RUNS CAN COUNT AS ATTEMPTS')).toBeOnTheScreen();
+    expect(getOffers()).toEqual([]);
+  });
+
   test('offers are shown three at a time', async () => {
     await saveMatchingRuns(80, 90, 110, 120);
-    await openRouteDetail(phone);
+    await openRouteOffers();
     expect(getOffers()).toEqual(['COUNT 2:00', 'COUNT 1:50', 'COUNT 1:30']);
 
     await pressControl('Show more matching runs');
@@ -125,7 +140,7 @@ describe('with a saved route of 400 m in 1:40', () => {
 
   test('COUNT ALL includes the offers on other pages', async () => {
     await saveMatchingRuns(80, 90, 110, 120);
-    await openRouteDetail(phone);
+    await openRouteOffers();
 
     await pressControl('COUNT ALL');
 
@@ -135,7 +150,7 @@ describe('with a saved route of 400 m in 1:40', () => {
 
   test('a failed write is shown and the offer stays', async () => {
     await saveMatchingRuns(80);
-    await openRouteDetail(phone);
+    await openRouteOffers();
     failNextWrite(phone);
 
     await pressControl(/^COUNT 1:20/);
@@ -148,7 +163,7 @@ describe('with a saved route of 400 m in 1:40', () => {
     const [, unreadableRun] = await saveMatchingRuns(80, 90);
     failSampleReads(phone, unreadableRun.id);
 
-    await openRouteDetail(phone);
+    await openRouteOffers();
 
     expect(getOffers()).toEqual(['COUNT 1:20']);
   });
@@ -161,7 +176,7 @@ describe('with a saved route of 400 m in 1:40', () => {
       await saveMatchingRuns(80, 90);
       onRead = jest.fn(() => clock.setTime(clock.now() + 20));
       keyValueStore.onRead = onRead;
-      await openRouteDetail(phone);
+      await openRouteOffers();
     });
 
     test('the search yields to the screen between runs', async () => {

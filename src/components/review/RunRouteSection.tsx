@@ -33,7 +33,9 @@ export default function RunRouteSection({ run, route }: RunRouteSectionProps): R
           onPress={() => navigation.navigate('RouteDetail', { routeId: route.id }, { pop: true })}
         />
       </View>
-      {route.sourceRunId === run.id && <AttemptOffers runs={runs} routes={routes} />}
+      {route.sourceRunId === run.id && (
+        <AttemptOffers runs={runs} routes={routes} isInitiallyCollapsed />
+      )}
     </>
   );
 }

@@ -37,8 +37,10 @@ export const routes = {
   offers: {
     title: 'ROUTE MATCH',
     searching: 'SEARCHING',
-    message_one: 'THIS RUN COMPLETES THE ROUTE AND CAN COUNT AS AN ATTEMPT',
-    message_other: 'THESE {{count}} RUNS COMPLETE A ROUTE AND CAN COUNT AS ATTEMPTS',
+    summary_one: '{{count}} OTHER RUN CAN COUNT AS AN ATTEMPT',
+    summary_other: '{{count}} OTHER RUNS CAN COUNT AS ATTEMPTS',
+    message_one: 'YOU RAN THIS ROUTE WITHOUT RACING. COUNT YOUR TIME ON IT AS AN ATTEMPT?',
+    message_other: '{{count}} RUNS COMPLETE A ROUTE. COUNT THEIR TIMES ON IT AS ATTEMPTS?',
     actionLabel: '{{action}} {{time}} on {{date}} as an attempt of {{name}}',
     count: 'COUNT',
     counted: 'COUNTED',

@@ -43,9 +43,9 @@ export default function RouteDetailScreen({
   const header = (
     <View style={styles.header}>
       <RouteOverview route={route} />
-      <AttemptOffers runs={runs} routes={candidateRoutes} />
       <AttemptsChart attempts={attempts} />
       <RouteActionButtons route={route} />
+      <AttemptOffers runs={runs} routes={candidateRoutes} isInitiallyCollapsed />
       <PixelText role="heading" variant="label" color="muted" style={styles.listTitle}>
         {t(attempts.length > 0 ? 'routes.attempts.listTitle' : 'routes.attempts.empty')}
       </PixelText>
