@@ -53,6 +53,19 @@ test('a new route offers the earlier runs that complete it', async () => {
   expect(getLabels(OFFER)).toEqual(['COUNT 4:40 on 14 MAY 2026 as an attempt of Canal Path']);
 });
 
+test('a saved build shows its route and its offers above the map', async () => {
+  await saveMatchingRuns(80);
+  await phone.buildRoute(createStraightRun(400, 100), 'Park Loop');
+
+  await openRunDetail(phone, /^Park Loop/);
+
+  expect(getLabels(/^ROUTE[: ]|^Map of this/)).toEqual([
+    'ROUTE: Park Loop',
+    'ROUTE MATCH',
+    'Map of this 0.40 KM run',
+  ]);
+});
+
 describe('with a saved route of 400 m in 1:40', () => {
   beforeEach(async () => {
     await phone.buildRoute(createStraightRun(400, 100), 'Park Loop');

@@ -46,6 +46,9 @@ export default function RunDetailScreen({
     );
   }
 
+  // A new route's offers appear in view: near the top after a build, else in place of MAKE ROUTE.
+  const routeSection = route && <RunRouteSection run={run} route={route} />;
+
   return (
     <Screen key={run.id} title={getRunTitle(run, route)} onBack={goBack}>
       <LevelUpCard />
@@ -54,13 +57,14 @@ export default function RunDetailScreen({
           {formatDistance(run.distanceM, units)}
         </FittedText>
       </Card>
+      {run.mode === 'build' && routeSection}
       <RunStatGrid run={run} hasDistance={false} />
       <RaceResultCard run={run} />
       <AttemptOffers runs={candidateRuns} routes={routes} />
       {/* Sync can replace the samples of a mirrored run with the other device's. */}
       <RunAnalysis key={run.sampleSource} run={run} />
       <HealthExportCard run={run} />
-      {route && <RunRouteSection run={run} route={route} />}
+      {run.mode !== 'build' && routeSection}
       {canMakeRoute(run) && <MakeRouteButton run={run} />}
       <ShareGpxButton runId={run.id} />
       <DeleteButton
