@@ -62,6 +62,18 @@ test('an imported run that completes a route is offered as its attempt', async (
   expect(getLibrary(phone).routes).toMatchObject([{ attemptCount: 2, bestMs: 60_000 }]);
 });
 
+test('an imported course offers the earlier run that completes it', async () => {
+  const phone = await launchPhone();
+  await phone.recordRun(createShortRun());
+  await phone.saveRun();
+  await chooseFiles(phone, { 'course.gpx': encodeCourseGpx(recordLine(240), 'Canal') });
+
+  await pressControl('ROUTE MATCH');
+  await pressControl(/^COUNT 1:00/);
+
+  expect(getLibrary(phone).routes).toMatchObject([{ attemptCount: 1, bestMs: 60_000 }]);
+});
+
 test('CANCEL stops an import and keeps the files that were finished', async () => {
   let continueImport;
   const phone = await launchPhone({

@@ -7,7 +7,7 @@ import Banner from '../common/Banner';
 import { LIST_PROPS } from '../common/listProps';
 import PixelText from '../common/PixelText';
 import StatGrid from '../common/StatGrid';
-import ImportedRunOffers from './ImportedRunOffers';
+import ImportOffers from './ImportOffers';
 import ImportResultRow from './ImportResultRow';
 
 /** Skipped files come first, so that hundreds of imported runs cannot hide them. */
@@ -50,7 +50,7 @@ export default function ImportResultList({
         />
       )}
       <StatGrid stats={stats} />
-      <ImportedRunOffers results={results} />
+      <ImportOffers results={results} />
     </View>
   );
 
