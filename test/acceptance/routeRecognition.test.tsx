@@ -84,6 +84,17 @@ describe('with a saved route of 400 m in 1:40', () => {
     expect(race.ghost).toMatchObject({ kind: 'best', runId: run.id });
   });
 
+  test('REMOVE FROM ROUTE restores the earlier best and keeps the run', async () => {
+    await saveMatchingRuns(80);
+    await openRunDetail(phone);
+    await pressControl(/^COUNT 1:20/);
+
+    await pressControl('REMOVE FROM ROUTE');
+
+    expect(getLibrary(phone).routes).toMatchObject([{ attemptCount: 1, bestMs: 100_000 }]);
+    expect(getOffers()).toEqual(['COUNT 1:20']);
+  });
+
   test('the run of a deleted route is offered to a route that it completes', async () => {
     const oldRoute = await phone.buildRoute(createStraightRun(400, 90), 'Old Loop');
     await getLibrary(phone).deleteRoute(oldRoute.id);

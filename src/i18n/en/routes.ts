@@ -45,6 +45,7 @@ export const routes = {
     count: 'COUNT',
     counted: 'COUNTED',
     countAll: 'COUNT ALL',
+    undo: 'REMOVE FROM ROUTE',
     nextPage: 'MORE {{page}}/{{pageCount}}',
     nextPageLabel: 'Show more matching runs',
   },
