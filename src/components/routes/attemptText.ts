@@ -1,4 +1,4 @@
-import { millisecondsInSecond } from 'date-fns/constants';
+import { roundToSecond } from '../../engine/recording/rounding';
 import { t } from '../../i18n';
 import type { Route } from '../../types/route';
 import type { RunSummary } from '../../types/run';
@@ -7,10 +7,6 @@ import { formatDuration, formatPercent } from '../../utils/format';
 interface AttemptText {
   time: string;
   comparison: string;
-}
-
-function roundToSecond(timeMs: number): number {
-  return Math.round(timeMs / millisecondsInSecond) * millisecondsInSecond;
 }
 
 /** Describes an attempt against the current best of its route. */

@@ -1,6 +1,7 @@
 import type { RacePhase } from '../../types/race';
 import { computePlanarDistanceM } from '../geo/planar';
 import { interpolateLinear } from '../interpolation';
+import { roundToSecond } from '../recording/rounding';
 import { STOP_SPEED_MPS } from '../recording/StandstillDetector';
 import { MAX_LATERAL_M, type Course } from './Course';
 import { CourseMatcher } from './CourseMatcher';
@@ -14,8 +15,6 @@ export const MAX_SKIPPED_FRACTION = 0.1;
 const END_TOLERANCE_M = 0.1;
 /** After completion, this long without progress makes the race time final. */
 const FINISH_TIMEOUT_MS = 10_000;
-/** With whole seconds, a displayed gap is the difference of the two displayed times. */
-const RESULT_RESOLUTION_MS = 1000;
 
 /** A race from its start until its time is final. */
 export class Attempt {
@@ -69,8 +68,8 @@ export class Attempt {
 
   /** The time run plus the charge for the rest, which is the whole route at the average pace. */
   getFinishRaceMs(): number {
-    const exactMs = this.timer.getPaceMsPerM() * this.course.lengthM;
-    return Math.round(exactMs / RESULT_RESOLUTION_MS) * RESULT_RESOLUTION_MS;
+    // With whole seconds, a displayed gap is the difference of the two displayed times.
+    return roundToSecond(this.timer.getPaceMsPerM() * this.course.lengthM);
   }
 
   /** After completion, GPS drift towards the end must not extend the race. */

@@ -1,5 +1,6 @@
 import type { SeriesPoint } from '../../types/chart';
 import type { GhostTimeline } from '../../types/race';
+import { roundToSecond } from '../recording/rounding';
 import { computeSplitEndsM } from '../stats/splits';
 import { interpolateGhostTimeMs } from './ghostTimeline';
 
@@ -36,15 +37,17 @@ export function computeGapSeries(runner: GhostTimeline, ghost: GhostTimeline): S
   });
 }
 
-/** The gains sum to the gap at the finish. */
+/** Gaps are rounded to seconds first, so that the displayed gains sum to the gap at the finish. */
 export function computeSplitGains(
   runner: GhostTimeline,
   ghost: GhostTimeline,
   splitLengthM: number,
 ): SplitGain[] {
+  const computeRoundedGapMs = (progressM: number): number =>
+    roundToSecond(computeGapMs(runner, ghost, progressM));
   return computeSplitEndsM(getLengthM(runner), splitLengthM).map((endM, index, endsM) => {
     const startM = index === 0 ? 0 : endsM[index - 1];
-    const gainMs = computeGapMs(runner, ghost, endM) - computeGapMs(runner, ghost, startM);
+    const gainMs = computeRoundedGapMs(endM) - computeRoundedGapMs(startM);
     return { index, distM: endM - startM, gainMs };
   });
 }

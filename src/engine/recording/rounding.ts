@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import type { GeoPoint } from '../../types/geo';
 import { SAMPLE_SCALES } from '../../types/run';
 
@@ -22,4 +23,8 @@ export function roundFix(fix: GeoPoint): GeoPoint {
     altM: roundReading(fix.altM, SAMPLE_SCALES.altM),
     accuracyM: roundToScale(fix.accuracyM, SAMPLE_SCALES.accuracyM),
   };
+}
+
+export function roundToSecond(timeMs: number): number {
+  return Math.round(timeMs / millisecondsInSecond) * millisecondsInSecond;
 }

@@ -143,6 +143,14 @@ describe('where the race was won', () => {
     expect(series.at(-1)).toEqual({ distanceM: 2500, value: 5000 });
   });
 
+  test('gains of under a second each sum to the gap at the finish', () => {
+    const timelines = [1_502_000, 1_500_000].map((raceMs) => createEvenPaceTimeline(5000, raceMs));
+
+    const gainsMs = computeSplitGains(...timelines, 1000).map(({ gainMs }) => gainMs);
+
+    expect(gainsMs.filter((gainMs) => gainMs !== 0)).toEqual([-1000, -1000]);
+  });
+
   test('each split has the time gained in it', () => {
     expect(computeSplitGains(runner, ghost, 1000)).toEqual([
       { index: 0, distM: 1000, gainMs: 20_000 },
