@@ -12,6 +12,12 @@ describe('a fresh install', () => {
     expect(screen.getByText('NO RUNS YET – PRESS START')).toBeOnTheScreen();
   });
 
+  test('leads from PRESS START to the START button', async () => {
+    await pressControl('NO RUNS YET – PRESS START');
+
+    expect(screen.getByRole('button', { name: 'START' })).toBeOnTheScreen();
+  });
+
   test('is at level 1', () => {
     expect(screen.getByText('LEVEL 1')).toBeOnTheScreen();
   });

@@ -8,6 +8,7 @@ import PaceTrendCard from '../../components/home/PaceTrendCard';
 import RunLauncher from '../../components/home/RunLauncher';
 import WeekCard from '../../components/home/WeekCard';
 import LevelUpCard from '../../components/level/LevelUpCard';
+import { useOpenPreRun } from '../../hooks/useOpenPreRun';
 import { useUnits } from '../../hooks/useProfile';
 import { useAppStore, useLibraryStore } from '../../hooks/useStores';
 import type { TabScreenProps } from '../../types/navigation';
@@ -17,6 +18,7 @@ import RecoveryDialog from '../run/RecoveryDialog';
 export default function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
+  const openPreRun = useOpenPreRun();
   const runs = useLibraryStore((state) => state.runs);
   const lifetimeM = useLibraryStore((state) => state.lifetimeM);
   const hasUnreadableData = useAppStore((state) => state.unreadableValueCount > 0);
@@ -31,7 +33,7 @@ export default function HomeScreen({ navigation }: TabScreenProps<'Home'>): Reac
         />
       )}
       {runs.length === 0 && !hasUnreadableData && (
-        <Banner variant="accent" message={t('home.empty')} />
+        <Banner variant="accent" message={t('home.empty')} onPress={() => openPreRun('free')} />
       )}
       <LevelUpCard />
       <LevelCard lifetimeM={lifetimeM} onPress={() => navigation.navigate('Level')} />
