@@ -36,6 +36,13 @@ test('with AUTO-PAUSE off, a standstill does not pause the run', async () => {
   expect(phone.runtime.liveRunStore.getState().run.metrics.status).toBe('recording');
 });
 
+test('MAP TILES has no switch in a build without a map key', async () => {
+  await openSettings(await launchPhone());
+
+  expect(screen.getByText(/NOT IN THIS BUILD/)).toBeOnTheScreen();
+  expect(screen.queryByRole('switch', { name: 'MAP TILES' })).toBeNull();
+});
+
 test('a setting that cannot be stored says so', async () => {
   const phone = await openSettings(await launchPhone());
   phone.services.keyValueStore.maxTotalLength = 0;

@@ -15,7 +15,7 @@ export default function RunningSettings(): ReactElement {
   const [autoPause, setAutoPause] = useSetting('autoPause');
   const [mapTiles, setMapTiles] = useSetting('mapTiles');
   const hasTileMap = useContext(TileMapContext) !== null;
-  const mapTilesOnText = t(hasTileMap ? 'settings.mapTilesOn' : 'settings.mapTilesUnavailable');
+  const isMapKeyMissing = mapTiles && !hasTileMap;
 
   return (
     <SettingsGroup title={t('settings.running')}>
@@ -42,17 +42,21 @@ export default function RunningSettings(): ReactElement {
           />
         }
       />
-      <SettingsRow
-        label={t('settings.mapTiles')}
-        subtitle={mapTiles ? mapTilesOnText : t('settings.mapTilesOff')}
-        control={
-          <PixelSwitch
-            value={mapTiles}
-            onValueChange={setMapTiles}
-            accessibilityLabel={t('settings.mapTiles')}
-          />
-        }
-      />
+      {isMapKeyMissing ? (
+        <SettingsRow label={t('settings.mapTiles')} subtitle={t('settings.mapTilesUnavailable')} />
+      ) : (
+        <SettingsRow
+          label={t('settings.mapTiles')}
+          subtitle={t(mapTiles ? 'settings.mapTilesOn' : 'settings.mapTilesOff')}
+          control={
+            <PixelSwitch
+              value={mapTiles}
+              onValueChange={setMapTiles}
+              accessibilityLabel={t('settings.mapTiles')}
+            />
+          }
+        />
+      )}
     </SettingsGroup>
   );
 }
