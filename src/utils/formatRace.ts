@@ -62,6 +62,6 @@ export function formatRaceStatus(race: RaceMetrics, plan: RacePlan, units: Units
       };
     }
     case 'incomplete':
-      return { headline: t('run.race.incomplete'), detail: t('run.race.skipped') };
+      return { headline: t('history.result.incomplete'), detail: t('run.race.skipped') };
   }
 }

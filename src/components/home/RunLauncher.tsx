@@ -27,21 +27,21 @@ export default function RunLauncher(): ReactElement {
     <>
       <Button
         icon="play"
-        label={t('home.freeRun')}
-        accessibilityLabel={t('home.freeRun')}
+        label={t('run.modes.free')}
+        accessibilityLabel={t('run.modes.free')}
         onPress={() => navigation.navigate('PreRun', { mode: 'free' })}
       />
       <ButtonRow>
         <Button
           variant="secondary"
-          label={t('home.raceGhost')}
-          accessibilityLabel={t('home.raceGhost')}
+          label={t('run.modes.ghost')}
+          accessibilityLabel={t('run.modes.ghost')}
           onPress={() => navigation.navigate('RouteChoice')}
         />
         <Button
           variant="secondary"
-          label={t('home.buildRoute')}
-          accessibilityLabel={t('home.buildRoute')}
+          label={t('run.modes.build')}
+          accessibilityLabel={t('run.modes.build')}
           onPress={() => navigation.navigate('PreRun', { mode: 'build' })}
         />
       </ButtonRow>

@@ -24,7 +24,7 @@ export default function WeekCard({ runs }: WeekCardProps): ReactElement {
   const formatTotal = (distanceM: number): string => formatDistanceWithUnit(distanceM, units, 1);
 
   return (
-    <Card title={t('home.thisWeek')} detail={t('home.runCount', { count: thisWeek.runCount })}>
+    <Card title={t('home.thisWeek')} detail={t('history.runCount', { count: thisWeek.runCount })}>
       <FittedText variant="display" unit={getDistanceUnitLabel(units)}>
         {formatDistance(thisWeek.distanceM, units, 1)}
       </FittedText>

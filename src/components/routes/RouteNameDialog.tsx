@@ -55,7 +55,7 @@ export default function RouteNameDialog({
         onSubmitEditing={() => void submitName()}
       />
       {hasSaveFailed && <Banner icon="warning" message={t('history.notSaved')} />}
-      <FormButtons submitLabel={t('routes.name.save')} onSubmit={submitName} onCancel={onClose} />
+      <FormButtons submitLabel={t('common.save')} onSubmit={submitName} onCancel={onClose} />
     </Dialog>
   );
 }

@@ -29,7 +29,7 @@ export default function DraftDialog({ draft }: DraftDialogProps): ReactElement {
       ]
     : [
         { label: t('run.resume'), onPress: resumeDraft },
-        { label: t('run.save'), onPress: saveDraft },
+        { label: t('common.save'), onPress: saveDraft },
         { label: t('run.discard.action'), onPress: () => setIsConfirming(true) },
       ];
 

@@ -21,7 +21,7 @@ export default function LocationExplainer({ access }: LocationExplainerProps): R
   function openSettings(): Promise<void> {
     return location
       .openSettings(access)
-      .catch((error: unknown) => showError(t('run.access.settingsFailed'), error));
+      .catch((error: unknown) => showError(t('common.settingsNotOpened'), error));
   }
 
   return (

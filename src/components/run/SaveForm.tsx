@@ -58,7 +58,11 @@ export default function SaveForm({ needsRouteName }: SaveFormProps): ReactElemen
           accessibilityLabel={t('run.discard.action')}
           onPress={() => setIsConfirmingDiscard(true)}
         />
-        <Button label={t('run.save')} accessibilityLabel={t('run.save')} onPress={submitForm} />
+        <Button
+          label={t('common.save')}
+          accessibilityLabel={t('common.save')}
+          onPress={submitForm}
+        />
       </ButtonRow>
       <ConfirmDialog
         visible={isConfirmingDiscard}

@@ -22,7 +22,7 @@ export default function PermissionHelp({ textKey, service }: PermissionHelpProps
         label={t(`${textKey}.openSettings`)}
         accessibilityLabel={t(`${textKey}.openSettingsLabel`)}
         onPress={() =>
-          service.openSettings().catch((error) => showError(t('sensors.openFailed'), error))
+          service.openSettings().catch((error) => showError(t('common.settingsNotOpened'), error))
         }
       />
     </>

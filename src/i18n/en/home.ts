@@ -1,8 +1,5 @@
 export const home = {
   empty: 'NO RUNS YET – PRESS START',
-  freeRun: 'FREE RUN',
-  raceGhost: 'RACE GHOST',
-  buildRoute: 'BUILD ROUTE',
   currentRun: {
     LiveRun: 'RUN IN PROGRESS',
     Finish: 'RUN NOT SAVED YET',
@@ -13,11 +10,8 @@ export const home = {
   unreadableDataDetail:
     'IT IS KEPT AS IT IS. RESTORE A BACKUP IN SETTINGS TO GET MISSING RUNS BACK.',
   thisWeek: 'THIS WEEK',
-  runCount_one: '{{count}} RUN',
-  runCount_other: '{{count}} RUNS',
   maxWeek: 'MAX {{distance}}',
   weekChartSummary: 'Weekly distance over the last eight weeks: {{distances}}',
-  lifetime: 'LIFETIME',
   runs: 'RUNS',
   paceTrend: 'PACE TREND',
   latestPace: 'LAST {{pace}}',

@@ -1,6 +1,5 @@
 export const routes = {
   empty: 'NO ROUTES – BUILD ONE',
-  build: 'BUILD ROUTE',
   map: 'Map of {{name}}',
   attemptCount_one: '{{count}} ATTEMPT',
   attemptCount_other: '{{count}} ATTEMPTS',
@@ -9,7 +8,6 @@ export const routes = {
   name: {
     label: 'ROUTE NAME',
     invalid: 'USE 1 TO {{maxLength}} CHARACTERS',
-    save: 'SAVE',
   },
   detail: {
     title: 'ROUTE',

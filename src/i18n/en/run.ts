@@ -3,7 +3,6 @@ export const run = {
   gps: { searching: 'GPS SEARCHING', weak: 'GPS WEAK', good: 'GPS GOOD', lost: 'NO GPS' },
   ghosts: { best: 'BEST', last: 'LAST', target: 'TARGET' },
   resume: 'RESUME',
-  save: 'SAVE',
   routeChoice: {
     title: 'CHOOSE A ROUTE',
     newestFirst: 'NEWEST FIRST',
@@ -50,7 +49,6 @@ export const run = {
     backgroundWarning: 'TRACKING MAY STOP WHILE LOCKED',
     backgroundAction: 'ALWAYS ALLOW GPS',
     checkFailed: 'LOCATION ACCESS COULD NOT BE CHECKED',
-    settingsFailed: 'SETTINGS COULD NOT BE OPENED',
   },
   race: {
     gapDirections: { ahead: 'AHEAD', behind: 'BEHIND', even: 'EVEN' },
@@ -60,7 +58,6 @@ export const run = {
     projected: 'PROJECTED {{time}}',
     newBest: 'NEW BEST {{time}}',
     finished: 'FINISHED {{time}}',
-    incomplete: 'INCOMPLETE',
     skipped: 'TOO MUCH COURSE WAS SKIPPED',
     finishHint: 'HOLD FINISH TO SAVE',
     courseProgress: 'COURSE {{percent}}',

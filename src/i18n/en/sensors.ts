@@ -1,6 +1,5 @@
 export const sensors = {
   title: 'SENSORS',
-  openFailed: 'COULD NOT OPEN SETTINGS',
   cadence: {
     title: 'CADENCE',
     permission: {

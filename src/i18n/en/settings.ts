@@ -1,5 +1,4 @@
 export const settings = {
-  title: 'SETTINGS',
   running: 'RUNNING',
   units: 'UNITS',
   unitNames: { km: 'KILOMETRES', mi: 'MILES' },

@@ -41,7 +41,7 @@ export default function HomeScreen({ navigation }: TabScreenProps<'Home'>): Reac
       <StatGrid
         stats={[
           {
-            label: t('home.lifetime'),
+            label: t('level.lifetime'),
             value: formatDistance(lifetimeM, units, 1),
             unit: getDistanceUnitLabel(units),
           },

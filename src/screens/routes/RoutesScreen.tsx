@@ -21,8 +21,8 @@ export default function RoutesScreen({ navigation }: TabScreenProps<'Routes'>): 
       scrollable={false}
       footer={
         <Button
-          label={t('routes.build')}
-          accessibilityLabel={t('routes.build')}
+          label={t('run.modes.build')}
+          accessibilityLabel={t('run.modes.build')}
           onPress={() => openPreRun('build')}
         />
       }

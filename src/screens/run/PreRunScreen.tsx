@@ -12,7 +12,8 @@ import { classifyAccuracy } from '../../engine/recording/gpsState';
 import { useCurrentRunScreen } from '../../hooks/useCurrentRunScreen';
 import { useRecentFix } from '../../hooks/useForegroundFix';
 import { useLocationPermissions } from '../../hooks/useLocationPermissions';
-import { useLibraryStore, useLiveRunStore, useToastStore } from '../../hooks/useStores';
+import { useSavedRoute } from '../../hooks/useSavedRoute';
+import { useLiveRunStore, useToastStore } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../types/navigation';
 import type { GhostChoice } from '../../types/race';
 import { createStackOverHome } from './stackOverHome';
@@ -25,9 +26,7 @@ export default function PreRunScreen({
   const currentRunScreen = useCurrentRunScreen();
   const startRun = useLiveRunStore((state) => state.startRun);
   const showError = useToastStore((state) => state.showError);
-  const route = useLibraryStore((state) =>
-    params.mode === 'ghost' ? state.routes.find(({ id }) => id === params.routeId) : undefined,
-  );
+  const route = useSavedRoute(params.mode === 'ghost' ? params.routeId : null);
   const [ghostChoice, setGhostChoice] = useState<GhostChoice>({ kind: 'best' });
   const { permissions, requestBackgroundPermission } = useLocationPermissions();
   const isGranted = permissions?.foreground === 'granted';

@@ -51,8 +51,8 @@ export default function RouteChoiceScreen({
           <EmptyListState
             message={t('routes.empty')}
             action={{
-              label: t('routes.build'),
-              accessibilityLabel: t('routes.build'),
+              label: t('run.modes.build'),
+              accessibilityLabel: t('run.modes.build'),
               onPress: () => navigation.navigate('PreRun', { mode: 'build' }),
             }}
           />

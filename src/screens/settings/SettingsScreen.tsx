@@ -13,7 +13,7 @@ import WatchSettings from '../../components/settings/WatchSettings';
 export default function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t('settings.title')}>
+    <Screen title={t('app.tabs.settings')}>
       <RunningSettings />
       <CueSettings />
       <LiveDisplaySettings />
