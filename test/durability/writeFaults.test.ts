@@ -1,9 +1,10 @@
 import { RunScript } from '../../dev/synthetic/RunScript';
 import { createShortRun, PairedDevices } from '../fakes/PairedDevices';
-import { getLibrary, launchPhone, restartPhone } from '../support/launchPhone';
+import { flushPromises, getLibrary, launchPhone, restartPhone } from '../support/launchPhone';
 import { assertConsistentLibrary, repeatForEachWrite, WRITE_FAULTS } from './writeFaults';
 
 const MAX_LOSS_MS = 10_000;
+const SAVE_RETRY_DELAY_MS = 5000;
 
 /** At 4 m/s this takes 400 s, which fills one chunk and starts a second. */
 const createCanalRun = (speedMps) => new RunScript().moveTo(1600, 0, speedMps);
@@ -24,6 +25,7 @@ async function restartAndSaveDrafts(phone) {
   const restartedPhone = await restartPhone(phone);
   const { drafts, finishDraft } = restartedPhone.runtime.recoveryStore.getState();
   for (const draft of drafts) {
+    expect(getLibrary(restartedPhone).runs.map(({ id }) => id)).not.toContain(draft.runId);
     await finishDraft(draft);
     await restartedPhone.saveRun('New');
   }
@@ -49,6 +51,8 @@ describe.each(WRITE_FAULTS)('when any one write %s', (_, shouldFail) => {
   async function recordAndSave(phone, script, request) {
     await phone.recordRun(script.sendCommand('finish'), request);
     await phone.runtime.finishStore.getState().saveRun('New');
+    phone.services.clock.advanceTime(SAVE_RETRY_DELAY_MS);
+    await flushPromises();
   }
 
   test('recording and saving a race loses at most 10 s and no earlier run', () => {

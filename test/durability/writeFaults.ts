@@ -35,7 +35,17 @@ export async function repeatForEachWrite(shouldFail, scenario) {
   expect(faultIndex).toBeGreaterThan(0);
 }
 
-/** Asserts that storage is readable, and that bests and totals agree with the runs. Returns the runs. */
+function listOrphanedChunkKeys(phone, runs) {
+  const prefixes = runs.map((run) => `samples/${run.id}/${run.sampleSource}/`);
+  return Object.keys(phone.services.keyValueStore.getSnapshot()).filter(
+    (key) => key.startsWith('samples/') && !prefixes.some((prefix) => key.startsWith(prefix)),
+  );
+}
+
+/**
+ * Asserts that storage is readable and holds only the samples of saved runs, and that bests and
+ * totals agree with the runs. Returns the runs.
+ */
 export async function assertConsistentLibrary(phone) {
   const { runs, routes, lifetimeM, loadRun } = phone.runtime.libraryStore.getState();
   expect(phone.runtime.appStore.getState().unreadableValueCount).toBe(0);
@@ -46,6 +56,7 @@ export async function assertConsistentLibrary(phone) {
       Math.min(...attempts.map((run) => run.raceMs ?? Infinity)),
     );
   }
+  expect(listOrphanedChunkKeys(phone, runs)).toEqual([]);
   const loadedRuns = await Promise.all(runs.map(({ id }) => loadRun(id)));
   for (const run of loadedRuns) expect(run.samples.at(-1)?.distM ?? 0).toBe(run.distanceM);
   return loadedRuns;

@@ -1,4 +1,9 @@
 import { encodeCourseGpx, encodeRunGpx } from '../../../dev/sampleFiles/encodeXml';
+import {
+  assertConsistentLibrary,
+  repeatForEachWrite,
+  WRITE_FAULTS,
+} from '../../../test/durability/writeFaults';
 import { BACKUP_V1, GPX, recordLine } from '../../../test/fixtures/import/importFixtures';
 import {
   getLibrary,
@@ -46,24 +51,20 @@ describe.each([
     expect(expectedLibrary.sampleCounts).toHaveLength(2);
   });
 
-  test.each([
-    ['fails', (index, failureIndex) => index === failureIndex],
-    ['is the end of the process', (index, failureIndex) => index >= failureIndex],
-  ])('leaves whole runs and can be repeated when any write %s', async (_failure, shouldFail) => {
-    for (const failureIndex of writeIndexes) {
-      const phone = await launchPhone();
-      observeWrites(phone, (index) => {
-        if (shouldFail(index, failureIndex)) throw new Error('Injected write failure');
-      });
-      await runTask(phone);
+  test.each(WRITE_FAULTS)(
+    'leaves whole runs and can be repeated when any write %s',
+    (_fault, shouldFail) =>
+      repeatForEachWrite(shouldFail, async (injectFault) => {
+        const phone = await launchPhone();
+        injectFault(phone);
+        await runTask(phone);
 
-      const restartedPhone = await restartPhone(phone);
-      const { sampleCounts } = await summarizeLibrary(restartedPhone);
-      expect(expectedLibrary.sampleCounts).toEqual(expect.arrayContaining(sampleCounts));
-      await runTask(restartedPhone);
-      expect(await summarizeLibrary(restartedPhone)).toEqual(expectedLibrary);
-    }
-  });
+        const restartedPhone = await restartPhone(phone);
+        await assertConsistentLibrary(restartedPhone);
+        await runTask(restartedPhone);
+        expect(await summarizeLibrary(restartedPhone)).toEqual(expectedLibrary);
+      }),
+  );
 
   test('leaves nothing when DELETE ALL DATA starts during any write', async () => {
     for (const deletionIndex of writeIndexes) {
