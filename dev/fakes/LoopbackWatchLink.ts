@@ -5,7 +5,7 @@ import type {
 } from '../../src/services/watchLink/WatchLink';
 import type { Device } from '../../src/types/run';
 
-export interface Packet {
+interface Packet {
   receiver: Device;
   transport: 'message' | 'file';
   json: string;

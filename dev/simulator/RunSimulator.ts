@@ -24,7 +24,7 @@ const FRAME_MS = 200;
 const OFF_COURSE_DISTANCE_M = 80;
 const ACCURACIES_M = { good: 5, weak: 60 } as const;
 
-export interface SimulatorSettings {
+interface SimulatorSettings {
   /** The course of a free run or a build. In a race the runner follows the route. */
   courseId: SampleCourseId;
   paceSPerKm: number;

@@ -5,7 +5,7 @@ import type { CoursePath } from './courses';
 /** 4:10 per kilometre. */
 const DEFAULT_SPEED_MPS = 4;
 
-export interface RunnerPosition {
+interface RunnerPosition {
   x: number;
   y: number;
   /** The true distance moved so far, paused or not. */

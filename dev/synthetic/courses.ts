@@ -1,5 +1,5 @@
 /** Metres east and north of the origin. */
-export type Waypoint = readonly [eastM: number, northM: number];
+type Waypoint = readonly [eastM: number, northM: number];
 export type CoursePath = readonly Waypoint[];
 
 const TRACK_RADIUS_M = 36.8;

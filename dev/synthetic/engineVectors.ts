@@ -21,7 +21,7 @@ interface ExpectedMetrics {
   trailPointCounts: number[];
 }
 
-export interface EngineOutput {
+interface EngineOutput {
   expectedMetrics: ExpectedMetrics[];
   /** buildRun('watch') after the last event. */
   expectedRun: Run;

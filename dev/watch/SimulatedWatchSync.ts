@@ -12,7 +12,7 @@ type ReplicaMessage = ToWatch<'profileUpsert' | 'routeUpsert' | 'runUpsert' | 'd
 type OutboxMessage = ToPhone<'hello' | 'runUpsert'>;
 
 /** What survives a restart of the simulated watch. Messages are keyed by entityId. */
-export interface WatchStorage {
+interface WatchStorage {
   installId: string;
   replica: Map<string, ReplicaMessage>;
   outbox: Map<string, OutboxMessage>;

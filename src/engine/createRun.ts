@@ -7,7 +7,7 @@ import { roundToScale } from './recording/rounding';
 import { computeElevationGainM } from './stats/elevation';
 import { computeSensorAverage, findMaxHeartRate } from './stats/sensorStats';
 
-export interface RecordedData {
+interface RecordedData {
   samples: readonly Sample[];
   sampleSource: SampleSource;
   movingMs: number;

@@ -12,10 +12,7 @@ const TICK_INTERVAL_MS = 1000;
  * Called after each batch of fixes, command and tick, and with null once the run is saved or
  * discarded. The background task awaits the result. An error affects no other listener.
  */
-export type RecorderListener = (
-  run: LiveRun | null,
-  previousRun: LiveRun | null,
-) => Promise<void> | void;
+type RecorderListener = (run: LiveRun | null, previousRun: LiveRun | null) => Promise<void> | void;
 
 interface RecorderDependencies {
   clock: Clock;

@@ -11,7 +11,7 @@ import { SampleRepository } from './SampleRepository';
 import { profileSchema, routeRecordSchema } from './schemas';
 import { TombstoneTable } from './TombstoneTable';
 
-export interface LoadResult {
+interface LoadResult {
   /** Runs that were interrupted before they were saved or discarded. */
   drafts: Draft[];
   /** One error per unreadable value. Such a value stays in storage. */

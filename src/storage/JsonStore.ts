@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { KeyValueStore } from '../services/keyValueStore/KeyValueStore';
 
 /** Every value carries its own version, so a migration can proceed one atomic write at a time. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 

@@ -26,7 +26,7 @@ export type BackupOutcome =
   | { type: 'restoreFailed'; errorCode: FileErrorCode };
 
 /** Neither action rejects: a failure becomes the outcome. */
-export interface BackupState {
+interface BackupState {
   /** How the last backup or restore ended. */
   outcome: BackupOutcome | null;
   /** Writes a backup file and opens the share sheet for it. */

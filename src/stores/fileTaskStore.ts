@@ -14,7 +14,7 @@ export type FileTaskKind = 'import' | 'backup' | 'restore';
 type FileTask<Result> = (reportProgress: ProgressReporter) => Promise<Result>;
 
 /** The import, backup or restore in progress. Only one runs at a time. */
-export interface FileTaskState {
+interface FileTaskState {
   activeKind: FileTaskKind | null;
   /** From 0 to 1. */
   progress: number;

@@ -10,7 +10,7 @@ import type { ToastStore } from './toastStore';
 
 const SAVE_RETRY_DELAY_MS = 5000;
 
-export interface FinishState {
+interface FinishState {
   /** The run between FINISH and a successful SAVE or a DISCARD. */
   finishedRun: Run | null;
   hasSaveFailed: boolean;

@@ -13,7 +13,7 @@ import type { ToastStore } from './toastStore';
 const EXPORT_TIMEOUT_MS = 30_000;
 
 /** No action rejects: a failure is stored on its run, shown as a toast or logged. */
-export interface HealthState {
+interface HealthState {
   permission: PermissionStatus;
   /** The exports that are queued or running, oldest first. */
   pendingExports: readonly { runId: string }[];

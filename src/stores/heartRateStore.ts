@@ -9,7 +9,7 @@ import type { ToastStore } from './toastStore';
 const SCAN_DURATION_MS = 15_000;
 
 /** The search for a strap. The chosen strap is the profile's heartRateDevice. No action rejects. */
-export interface HeartRateState {
+interface HeartRateState {
   /** Null until the runner has scanned or has a strap. */
   access: BluetoothAccess | null;
   scanStatus: 'idle' | 'scanning' | 'finished';

@@ -14,7 +14,7 @@ import type { ProfileStore } from './profileStore';
 import type { ToastStore } from './toastStore';
 
 /** The current import, or the last one. */
-export interface ImportState {
+interface ImportState {
   fileCount: number;
   /** Stays below fileCount when the import is cancelled. */
   finishedFileCount: number;

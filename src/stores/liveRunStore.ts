@@ -13,7 +13,7 @@ import type { ProfileStore } from './profileStore';
 export type RunRequest =
   { mode: 'free' | 'build' } | { mode: 'ghost'; routeId: string; ghostChoice: GhostChoice };
 
-export interface LiveRunState {
+interface LiveRunState {
   /** Changes with every fix, so only Live run may select the whole value. */
   run: LiveRun | null;
   /** True while the Draft cannot be written. Recording continues in memory. */

@@ -8,12 +8,12 @@ import { createTimestamp, createUpdatedAt } from '../utils/timestamps';
 
 const PROFILE_ID = 'runner';
 
-export interface LevelUp {
+interface LevelUp {
   previousLevel: number;
   level: number;
 }
 
-export interface ProfileState {
+interface ProfileState {
   profile: Profile;
   /** A rise of highestLevel that the runner has not seen yet. */
   levelUp: LevelUp | null;

@@ -5,7 +5,7 @@ import type { Draft, RunPlan } from '../types/liveRun';
 import type { LibraryStore } from './libraryStore';
 
 /** An action rejects, and keeps the Draft, when it fails. */
-export interface RecoveryState {
+interface RecoveryState {
   /** The Drafts found at launch that the runner has not dealt with. */
   drafts: readonly Draft[];
   setDrafts: (drafts: readonly Draft[]) => void;

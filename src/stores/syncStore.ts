@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { WatchStatus } from '../services/watchLink/WatchLink';
 
 /** The state of the link to the watch. Only src/sync changes it. */
-export interface SyncState {
+interface SyncState {
   status: WatchStatus;
   /** The number of changes that the watch has not acknowledged. */
   queuedCount: number;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface ToastState {
+interface ToastState {
   /** A new object for each toast, so that a repeated message is shown again. */
   toast: { message: string } | null;
   showToast: (message: string) => void;

@@ -11,7 +11,7 @@ import type { LiveRun, RunCommand } from '../types/liveRun';
 const LOST_RUN_TIMEOUT_MS = 10 * 60_000;
 
 /** A run that was started on the watch. The phone shows it and does not record it. */
-export interface WatchRunState {
+interface WatchRunState {
   /** Changes with every tick, so only its own screen may select the whole value. */
   run: LiveRun | null;
   /** Stays true when run becomes null because the link did not return. */

@@ -13,7 +13,7 @@ import { PhoneRunMirror } from './PhoneRunMirror';
 import { RunInbox } from './RunInbox';
 import type { SyncDependencies } from './SyncContext';
 
-export interface WatchSync {
+interface WatchSync {
   syncStore: SyncStore;
   watchRunStore: WatchRunStore;
   /** Call it once the library is loaded: an empty library would be synced as deletions. */

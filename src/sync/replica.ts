@@ -10,7 +10,7 @@ export const PROFILE_ENTITY_ID = 'profile';
 export const RECENT_RUN_COUNT = 10;
 
 /** A record that the watch should have a copy of. */
-export interface ReplicaEntity {
+interface ReplicaEntity {
   /** Changes whenever the message would, and costs no sample read. */
   fingerprint: string;
   createMessage: (header: MessageHeader) => MessageToWatch | Promise<MessageToWatch>;

@@ -2,7 +2,7 @@ export const UNITS = ['km', 'mi'] as const;
 export type Units = (typeof UNITS)[number];
 
 export const LIVE_STYLES = ['pace', 'distance', 'trail', 'strip'] as const;
-export type LiveStyle = (typeof LIVE_STYLES)[number];
+type LiveStyle = (typeof LIVE_STYLES)[number];
 
 export const EQUIPMENT_IDS = ['headband', 'sneakers', 'shades', 'cape', 'crown'] as const;
 export type EquipmentId = (typeof EQUIPMENT_IDS)[number];

@@ -7,7 +7,7 @@ import { formatDuration } from './format';
 export const TIME_FIELD_NAMES = ['hours', 'minutes', 'seconds'] as const;
 
 /** A number pad has no colon, so a time is entered in three fields. An empty field counts as 0. */
-export type TimeFields = Record<(typeof TIME_FIELD_NAMES)[number], string>;
+type TimeFields = Record<(typeof TIME_FIELD_NAMES)[number], string>;
 
 type ParsedTargetTime = { targetMs: number; error: null } | { targetMs: null; error: string };
 

@@ -7,7 +7,7 @@ import type { RaceMetrics } from '../../types/race';
 import { applyEvent, type RunEvent } from '../replayEvents';
 import { RunEngine } from '../RunEngine';
 
-export type ReplayOptions = SignalOptions & Partial<Pick<RunPlan, 'autoPause' | 'race'>>;
+type ReplayOptions = SignalOptions & Partial<Pick<RunPlan, 'autoPause' | 'race'>>;
 
 /** `ticks` holds the metrics after each event. At 1 Hz and without commands, its index is the second. */
 export function replayEvents(events: readonly RunEvent[], engine = new RunEngine(createRunPlan())) {

@@ -1,7 +1,7 @@
 import type { GhostChoice, GhostReference } from '../../types/race';
 import type { RunSummary } from '../../types/run';
 
-export interface CompleteAttempt extends RunSummary {
+interface CompleteAttempt extends RunSummary {
   raceMs: number;
 }
 

@@ -15,14 +15,14 @@ export interface CalendarContext {
   firstWeekday: number;
 }
 
-export interface WeekTotal {
+interface WeekTotal {
   /** The first day of the week, in the phone's time zone. */
   startDate: Date;
   distanceM: number;
   runCount: number;
 }
 
-export interface PaceTrendPoint {
+interface PaceTrendPoint {
   run: RunSummary;
   paceSPerKm: number;
 }

@@ -19,7 +19,7 @@ function computeLevelThresholdM(level: number): number {
   return (level - 1) ** 2 * SECOND_LEVEL_THRESHOLD_M;
 }
 
-export interface LevelProgress {
+interface LevelProgress {
   level: number;
   nextThresholdM: number;
   /** From 0 at the start of level to 1 at nextThresholdM. */

@@ -10,7 +10,7 @@ import type { RaceTracker } from './RaceTracker';
 /** The pace over a shorter distance does not predict the race's average. */
 const MIN_RELIABLE_PACE_DISTANCE_M = 50;
 
-export interface RunnerState {
+interface RunnerState {
   movingMs: number;
   position: Coordinate | null;
   hasFinishedRun: boolean;

@@ -11,7 +11,7 @@ const SIGNATURES = [
   ['xml', /^[\s\0\xef\xbb\xbf\xfe\xff]*</],
 ] as const;
 
-export type FileFormat = (typeof SIGNATURES)[number][0] | 'backup' | 'unknown';
+type FileFormat = (typeof SIGNATURES)[number][0] | 'backup' | 'unknown';
 
 /** Uses the content, because downloads and mail apps change extensions. */
 export function identifyFormat(firstChunk: Uint8Array): FileFormat {

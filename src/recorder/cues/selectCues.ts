@@ -22,7 +22,7 @@ export interface CueState {
   isGpsLost: boolean;
 }
 
-export interface CueInput {
+interface CueInput {
   run: LiveRun;
   previousRun: LiveRun;
   samples: readonly Sample[];

@@ -5,7 +5,7 @@ import { isRunActive, type RunRecorder } from '../RunRecorder';
 const POLL_INTERVAL_MS = 4000;
 
 /** The use of one sensor from START to FINISH. */
-export interface SensorSession {
+interface SensorSession {
   /** Not called again until its result has settled. */
   poll(): Promise<void>;
   /** Can be called while a poll is pending. */
