@@ -46,6 +46,12 @@ test.each([
   expect(screen.getByText(explanation)).toBeOnTheScreen();
 });
 
+test('the race time is labelled, because it differs from the moving time', async () => {
+  await openSavedRun(phone, { mode: 'ghost', ...NEW_BEST });
+
+  expect(screen.getByText(/25:48\s*ON COURSE/)).toBeOnTheScreen();
+});
+
 describe('a race against an even 4:10/km, at 4:30/km and then 3:20/km', () => {
   const script = new RunScript().moveTo(1000, 0, 1000 / 270).moveTo(2000, 0, 5);
   const gapSummary = 'Gap to the ghost over distance, +0:30 at the finish';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/spacing';
 import type { RunSummary } from '../../types/run';
@@ -16,6 +17,7 @@ interface RaceResultCardProps {
 
 /** Renders nothing for a run that was not a race. */
 export default function RaceResultCard({ run }: RaceResultCardProps): ReactElement | null {
+  const { t } = useTranslation();
   if (run.result === null) return null;
   const isNewBest = run.result === 'newBest';
   const { headline, explanation } = describeRaceResult(run);
@@ -32,7 +34,9 @@ export default function RaceResultCard({ run }: RaceResultCardProps): ReactEleme
           {headline}
         </FittedText>
         {run.raceMs !== null && (
-          <FittedText align="center">{formatDuration(run.raceMs)}</FittedText>
+          <FittedText align="center" unit={t('history.result.onCourse')}>
+            {formatDuration(run.raceMs)}
+          </FittedText>
         )}
       </View>
       <PixelText variant="label" align="center">

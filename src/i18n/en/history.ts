@@ -30,6 +30,7 @@ export const history = {
   },
   result: {
     newBest: 'NEW BEST',
+    onCourse: 'ON COURSE',
     firstBest: 'YOUR FIRST TIME ON THIS ROUTE',
     faster: '{{gap}} FASTER THAN {{time}}',
     barelyFaster: 'UNDER A SECOND FASTER THAN {{time}}',
