@@ -21,11 +21,20 @@ beforeAll(async () => {
   initialRuns = await assertConsistentLibrary(initialPhone);
 });
 
-async function restartAndSaveDrafts(phone) {
+/** Asserts that no saved run is also offered as a Draft. */
+async function restartAndCheckDrafts(phone) {
   const restartedPhone = await restartPhone(phone);
+  const runIds = getLibrary(restartedPhone).runs.map(({ id }) => id);
+  const { drafts } = restartedPhone.runtime.recoveryStore.getState();
+  expect(drafts.filter(({ runId }) => runIds.includes(runId))).toEqual([]);
+  return restartedPhone;
+}
+
+async function restartAndSaveDrafts(phone) {
+  // The second launch finds only what the cleanup of the first has left in storage.
+  const restartedPhone = await restartAndCheckDrafts(await restartAndCheckDrafts(phone));
   const { drafts, finishDraft } = restartedPhone.runtime.recoveryStore.getState();
   for (const draft of drafts) {
-    expect(getLibrary(restartedPhone).runs.map(({ id }) => id)).not.toContain(draft.runId);
     await finishDraft(draft);
     await restartedPhone.saveRun('New');
   }
