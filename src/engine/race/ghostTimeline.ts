@@ -62,7 +62,7 @@ export function createGhostTimeline(
 
   const { timer } = tracker.attempt;
   const raceClockErrorMs = Math.abs(raceMs - (tracker.getResult().raceMs ?? Infinity));
-  const isRaceClock = raceClockErrorMs < Math.abs(raceMs - samples[samples.length - 1].movingMs);
+  const isRaceClock = raceClockErrorMs <= Math.abs(raceMs - samples[samples.length - 1].movingMs);
   const timeline: GhostTimeline = { progressM: [0], timeMs: [0] };
   for (const { progressM, movingMs, chargedM } of records) {
     const timeMs = isRaceClock
