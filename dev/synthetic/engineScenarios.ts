@@ -150,7 +150,7 @@ function createRaceScenarios(): Record<string, EngineScenario> {
     ),
     'race-restart': createRace(
       LINE,
-      new RunScript().moveTo(60, 0).moveTo(0, 0).standStill(15).followPath(LINE, 3),
+      new RunScript().moveTo(60, 0).moveTo(20, 0).standStill(15).moveTo(300, 0, 3),
       {},
       false,
     ),

@@ -7,8 +7,10 @@ import { hasMoved, type RacePosition } from './raceStep';
 import type { RouteGeometry } from './routeGeometry';
 import { START_ZONE_M, StartDetector, type RaceStart } from './StartDetector';
 
-/** Stopping at, or coming back to, an offset this close to the start restarts the race. */
-const RESTART_ZONE_M = 10;
+/** Coming back to an offset this close to the start restarts the race. */
+const RETURN_ZONE_M = 10;
+/** So does a stop this close, which allows for the GPS errors of both the route and the race. */
+const WAIT_ZONE_M = 30;
 
 export interface AttemptResult {
   /** Null unless the attempt is complete. */
@@ -57,8 +59,9 @@ export class RaceTracker {
 
     const { offsetM, isOffCourse } = matcher;
     if (offsetM > START_ZONE_M || isOffCourse || this.attempt.phase !== 'racing') return;
+    const restartZoneM = isStationary ? WAIT_ZONE_M : RETURN_ZONE_M;
     const isWaiting =
-      matcher.progressM === previousProgressM && offsetM <= this.minStartOffsetM + RESTART_ZONE_M;
+      matcher.progressM === previousProgressM && offsetM <= this.minStartOffsetM + restartZoneM;
     // The end of a standstill is detected late. As a late start, those metres are charged.
     const isStandingStart =
       wasStationary && !isStationary && previousProgressM === timer.start.offsetM;

@@ -49,6 +49,11 @@ describe('start', () => {
     );
   });
 
+  test('excludes a wait that GPS error places 20 m beyond the line', () => {
+    const script = new RunScript(-40, 0).moveTo(20, 0, 2).standStill(120).moveTo(1000, 0);
+    expectWithin(replayRace(LINE, script, { autoPause: false }).run.raceMs, RACE_MS, 200);
+  });
+
   test('from an auto-pause does not gain the 3 s before auto-resume', () => {
     expectWithin(
       replayRace(LINE, new RunScript().standStill(30).followPath(LINE)).run.raceMs,
