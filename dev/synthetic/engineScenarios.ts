@@ -177,6 +177,11 @@ function createRaceScenarios(): Record<string, EngineScenario> {
     'race-early-turnaround': createRace(OUT_AND_BACK, new RunScript().moveTo(205, 0).moveTo(0, 4), {
       intervalMs: 3000,
     }),
+    'race-gap-over-turnaround': createRace(
+      OUT_AND_BACK,
+      followCourse(OUT_AND_BACK),
+      dropFixes(40, 85),
+    ),
     'race-manual-pause': createRace(LINE, createPausedLine(20, 2)),
     'race-slow-climb-in-auto-pause': createRace(
       LINE,

@@ -17,7 +17,7 @@ export class RaceTimer {
   private timedM = 0;
   private autoPausedM = 0;
   private hasManualPause = false;
-  /** The furthest offset that the distance covered accounts for. */
+  /** The furthest offset that the steps before those account for. */
   private accountedM = 0;
 
   constructor(readonly start: RaceStart) {
@@ -29,18 +29,20 @@ export class RaceTimer {
     this.timedM += step.timedM;
     this.autoPausedM += step.autoPausedM;
     this.hasManualPause ||= step.hasManualPause;
-    this.accountedM = Math.max(this.accountedM, this.progressM + this.timedM + this.autoPausedM);
   }
 
   recordProgress(progressM: number, movingMs: number): void {
     const untimedM = Math.max(0, progressM - this.progressM - this.timedM);
     const autoPausedM = Math.min(untimedM, this.autoPausedM);
+    const coveredM = this.timedM + this.autoPausedM;
+    const jumpM = progressM - Math.max(this.accountedM, this.progressM) - coveredM;
     let skippedM = 0;
     if (this.hasManualPause) skippedM = untimedM - autoPausedM;
-    else if (progressM - this.accountedM > MAX_FREE_JUMP_M) skippedM = progressM - this.accountedM;
+    else if (jumpM > MAX_FREE_JUMP_M) skippedM = jumpM;
     this.skippedM += skippedM;
     this.chargedM += skippedM + autoPausedM;
 
+    this.accountedM = Math.max(this.accountedM, this.progressM + coveredM);
     this.progressM = progressM;
     this.progressMovingMs = movingMs;
     this.timedM = 0;

@@ -96,6 +96,13 @@ describe('distance that was not run is charged at the average pace', () => {
   });
 });
 
+test('a turnaround in a signal gap that ends near its beginning is not charged', () => {
+  const course = createOutAndBack(1000, 4);
+  const overrideFix = (elapsedS) => (elapsedS > 170 && elapsedS < 330 ? null : {});
+  const { run } = replayRace(course, new RunScript().followPath(course), { overrideFix });
+  expect(run.raceMs).toBe(501_000);
+});
+
 test('an ordinary auto-pause costs its 5 s of detection, less the 3 s before auto-resume', () => {
   const script = new RunScript().moveTo(400, 0).standStill(60).moveTo(1000, 0);
   expectWithin(replayRace(LINE, script).run.raceMs, RACE_MS + 2000, 20);
