@@ -187,6 +187,10 @@ function createRaceScenarios(): Record<string, EngineScenario> {
       LINE,
       new RunScript().moveTo(100, 0).standStill(10).moveTo(160, 0, 0.8).moveTo(300, 0),
     ),
+    'race-finish-in-auto-pause': createRace(
+      LINE,
+      new RunScript().moveTo(180, 0).standStill(10).moveTo(300, 0, 0.8),
+    ),
     'race-gap-during-auto-pause': createRace(
       LINE,
       new RunScript().moveTo(100, 0).standStill(10).moveTo(300, 0),

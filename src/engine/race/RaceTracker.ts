@@ -1,5 +1,6 @@
 import type { IncompleteReason } from '../../types/race';
 import type { Sample } from '../../types/run';
+import { computePlanarDistanceM } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
 import { Attempt } from './Attempt';
 import { Course } from './Course';
@@ -11,6 +12,8 @@ import { START_ZONE_M, StartDetector, type RaceStart } from './StartDetector';
 const RETURN_ZONE_M = 10;
 /** So does a stop this close, which allows for the GPS errors of both the route and the race. */
 const WAIT_ZONE_M = 30;
+/** GPS drift stays within this distance of a stop. */
+const STANDSTILL_RADIUS_M = 50;
 
 export interface AttemptResult {
   /** Null unless the attempt is complete. */
@@ -43,9 +46,15 @@ export class RaceTracker {
   addSample(sample: Sample): void {
     if (this.attempt?.isFinal) return;
     const { position: previous, isStationary: wasStationary } = this;
-    const isStationary = previous !== null && !hasMoved(previous.sample, sample);
-    const point = isStationary ? previous.point : this.course.projection.toPlanar(sample);
-    this.position = { sample, point };
+    const samplePoint = this.course.projection.toPlanar(sample);
+    const isStationary =
+      previous !== null &&
+      !hasMoved(previous.sample, sample) &&
+      computePlanarDistanceM(previous.point, samplePoint) <= this.getStandstillRadiusM();
+    this.position = isStationary
+      ? { sample, point: previous.point, pointMovingMs: previous.pointMovingMs }
+      : { sample, point: samplePoint, pointMovingMs: sample.movingMs };
+    const { point } = this.position;
     this.isStationary = isStationary;
     this.movingMs = sample.movingMs;
 
@@ -80,6 +89,11 @@ export class RaceTracker {
     }
     const incompleteReason = attempt.phase === 'racing' ? 'notFinished' : 'skipped';
     return { raceMs: null, courseProgress, incompleteReason };
+  }
+
+  /** It shrinks towards the end, so that a walk too slow to end a standstill can finish. */
+  private getStandstillRadiusM(): number {
+    return Math.min(STANDSTILL_RADIUS_M, (this.course.lengthM - this.progressM) / 2);
   }
 
   private detectAttempt(point: PlanarPoint): Attempt | null {

@@ -11,6 +11,8 @@ const SPARSE_INTERVAL_MS = 4000;
 export interface RacePosition {
   sample: Sample;
   point: PlanarPoint;
+  /** The moving time at which the runner reached `point`. */
+  pointMovingMs: number;
 }
 
 /** The movement between two consecutive samples. */
@@ -34,7 +36,7 @@ export function hasMoved(from: Sample, to: Sample): boolean {
 }
 
 export function createRaceStep(
-  { sample: previous, point: from }: RacePosition,
+  { sample: previous, point: from, pointMovingMs }: RacePosition,
   { sample, point: to }: RacePosition,
 ): RaceStep {
   const straightM = computePlanarDistanceM(from, to);
@@ -62,7 +64,8 @@ export function createRaceStep(
   } else if (movingMs === 0) {
     // The timer ran until the stop was detected, and that time covers the first metres after it.
     const detectionMs = isSignalGap ? STOP_WINDOW_MS : Math.max(STOP_WINDOW_MS, intervalMs);
-    step.timedM = Math.min(straightM, detectionMs * averageSpeedMPerMs);
+    const isFromStop = pointMovingMs < sample.movingMs;
+    step.timedM = isFromStop ? Math.min(straightM, detectionMs * averageSpeedMPerMs) : 0;
     step.autoPausedM = straightM - step.timedM;
   } else if (movingMs >= SPARSE_INTERVAL_MS) {
     step.movedM = Math.max(straightM, atAveragePaceM);

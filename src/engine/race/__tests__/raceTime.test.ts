@@ -122,6 +122,11 @@ describe('completion', () => {
     expect([ticks[1237].phase, ticks[1238].phase]).toEqual(['racing', 'complete']);
   });
 
+  test('is reached by a walk too slow to end an auto-pause', () => {
+    const script = new RunScript().moveTo(880, 0).standStill(10).moveTo(1000, 0, 0.8);
+    expectWithin(replayRace(LINE, script).run.raceMs, RACE_MS, 500);
+  });
+
   test('fails when more than 10% of the route was skipped', () => {
     const script = new RunScript()
       .moveTo(400, 0)
