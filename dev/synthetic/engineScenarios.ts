@@ -96,6 +96,10 @@ function createRecordingScenarios(): Record<string, EngineScenario> {
       intervalMs: 1000,
       overrideFix: (elapsedS) => FIX_FAULTS[elapsedS] ?? {},
     }),
+    'cached-first-fixes': createScenario(new RunScript().moveTo(60, 0), {
+      intervalMs: 1000,
+      overrideFix: (elapsedS) => (elapsedS < 6 ? { lat: DEFAULT_ORIGIN.lat + 0.01 } : {}),
+    }),
     'auto-pause': createScenario(stop, { intervalMs: 1000 }),
     'auto-pause-off': createScenario(stop, { intervalMs: 1000 }, { autoPause: false }),
     'manual-pause': paused,

@@ -14,8 +14,8 @@ import { computePaceSPerKm, PaceWindow } from './stats/pace';
 
 /** This many outliers that agree with each other overrule an unconfirmed position. */
 const RELOCATION_FIX_COUNT = 3;
-/** Up to this many first samples can be a cached position. */
-const MAX_CACHED_SAMPLE_COUNT = 5;
+/** Up to this many first samples can be a cached position. As many outliers replace them. */
+const MAX_CACHED_SAMPLE_COUNT = 15;
 
 function createTracker(plan: RunPlan): RaceTracker | null {
   return plan.race === null ? null : new RaceTracker(plan.race.route);
@@ -130,6 +130,7 @@ export class RunEngine {
     const outliers = extendSequence(this.outliers, fix);
     this.outliers = outliers;
     if (outliers.length < RELOCATION_FIX_COUNT) return;
+    if (hasOpenSegment && outliers.length < this.samples.length) return;
     if (hasOpenSegment) this.discardSamples();
     for (const outlier of outliers) this.acceptFix(outlier, sensors);
   }

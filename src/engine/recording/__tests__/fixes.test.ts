@@ -43,6 +43,16 @@ describe('fix acceptance', () => {
     expectWithin(run.distanceM, 996, 0.1);
   });
 
+  test('replaces eight first fixes at a cached position', () => {
+    const overrideFix = (elapsedS) => (elapsedS < 8 ? FAR_AWAY : {});
+    expectWithin(replayScript(createKilometre(), { overrideFix }).run.distanceM, 968, 0.1);
+  });
+
+  test('recovers from a burst of outliers after the first few fixes', () => {
+    const overrideFix = (elapsedS) => (elapsedS >= 4 && elapsedS < 10 ? FAR_AWAY : {});
+    expectWithin(replayScript(createKilometre(), { overrideFix }).run.distanceM, 960, 0.1);
+  });
+
   test('keeps the first fix when only the second is an outlier', () => {
     expectWithin(recordWithFix(1, FAR_AWAY).run.distanceM, 1000, 0.1);
   });
