@@ -119,6 +119,13 @@ function createRecordingScenarios(): Record<string, EngineScenario> {
     'signal-lost': createScenario(new RunScript().followPath(LOOP), {
       overrideFix: (elapsedS) => (elapsedS > 10 && elapsedS < 40 ? { accuracyM: 65 } : {}),
     }),
+    'sprint-through-gap': createScenario(new RunScript().moveTo(320, 0, 8), dropFixes(10, 30)),
+    'wrong-fix-after-gap': createScenario(new RunScript().moveTo(160, 0), {
+      overrideFix: (elapsedS) => {
+        if (elapsedS === 30) return { lat: DEFAULT_ORIGIN.lat + 0.0015 };
+        return elapsedS > 10 && elapsedS < 30 ? null : {};
+      },
+    }),
     'elevation-and-sensors': createScenario(new RunScript().followPath(createLoop(400, 200)), {
       intervalMs: 12_000,
       overrideFix: (elapsedS) => ({

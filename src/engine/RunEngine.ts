@@ -4,7 +4,12 @@ import type { Run, Sample, SampleSource, SensorReadings } from '../types/run';
 import { createRun } from './createRun';
 import { computeRaceMetrics } from './race/raceMetrics';
 import { RaceTracker } from './race/RaceTracker';
-import { extendSequence, isFixInRange, isPlausibleStep } from './recording/fixValidation';
+import {
+  extendSequence,
+  isFixInRange,
+  isPlausibleStep,
+  needsConfirmation,
+} from './recording/fixValidation';
 import { classifyAccuracy, SIGNAL_GAP_MS } from './recording/gpsState';
 import { LiveTrail } from './recording/LiveTrail';
 import { Recording } from './recording/Recording';
@@ -32,6 +37,8 @@ export class RunEngine {
   /** The last accepted fix. During a manual pause it is not a sample. */
   private lastFix: GeoPoint | null = null;
   private outliers: GeoPoint[] = [];
+  /** It is accepted only if the next fix agrees with it. */
+  private unconfirmedFix: GeoPoint | null = null;
   private signalState: Exclude<GpsState, 'lost'> = 'searching';
 
   constructor(readonly plan: RunPlan) {
@@ -59,9 +66,18 @@ export class RunEngine {
     this.signalState = classifyAccuracy(fix.accuracyM);
     if (this.signalState === 'weak') return;
     for (const newFix of this.clock.convertFix(roundFix(fix), this.samples)) {
-      if (this.lastFix === null || isPlausibleStep(this.lastFix, newFix))
+      const { unconfirmedFix } = this;
+      this.unconfirmedFix = null;
+      if (unconfirmedFix !== null && isPlausibleStep(unconfirmedFix, newFix)) {
+        this.acceptFix(unconfirmedFix, sensors);
         this.acceptFix(newFix, sensors);
-      else this.addOutlier(newFix, sensors);
+      } else if (this.lastFix !== null && !isPlausibleStep(this.lastFix, newFix)) {
+        this.addOutlier(newFix, sensors);
+      } else if (this.lastFix !== null && needsConfirmation(this.lastFix, newFix)) {
+        this.unconfirmedFix = newFix;
+      } else {
+        this.acceptFix(newFix, sensors);
+      }
     }
   }
 

@@ -1,7 +1,10 @@
 import type { GeoPoint } from '../../types/geo';
 import { computeDistanceM } from '../geo/distance';
+import { SIGNAL_GAP_MS } from './gpsState';
 
 export const MAX_SPEED_MPS = 12;
+/** Few runners keep up this speed for the length of a signal gap. */
+const MAX_UNCONFIRMED_SPEED_MPS = 6;
 /** The start of the year 9000. Later times do not fit an ISO date with a four-digit year. */
 const MAX_TIME_MS = Date.UTC(9000, 0);
 
@@ -22,6 +25,11 @@ export function computeSpeedMps(from: GeoPoint, to: GeoPoint): number {
 /** Whether `to` is later than `from` and a runner could have reached it. */
 export function isPlausibleStep(from: GeoPoint, to: GeoPoint): boolean {
   return to.t > from.t && computeSpeedMps(from, to) <= MAX_SPEED_MPS;
+}
+
+/** After a signal gap, MAX_SPEED_MPS alone would accept a position that is far off. */
+export function needsConfirmation(from: GeoPoint, to: GeoPoint): boolean {
+  return to.t - from.t >= SIGNAL_GAP_MS && computeSpeedMps(from, to) > MAX_UNCONFIRMED_SPEED_MPS;
 }
 
 /** Appends `fix` to a sequence of mutually consistent fixes, or starts a new sequence with it. */

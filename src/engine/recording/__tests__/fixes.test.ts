@@ -62,6 +62,20 @@ describe('fix acceptance', () => {
     expectWithin(replayScript(createKilometre(), { overrideFix }).run.distanceM, 1000, 0.1);
   });
 
+  test('rejects a single wrong position after a signal gap', () => {
+    const overrideFix = (elapsedS) => {
+      if (elapsedS === 160) return { lat: DEFAULT_ORIGIN.lat + 0.004 };
+      return elapsedS > 100 && elapsedS < 160 ? null : {};
+    };
+    expectWithin(replayScript(createKilometre(), { overrideFix }).run.distanceM, 1000, 0.1);
+  });
+
+  test('keeps every fix of a sprint through a signal gap', () => {
+    const overrideFix = (elapsedS) => (elapsedS > 10 && elapsedS <= 30 ? null : {});
+    const { run } = replayScript(new RunScript().moveTo(400, 0, 8), { overrideFix });
+    expect(run.samples).toHaveLength(31);
+  });
+
   test('rounds a sample to the stored precision, without negative zero', () => {
     const overrides = {
       t: DEFAULT_START_MS + 1000.4,
