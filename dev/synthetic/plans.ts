@@ -1,5 +1,6 @@
 import { createGhostTimeline } from '../../src/engine/race/ghostTimeline';
 import { createRouteGeometry } from '../../src/engine/race/routeGeometry';
+import { computeSourceRaceMs } from '../../src/engine/race/sourceRaceTime';
 import { applyEvent, type RunEvent } from '../../src/engine/replayEvents';
 import { RunEngine } from '../../src/engine/RunEngine';
 import type { RunCheckpoint, RunPlan } from '../../src/types/liveRun';
@@ -37,7 +38,7 @@ export function recordRun(plan: RunPlan, events: readonly RunEvent[]): Run {
 
 /** Makes a route from sourceRun, with that run as its best and its ghost. */
 export function createRacePlan(sourceRun: Run): RacePlan {
-  const { id, samples, movingMs, endedAt } = sourceRun;
+  const { id, samples, endedAt } = sourceRun;
   const geometry = createRouteGeometry(samples);
   if (geometry === null) {
     throw new RangeError(
@@ -52,12 +53,9 @@ export function createRacePlan(sourceRun: Run): RacePlan {
     sourceRunId: id,
     updatedAt: endedAt,
   };
-  const timeline = createGhostTimeline(route, samples, movingMs);
-  return {
-    route,
-    ghost: { kind: 'best', runId: id, raceMs: movingMs, timeline },
-    bestMs: movingMs,
-  };
+  const raceMs = computeSourceRaceMs(sourceRun);
+  const timeline = createGhostTimeline(route, samples, raceMs);
+  return { route, ghost: { kind: 'best', runId: id, raceMs, timeline }, bestMs: raceMs };
 }
 
 /** A race on `course` against a ghost at an even 5:00 per kilometre. */

@@ -1,5 +1,6 @@
 import type { GhostChoice, GhostReference } from '../../types/race';
-import type { RunSummary } from '../../types/run';
+import type { Run, RunSummary } from '../../types/run';
+import { computeSourceRaceMs } from '../race/sourceRaceTime';
 
 interface CompleteAttempt extends RunSummary {
   raceMs: number;
@@ -34,6 +35,6 @@ export function selectGhost(
 }
 
 /** Returns the fields that make a route's source run its first attempt. */
-export function createSourceAttempt(run: RunSummary, routeId: string): Partial<RunSummary> {
-  return { routeId, raceMs: run.movingMs, courseProgress: 1 };
+export function createSourceAttempt(run: Run, routeId: string): Partial<RunSummary> {
+  return { routeId, raceMs: computeSourceRaceMs(run), courseProgress: 1 };
 }

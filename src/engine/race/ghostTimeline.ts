@@ -14,6 +14,7 @@ interface ProgressRecord {
   progressM: number;
   movingMs: number;
   chargedM: number;
+  skippedM: number;
 }
 
 /** Feeds the samples to the tracker and returns the progress since the last restart. */
@@ -24,11 +25,11 @@ function trackProgress(tracker: RaceTracker, samples: readonly Sample[]): Progre
     tracker.addSample(sample);
     const { attempt } = tracker;
     if (attempt === null) continue;
-    const { start, progressM, chargedM } = attempt.timer;
+    const { start, progressM, chargedM, skippedM } = attempt.timer;
     if (attempt !== previousAttempt) {
-      records = [{ progressM: start.offsetM, movingMs: start.movingMs, chargedM: 0 }];
+      records = [{ progressM: start.offsetM, movingMs: start.movingMs, chargedM: 0, skippedM: 0 }];
     }
-    records.push({ progressM, movingMs: sample.movingMs, chargedM });
+    records.push({ progressM, movingMs: sample.movingMs, chargedM, skippedM });
     if (attempt.isFinal) break;
   }
   return records;
@@ -48,8 +49,8 @@ function simplifyTimeline(
 }
 
 /**
- * The timeline is on the clock that produced raceMs: the race's for an attempt, and the whole
- * moving time for the run that the route was made from.
+ * The timeline is on the clock that produced raceMs: the race's for an attempt, and that of
+ * computeSourceRaceMs for the run that the route was made from.
  */
 export function createGhostTimeline(
   route: RouteGeometry,
@@ -62,12 +63,15 @@ export function createGhostTimeline(
 
   const { timer } = tracker.attempt;
   const raceClockErrorMs = Math.abs(raceMs - (tracker.getResult().raceMs ?? Infinity));
-  const isRaceClock = raceClockErrorMs <= Math.abs(raceMs - samples[samples.length - 1].movingMs);
+  const paceMsPerM = timer.getPaceMsPerM();
+  const sourceRaceMs =
+    samples[samples.length - 1].movingMs + (timer.chargedM - timer.skippedM) * paceMsPerM;
+  const isRaceClock = raceClockErrorMs <= Math.abs(raceMs - sourceRaceMs);
   const timeline: GhostTimeline = { progressM: [0], timeMs: [0] };
-  for (const { progressM, movingMs, chargedM } of records) {
+  for (const { progressM, movingMs, chargedM, skippedM } of records) {
     const timeMs = isRaceClock
-      ? timer.getRaceMs(movingMs, chargedM, timer.getPaceMsPerM())
-      : Math.round(movingMs);
+      ? timer.getRaceMs(movingMs, chargedM, paceMsPerM)
+      : Math.round(movingMs + (chargedM - skippedM) * paceMsPerM);
     timeline.progressM.push(Math.min(route.lengthM, roundToScale(progressM, PROGRESS_STEPS_PER_M)));
     timeline.timeMs.push(clamp(timeMs, 0, raceMs));
   }

@@ -1,7 +1,7 @@
 import { createLine, createLoop, createOutAndBack } from '../../../../dev/synthetic/courses';
-import { createCourseRacePlan } from '../../../../dev/synthetic/plans';
+import { createCourseRacePlan, createRacePlan } from '../../../../dev/synthetic/plans';
 import { RunScript } from '../../../../dev/synthetic/RunScript';
-import { expectWithin, replayRace } from '../../__tests__/engineTestKit';
+import { expectWithin, replayRace, replayScript } from '../../__tests__/engineTestKit';
 import { createEvenPaceTimeline } from '../ghostTimeline';
 import { determineRaceResult } from '../raceResult';
 
@@ -184,6 +184,18 @@ describe('result', () => {
       raceMs: 300_000,
       result: 'slower',
     });
+  });
+
+  test('of a repeat of a build run with a slow climb in an auto-pause has no gap', () => {
+    const script = new RunScript()
+      .moveTo(400, 0)
+      .standStill(10)
+      .moveTo(700, 0, 0.8)
+      .moveTo(1000, 0);
+    const race = createRacePlan(replayScript(script).run);
+    const gapsMs = replayRace(LINE, script, { race }).ticks.map((tick) => tick.gapMs);
+    expectWithin(gapsMs.at(-40), 0, 500);
+    expectWithin(gapsMs.at(-1), 0, 500);
   });
 
   test('is judged against the best, whichever ghost is raced', () => {
