@@ -30,6 +30,7 @@ export class Course {
   readonly projection: Projection;
   readonly endPoint: PlanarPoint;
   private readonly path: PlanarPoint[];
+  private readonly directions: PlanarPoint[];
   private readonly offsetsM: number[];
   private readonly tree: SegmentTree;
 
@@ -38,6 +39,7 @@ export class Course {
     this.projection = createProjection(points[0]);
     this.path = points.map((point) => this.projection.toPlanar(point));
     this.endPoint = this.path[points.length - 1];
+    this.directions = this.path.slice(1).map((to, index) => computeDirection(this.path[index], to));
     // The stored lengthM is rounded. Scaling makes the last offset equal to it.
     const distancesM = computeCumulativeDistancesM(points);
     const totalM = distancesM[points.length - 1];
@@ -93,14 +95,15 @@ export class Course {
       computeLineFraction(point, from, this.path[index - 1]) > 0;
     if (isNextCloser || isPreviousCloser) return null;
 
-    const fraction = clamp(lineFraction, this.getSegmentFraction(index, fromM), 1);
+    const minFraction = this.offsetsM[index] < fromM ? this.getSegmentFraction(index, fromM) : 0;
+    const fraction = clamp(lineFraction, minFraction, 1);
     const offsetM = interpolateLinear(this.offsetsM[index], this.offsetsM[index + 1], fraction);
     const lateralM = computePlanarDistanceM(point, interpolatePoint(from, to, fraction));
     if (offsetM > toM || lateralM > MAX_LATERAL_M) return null;
     return {
       offsetM: Math.min(offsetM, this.lengthM),
       lateralM,
-      direction: computeDirection(from, to),
+      direction: this.directions[index],
     };
   }
 }
