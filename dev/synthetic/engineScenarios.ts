@@ -90,6 +90,7 @@ function createRecordingScenarios(): Record<string, EngineScenario> {
     .moveTo(42, 0);
   const paused = createScenario(createPausedLine(50, 2), {});
   const { events } = paused;
+  const pauseIndex = events.findIndex((event) => 'command' in event);
   return {
     'no-fixes': createScenario(new RunScript().standStill(20), { overrideFix: () => null }),
     'rejected-fixes': createScenario(new RunScript().moveTo(72, 0), {
@@ -141,6 +142,15 @@ function createRecordingScenarios(): Record<string, EngineScenario> {
     'clock-set-back': {
       ...paused,
       events: [...events.slice(0, 4), ...shiftEvents(events.slice(4), -HOUR_MS)],
+    },
+    'backlog-after-pause': {
+      ...paused,
+      events: [
+        events[0],
+        events[pauseIndex],
+        ...events.slice(1, pauseIndex),
+        ...events.slice(pauseIndex + 1),
+      ],
     },
     'redelivered-batch': { ...paused, events: [...events.slice(0, -2), ...events.slice(-10)] },
   };

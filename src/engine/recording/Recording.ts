@@ -9,6 +9,17 @@ import { StandstillDetector } from './StandstillDetector';
 /** With auto-pause off, movement too slow to end a standstill counts in steps of this length. */
 const SLOW_STEP_M = 15;
 
+/** A command, with the state before it. */
+interface AppliedCommand {
+  command: RunCommand;
+  timeMs: number;
+  status: RunStatus;
+  statusSinceMs: number;
+  settledMovingMs: number;
+  segmentIndex: number;
+  detector: StandstillDetector;
+}
+
 /** Turns accepted fixes and commands, both in run time, into the status, moving time and samples. */
 export class Recording {
   readonly samples: Sample[] = [];
@@ -18,6 +29,7 @@ export class Recording {
   private segmentIndex = 0;
   private odometer = new Odometer(null);
   private detector = new StandstillDetector();
+  private commandsSinceFix: AppliedCommand[] = [];
 
   constructor(
     private statusSinceMs: number,
@@ -28,7 +40,7 @@ export class Recording {
   restoreSamples(samples: readonly Sample[], movingMs: number, timeMs: number): void {
     for (const sample of samples) this.samples.push(sample);
     const lastSample = this.getLastSample();
-    this.applyCommand('pause', timeMs);
+    this.executeCommand('pause', timeMs);
     this.settledMovingMs = Math.max(movingMs, lastSample?.movingMs ?? 0);
     this.odometer = new Odometer(lastSample);
   }
@@ -54,6 +66,36 @@ export class Recording {
 
   /** Returns whether the command applies in the current status. */
   applyCommand(command: RunCommand, timeMs: number): boolean {
+    const { status, statusSinceMs, settledMovingMs, segmentIndex, detector } = this;
+    if (!this.executeCommand(command, timeMs)) return false;
+    const state = { status, statusSinceMs, settledMovingMs, segmentIndex, detector };
+    this.commandsSinceFix.push({ command, timeMs, ...state });
+    return true;
+  }
+
+  /**
+   * Returns the new sample, or null for a fix that was taken during a manual pause. Fixes can be
+   * delivered late, so any later commands are undone for the fix and then applied again.
+   */
+  addFix(fix: GeoPoint, sensors: SensorReadings): Sample | null {
+    if (this.commandsSinceFix.length === 0) return this.recordFix(fix, sensors);
+    const laterCommands = this.commandsSinceFix.filter(({ timeMs }) => timeMs > fix.t);
+    this.commandsSinceFix = [];
+    if (laterCommands.length > 0) this.restoreStateBefore(laterCommands[0]);
+    const sample = this.recordFix(fix, sensors);
+    for (const { command, timeMs } of laterCommands) this.applyCommand(command, timeMs);
+    return sample;
+  }
+
+  private restoreStateBefore(command: AppliedCommand): void {
+    this.status = command.status;
+    this.statusSinceMs = command.statusSinceMs;
+    this.settledMovingMs = command.settledMovingMs;
+    this.segmentIndex = command.segmentIndex;
+    this.detector = command.detector;
+  }
+
+  private executeCommand(command: RunCommand, timeMs: number): boolean {
     if (this.status === 'finishing') return false;
     switch (command) {
       case 'pause':
@@ -72,9 +114,8 @@ export class Recording {
     }
   }
 
-  /** Returns the new sample, or null for a fix that was taken during a manual pause. */
-  addFix(fix: GeoPoint, sensors: SensorReadings): Sample | null {
-    if (this.status === 'paused' || fix.t < this.statusSinceMs) {
+  private recordFix(fix: GeoPoint, sensors: SensorReadings): Sample | null {
+    if (this.status === 'paused') {
       // Long steps keep the jitter of a long pause from adding up to a lap.
       this.odometer.addPausedStep(fix, MAX_ACCURACY_M);
       return null;

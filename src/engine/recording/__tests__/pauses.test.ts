@@ -94,6 +94,20 @@ describe('manual pause', () => {
     expect(ticks.at(-2)).toMatchObject({ status: 'paused', movingMs: 105_000 });
   });
 
+  test.each([
+    ['PAUSE', ['pause']],
+    ['PAUSE and RESUME', ['pause', 'resume']],
+  ])('keeps the earlier fixes that are delivered after %s', (_, commands) => {
+    const script = runAndStop(20).sendCommand('pause').standStill(10).sendCommand('resume');
+    const overrideFix = (elapsedS) => (elapsedS === 120 || elapsedS === 130 ? null : {});
+    const events = generateEvents(script.moveTo(800, 0), { overrideFix });
+    const isEarly = (event, index) => index < 30 || commands.includes(event.command);
+    const lateEvents = events.filter((event, index) => !isEarly(event, index));
+    expect(replayEvents([...events.filter(isEarly), ...lateEvents]).run).toEqual(
+      replayEvents(events).run,
+    );
+  });
+
   test('excludes its fixes when they are delivered after RESUME', () => {
     const events = generateEvents(crossWhilePaused(100, 2));
     const resumeIndex = events.findIndex((event) => event.command === 'resume');
