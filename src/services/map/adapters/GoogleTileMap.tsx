@@ -59,10 +59,11 @@ export default function GoogleTileMap({
         onMapLoaded={handleMapLoaded}
       >
         <GooglePolylines trail={course} strokes={COURSE_STROKES} />
-        <GooglePolylines trail={trail} strokes={TRAIL_STROKES} />
         {markers.map((marker, index) => (
           <GoogleMarker key={marker.id} marker={marker} zIndex={FIRST_MARKER_Z_INDEX + index} />
         ))}
+        {/* Last, because Android overwrites a child when a new segment is inserted before it. */}
+        <GooglePolylines trail={trail} strokes={TRAIL_STROKES} />
       </MapView>
     </View>
   );
