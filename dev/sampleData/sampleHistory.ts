@@ -70,7 +70,7 @@ async function storeWorkouts(runtime: Runtime, workouts: readonly Workout[]): Pr
     const run = recordWorkout(workout, { runId, mode: 'build' });
     const route = await library.createRoute({ name, points: run.samples, sourceRunId: runId });
     if (!route) throw new RangeError(`The path of route "${name}" is too short`);
-    return { ...run, ...createSourceAttempt(run, route.id) };
+    return { ...run, ...createSourceAttempt(run, route) };
   }
 
   async function createRun(workout: Workout): Promise<Run> {

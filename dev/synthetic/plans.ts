@@ -53,7 +53,7 @@ export function createRacePlan(sourceRun: Run): RacePlan {
     sourceRunId: id,
     updatedAt: endedAt,
   };
-  const raceMs = computeSourceRaceMs(sourceRun);
+  const raceMs = computeSourceRaceMs(sourceRun, route);
   const timeline = createGhostTimeline(route, samples, raceMs);
   return { route, ghost: { kind: 'best', runId: id, raceMs, timeline }, bestMs: raceMs };
 }

@@ -41,7 +41,7 @@ export function createFinishStore(dependencies: FinishDependencies): FinishStore
   /** Returns the build run as the first attempt of its new route, or as a free run if too short. */
   async function createRoute(run: Run, name: string): Promise<Run> {
     const route = await library.createRoute({ name, points: run.samples, sourceRunId: run.id });
-    if (route) return { ...run, ...createSourceAttempt(run, route.id) };
+    if (route) return { ...run, ...createSourceAttempt(run, route) };
     toastStore.getState().showToast(t('app.routeTooShort'));
     return { ...run, mode: 'free' };
   }

@@ -21,7 +21,6 @@ beforeEach(async () => {
 
 test.each([
   ['NEW BEST', '0:31 FASTER THAN 26:19', NEW_BEST],
-  ['NEW BEST', 'UNDER A SECOND FASTER THAN 25:48', { ...NEW_BEST, previousBestMs: 1_548_300 }],
   ['NEW BEST', 'YOUR FIRST TIME ON THIS ROUTE', { ...NEW_BEST, previousBestMs: null }],
   [
     'NEW BEST',

@@ -8,11 +8,6 @@ interface RaceResultText {
   explanation: string;
 }
 
-/** A gap that is displayed as 0:00. */
-function isTie(gapMs: number): boolean {
-  return formatDuration(gapMs) === formatDuration(0);
-}
-
 /** Describes a race against the best that its route had at the time. */
 export function describeRaceResult(run: RunSummary): RaceResultText {
   const { raceMs, previousBestMs, incompleteReason } = run;
@@ -33,10 +28,10 @@ export function describeRaceResult(run: RunSummary): RaceResultText {
   if (run.result === 'newBest') {
     return {
       headline: t('history.result.newBest'),
-      explanation: t(`history.result.${isTie(gapMs) ? 'barelyFaster' : 'faster'}`, values),
+      explanation: t('history.result.faster', values),
     };
   }
-  return isTie(gapMs)
+  return gapMs === 0
     ? { headline: t('history.result.tie'), explanation: t('history.result.olderBestStays', values) }
     : { headline: t('history.result.finished'), explanation: t('history.result.slower', values) };
 }
@@ -51,6 +46,6 @@ export function describeGhostResult({ raceMs, ghostKind, ghostMs }: RunSummary):
     ghost: t(`run.ghosts.${ghostKind}`),
     time: formatDuration(ghostMs),
   };
-  if (isTie(gapMs)) return t('history.result.tiedWithGhost', values);
+  if (gapMs === 0) return t('history.result.tiedWithGhost', values);
   return t(gapMs > 0 ? 'history.result.aheadOfGhost' : 'history.result.behindGhost', values);
 }

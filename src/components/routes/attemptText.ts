@@ -1,4 +1,3 @@
-import { roundToSecond } from '../../engine/recording/rounding';
 import { t } from '../../i18n';
 import type { Route } from '../../types/route';
 import type { RunSummary } from '../../types/run';
@@ -19,8 +18,7 @@ export function describeAttempt(run: RunSummary, route: Route): AttemptText {
   }
   const time = formatDuration(run.raceMs);
   if (run.id === route.bestRunId) return { time, comparison: t('routes.attempts.best') };
-  // The gap is listed beside both times, so it must equal their displayed difference.
-  const gapMs = roundToSecond(route.bestMs) - roundToSecond(run.raceMs);
+  const gapMs = route.bestMs - run.raceMs;
   if (gapMs === 0) return { time, comparison: t('routes.attempts.tied') };
   return { time, comparison: t('routes.attempts.slower', { gap: formatDuration(gapMs) }) };
 }

@@ -1,4 +1,5 @@
 import type { GhostChoice, GhostReference } from '../../types/race';
+import type { RouteRecord } from '../../types/route';
 import type { Run, RunSummary } from '../../types/run';
 import { computeSourceRaceMs } from '../race/sourceRaceTime';
 
@@ -35,6 +36,6 @@ export function selectGhost(
 }
 
 /** Returns the fields that make a route's source run its first attempt. */
-export function createSourceAttempt(run: Run, routeId: string): Partial<RunSummary> {
-  return { routeId, raceMs: computeSourceRaceMs(run), courseProgress: 1 };
+export function createSourceAttempt(run: Run, route: RouteRecord): Partial<RunSummary> {
+  return { routeId: route.id, raceMs: computeSourceRaceMs(run, route), courseProgress: 1 };
 }

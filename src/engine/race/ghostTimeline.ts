@@ -2,7 +2,7 @@ import type { GhostTimeline } from '../../types/race';
 import type { Sample } from '../../types/run';
 import { simplifyPath } from '../geo/simplify';
 import { clamp, interpolateTable } from '../interpolation';
-import { roundToScale } from '../recording/rounding';
+import { roundToScale, roundToSecond } from '../recording/rounding';
 import { RaceTracker } from './RaceTracker';
 import type { RouteGeometry } from './routeGeometry';
 
@@ -66,7 +66,7 @@ export function createGhostTimeline(
   const paceMsPerM = timer.getPaceMsPerM();
   const sourceRaceMs =
     samples[samples.length - 1].movingMs + (timer.chargedM - timer.skippedM) * paceMsPerM;
-  const isRaceClock = raceClockErrorMs <= Math.abs(raceMs - sourceRaceMs);
+  const isRaceClock = raceClockErrorMs <= Math.abs(raceMs - roundToSecond(sourceRaceMs));
   const timeline: GhostTimeline = { progressM: [0], timeMs: [0] };
   for (const { progressM, movingMs, chargedM, skippedM } of records) {
     const timeMs = isRaceClock

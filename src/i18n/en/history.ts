@@ -33,7 +33,6 @@ export const history = {
     onCourse: 'ON COURSE',
     firstBest: 'YOUR FIRST TIME ON THIS ROUTE',
     faster: '{{gap}} FASTER THAN {{time}}',
-    barelyFaster: 'UNDER A SECOND FASTER THAN {{time}}',
     finished: 'FINISHED',
     slower: '{{gap}} SLOWER THAN BEST {{time}}',
     tie: 'TIE',

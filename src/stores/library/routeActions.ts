@@ -72,7 +72,7 @@ export function createRouteActions(context: LibraryContext, runActions: RunActio
       const run = await runActions.loadRun(runId);
       const source = { name, points: run.samples, sourceRunId: runId };
       const route = await applyChange(() => createRoute(source));
-      if (route) await runActions.updateRun(runId, createSourceAttempt(run, route.id));
+      if (route) await runActions.updateRun(runId, createSourceAttempt(run, route));
       return route;
     },
     restoreRoute: (route) => applyChange(() => restoreRoute(route)),
