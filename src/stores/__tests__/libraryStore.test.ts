@@ -64,6 +64,17 @@ test('a ghost with unreadable samples runs its time at an even pace', async () =
   expect(plan.ghost.timeline).toEqual({ progressM: [0, route.lengthM], timeMs: [0, 100_000] });
 });
 
+test('loading the same ghost again reads no samples', async () => {
+  const route = await buildRoute();
+  const ghost = { kind: 'best', runId: route.bestRunId, raceMs: route.bestMs };
+  await getLibrary().loadRacePlan(route.id, ghost);
+  phone.services.keyValueStore.onRead = jest.fn();
+
+  await getLibrary().loadRacePlan(route.id, ghost);
+
+  expect(phone.services.keyValueStore.onRead).not.toHaveBeenCalled();
+});
+
 describe('mergeRun', () => {
   test('determines the result against the best that the phone knows', async () => {
     const route = await buildRoute();

@@ -2,6 +2,7 @@ import { listAttempts, findBestAttempt } from '../../engine/history/attempts';
 import { createEvenPaceTimeline, createGhostTimeline } from '../../engine/race/ghostTimeline';
 import type { GhostReference, GhostTimeline, RacePlan } from '../../types/race';
 import type { RouteRecord } from '../../types/route';
+import type { RunSummary } from '../../types/run';
 import type { LibraryContext } from './LibraryContext';
 
 export interface RaceActions {
@@ -11,13 +12,28 @@ export interface RaceActions {
 
 export function createRaceActions({ database, logError }: LibraryContext): RaceActions {
   const { runs, routes } = database;
+  /** START, Finish and Run detail need the same ghost, and matching a marathon is slow. */
+  let lastTimeline: { key: string; timeline: GhostTimeline } | null = null;
+
+  async function readTimeline(
+    route: RouteRecord,
+    run: RunSummary,
+    raceMs: number,
+  ): Promise<GhostTimeline> {
+    const key = [route.id, route.updatedAt, run.id, run.updatedAt, raceMs].join();
+    if (lastTimeline?.key !== key) {
+      const { samples } = await runs.readRun(run.id);
+      lastTimeline = { key, timeline: createGhostTimeline(route, samples, raceMs) };
+    }
+    return lastTimeline.timeline;
+  }
 
   /** A ghost whose run is deleted or unreadable still runs its time, at an even pace. */
   async function loadTimeline(route: RouteRecord, ghost: GhostReference): Promise<GhostTimeline> {
-    if (ghost.runId !== null && runs.findRecord(ghost.runId)) {
+    const run = ghost.runId === null ? undefined : runs.findRecord(ghost.runId);
+    if (run) {
       try {
-        const { samples } = await runs.readRun(ghost.runId);
-        return createGhostTimeline(route, samples, ghost.raceMs);
+        return await readTimeline(route, run, ghost.raceMs);
       } catch (error) {
         logError(error);
       }
