@@ -86,7 +86,9 @@ async function tourTypicalHistory(app: AppDriver, capture: Capture): Promise<voi
   await app.startRun();
   await app.simulateSeconds(240);
   await app.pressSimulatorControl('4:30');
-  await app.simulateSeconds(700);
+  await app.simulateSeconds(695);
+  // The step counter answers asynchronously, so cadence needs a second batch.
+  await app.simulateSeconds(5);
   await capture('live-run');
   await app.simulateSeconds(600);
   await capture('live-run-complete');
