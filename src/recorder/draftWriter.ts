@@ -17,10 +17,15 @@ interface DraftWriterDependencies {
 }
 
 function createDraft({ plan, metrics }: LiveRun, samples: readonly Sample[], nowMs: number): Draft {
-  const { race, ...planWithoutRace } = plan;
+  const { runId, mode, startedAt, utcOffsetMinutes, originDevice, autoPause, race } = plan;
   const ghost = race?.ghost;
   return {
-    ...planWithoutRace,
+    runId,
+    mode,
+    startedAt,
+    utcOffsetMinutes,
+    originDevice,
+    autoPause,
     routeId: race?.route.id ?? null,
     ghost: ghost ? { kind: ghost.kind, runId: ghost.runId, raceMs: ghost.raceMs } : null,
     samples,

@@ -37,7 +37,6 @@ const raceMetricsSchema = z.object({
   gapMs: nullableNumberSchema,
   projectedRaceMs: nullableNumberSchema,
   ghostProgress: nullableNumberSchema,
-  ghostPosition: positionSchema,
 }) satisfies z.ZodType<RaceMetrics>;
 
 const metricsSchema = z.object({

@@ -1,4 +1,3 @@
-import type { Coordinate } from './geo';
 import type { RouteRecord } from './route';
 
 export const RACE_RESULTS = ['newBest', 'slower', 'incomplete'] as const;
@@ -60,5 +59,4 @@ export interface RaceMetrics {
   projectedRaceMs: number | null;
   /** From 0 to 1. */
   ghostProgress: number | null;
-  ghostPosition: Coordinate | null;
 }

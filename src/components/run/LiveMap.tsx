@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Course } from '../../engine/race/Course';
 import { SPACING } from '../../theme/spacing';
 import type { LiveRun } from '../../types/liveRun';
 import RunMap from '../map/RunMap';
@@ -18,14 +19,19 @@ export default function LiveMap({ run: { plan, metrics }, notice }: LiveMapProps
   const { t } = useTranslation();
   const { status, race } = metrics;
   const isGpsLost = metrics.gpsState === 'lost';
+  const route = plan.race?.route;
+  const course = useMemo(() => route && new Course(route), [route]);
+  const ghostProgress = race?.ghostProgress ?? null;
 
   return (
     <View style={styles.container}>
       <RunMap
         trail={metrics.trail}
-        course={plan.race?.route.points}
+        course={route?.points}
         runner={metrics.position}
-        ghost={race?.ghostPosition}
+        ghost={
+          ghostProgress === null ? null : course?.getCoordinate(ghostProgress * course.lengthM)
+        }
         accessibilityLabel={t(plan.race ? 'run.live.raceMap' : 'run.live.map')}
         style={StyleSheet.absoluteFill}
       />

@@ -78,6 +78,5 @@ export function computeRaceMetrics(
     gapMs,
     projectedRaceMs,
     ghostProgress: ghostProgressM === null ? null : ghostProgressM / course.lengthM,
-    ghostPosition: ghostProgressM === null ? null : course.getCoordinate(ghostProgressM),
   };
 }

@@ -1,9 +1,5 @@
 import { createLine } from '../../../../dev/synthetic/courses';
-import {
-  DEFAULT_ORIGIN,
-  DEFAULT_START_MS,
-  generateFixes,
-} from '../../../../dev/synthetic/generateEvents';
+import { DEFAULT_START_MS, generateFixes } from '../../../../dev/synthetic/generateEvents';
 import {
   createCourseRacePlan,
   createRacePlan,
@@ -16,7 +12,6 @@ import {
   replayRace,
   replayScript,
 } from '../../__tests__/engineTestKit';
-import { computeDistanceM } from '../../geo/distance';
 import { RunEngine } from '../../RunEngine';
 import { computeGapSeries, computeSplitGains } from '../gapSeries';
 import {
@@ -40,10 +35,9 @@ describe('live gap', () => {
     );
   });
 
-  test('comes with the position of the ghost at the same race time', () => {
+  test('comes with the progress of the ghost at the same race time', () => {
     const tick = replayRace(LINE, new RunScript().followPath(LINE)).ticks[150];
     expectWithin(tick.ghostProgress, 0.5, 0.001);
-    expectWithin(computeDistanceM(DEFAULT_ORIGIN, tick.ghostPosition), 500, 0.1);
   });
 
   test('stays small when a late start begins slowly', () => {
@@ -66,7 +60,6 @@ describe('live gap', () => {
       phase: 'racing',
       gapMs: null,
       ghostProgress: null,
-      ghostPosition: null,
     });
     expectWithin(ticks[100].projectedRaceMs, 250_000, 50);
   });
