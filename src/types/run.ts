@@ -81,7 +81,7 @@ export interface RunSummary {
   outline: Outline;
   /** From 0 to 1. */
   courseProgress: number | null;
-  /** Moving time on the course. Null unless the run is a complete attempt. */
+  /** Moving time on the course, rounded to whole seconds. Null unless the attempt is complete. */
   raceMs: number | null;
   result: RaceResult | null;
   incompleteReason: IncompleteReason | null;

@@ -54,6 +54,14 @@ test('making a route from one run twice gives one route', async () => {
   expect(getLibrary().routes).toMatchObject([{ sourceRunId: 'run-1', bestMs: 1_500_000 }]);
 });
 
+test("a source run's best is rounded to whole seconds, as a race's is", async () => {
+  await getLibrary().saveRun(createRun({ movingMs: 99_400 }));
+
+  await getLibrary().createRouteFromRun('run-1', 'Canal');
+
+  expect(getLibrary().routes[0].bestMs).toBe(99_000);
+});
+
 test('a ghost with unreadable samples runs its time at an even pace', async () => {
   const route = await buildRoute();
   await phone.services.keyValueStore.setItem(`samples/${route.bestRunId}/phone/0`, 'corrupt');
