@@ -1,3 +1,6 @@
+// Expected dates must not depend on the computer's time zone.
+process.env.TZ = 'UTC';
+
 const PLATFORMS = ['ios', 'android'];
 
 /** Logic with no React Native import runs on plain Node. */
