@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetting } from '../../hooks/useProfile';
-import PixelSwitch from '../common/PixelSwitch';
 import SettingsGroup from '../common/SettingsGroup';
-import SettingsRow from '../common/SettingsRow';
+import SwitchRow from '../common/SwitchRow';
 
 interface CueSwitchRowProps {
   setting: 'voiceCues' | 'haptics';
@@ -14,12 +13,11 @@ function CueSwitchRow({ setting }: CueSwitchRowProps): ReactElement {
   const [isEnabled, setIsEnabled] = useSetting(setting);
   const label = t(`cues.settings.${setting}.label`);
   return (
-    <SettingsRow
+    <SwitchRow
       label={label}
       subtitle={t(`cues.settings.${setting}.description`)}
-      control={
-        <PixelSwitch accessibilityLabel={label} value={isEnabled} onValueChange={setIsEnabled} />
-      }
+      value={isEnabled}
+      onValueChange={setIsEnabled}
     />
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useHealthStore, useProfileStore } from '../../hooks/useStores';
-import PixelSwitch from '../common/PixelSwitch';
 import SettingsGroup from '../common/SettingsGroup';
 import SettingsRow from '../common/SettingsRow';
+import SwitchRow from '../common/SwitchRow';
 import PermissionHelp from './PermissionHelp';
 
 export default function HealthSettings(): ReactElement {
@@ -21,19 +21,16 @@ export default function HealthSettings(): ReactElement {
       {permission === 'unavailable' ? (
         <SettingsRow label={t('health.unavailable')} subtitle={t('health.unavailableHelp')} />
       ) : (
-        <SettingsRow
+        <SwitchRow
           label={t('health.autoExport')}
           subtitle={t(`health.permission.${permission}`)}
-          control={
-            <PixelSwitch
-              value={isEnabled}
-              onValueChange={setAutoExport}
-              accessibilityLabel={t('health.autoExportLabel')}
-            />
-          }
+
+          value={isEnabled}
+          onValueChange={setAutoExport}
+          accessibilityLabel={t('health.autoExportLabel')}
         >
           {permission === 'denied' && <PermissionHelp textKey="health" service={healthExporter} />}
-        </SettingsRow>
+        </SwitchRow>
       )}
     </SettingsGroup>
   );

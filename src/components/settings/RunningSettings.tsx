@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useSetting } from '../../hooks/useProfile';
 import { UNITS } from '../../types/profile';
 import { getDistanceUnitLabel } from '../../utils/format';
-import PixelSwitch from '../common/PixelSwitch';
 import SegmentedControl from '../common/SegmentedControl';
 import SettingsGroup from '../common/SettingsGroup';
 import SettingsRow from '../common/SettingsRow';
+import SwitchRow from '../common/SwitchRow';
 import { TileMapContext } from '../map/TileMapContext';
 
 export default function RunningSettings(): ReactElement {
@@ -31,30 +31,22 @@ export default function RunningSettings(): ReactElement {
           accessibilityLabel={t('settings.units')}
         />
       </SettingsRow>
-      <SettingsRow
+      <SwitchRow
         label={t('settings.autoPause')}
         subtitle={t(autoPause ? 'settings.autoPauseOn' : 'settings.autoPauseOff')}
-        control={
-          <PixelSwitch
-            value={autoPause}
-            onValueChange={setAutoPause}
-            accessibilityLabel={t('settings.autoPause')}
-          />
-        }
+
+        value={autoPause}
+        onValueChange={setAutoPause}
       />
       {isMapKeyMissing ? (
         <SettingsRow label={t('settings.mapTiles')} subtitle={t('settings.mapTilesUnavailable')} />
       ) : (
-        <SettingsRow
+        <SwitchRow
           label={t('settings.mapTiles')}
           subtitle={t(mapTiles ? 'settings.mapTilesOn' : 'settings.mapTilesOff')}
-          control={
-            <PixelSwitch
-              value={mapTiles}
-              onValueChange={setMapTiles}
-              accessibilityLabel={t('settings.mapTiles')}
-            />
-          }
+
+          value={mapTiles}
+          onValueChange={setMapTiles}
         />
       )}
     </SettingsGroup>
