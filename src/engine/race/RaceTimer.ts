@@ -65,4 +65,9 @@ export class RaceTimer {
     const chargeMs = (this.start.offsetM + chargedM) * paceMsPerM;
     return Math.round(movingMs - this.start.movingMs + chargeMs);
   }
+
+  /** The charge for the course distance that was covered during auto-pauses. */
+  getAutoPauseChargeMs(): number {
+    return (this.chargedM - this.skippedM) * this.getPaceMsPerM();
+  }
 }

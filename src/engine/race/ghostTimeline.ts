@@ -64,8 +64,7 @@ export function createGhostTimeline(
   const { timer } = tracker.attempt;
   const raceClockErrorMs = Math.abs(raceMs - (tracker.getResult().raceMs ?? Infinity));
   const paceMsPerM = timer.getPaceMsPerM();
-  const sourceRaceMs =
-    samples[samples.length - 1].movingMs + (timer.chargedM - timer.skippedM) * paceMsPerM;
+  const sourceRaceMs = samples[samples.length - 1].movingMs + timer.getAutoPauseChargeMs();
   const isRaceClock = raceClockErrorMs <= Math.abs(raceMs - roundToSecond(sourceRaceMs));
   const timeline: GhostTimeline = { progressM: [0], timeMs: [0] };
   for (const { progressM, movingMs, chargedM, skippedM } of records) {

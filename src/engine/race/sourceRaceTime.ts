@@ -10,7 +10,5 @@ import type { RouteGeometry } from './routeGeometry';
 export function computeSourceRaceMs({ samples, movingMs }: Run, route: RouteGeometry): number {
   const tracker = new RaceTracker(route);
   for (const sample of samples) tracker.addSample(sample);
-  const timer = tracker.attempt?.timer;
-  const chargeMs = timer ? (timer.chargedM - timer.skippedM) * timer.getPaceMsPerM() : 0;
-  return roundToSecond(movingMs + chargeMs);
+  return roundToSecond(movingMs + (tracker.attempt?.timer.getAutoPauseChargeMs() ?? 0));
 }

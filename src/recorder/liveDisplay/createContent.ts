@@ -1,4 +1,4 @@
-import { millisecondsInSecond } from 'date-fns/constants';
+import { roundToSecond } from '../../engine/recording/rounding';
 import { t } from '../../i18n';
 import type { LiveDisplayContent } from '../../services/liveDisplay/LiveDisplay';
 import type { LiveRun, RunMetrics } from '../../types/liveRun';
@@ -39,7 +39,7 @@ function listMetrics(metrics: RunMetrics, { liveStyle, units }: DisplaySettings)
 
   const gapMs = metrics.race?.gapMs ?? null;
   if (gapMs !== null) {
-    const gap = formatGapText(Math.round(gapMs / millisecondsInSecond) * millisecondsInSecond);
+    const gap = formatGapText(roundToSecond(gapMs));
     texts.splice(liveStyle === 'strip' ? 0 : 1, 0, gap);
   }
   return texts;
