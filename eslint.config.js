@@ -21,6 +21,31 @@ const IMPURE_PACKAGE_IMPORTS = {
   message: 'src/engine imports only src/types and pure libraries.',
 };
 
+/** The directories of src/, from the top layer down. Imports stay in a layer or point down. */
+const LAYERS = [
+  ['screens', 'components', 'hooks', 'navigation'],
+  ['runtime'],
+  ['stores'],
+  ['recorder', 'sync', 'importExport'],
+  ['library'],
+  ['storage', 'services', 'config'],
+  ['utils'],
+  ['engine'],
+  ['types', 'sprites', 'theme', 'i18n'],
+];
+
+const UPWARD_IMPORT_ZONES = LAYERS.slice(1).map((layer, index) => ({
+  target: layer.map(getSourcePath),
+  from: LAYERS.slice(0, index + 1)
+    .flat()
+    .map(getSourcePath),
+  message: 'A layer must not import from a layer above it. Pass a function in instead.',
+}));
+
+function getSourcePath(directoryName) {
+  return `./src/${directoryName}`;
+}
+
 function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns }] };
 }
@@ -47,6 +72,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       ...restrictImports(NON_PRODUCTION_IMPORTS, ADAPTER_IMPORTS),
+      'import/no-restricted-paths': ['error', { zones: UPWARD_IMPORT_ZONES }],
       'no-restricted-globals': ['error', '__DEV__'],
     },
   },

@@ -1,5 +1,5 @@
 import type { EncodedBitmap } from '../../src/services/liveDisplay/LiveDisplay';
-import type { Cell } from '../../src/utils/pixelPath';
+import type { Cell } from '../../src/types/cell';
 
 /** Returns the dark pixels row by row, as the Swift and Kotlin code reads them. */
 export function decodeBitmap({ columnCount, rowCount, base64 }: EncodedBitmap): Cell[] {

@@ -1,6 +1,6 @@
 import { secondsInMinute } from 'date-fns/constants';
 import { FitBaseType, FitEncoder, type FitEncoderField } from 'fit-file-parser';
-import type { Sample } from '../../src/types/run';
+import type { Sample } from '../../src/types/sample';
 
 /** Numbers and scales from the FIT profile. */
 const MESSAGES = { fileId: 0, session: 18, record: 20, event: 21, activity: 34 };

@@ -1,6 +1,6 @@
 import { writeRouteGpx, writeRunGpx } from '../../src/importExport/formats/writeGpx';
 import type { GeoPoint } from '../../src/types/geo';
-import type { Sample } from '../../src/types/run';
+import type { Sample } from '../../src/types/sample';
 import { createTimestamp } from '../../src/utils/timestamps';
 
 export function encodeRunGpx(samples: readonly Sample[], name: string | null = null): string {

@@ -1,10 +1,10 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { PNG } from 'pngjs';
-import { GHOST_GRID } from '../../src/components/sprites/ghost';
-import { HARE_GRIDS } from '../../src/components/sprites/hare';
-import { applyPatch, getSpriteLayers } from '../../src/components/sprites/spriteGrid';
-import type { SpriteGrid, SpritePatch } from '../../src/components/sprites/spriteGrid';
+import { GHOST_GRID } from '../../src/sprites/ghost';
+import { HARE_GRIDS } from '../../src/sprites/hare';
+import { applyPatch, getSpriteLayers } from '../../src/sprites/spriteGrid';
+import type { SpriteGrid, SpritePatch } from '../../src/sprites/spriteGrid';
 import { COLORS } from '../../src/theme/colors';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets');

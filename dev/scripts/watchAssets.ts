@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { GHOST_GRID } from '../../src/components/sprites/ghost';
-import { HARE_GRIDS, type HareFrame } from '../../src/components/sprites/hare';
-import { getHareGrid } from '../../src/components/sprites/hareEquipment';
-import { getSpriteLayers, type SpriteGrid } from '../../src/components/sprites/spriteGrid';
+import { GHOST_GRID } from '../../src/sprites/ghost';
+import { HARE_GRIDS, type HareFrame } from '../../src/sprites/hare';
+import { getHareGrid } from '../../src/sprites/hareEquipment';
+import { getSpriteLayers, type SpriteGrid } from '../../src/sprites/spriteGrid';
 import { COLORS } from '../../src/theme/colors';
 import { EQUIPMENT_IDS, type EquipmentId } from '../../src/types/profile';
 

@@ -1,7 +1,7 @@
 import { createProjection } from '../../src/engine/geo/projection';
 import type { RunEvent } from '../../src/engine/replayEvents';
 import type { Coordinate, GeoPoint } from '../../src/types/geo';
-import type { SensorReadings } from '../../src/types/run';
+import type { SensorReadings } from '../../src/types/sample';
 import { createGpsError, createRandom } from './noise';
 import type { RunScript } from './RunScript';
 

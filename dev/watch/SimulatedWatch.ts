@@ -15,7 +15,7 @@ import { MessageSender } from '../../src/sync/MessageSender';
 import { liveTickPayloadSchema } from '../../src/sync/payloads';
 import type { GeoPoint } from '../../src/types/geo';
 import type { LiveRun, RunCommand, RunPlan } from '../../src/types/liveRun';
-import type { SensorReadings } from '../../src/types/run';
+import type { SensorReadings } from '../../src/types/sample';
 import { createTimestamp, createUpdatedAt, getUtcOffsetMinutes } from '../../src/utils/timestamps';
 import type { LoopbackWatchLink } from '../fakes/LoopbackWatchLink';
 import { createWatchStorage, SimulatedWatchSync } from './SimulatedWatchSync';

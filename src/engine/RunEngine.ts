@@ -1,6 +1,7 @@
 import type { GeoPoint } from '../types/geo';
 import type { GpsState, RunCheckpoint, RunCommand, RunMetrics, RunPlan } from '../types/liveRun';
-import type { Run, Sample, SampleSource, SensorReadings } from '../types/run';
+import type { Run, SampleSource } from '../types/run';
+import type { Sample, SensorReadings } from '../types/sample';
 import { createRun } from './createRun';
 import { computeRaceMetrics } from './race/raceMetrics';
 import { RaceTracker } from './race/RaceTracker';

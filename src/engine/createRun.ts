@@ -1,5 +1,6 @@
 import type { RunPlan } from '../types/liveRun';
-import { SAMPLE_SCALES, type Run, type Sample, type SampleSource } from '../types/run';
+import type { Run, SampleSource } from '../types/run';
+import { SAMPLE_SCALES, type Sample } from '../types/sample';
 import { createOutline } from './geo/outline';
 import { determineRaceResult } from './race/raceResult';
 import type { AttemptResult } from './race/RaceTracker';

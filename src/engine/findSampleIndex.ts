@@ -1,4 +1,4 @@
-import type { Sample } from '../types/run';
+import type { Sample } from '../types/sample';
 
 /**
  * Returns the first index whose field is at least `value`, or `samples.length` if none is.

@@ -1,6 +1,6 @@
 import type { GeoPoint } from '../types/geo';
 import type { RunCommand } from '../types/liveRun';
-import type { SensorReadings } from '../types/run';
+import type { SensorReadings } from '../types/sample';
 import type { RunEngine } from './RunEngine';
 
 export type RunEvent = (GeoPoint & Partial<SensorReadings>) | { t: number; command: RunCommand };

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import type { AttemptOffer } from '../engine/history/attemptOffers';
 import type { RouteRecord } from '../types/route';
 import type { RunSummary } from '../types/run';
+import { useRuntime } from './useRuntime';
 import { useLibraryStore } from './useStores';
 
 export interface OfferItem {
@@ -22,7 +23,7 @@ export function useAttemptOffers(
   runs: readonly RunSummary[],
   routes: readonly RouteRecord[],
 ): OfferSearchState {
-  const findAttemptOffers = useLibraryStore((state) => state.findAttemptOffers);
+  const { findAttemptOffers } = useRuntime().library;
   const savedRuns = useLibraryStore((state) => state.runs);
   const search = useMemo(() => ({ runs, routes }), [runs, routes]);
   const [completedSearch, setCompletedSearch] = useState<typeof search>();

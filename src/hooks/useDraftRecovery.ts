@@ -56,9 +56,9 @@ export function useDraftRecovery(draft: Draft): DraftRecovery {
 
   return {
     failure,
-    resumeDraft: () => applyChoice(resumeDraft, t('run.recovery.resumeFailed')),
-    saveDraft: () => applyChoice(saveDraft, t('run.recovery.saveFailed')),
+    resumeDraft: () => applyChoice(resumeDraft, t('app.recovery.resumeFailed')),
+    saveDraft: () => applyChoice(saveDraft, t('app.recovery.saveFailed')),
     discardDraft: () =>
-      applyChoice(() => recoveryStore.getState().discardDraft(draft), t('run.discard.failed')),
+      applyChoice(() => recoveryStore.getState().discardDraft(draft), t('finish.discard.failed')),
   };
 }

@@ -19,7 +19,7 @@ export function useLocationPermissions(): LocationPermissionsState {
   const [permissions, setPermissions] = useState<LocationPermissions | null>(null);
 
   const handleError = useCallback(
-    (error: unknown) => showError(t('run.access.checkFailed'), error),
+    (error: unknown) => showError(t('location.access.checkFailed'), error),
     [showError, t],
   );
 

@@ -1,5 +1,5 @@
+import type { Library } from '../library/Library';
 import type { PickedFile } from '../services/files/FileService';
-import type { LibraryState } from '../stores/libraryStore';
 import type { RouteRecord } from '../types/route';
 import type { Run } from '../types/run';
 import type { ConversionOptions, ImportItem } from './convertTrack';
@@ -28,11 +28,12 @@ export class FileImporter {
   private readonly duplicates: DuplicateIndex;
 
   constructor(
-    private readonly library: LibraryState,
+    private readonly library: Library,
     private readonly options: ConversionOptions,
     private readonly logError: (error: unknown) => void,
   ) {
-    this.duplicates = new DuplicateIndex(library.runs, library.routes);
+    const { runs, routes } = library.getContents();
+    this.duplicates = new DuplicateIndex(runs, routes);
   }
 
   /** Rejects only with TaskCancelledError. Any other failure becomes a skipped result. */
@@ -69,7 +70,7 @@ export class FileImporter {
   private async storeRun(run: Run): Promise<StoredResult> {
     const storedId = this.duplicates.findRunId(run);
     if (storedId) return { status: 'duplicate', id: storedId };
-    await this.library.saveRun(run);
+    await this.library.importRun(run);
     this.duplicates.addRun(run);
     return { status: 'imported', id: run.id };
   }
@@ -77,8 +78,7 @@ export class FileImporter {
   private async storeRoute(route: RouteRecord): Promise<StoredResult> {
     const storedId = this.duplicates.findRouteId(route);
     if (storedId) return { status: 'duplicate', id: storedId };
-    // createRoute is for recordings: it would simplify the points again, and require ten.
-    await this.library.restoreRoute(route);
+    await this.library.importRoute(route);
     this.duplicates.addRoute(route);
     return { status: 'imported', id: route.id };
   }

@@ -1,5 +1,5 @@
 import type { Coordinate } from '../types/geo';
-import type { SensorReadings } from '../types/run';
+import type { SensorReadings } from '../types/sample';
 import type { Sport } from './formats/sports';
 
 /** An earlier time is a placeholder, or comes from a device whose clock was not set. */

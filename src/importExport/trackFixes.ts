@@ -1,5 +1,5 @@
 import type { GeoPoint } from '../types/geo';
-import type { SensorReadings } from '../types/run';
+import type { SensorReadings } from '../types/sample';
 import type { TimedPoint } from './Track';
 
 /** Files seldom state an accuracy, and their devices have already dropped the poor fixes. */

@@ -2,17 +2,23 @@ import { RunEngine } from '../engine/RunEngine';
 import type { CancelTimer, Clock } from '../services/clock/Clock';
 import type { LocationSource } from '../services/location/LocationSource';
 import type { GeoPoint } from '../types/geo';
-import type { LiveRun, RunCheckpoint, RunCommand, RunPlan } from '../types/liveRun';
-import type { Run, Sample } from '../types/run';
+import type { LiveRun, RunCheckpoint, RunCommand, RunOutcome, RunPlan } from '../types/liveRun';
+import type { Run } from '../types/run';
+import type { Sample } from '../types/sample';
 import type { SensorCache } from './SensorCache';
 
 const TICK_INTERVAL_MS = 1000;
 
 /**
- * Called after each batch of fixes, command and tick, and with null once the run is saved or
- * discarded. The background task awaits the result. An error affects no other listener.
+ * Called after each batch of fixes, command and tick, and once more, with a null run and its
+ * outcome, when it is closed. The background task awaits the result. An error affects no other
+ * listener.
  */
-type RecorderListener = (run: LiveRun | null, previousRun: LiveRun | null) => Promise<void> | void;
+export type RecorderListener = (
+  run: LiveRun | null,
+  previousRun: LiveRun | null,
+  outcome?: RunOutcome,
+) => Promise<void> | void;
 
 interface RecorderDependencies {
   clock: Clock;
@@ -84,9 +90,9 @@ export class RunRecorder {
   }
 
   /** Forgets the run, if there is one, and stops tracking. */
-  async closeRun(): Promise<void> {
+  async closeRun(outcome: RunOutcome): Promise<void> {
     this.engine = null;
-    await Promise.all([this.liveRun && this.publishSnapshot(), this.stopTracking()]);
+    await Promise.all([this.liveRun && this.publishSnapshot(outcome), this.stopTracking()]);
   }
 
   private async handleFixes(fixes: readonly GeoPoint[]): Promise<void> {
@@ -107,7 +113,7 @@ export class RunRecorder {
     try {
       await this.dependencies.location.startTracking();
     } catch (error) {
-      await this.closeRun();
+      await this.closeRun('discarded');
       throw error;
     }
     this.scheduleTick();
@@ -128,7 +134,7 @@ export class RunRecorder {
     }, TICK_INTERVAL_MS);
   }
 
-  private async publishSnapshot(): Promise<void> {
+  private async publishSnapshot(outcome?: RunOutcome): Promise<void> {
     const { clock, sensorCache, logError } = this.dependencies;
     const previousRun = this.liveRun;
     const run = this.engine && {
@@ -141,7 +147,7 @@ export class RunRecorder {
     const pendingResults: Promise<void>[] = [];
     for (const listener of this.listeners) {
       try {
-        const result = listener(run, previousRun);
+        const result = listener(run, previousRun, outcome);
         if (result) pendingResults.push(result.catch(logError));
       } catch (error) {
         logError(error);

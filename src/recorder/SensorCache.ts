@@ -1,5 +1,6 @@
 import type { Clock } from '../services/clock/Clock';
-import type { Device, SensorReadings } from '../types/run';
+import type { Device } from '../types/run';
+import type { SensorReadings } from '../types/sample';
 
 const MAX_READING_AGE_MS = 10_000;
 

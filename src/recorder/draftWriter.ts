@@ -1,9 +1,9 @@
 import type { Clock } from '../services/clock/Clock';
 import type { DraftRepository } from '../storage/DraftRepository';
 import type { Draft, LiveRun } from '../types/liveRun';
-import type { Sample } from '../types/run';
+import type { Sample } from '../types/sample';
 import { createTimestamp } from '../utils/timestamps';
-import { isRunActive, type RunRecorder } from './RunRecorder';
+import { isRunActive, type RecorderListener, type RunRecorder } from './RunRecorder';
 
 /** A flush waits for the next update, up to a second later, and a crash must lose at most 10 s. */
 const FLUSH_INTERVAL_MS = 9000;
@@ -35,7 +35,7 @@ function createDraft({ plan, metrics }: LiveRun, samples: readonly Sample[], now
 }
 
 /** Flushes the Draft periodically, at each change of status, and at each update after a failure. */
-export function attachDraftWriter(dependencies: DraftWriterDependencies): void {
+export function createDraftWriter(dependencies: DraftWriterDependencies): RecorderListener {
   const { recorder, drafts, clock, onFlushed, onFlushFailed } = dependencies;
   let lastFlushAtMs = -Infinity;
 
@@ -50,12 +50,12 @@ export function attachDraftWriter(dependencies: DraftWriterDependencies): void {
     }
   }
 
-  recorder.addListener((run, previousRun) => {
+  return (run, previousRun) => {
     // An interrupted run ends at lastFlushAt, which another flush would move to the current time.
     if (previousRun === null && !isRunActive(run)) return undefined;
     // The absolute value keeps flushes going when the clock is set back.
     const isDue = Math.abs(clock.now() - lastFlushAtMs) >= FLUSH_INTERVAL_MS;
     const hasStatusChanged = run?.metrics.status !== previousRun?.metrics.status;
     return run && (isDue || hasStatusChanged) ? flushDraft(run) : undefined;
-  });
+  };
 }

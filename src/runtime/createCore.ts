@@ -1,4 +1,5 @@
 import { computeLevel } from '../engine/history/levels';
+import { createLibrary, type Library } from '../library/Library';
 import { RunRecorder } from '../recorder/RunRecorder';
 import { SensorCache } from '../recorder/SensorCache';
 import type { HapticIntent } from '../services/haptics/Haptics';
@@ -10,10 +11,12 @@ import { createLiveRunStore, type LiveRunStore } from '../stores/liveRunStore';
 import { createProfileStore, type ProfileStore } from '../stores/profileStore';
 import { createRecoveryStore, type RecoveryStore } from '../stores/recoveryStore';
 import { createToastStore, type ToastStore } from '../stores/toastStore';
+import type { Profile } from '../types/profile';
 
 /** Recording and storage, which every other feature builds on. */
 export interface Core extends Services {
   database: Database;
+  library: Library;
   sensorCache: SensorCache;
   recorder: RunRecorder;
   toastStore: ToastStore;
@@ -22,6 +25,7 @@ export interface Core extends Services {
   liveRunStore: LiveRunStore;
   finishStore: FinishStore;
   recoveryStore: RecoveryStore;
+  getProfile: () => Profile;
   /** Does nothing when the runner has turned haptics off. */
   playHaptic: (intent: HapticIntent) => void;
 }
@@ -31,29 +35,31 @@ export function createCore(services: Services): Core {
   const database = new Database(services.keyValueStore);
   const sensorCache = new SensorCache(clock);
   const profileStore = createProfileStore({ ...services, database });
-  const libraryStore = createLibraryStore({ ...services, database });
+  const { getProfile, raiseHighestLevel } = profileStore.getState();
+  const library = createLibrary({ ...services, database });
   const dependencies = {
     ...services,
     database,
     sensorCache,
     profileStore,
-    libraryStore,
+    getProfile,
+    library,
+    libraryStore: createLibraryStore(library),
     recorder: new RunRecorder({ ...services, sensorCache }),
     toastStore: createToastStore(logError),
   };
 
-  libraryStore.subscribe(({ lifetimeM }) => {
-    profileStore.getState().raiseHighestLevel(computeLevel(lifetimeM)).catch(logError);
+  library.addContentsListener(({ lifetimeM }) => {
+    raiseHighestLevel(computeLevel(lifetimeM)).catch(logError);
   });
 
   return {
     ...dependencies,
-    // Created first, so that finishedRun is set before a screen sees the status `finishing`.
     finishStore: createFinishStore(dependencies),
     liveRunStore: createLiveRunStore(dependencies),
     recoveryStore: createRecoveryStore(dependencies),
     playHaptic: (intent) => {
-      if (profileStore.getState().profile.haptics) haptics.play(intent).catch(logError);
+      if (getProfile().haptics) haptics.play(intent).catch(logError);
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { Sample } from '../types/run';
+import type { Sample } from '../types/sample';
 import type { JsonStore } from './JsonStore';
 import {
   countChunks,

@@ -30,8 +30,9 @@ export class TombstoneTable<Entity extends VersionedRecord> extends RecordTable<
     return this.getAll().filter((row): row is Entity => !isTombstone(row));
   }
 
-  getTombstones(): Tombstone[] {
-    return this.getAll().filter(isTombstone);
+  isDeleted(id: string): boolean {
+    const row = this.get(id);
+    return row !== undefined && isTombstone(row);
   }
 
   findRecord(id: string): Entity | undefined {
@@ -43,6 +44,12 @@ export class TombstoneTable<Entity extends VersionedRecord> extends RecordTable<
     const record = this.findRecord(id);
     if (!record) throw new Error(`Table "${this.options.name}" has no record with id "${id}"`);
     return record;
+  }
+
+  /** Returns record with an updatedAt later than its own and than that of the stored row. */
+  renewUpdatedAt<Changed extends VersionedRecord>(record: Changed, nowMs: number): Changed {
+    const updatedAt = createUpdatedAt(nowMs, record.updatedAt, this.get(record.id)?.updatedAt);
+    return { ...record, updatedAt };
   }
 
   async deleteRecord(id: string, nowMs: number): Promise<void> {

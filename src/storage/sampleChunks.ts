@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Sample, SAMPLE_SCALES } from '../types/run';
+import { type Sample, SAMPLE_SCALES } from '../types/sample';
 
 /** Six minutes at 1 Hz, which keeps a Draft flush under 16 KB. */
 export const SAMPLES_PER_CHUNK = 360;

@@ -1,5 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Core } from '../runtime/createCore';
+import type { Library } from '../library/Library';
+import type { RunRecorder } from '../recorder/RunRecorder';
+import type { Database } from '../storage/Database';
+import type { ProfileStore } from './profileStore';
+import type { RecoveryStore } from './recoveryStore';
 
 export interface AppState {
   launchStatus: 'loading' | 'ready' | 'failed';
@@ -15,7 +19,13 @@ export type AppStore = StoreApi<AppState>;
 
 type Task = () => Promise<void>;
 
-interface AppDependencies extends Core {
+interface AppDependencies {
+  database: Database;
+  recorder: RunRecorder;
+  library: Library;
+  profileStore: ProfileStore;
+  recoveryStore: RecoveryStore;
+  logError: (error: unknown) => void;
   /** Started once the stored data is loaded. A slow or failed one does not hold up the others. */
   launchTasks: readonly Task[];
   /** Stops the work that could write to the library after it is emptied. */
@@ -25,7 +35,7 @@ interface AppDependencies extends Core {
 }
 
 export function createAppStore(dependencies: AppDependencies): AppStore {
-  const { database, recorder, libraryStore, profileStore, recoveryStore, logError } = dependencies;
+  const { database, recorder, library, profileStore, recoveryStore, logError } = dependencies;
 
   return createStore((set) => ({
     launchStatus: 'loading',
@@ -36,7 +46,7 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
         const { drafts, readErrors } = await database.load();
         for (const error of readErrors) logError(error);
         profileStore.getState().refreshProfile();
-        libraryStore.getState().refreshLibrary();
+        library.publishContents();
         recoveryStore.getState().setDrafts(drafts);
         set({ launchStatus: 'ready', unreadableValueCount: readErrors.length });
       } catch (error) {
@@ -44,15 +54,15 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
         set({ launchStatus: 'failed' });
         return;
       }
-      const tasks = [libraryStore.getState().cleanStorage, ...dependencies.launchTasks];
+      const tasks = [library.cleanStorage, ...dependencies.launchTasks];
       await Promise.all(tasks.map((task) => task().catch(logError)));
     },
 
     deleteAllData: async () => {
       await dependencies.stopWriters();
-      await recorder.closeRun();
+      await recorder.closeRun('discarded');
       recoveryStore.getState().setDrafts([]);
-      await libraryStore.getState().deleteAllRecords();
+      await library.deleteAllRecords();
       await profileStore.getState().resetProfile();
       for (const task of dependencies.deletionTasks) await task();
       set({ unreadableValueCount: 0 });

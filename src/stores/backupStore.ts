@@ -11,10 +11,10 @@ import {
 } from '../importExport/FileError';
 import { createFileName } from '../importExport/fileNames';
 import { type ProgressReporter, TaskCancelledError } from '../importExport/progress';
+import type { Library } from '../library/Library';
 import type { Clock } from '../services/clock/Clock';
 import type { FileService, OutputFile, PickedFile } from '../services/files/FileService';
 import type { FileTaskStore } from './fileTaskStore';
-import type { LibraryStore } from './libraryStore';
 import type { ProfileStore } from './profileStore';
 
 /** Each type starts with the FileTaskKind that it belongs to. */
@@ -42,12 +42,13 @@ interface BackupDependencies {
   logError: (error: unknown) => void;
   files: FileService;
   fileTaskStore: FileTaskStore;
-  libraryStore: LibraryStore;
+  library: Library;
   profileStore: ProfileStore;
 }
 
 export function createBackupStore(dependencies: BackupDependencies): BackupStore {
-  const { clock, logError, files, fileTaskStore, libraryStore } = dependencies;
+  const { clock, logError, files, fileTaskStore, library, profileStore } = dependencies;
+  const { getProfile, updateProfile } = profileStore.getState();
   const { runTask } = fileTaskStore.getState();
 
   return createStore((set) => {
@@ -56,7 +57,11 @@ export function createBackupStore(dependencies: BackupDependencies): BackupStore
       const file = files.createOutputFile('backup', createFileName(title, BACKUP_EXTENSION));
       const writeText = (text: string): void => file.appendText(text);
       try {
-        const summary = await writeBackup(dependencies, writeText, reportProgress);
+        const summary = await writeBackup(
+          { library, getProfile, logError },
+          writeText,
+          reportProgress,
+        );
         set({ outcome: { type: 'backupCreated', ...summary } });
         return file;
       } catch (error) {
@@ -67,13 +72,17 @@ export function createBackupStore(dependencies: BackupDependencies): BackupStore
 
     async function restoreFile(file: PickedFile, reportProgress: ProgressReporter): Promise<void> {
       try {
-        const summary = await restoreBackup(dependencies, file, reportProgress);
+        const summary = await restoreBackup(
+          { library, getProfile, updateProfile },
+          file,
+          reportProgress,
+        );
         set({ outcome: { type: 'restoreFinished', ...summary } });
       } catch (error) {
         if (!(error instanceof TaskCancelledError)) throw error;
         set({ outcome: { type: 'restoreCancelled' } });
       } finally {
-        await libraryStore.getState().cleanStorage();
+        await library.cleanStorage();
         file.deleteCopy();
       }
     }

@@ -2,10 +2,11 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSourceAttempt } from '../engine/history/attempts';
 import { t } from '../i18n';
+import type { Library } from '../library/Library';
 import type { RunRecorder } from '../recorder/RunRecorder';
 import type { CancelTimer, Clock } from '../services/clock/Clock';
+import type { LiveRun } from '../types/liveRun';
 import type { Run } from '../types/run';
-import type { LibraryStore } from './libraryStore';
 import type { ToastStore } from './toastStore';
 
 const SAVE_RETRY_DELAY_MS = 5000;
@@ -20,21 +21,21 @@ interface FinishState {
   saveRun: (routeName?: string) => Promise<void>;
   /** Rejects, and keeps the run, when its Draft cannot be removed. */
   discardRun: () => Promise<void>;
+  handleRunUpdate: (run: LiveRun | null) => void;
 }
 
 export type FinishStore = StoreApi<FinishState>;
 
 interface FinishDependencies {
   recorder: RunRecorder;
-  libraryStore: LibraryStore;
+  library: Library;
   toastStore: ToastStore;
   clock: Clock;
   logError: (error: unknown) => void;
 }
 
 export function createFinishStore(dependencies: FinishDependencies): FinishStore {
-  const { recorder, libraryStore, toastStore, clock, logError } = dependencies;
-  const library = libraryStore.getState();
+  const { recorder, library, toastStore, clock, logError } = dependencies;
   const mutex = new Mutex();
   let cancelRetry: CancelTimer | null = null;
 
@@ -61,12 +62,12 @@ export function createFinishStore(dependencies: FinishDependencies): FinishStore
     // The run is safe, and the next launch removes a Draft that is left here.
     await library.removeDraft(run.id).catch(logError);
     store.setState({ savedRunId: run.id });
-    await recorder.closeRun();
+    await recorder.closeRun('saved');
   }
 
   async function discardRun(run: Run): Promise<void> {
     await library.removeDraft(run.id);
-    await recorder.closeRun();
+    await recorder.closeRun('discarded');
   }
 
   /** A second SAVE or DISCARD waits for the first, and then finds no run to act on. */
@@ -85,15 +86,14 @@ export function createFinishStore(dependencies: FinishDependencies): FinishStore
     saveRun: (routeName = t('app.defaultRouteName')) =>
       resolveFinishedRun((run) => saveRun(run, routeName)),
     discardRun: () => resolveFinishedRun(discardRun),
+    handleRunUpdate: (run) => {
+      if (run === null) {
+        cancelRetry?.();
+        store.setState({ finishedRun: null, hasSaveFailed: false });
+      } else if (run.metrics.status === 'finishing') {
+        store.setState({ finishedRun: recorder.buildRun(), savedRunId: null });
+      }
+    },
   }));
-
-  recorder.addListener((run) => {
-    if (run === null) {
-      cancelRetry?.();
-      store.setState({ finishedRun: null, hasSaveFailed: false });
-    } else if (run.metrics.status === 'finishing') {
-      store.setState({ finishedRun: recorder.buildRun(), savedRunId: null });
-    }
-  });
   return store;
 }

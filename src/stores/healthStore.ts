@@ -1,12 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { t } from '../i18n';
+import type { Library } from '../library/Library';
 import type { Clock } from '../services/clock/Clock';
 import type { HealthExporter } from '../services/health/HealthExporter';
 import type { PermissionStatus } from '../types/permission';
 import type { HealthFailureReason, HealthStatus } from '../types/run';
-import { TimeoutError, withTimeout } from '../utils/withTimeout';
-import type { LibraryStore } from './libraryStore';
+import { TimeoutError, withTimeout } from '../services/clock/withTimeout';
 import type { ProfileStore } from './profileStore';
 import type { ToastStore } from './toastStore';
 
@@ -31,7 +31,7 @@ export type HealthStore = StoreApi<HealthState>;
 
 interface HealthDependencies {
   healthExporter: HealthExporter;
-  libraryStore: LibraryStore;
+  library: Library;
   profileStore: ProfileStore;
   toastStore: ToastStore;
   clock: Clock;
@@ -39,8 +39,8 @@ interface HealthDependencies {
 }
 
 export function createHealthStore(dependencies: HealthDependencies): HealthStore {
-  const { healthExporter, libraryStore, profileStore, toastStore, clock, logError } = dependencies;
-  const { loadRun, updateRun, addRecordingListener } = libraryStore.getState();
+  const { healthExporter, library, profileStore, toastStore, clock, logError } = dependencies;
+  const { loadRun, updateRun, addRecordingListener } = library;
   const { showError } = toastStore.getState();
   const mutex = new Mutex();
 
@@ -72,7 +72,7 @@ export function createHealthStore(dependencies: HealthDependencies): HealthStore
       return status === 'unavailable' ? 'error' : 'permission';
     }
     const run = await loadRun(runId);
-    const route = libraryStore.getState().routes.find(({ id }) => id === run.routeId);
+    const route = library.getContents().routes.find(({ id }) => id === run.routeId);
     await healthExporter.exportRun(run, route ?? null);
     return null;
   }
@@ -82,8 +82,7 @@ export function createHealthStore(dependencies: HealthDependencies): HealthStore
       return await withTimeout(writeWorkout(runId), EXPORT_TIMEOUT_MS, clock);
     } catch (error) {
       if (error instanceof TimeoutError) return 'timeout';
-      const isRunDeleted = libraryStore.getState().tombstones.some(({ id }) => id === runId);
-      if (!isRunDeleted) logError(error);
+      if (!library.isRunDeleted(runId)) logError(error);
       return 'error';
     }
   }
@@ -136,8 +135,8 @@ export function createHealthStore(dependencies: HealthDependencies): HealthStore
     },
 
     failInterruptedExports: async () => {
-      const interruptedRuns = libraryStore
-        .getState()
+      const interruptedRuns = library
+        .getContents()
         .runs.filter((run) => run.healthStatus === 'exporting' && !isExportPending(get(), run.id));
       await Promise.all(
         interruptedRuns.map(({ id }) => saveStatus(id, 'failed', 'interrupted').catch(logError)),

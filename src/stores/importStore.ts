@@ -6,10 +6,10 @@ import {
   type ProgressReporter,
   TaskCancelledError,
 } from '../importExport/progress';
+import type { Library } from '../library/Library';
 import type { Clock } from '../services/clock/Clock';
 import type { FileService, PickedFile } from '../services/files/FileService';
 import type { FileTaskStore } from './fileTaskStore';
-import type { LibraryStore } from './libraryStore';
 import type { ProfileStore } from './profileStore';
 import type { ToastStore } from './toastStore';
 
@@ -32,14 +32,14 @@ interface ImportDependencies {
   logError: (error: unknown) => void;
   files: FileService;
   fileTaskStore: FileTaskStore;
-  libraryStore: LibraryStore;
+  library: Library;
   profileStore: ProfileStore;
   toastStore: ToastStore;
 }
 
 export function createImportStore(dependencies: ImportDependencies): ImportStore {
   const { clock, createId, logError, files } = dependencies;
-  const { fileTaskStore, libraryStore, profileStore, toastStore } = dependencies;
+  const { fileTaskStore, library, profileStore, toastStore } = dependencies;
 
   return createStore((set) => {
     async function importSelection(
@@ -48,7 +48,7 @@ export function createImportStore(dependencies: ImportDependencies): ImportStore
     ): Promise<void> {
       const { autoPause } = profileStore.getState().profile;
       const options = { createId, autoPause, nowMs: clock.now() };
-      const importer = new FileImporter(libraryStore.getState(), options, logError);
+      const importer = new FileImporter(library, options, logError);
       set({ fileCount: selection.length, finishedFileCount: 0, results: null });
       try {
         for (const [index, file] of selection.entries()) {

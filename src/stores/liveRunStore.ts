@@ -1,13 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { listAttempts, selectGhost } from '../engine/history/attempts';
-import { attachDraftWriter } from '../recorder/draftWriter';
+import type { Library } from '../library/Library';
 import type { RunRecorder } from '../recorder/RunRecorder';
 import type { Clock } from '../services/clock/Clock';
-import type { Database } from '../storage/Database';
 import type { LiveRun, RunCommand } from '../types/liveRun';
 import type { GhostChoice, RacePlan } from '../types/race';
 import { createTimestamp, getUtcOffsetMinutes } from '../utils/timestamps';
-import type { LibraryStore } from './libraryStore';
 import type { ProfileStore } from './profileStore';
 
 export type RunRequest =
@@ -27,26 +25,23 @@ export type LiveRunStore = StoreApi<LiveRunState>;
 
 interface LiveRunDependencies {
   recorder: RunRecorder;
-  database: Database;
-  libraryStore: LibraryStore;
+  library: Library;
   profileStore: ProfileStore;
   clock: Clock;
   createId: () => string;
-  logError: (error: unknown) => void;
 }
 
 export function createLiveRunStore(dependencies: LiveRunDependencies): LiveRunStore {
-  const { recorder, database, libraryStore, profileStore, clock, createId, logError } =
-    dependencies;
+  const { recorder, library, profileStore, clock, createId } = dependencies;
 
   async function loadRace(request: RunRequest): Promise<RacePlan | null> {
     if (request.mode !== 'ghost') return null;
-    const { runs, loadRacePlan } = libraryStore.getState();
+    const { runs } = library.getContents();
     const ghost = selectGhost(listAttempts(runs, request.routeId), request.ghostChoice);
-    return loadRacePlan(request.routeId, ghost);
+    return library.loadRacePlan(request.routeId, ghost);
   }
 
-  const store = createStore<LiveRunState>(() => ({
+  return createStore<LiveRunState>(() => ({
     run: null,
     isFlushFailing: false,
     startRun: async (request) => {
@@ -64,17 +59,4 @@ export function createLiveRunStore(dependencies: LiveRunDependencies): LiveRunSt
     },
     applyCommand: (command) => recorder.applyCommand(command),
   }));
-
-  recorder.addListener((run) => store.setState({ run }));
-  attachDraftWriter({
-    recorder,
-    drafts: database.drafts,
-    clock,
-    onFlushed: () => store.setState({ isFlushFailing: false }),
-    onFlushFailed: (error) => {
-      if (!store.getState().isFlushFailing) logError(error);
-      store.setState({ isFlushFailing: true });
-    },
-  });
-  return store;
 }

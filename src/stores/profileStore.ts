@@ -17,6 +17,8 @@ interface ProfileState {
   profile: Profile;
   /** A rise of highestLevel that the runner has not seen yet. */
   levelUp: LevelUp | null;
+  /** For the layers below the stores. */
+  getProfile: () => Profile;
   /** Reads the profile from the loaded database. */
   refreshProfile: () => void;
   /** Rejects, and changes nothing, when the write fails. */
@@ -66,6 +68,7 @@ export function createProfileStore({ database, clock, locale }: ProfileDependenc
     return {
       profile: createDefaultProfile(locale),
       levelUp: null,
+      getProfile: () => get().profile,
       refreshProfile: () => {
         set({ profile: database.profiles.get(PROFILE_ID)?.profile ?? get().profile });
       },

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Library } from '../library/Library';
 import type { RunRecorder } from '../recorder/RunRecorder';
 import type { Draft, RunPlan } from '../types/liveRun';
-import type { LibraryStore } from './libraryStore';
 
 /** An action rejects, and keeps the Draft, when it fails. */
 interface RecoveryState {
@@ -19,14 +19,11 @@ export type RecoveryStore = StoreApi<RecoveryState>;
 
 interface RecoveryDependencies {
   recorder: RunRecorder;
-  libraryStore: LibraryStore;
+  library: Library;
 }
 
-export function createRecoveryStore({
-  recorder,
-  libraryStore,
-}: RecoveryDependencies): RecoveryStore {
-  const { loadRacePlan, removeDraft } = libraryStore.getState();
+export function createRecoveryStore({ recorder, library }: RecoveryDependencies): RecoveryStore {
+  const { loadRacePlan, removeDraft } = library;
   const mutex = new Mutex();
 
   async function loadPlan(draft: Draft): Promise<RunPlan> {

@@ -96,9 +96,8 @@ export class Outbox {
   }
 
   private async storeAndSend(): Promise<void> {
-    const { clock, database, libraryStore, profileStore } = this.context;
-    const { profile } = profileStore.getState();
-    const replica = describeReplica(libraryStore.getState(), profile, this.state.syncedSince);
+    const { clock, database, library, getProfile } = this.context;
+    const replica = describeReplica(library, getProfile(), this.state.syncedSince);
     const state = queueChanges(this.state, replica, clock.now());
     if (state !== this.state) this.retryTimer.cancelRetry();
     this.state = state;
@@ -120,10 +119,10 @@ export class Outbox {
   }
 
   private publishProgress(): void {
-    const { sender, syncStore } = this.context;
+    const { sender, onSyncChange } = this.context;
     const queuedCount = listPendingEntries(this.state).length;
     if (queuedCount > 0 && sender.isReachable()) this.retryTimer.scheduleRetry();
     else this.retryTimer.cancelRetry();
-    syncStore.setState({ queuedCount, lastSyncAt: this.state.lastSyncAt });
+    onSyncChange({ queuedCount, lastSyncAt: this.state.lastSyncAt });
   }
 }

@@ -1,7 +1,7 @@
 import { isRunActive } from '../recorder/RunRecorder';
-import type { LiveRun, RunCommand, RunPlan, RunStatus } from '../types/liveRun';
+import type { LiveRun, RunCommand, RunOutcome, RunPlan, RunStatus } from '../types/liveRun';
 import { createTimestamp } from '../utils/timestamps';
-import { withTimeout } from '../utils/withTimeout';
+import { withTimeout } from '../services/clock/withTimeout';
 import { LiveSession } from './LiveSession';
 import type { ToPhone, ToWatch } from './messages';
 import type { SyncContext } from './SyncContext';
@@ -23,15 +23,11 @@ type RunEnd = ToWatch<'liveEnd'>['payload'];
 export class PhoneRunMirror {
   private session: LiveSession | null = null;
   private hasWatchEnded = false;
+  private isMirrorLinkLost = false;
   private startSentAtMs = -Infinity;
   private readonly endsByRunId = new Map<string, RunEnd>();
 
-  constructor(private readonly context: SyncContext) {
-    context.recorder.addListener((run, previousRun) => {
-      if (run && context.sender.hasPeer()) this.handleRunUpdate(run);
-      else if (!run && previousRun && this.session) this.closeSession(previousRun);
-    });
-  }
+  constructor(private readonly context: SyncContext) {}
 
   async handleTick(tick: ToPhone<'liveTick'>): Promise<void> {
     const { recorder, sensorCache } = this.context;
@@ -52,13 +48,22 @@ export class PhoneRunMirror {
     this.setLinkLost(false);
   }
 
-  private handleRunUpdate(run: LiveRun): void {
-    if (this.hasWatchEnded) return;
+  handleRunUpdate(run: LiveRun): void {
+    if (this.hasWatchEnded || !this.context.sender.hasPeer()) return;
     const session = (this.session ??= this.openSession(run));
     if (!session.hasWatchJoined() && isRunActive(run)) this.sendStartIfDue(run.plan);
     const command = COMMANDS_BY_STATUS[run.metrics.status];
     if (command !== session.lastCommand?.command) session.issueCommand(command);
     this.setLinkLost(session.isLinkLost());
+  }
+
+  handleRunClose({ plan: { runId }, metrics: { movingMs } }: LiveRun, outcome: RunOutcome): void {
+    if (!this.session) return;
+    this.session = null;
+    this.hasWatchEnded = false;
+    this.setLinkLost(false);
+    this.endsByRunId.set(runId, { outcome, movingMs });
+    this.sendEnd(runId);
   }
 
   private openSession(run: LiveRun): LiveSession {
@@ -68,15 +73,6 @@ export class PhoneRunMirror {
     }
     this.startSentAtMs = -Infinity;
     return new LiveSession(run.plan.runId, this.context);
-  }
-
-  private closeSession({ plan: { runId }, metrics: { movingMs } }: LiveRun): void {
-    const isSaved = this.context.finishStore.getState().savedRunId === runId;
-    this.session = null;
-    this.hasWatchEnded = false;
-    this.setLinkLost(false);
-    this.endsByRunId.set(runId, { outcome: isSaved ? 'saved' : 'discarded', movingMs });
-    this.sendEnd(runId);
   }
 
   private sendStartIfDue({ runId, autoPause, race }: RunPlan): void {
@@ -110,8 +106,8 @@ export class PhoneRunMirror {
   }
 
   private setLinkLost(isMirrorLinkLost: boolean): void {
-    const { syncStore } = this.context;
-    if (syncStore.getState().isMirrorLinkLost === isMirrorLinkLost) return;
-    syncStore.setState({ isMirrorLinkLost });
+    if (this.isMirrorLinkLost === isMirrorLinkLost) return;
+    this.isMirrorLinkLost = isMirrorLinkLost;
+    this.context.onSyncChange({ isMirrorLinkLost });
   }
 }

@@ -39,7 +39,7 @@ export class RunInbox {
   async handleRun(message: RunMessage): Promise<void> {
     const { entityId, updatedAt, payload } = message;
     if (!this.isDeleted(message)) {
-      await this.context.libraryStore.getState().mergeRun(decodeRun(message));
+      await this.context.library.mergeRun(decodeRun(message));
     }
     // A retry ends the wait, so that a route which the watch rejects does not block the run.
     if (this.deferredAcks.has(entityId)) return this.sendAck(entityId, updatedAt);
@@ -62,11 +62,10 @@ export class RunInbox {
   }
 
   private isDeleted({ entityId, payload }: RunMessage): boolean {
-    const { tombstones } = this.context.libraryStore.getState();
     // Also a tombstone older than the message: the watch's copy of a mirrored run can end later.
-    if (tombstones.some(({ id }) => id === entityId)) return true;
+    if (this.context.library.isRunDeleted(entityId)) return true;
 
-    const { dataDeletedAt } = this.context.profileStore.getState().profile;
+    const { dataDeletedAt } = this.context.getProfile();
     // A watch that has applied the deletion sends only later runs, even if its clock was set back.
     if (dataDeletedAt === null || payload.dataDeletedAt === dataDeletedAt) return false;
     return payload.summary.startedAt < dataDeletedAt;

@@ -36,7 +36,7 @@ export class WatchRunSession extends LiveSession {
       startedAt: firstTick.updatedAt,
       utcOffsetMinutes: getUtcOffsetMinutes(context.clock.now()),
       originDevice: 'watch',
-      autoPause: context.profileStore.getState().profile.autoPause,
+      autoPause: context.getProfile().autoPause,
       race,
     };
   }

@@ -1,6 +1,5 @@
+import type { RecorderListener } from '../recorder/RunRecorder';
 import type { WatchStatus } from '../services/watchLink/WatchLink';
-import { createSyncStore, type SyncStore } from '../stores/syncStore';
-import { createWatchRunStore, type WatchRunStore } from '../stores/watchRunStore';
 import {
   decodeMessage,
   type MessageToPhone,
@@ -12,10 +11,13 @@ import { Outbox } from './Outbox';
 import { PhoneRunMirror } from './PhoneRunMirror';
 import { RunInbox } from './RunInbox';
 import type { SyncDependencies } from './SyncContext';
+import { WatchRunFollower } from './WatchRunFollower';
 
-interface WatchSync {
-  syncStore: SyncStore;
-  watchRunStore: WatchRunStore;
+export interface WatchSync {
+  follower: WatchRunFollower;
+  mirrorRun: RecorderListener;
+  /** Call it after each change of the library or the profile. */
+  handleDataChange: () => void;
   /** Call it once the library is loaded: an empty library would be synced as deletions. */
   connectWatch: () => Promise<void>;
   /** Call it once the profile has its new dataDeletedAt. */
@@ -24,18 +26,17 @@ interface WatchSync {
 
 /** The phone's side of docs/watch-protocol.md. */
 export function createWatchSync(dependencies: SyncDependencies): WatchSync {
-  const { watchLink, libraryStore, profileStore, logError } = dependencies;
+  const { watchLink, library, onSyncChange, logError } = dependencies;
   const sender = new MessageSender<MessageToWatch>(watchLink, logError);
-  const syncStore = createSyncStore();
-  const context = { ...dependencies, sender, syncStore };
+  const context = { ...dependencies, sender };
   const outbox = new Outbox(context);
   const inbox = new RunInbox(context, outbox);
   const mirror = new PhoneRunMirror(context);
-  const watchRunStore = createWatchRunStore(context);
+  const follower = new WatchRunFollower(context);
 
   function handleWatchEnd(runId: string): void {
     mirror.handleWatchEnd(runId);
-    watchRunStore.getState().handleWatchEnd(runId);
+    follower.handleWatchEnd(runId);
   }
 
   async function handleMessage(message: MessageToPhone): Promise<void> {
@@ -51,7 +52,7 @@ export function createWatchSync(dependencies: SyncDependencies): WatchSync {
       case 'liveTick':
         return message.payload.originDevice === 'phone'
           ? mirror.handleTick(message)
-          : watchRunStore.getState().handleTick(message);
+          : follower.handleTick(message);
       case 'liveEnd':
         return handleWatchEnd(message.entityId);
     }
@@ -69,7 +70,7 @@ export function createWatchSync(dependencies: SyncDependencies): WatchSync {
   function handleStatus(status: WatchStatus): void {
     if (status === sender.status) return;
     sender.status = status;
-    syncStore.setState({ status });
+    onSyncChange({ status });
     outbox.handleStatusChange().catch(logError);
   }
 
@@ -81,16 +82,18 @@ export function createWatchSync(dependencies: SyncDependencies): WatchSync {
     watchLink.deleteFiles();
     if (!sender.hasPeer()) return;
     // A run can arrive after the records were deleted and before dataDeletedAt was stored.
-    await libraryStore.getState().deleteAllRecords();
+    await library.deleteAllRecords();
     // The deleted files included the ones that tell the watch of this deletion.
     await outbox.resendPending();
   }
 
-  libraryStore.subscribe(handleDataChange);
-  profileStore.subscribe(handleDataChange);
   return {
-    syncStore,
-    watchRunStore,
+    follower,
+    mirrorRun: (run, previousRun, outcome) => {
+      if (run) mirror.handleRunUpdate(run);
+      else if (previousRun && outcome) mirror.handleRunClose(previousRun, outcome);
+    },
+    handleDataChange,
     connectWatch: () =>
       watchLink.connect({ onStatus: handleStatus, onMessage: receiveMessage, onError: logError }),
     deleteWatchData,

@@ -1,4 +1,4 @@
-import type { LibraryState } from '../stores/libraryStore';
+import type { Library } from '../library/Library';
 import type { Profile } from '../types/profile';
 import type { GhostReference } from '../types/race';
 import type { Route } from '../types/route';
@@ -27,7 +27,7 @@ function describeProfile(profile: Profile, syncedSince: string): ReplicaEntity {
   };
 }
 
-function describeRoute(routeWithBest: Route, library: LibraryState): ReplicaEntity {
+function describeRoute(routeWithBest: Route, library: Library): ReplicaEntity {
   const { id, name, points, lengthM, createdAt, sourceRunId, updatedAt } = routeWithBest;
   const route = { id, name, points, lengthM, createdAt, sourceRunId, updatedAt };
   const { bestRunId, bestMs } = routeWithBest;
@@ -55,13 +55,10 @@ function describeRun(run: RunSummary): ReplicaEntity {
 }
 
 /** Returns everything that the watch should hold. Its size does not grow with the run count. */
-export function describeReplica(
-  library: LibraryState,
-  profile: Profile,
-  syncedSince: string,
-): Replica {
+export function describeReplica(library: Library, profile: Profile, syncedSince: string): Replica {
+  const { routes, runs } = library.getContents();
   const replica = new Map([[PROFILE_ENTITY_ID, describeProfile(profile, syncedSince)]]);
-  for (const route of library.routes) replica.set(route.id, describeRoute(route, library));
-  for (const run of library.runs.slice(0, RECENT_RUN_COUNT)) replica.set(run.id, describeRun(run));
+  for (const route of routes) replica.set(route.id, describeRoute(route, library));
+  for (const run of runs.slice(0, RECENT_RUN_COUNT)) replica.set(run.id, describeRun(run));
   return replica;
 }

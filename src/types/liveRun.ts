@@ -1,6 +1,7 @@
 import type { Coordinate, Trail } from './geo';
 import type { GhostReference, RaceMetrics, RacePlan } from './race';
-import type { Device, RunMode, Sample, SensorReadings } from './run';
+import type { Device, RunMode } from './run';
+import type { Sample, SensorReadings } from './sample';
 
 /** A run is `finishing` from FINISH until it is saved or discarded. */
 export const RUN_STATUSES = ['recording', 'paused', 'autoPaused', 'finishing'] as const;
@@ -8,6 +9,8 @@ export type RunStatus = (typeof RUN_STATUSES)[number];
 
 export const RUN_COMMANDS = ['pause', 'resume', 'finish'] as const;
 export type RunCommand = (typeof RUN_COMMANDS)[number];
+
+export type RunOutcome = 'saved' | 'discarded';
 
 export type GpsState = 'searching' | 'weak' | 'good' | 'lost';
 

@@ -1,4 +1,4 @@
-import type { Cell } from './pixelPath';
+import type { Cell } from '../types/cell';
 
 export interface GridSize {
   columnCount: number;

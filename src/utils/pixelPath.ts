@@ -1,8 +1,4 @@
-/** A position in a pixel grid. x increases to the right and y downwards. */
-export interface Cell {
-  x: number;
-  y: number;
-}
+import type { Cell } from '../types/cell';
 
 /** Returns SVG path data for a rectangle. Concatenated results draw as a single SVG node. */
 export function createRectPath(x: number, y: number, width: number, height: number): string {

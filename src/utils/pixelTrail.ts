@@ -1,8 +1,8 @@
 import { createProjection, type Projection } from '../engine/geo/projection';
 import { clamp } from '../engine/interpolation';
+import type { Cell } from '../types/cell';
 import type { Coordinate, Trail } from '../types/geo';
 import { computeRange, rasterizePolylines, type GridSize } from './pixelLine';
-import type { Cell } from './pixelPath';
 
 /** Keeps GPS jitter at the start of a run from filling the grid. */
 const MIN_EXTENT_M = 100;

@@ -20,7 +20,7 @@ export function createTimeFields(durationMs: number): TimeFields {
 export function parseTargetTime(fields: TimeFields, lengthM: number): ParsedTargetTime {
   const { hours, minutes, seconds } = fields;
   if (/\D/.test(hours + minutes + seconds) || Number(seconds) >= secondsInMinute) {
-    return { targetMs: null, error: t('run.target.malformed') };
+    return { targetMs: null, error: t('preRun.target.malformed') };
   }
 
   const targetS =
@@ -29,7 +29,7 @@ export function parseTargetTime(fields: TimeFields, lengthM: number): ParsedTarg
   const maxS = Math.floor(lengthM / STOP_SPEED_MPS);
   if (targetS < minS || targetS > maxS) {
     const [min, max] = [minS, maxS].map((limitS) => formatDuration(limitS * millisecondsInSecond));
-    return { targetMs: null, error: t('run.target.outOfRange', { min, max }) };
+    return { targetMs: null, error: t('preRun.target.outOfRange', { min, max }) };
   }
   return { targetMs: targetS * millisecondsInSecond, error: null };
 }

@@ -167,7 +167,8 @@ describe('the ghost choice', () => {
   });
 
   test('a route without attempts shows NO GHOST YET, and its first race is a new best', async () => {
-    const { runs, deleteRun } = phone.runtime.libraryStore.getState();
+    const { runs } = phone.runtime.libraryStore.getState();
+    const { deleteRun } = phone.runtime.library;
     await performAction(() => Promise.all(runs.map((run) => deleteRun(run.id))));
     expect(screen.getByText('NO GHOST YET')).toBeOnTheScreen();
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTimestamp } from '../../src/utils/timestamps';
 import { createRun, createRunSummary, START_TIME_MS } from '../support/factories';
-import { getLibrary, launchPhone } from '../support/launchPhone';
+import { launchPhone } from '../support/launchPhone';
 import { performAction, pressControl } from '../support/renderApp';
 import { createStraightRun, getLabels, openTab, trackSampleReads } from '../support/reviewFlow';
 
@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 async function openHistory(...runOverrides) {
   for (const [index, overrides] of runOverrides.entries()) {
-    await getLibrary(phone).saveRun(createRun({ id: `run-${index}`, ...overrides }));
+    await phone.runtime.library.saveRun(createRun({ id: `run-${index}`, ...overrides }));
   }
   await openTab(phone, 'HISTORY');
 }

@@ -32,7 +32,7 @@ describe('on a Wednesday, with 3 km on Sunday and 5 km today', () => {
     const phone = await launchPhone({
       locale: { getUnits: () => 'km', getFirstWeekday: () => firstWeekday },
     });
-    const { saveRun } = phone.runtime.libraryStore.getState();
+    const { saveRun } = phone.runtime.library;
     await saveRun(
       createRun({ id: 'sunday', startedAt: '2026-05-10T09:00:00.000Z', distanceM: 3000 }),
     );

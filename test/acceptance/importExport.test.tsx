@@ -120,7 +120,8 @@ test('RESTORE names the cause when a file is cut off', async () => {
 
 /** The data of both devices, without the times of changes and deletions. */
 async function captureData({ phone, watch }) {
-  const { runs, routes, loadRun } = getLibrary(phone);
+  const { runs, routes } = getLibrary(phone);
+  const { loadRun } = phone.runtime.library;
   const data = {
     runs: await Promise.all(runs.map(({ id }) => loadRun(id))),
     routes,

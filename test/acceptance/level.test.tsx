@@ -9,7 +9,7 @@ let phone;
 
 async function launchWithLifetime(distanceM) {
   phone = await launchPhone();
-  await phone.runtime.libraryStore.getState().saveRun(createRun({ distanceM }));
+  await phone.runtime.library.saveRun(createRun({ distanceM }));
   await flushPromises();
   phone = await restartPhone(phone);
 }
@@ -47,7 +47,7 @@ describe('the Level screen at 21 km', () => {
   });
 
   test('keeps items unlocked after the runs are deleted', async () => {
-    await performAction(() => phone.runtime.libraryStore.getState().deleteRun('run-1'));
+    await performAction(() => phone.runtime.library.deleteRun('run-1'));
 
     expect(screen.getByText('LEVEL 1')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'EQUIP SNEAKERS' })).toBeEnabled();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
-import { getLibrary, launchPhone } from '../support/launchPhone';
+import { launchPhone } from '../support/launchPhone';
 import { performAction, pressControl, renderApp } from '../support/renderApp';
 import {
   createStraightRun,
@@ -88,7 +88,7 @@ describe('a race against an even 4:10/km, at 4:30/km and then 3:20/km', () => {
     });
 
     test("the chart says when the ghost's run has been deleted", async () => {
-      await performAction(() => getLibrary(phone).deleteRun(route.sourceRunId));
+      await performAction(() => phone.runtime.library.deleteRun(route.sourceRunId));
 
       expect(screen.getByLabelText(gapSummary)).toBeOnTheScreen();
       expect(screen.getByText(/KEEPS AN EVEN PACE/)).toBeOnTheScreen();

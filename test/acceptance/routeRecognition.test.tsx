@@ -97,7 +97,7 @@ describe('with a saved route of 400 m in 1:40', () => {
 
   test('the run of a deleted route is offered to a route that it completes', async () => {
     const oldRoute = await phone.buildRoute(createStraightRun(400, 90), 'Old Loop');
-    await getLibrary(phone).deleteRoute(oldRoute.id);
+    await phone.runtime.library.deleteRoute(oldRoute.id);
     await openRouteOffers();
 
     await pressControl(/^COUNT 1:30/);

@@ -33,7 +33,7 @@ describe('a route without attempts', () => {
 
   beforeEach(async () => {
     const source = { name: 'Park Loop', points: createSamples(101), sourceRunId: null };
-    route = await getLibrary(phone).createRoute(source);
+    route = await phone.runtime.library.createRoute(source);
     await openRouteDetail(phone);
   });
 
@@ -75,7 +75,7 @@ describe('a route without attempts', () => {
   test('a deletion from elsewhere replaces the open screen with a notice', async () => {
     await pressControl('RENAME');
 
-    await performAction(() => getLibrary(phone).deleteRoute(route.id));
+    await performAction(() => phone.runtime.library.deleteRoute(route.id));
 
     expect(screen.getByText('THIS ROUTE HAS BEEN DELETED')).toBeOnTheScreen();
   });
@@ -113,8 +113,8 @@ describe('a route with attempts of 1:40, 1:20 and 1:30', () => {
     [80_000, '1:20, TIED'],
   ])('a raceMs of %i against a best of 80000 reads %s', async (raceMs, expectedText) => {
     const [latestRun, bestRun] = getLibrary(phone).runs;
-    await getLibrary(phone).updateRun(bestRun.id, { raceMs: 80_000 });
-    await getLibrary(phone).updateRun(latestRun.id, { raceMs });
+    await phone.runtime.library.updateRun(bestRun.id, { raceMs: 80_000 });
+    await phone.runtime.library.updateRun(latestRun.id, { raceMs });
     await openRouteDetail(phone);
 
     expect(getLabels(ATTEMPT_ROW)[0]).toContain(expectedText);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
 import { createRun } from '../support/factories';
-import { getLibrary, launchPhone } from '../support/launchPhone';
+import { launchPhone } from '../support/launchPhone';
 import { performAction, pressControl } from '../support/renderApp';
 import {
   createStraightRun,
@@ -87,7 +87,7 @@ describe('figures', () => {
 
   test('after a switch to miles, an old 5 km run in 25:00 reads in miles and feet', async () => {
     const { id } = await saveRun(phone, createStraightRun(5000, 1500));
-    await getLibrary(phone).updateRun(id, { elevGainM: 42 });
+    await phone.runtime.library.updateRun(id, { elevGainM: 42 });
     await phone.runtime.profileStore.getState().updateProfile({ units: 'mi' });
     await openRunDetail(phone);
 
@@ -108,7 +108,7 @@ describe('figures', () => {
 
 describe('samples', () => {
   test('the summary shows while the samples load', async () => {
-    await getLibrary(phone).saveRun(createRun());
+    await phone.runtime.library.saveRun(createRun());
     await openTab(phone, 'HISTORY');
     jest.spyOn(phone.services.keyValueStore, 'getItem').mockReturnValue(new Promise(jest.fn()));
 
@@ -122,7 +122,7 @@ describe('samples', () => {
     await openSavedRun(phone);
     const readRunIds = trackSampleReads(phone);
 
-    await performAction(() => getLibrary(phone).updateRun('run-1', { name: 'Tempo' }));
+    await performAction(() => phone.runtime.library.updateRun('run-1', { name: 'Tempo' }));
 
     expect(screen.getByRole('heading', { name: 'Tempo' })).toBeOnTheScreen();
     expect(readRunIds).toEqual([]);

@@ -96,7 +96,7 @@ describe('DELETE', () => {
   });
 
   test('a deletion from elsewhere replaces the open screen with a notice', async () => {
-    await performAction(() => getLibrary(phone).deleteRun('run-1'));
+    await performAction(() => phone.runtime.library.deleteRun('run-1'));
 
     expect(screen.getByText('THIS RUN HAS BEEN DELETED')).toBeOnTheScreen();
   });

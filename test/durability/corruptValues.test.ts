@@ -10,7 +10,7 @@ let snapshot;
 
 beforeAll(async () => {
   const phone = await launchPhone();
-  const { saveRun, createRoute } = phone.runtime.libraryStore.getState();
+  const { saveRun, createRoute } = phone.runtime.library;
   for (let index = 0; index < INTACT_COUNTS.runCount; index += 1) {
     await saveRun(createRun({ id: `run-${index}` }));
   }
@@ -40,7 +40,8 @@ describe.each([
   });
 
   test('every other record opens', async () => {
-    const { runs, routes, loadRun } = phone.runtime.libraryStore.getState();
+    const { runs, routes } = phone.runtime.libraryStore.getState();
+    const { loadRun } = phone.runtime.library;
     const results = await Promise.allSettled(runs.map(({ id }) => loadRun(id)));
 
     expect({

@@ -17,7 +17,8 @@ test('opens the route with its best', () => {
 });
 
 test('opens each run with every sample', async () => {
-  const { runs, loadRun } = getLibrary(phone);
+  const { runs } = getLibrary(phone);
+  const { loadRun } = phone.runtime.library;
   const [race, build] = await Promise.all(runs.map(({ id }) => loadRun(id)));
 
   expect([race.samples.length, build.samples.length]).toEqual([321, 401]);
@@ -37,7 +38,7 @@ test('opens each run with every sample', async () => {
 });
 
 test('opens the tombstone', () => {
-  expect(getLibrary(phone).tombstones).toHaveLength(1);
+  expect(phone.runtime.database.runs.getAll().filter((row) => row.deleted)).toHaveLength(1);
 });
 
 test('opens the profile', () => {

@@ -91,7 +91,7 @@ describe.each(WRITE_FAULTS)('when any one write %s', (_, shouldFail) => {
     }));
 
   test('MAKE ROUTE can be repeated and gives one route', () => {
-    const makeRoute = (phone) => getLibrary(phone).createRouteFromRun(initialRuns[0].id, 'New');
+    const makeRoute = (phone) => phone.runtime.library.createRouteFromRun(initialRuns[0].id, 'New');
     return verifyAfterEachFault(makeRoute, async ({ phone }) => {
       await makeRoute(phone);
       expect(getLibrary(phone).routes).toMatchObject([
@@ -103,13 +103,13 @@ describe.each(WRITE_FAULTS)('when any one write %s', (_, shouldFail) => {
 
   test('deleting the best run removes all of it or none of it', () =>
     verifyAfterEachFault(
-      (phone) => getLibrary(phone).deleteRun(route.bestRunId),
+      (phone) => phone.runtime.library.deleteRun(route.bestRunId),
       ({ runs }) => expect([initialRuns, [initialRuns[0]]]).toContainEqual(runs),
     ));
 
   test('deleting a route keeps every run', () =>
     verifyAfterEachFault(
-      (phone) => getLibrary(phone).deleteRoute(route.id),
+      (phone) => phone.runtime.library.deleteRoute(route.id),
       ({ runs }) => expect(runs.map(({ id }) => id)).toEqual(initialRuns.map(({ id }) => id)),
     ));
 

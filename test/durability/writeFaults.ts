@@ -47,7 +47,8 @@ function listOrphanedChunkKeys(phone, runs) {
  * totals agree with the runs. Returns the runs.
  */
 export async function assertConsistentLibrary(phone) {
-  const { runs, routes, lifetimeM, loadRun } = phone.runtime.libraryStore.getState();
+  const { runs, routes, lifetimeM } = phone.runtime.libraryStore.getState();
+  const { loadRun } = phone.runtime.library;
   expect(phone.runtime.appStore.getState().unreadableValueCount).toBe(0);
   expect(lifetimeM).toBeCloseTo(runs.reduce((totalM, run) => totalM + run.distanceM, 0));
   for (const route of routes) {

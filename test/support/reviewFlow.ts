@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
 import { createRun } from './factories';
-import { getLibrary } from './launchPhone';
 import { pressControl, renderApp } from './renderApp';
 
 const DAY_MS = 86_400_000;
@@ -36,7 +35,7 @@ export async function openRunDetail(phone, name = /FREE RUN/) {
 
 /** Stores one run from the factory and opens it. */
 export async function openSavedRun(phone, overrides = {}) {
-  await getLibrary(phone).saveRun(createRun(overrides));
+  await phone.runtime.library.saveRun(createRun(overrides));
   await openRunDetail(phone, /13 MAY · /);
 }
 

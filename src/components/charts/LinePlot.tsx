@@ -3,7 +3,8 @@ import Svg, { Path } from 'react-native-svg';
 import type { LayoutSize } from '../../hooks/useLayoutSize';
 import { COLORS } from '../../theme/colors';
 import { BORDER_WIDTH } from '../../theme/spacing';
-import { createCellPath, createRectPath, type Cell } from '../../utils/pixelPath';
+import type { Cell } from '../../types/cell';
+import { createCellPath, createRectPath } from '../../utils/pixelPath';
 import { computeLineChartLayout } from './lineChartLayout';
 import type { AxisKind, ChartPoint, ValueAxis } from './lineChartLayout';
 

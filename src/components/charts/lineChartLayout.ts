@@ -1,5 +1,5 @@
+import type { Cell } from '../../types/cell';
 import { computeRange, rasterizePolylines, type GridSize, type Range } from '../../utils/pixelLine';
-import type { Cell } from '../../utils/pixelPath';
 
 export interface ChartPoint {
   x: number;

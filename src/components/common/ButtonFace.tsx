@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BORDER } from '../../theme/borders';
 import { COLORS } from '../../theme/colors';
 import { SPACING } from '../../theme/spacing';
-import type { IconName } from '../sprites/icons';
+import type { IconName } from '../../sprites/icons';
 import FittedText from './FittedText';
 
 const MIN_HEIGHTS = { regular: 54, large: 68 } as const;

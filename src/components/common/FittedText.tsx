@@ -5,7 +5,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { TEXT_COLORS } from '../../theme/colors';
 import { ICON_SIZE, SPACING } from '../../theme/spacing';
 import { TEXT_VARIANTS } from '../../theme/typography';
-import type { IconName } from '../sprites/icons';
+import type { IconName } from '../../sprites/icons';
 import PixelIcon from '../sprites/PixelIcon';
 import { fitFontSize } from './fitFontSize';
 import PixelText, { type PixelTextProps } from './PixelText';

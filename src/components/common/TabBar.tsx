@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TOP_BORDER } from '../../theme/borders';
 import { COLORS, TEXT_COLORS } from '../../theme/colors';
 import { SPACING } from '../../theme/spacing';
-import type { IconName } from '../sprites/icons';
+import type { IconName } from '../../sprites/icons';
 import PixelIcon from '../sprites/PixelIcon';
 import FittedText from './FittedText';
 import PressableBase from './PressableBase';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TEXT_COLORS, type TextColor } from '../../theme/colors';
 import { SPACING } from '../../theme/spacing';
-import type { IconName } from '../sprites/icons';
+import type { IconName } from '../../sprites/icons';
 import PixelIcon from '../sprites/PixelIcon';
 import PixelText from './PixelText';
 import PressableBase from './PressableBase';

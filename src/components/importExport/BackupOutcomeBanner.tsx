@@ -3,7 +3,7 @@ import { t } from '../../i18n';
 import { describeErrorCode } from '../../importExport/FileError';
 import type { BackupOutcome } from '../../stores/backupStore';
 import Banner from '../common/Banner';
-import type { IconName } from '../sprites/icons';
+import type { IconName } from '../../sprites/icons';
 
 interface BackupOutcomeBannerProps {
   outcome: BackupOutcome;
@@ -23,21 +23,21 @@ function describeOutcome(outcome: BackupOutcome): OutcomeText {
   switch (outcome.type) {
     case 'backupCreated': {
       const count = outcome.unreadableRunCount;
-      const warning = count > 0 && t('importExport.backup.unreadableRuns', { count });
+      const warning = count > 0 && t('backup.unreadableRuns', { count });
       return {
         icon: warning ? 'warning' : 'check',
-        sentences: [formatCounts(outcome), warning, t('importExport.backup.keepSafe')],
+        sentences: [formatCounts(outcome), warning, t('backup.keepSafe')],
       };
     }
     case 'restoreFinished': {
       const count = outcome.unchangedCount;
-      const unchanged = count > 0 && t('importExport.restore.unchanged', { count });
+      const unchanged = count > 0 && t('backup.restore.unchanged', { count });
       return { icon: 'check', sentences: [formatCounts(outcome), unchanged] };
     }
     case 'backupFailed':
-      return { icon: 'warning', sentences: [t('importExport.backup.failedHelp')] };
+      return { icon: 'warning', sentences: [t('backup.failedHelp')] };
     case 'restoreCancelled':
-      return { icon: 'warning', sentences: [t('importExport.restore.cancelledHelp')] };
+      return { icon: 'warning', sentences: [t('backup.restore.cancelledHelp')] };
     case 'restoreFailed':
       return { icon: 'warning', sentences: [describeErrorCode(outcome.errorCode)] };
   }
@@ -49,7 +49,7 @@ export default function BackupOutcomeBanner({ outcome }: BackupOutcomeBannerProp
     <Banner
       icon={icon}
       variant={icon === 'check' ? 'accent' : 'inverse'}
-      message={t(`importExport.outcomes.${outcome.type}`)}
+      message={t(`backup.outcomes.${outcome.type}`)}
       detail={sentences.filter(Boolean).join(' ')}
     />
   );

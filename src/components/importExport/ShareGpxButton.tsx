@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useLibraryStore, useToastStore } from '../../hooks/useStores';
+import { useToastStore } from '../../hooks/useStores';
 import { shareRouteGpx, shareRunGpx } from '../../importExport/shareGpx';
 import { UnreadableValueError } from '../../storage/JsonStore';
 import type { RouteRecord } from '../../types/route';
@@ -12,7 +12,7 @@ type ShareGpxButtonProps = { runId: string } | { route: RouteRecord };
 export default function ShareGpxButton(props: ShareGpxButtonProps): ReactElement {
   const { t } = useTranslation();
   const { files } = useRuntime();
-  const loadRun = useLibraryStore((state) => state.loadRun);
+  const { loadRun } = useRuntime().library;
   const showError = useToastStore((state) => state.showError);
   const label = t('importExport.share.button');
 

@@ -2,7 +2,7 @@ import type { MapMarker } from '../../services/map/TileMap';
 import type { Coordinate } from '../../types/geo';
 import GhostSprite from '../sprites/GhostSprite';
 import HareSprite from '../sprites/HareSprite';
-import { FINISH_GRID, START_GRID } from '../sprites/mapMarks';
+import { FINISH_GRID, START_GRID } from '../../sprites/mapMarks';
 import Sprite from '../sprites/Sprite';
 
 const PIXEL_SIZE = 2;

@@ -2,6 +2,7 @@ import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useUnits } from '../../hooks/useProfile';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useLibraryStore } from '../../hooks/useStores';
 import type { RacePlan } from '../../types/race';
 import type { Run } from '../../types/run';
@@ -19,7 +20,7 @@ interface GapCardProps {
 
 /** Loads the route and the ghost of a complete race. */
 function useRacePlan({ routeId, raceMs, ghostKind, ghostRunId, ghostMs }: Run): RacePlan | null {
-  const loadRacePlan = useLibraryStore((state) => state.loadRacePlan);
+  const { loadRacePlan } = useRuntime().library;
   const loadPlan = useCallback(async () => {
     if (routeId === null || raceMs === null || ghostKind === null || ghostMs === null) return null;
     return loadRacePlan(routeId, { kind: ghostKind, runId: ghostRunId, raceMs: ghostMs });

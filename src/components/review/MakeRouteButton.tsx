@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLibraryStore, useToastStore } from '../../hooks/useStores';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useToastStore } from '../../hooks/useStores';
 import { UnreadableValueError } from '../../storage/JsonStore';
 import type { RunSummary } from '../../types/run';
 import Button from '../common/Button';
@@ -12,7 +13,7 @@ interface MakeRouteButtonProps {
 
 export default function MakeRouteButton({ run }: MakeRouteButtonProps): ReactElement {
   const { t } = useTranslation();
-  const createRouteFromRun = useLibraryStore((state) => state.createRouteFromRun);
+  const { createRouteFromRun } = useRuntime().library;
   const showToast = useToastStore((state) => state.showToast);
   const showError = useToastStore((state) => state.showError);
   const [isNaming, setIsNaming] = useState(false);

@@ -5,7 +5,7 @@ import { decodeOutline } from '../../engine/geo/outline';
 import { deriveRunDetail } from '../../engine/history/runDetail';
 import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useUnits } from '../../hooks/useProfile';
-import { useLibraryStore } from '../../hooks/useStores';
+import { useRuntime } from '../../hooks/useRuntime';
 import { BORDER } from '../../theme/borders';
 import type { RunSummary } from '../../types/run';
 import { formatDistanceWithUnit } from '../../utils/format';
@@ -25,7 +25,7 @@ interface RunAnalysisProps {
 export default function RunAnalysis({ run }: RunAnalysisProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const loadRun = useLibraryStore((state) => state.loadRun);
+  const { loadRun } = useRuntime().library;
   const loadSamples = useCallback(() => loadRun(run.id), [loadRun, run.id]);
   const { value: loadedRun, hasFailed, reload } = useAsyncResult(loadSamples);
   const outlineTrail = useMemo(() => decodeOutline(run.outline), [run.outline]);

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useLibraryStore, useToastStore } from '../../hooks/useStores';
 import { BORDER } from '../../theme/borders';
 import type { Route } from '../../types/route';
@@ -24,7 +25,7 @@ export default function RunRouteSection({ run, route }: RunRouteSectionProps): R
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const runs = useLibraryStore((state) => state.runs);
-  const updateRun = useLibraryStore((state) => state.updateRun);
+  const { updateRun } = useRuntime().library;
   const showError = useToastStore((state) => state.showError);
   const routes = useMemo(() => [route], [route]);
   const { time, comparison } = describeAttempt(run, route);

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { AttemptOffer } from '../../engine/history/attemptOffers';
 import { useAttemptOffers } from '../../hooks/useAttemptOffers';
-import { useLibraryStore, useToastStore } from '../../hooks/useStores';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useToastStore } from '../../hooks/useStores';
 import { BORDER } from '../../theme/borders';
 import type { RouteRecord } from '../../types/route';
 import type { RunSummary } from '../../types/run';
@@ -31,7 +32,7 @@ export default function AttemptOffers({
 }: AttemptOffersProps): ReactElement | null {
   const { t } = useTranslation();
   const { items, isSearching } = useAttemptOffers(runs, routes);
-  const acceptAttemptOffers = useLibraryStore((state) => state.acceptAttemptOffers);
+  const { acceptAttemptOffers } = useRuntime().library;
   const showError = useToastStore((state) => state.showError);
   const [requestedPageIndex, setRequestedPageIndex] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(isInitiallyCollapsed);

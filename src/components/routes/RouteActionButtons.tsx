@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLibraryStore } from '../../hooks/useStores';
+import { useRuntime } from '../../hooks/useRuntime';
 import type { Route } from '../../types/route';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
@@ -14,8 +14,7 @@ interface RouteActionButtonsProps {
 
 export default function RouteActionButtons({ route }: RouteActionButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const renameRoute = useLibraryStore((state) => state.renameRoute);
-  const deleteRoute = useLibraryStore((state) => state.deleteRoute);
+  const { renameRoute, deleteRoute } = useRuntime().library;
   const [isRenaming, setIsRenaming] = useState(false);
   const renameLabel = t('routes.detail.rename');
 

@@ -24,20 +24,20 @@ export default function DraftDialog({ draft }: DraftDialogProps): ReactElement {
 
   const choices = isConfirming
     ? [
-        { label: t('run.discard.confirm'), onPress: discardDraft },
+        { label: t('finish.discard.confirm'), onPress: discardDraft },
         { label: t('common.cancel'), onPress: closeConfirmation },
       ]
     : [
         { label: t('run.resume'), onPress: resumeDraft },
         { label: t('common.save'), onPress: saveDraft },
-        { label: t('run.discard.action'), onPress: () => setIsConfirming(true) },
+        { label: t('finish.discard.action'), onPress: () => setIsConfirming(true) },
       ];
 
   return (
     <Dialog
       visible
-      title={t(isConfirming ? 'run.discard.title' : 'run.recovery.title')}
-      message={isConfirming ? t('run.discard.message') : undefined}
+      title={t(isConfirming ? 'finish.discard.title' : 'app.recovery.title')}
+      message={isConfirming ? t('finish.discard.message') : undefined}
       onDismiss={closeConfirmation}
     >
       <DraftSummary draft={draft} />

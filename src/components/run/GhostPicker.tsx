@@ -45,7 +45,7 @@ export default memo(function GhostPicker({
   }
 
   return (
-    <Card title={t('run.preRun.timeToBeat')} detail={pace ?? undefined}>
+    <Card title={t('preRun.timeToBeat')} detail={pace ?? undefined}>
       <FittedText variant="headline" align="center">
         {ghost ? formatDuration(ghost.raceMs) : t('routes.noGhost')}
       </FittedText>
@@ -53,13 +53,13 @@ export default memo(function GhostPicker({
         options={GHOST_KINDS.map((kind) => ({ value: kind, label: t(`run.ghosts.${kind}`) }))}
         value={choice.kind}
         onValueChange={selectKind}
-        accessibilityLabel={t('run.preRun.ghostChoice')}
+        accessibilityLabel={t('preRun.ghostChoice')}
       />
       {choice.kind === 'target' && (
         <Button
           variant="secondary"
-          label={t('run.target.change')}
-          accessibilityLabel={t('run.target.change')}
+          label={t('preRun.target.change')}
+          accessibilityLabel={t('preRun.target.change')}
           onPress={() => setIsEditingTarget(true)}
         />
       )}

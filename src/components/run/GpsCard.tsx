@@ -26,7 +26,7 @@ export default function GpsCard({ gpsState, fix }: GpsCardProps): ReactElement {
 
   const accuracyM = fix && fix.accuracyM >= 0 ? fix.accuracyM : null;
   const distance = formatShortDistanceWithUnit(accuracyM, useUnits());
-  const accuracyLabel = t('run.preRun.accuracy', { distance });
+  const accuracyLabel = t('preRun.accuracy', { distance });
   const filledCount = SEGMENT_ACCURACIES_M.filter(
     (limitM) => accuracyM !== null && accuracyM <= limitM,
   ).length;
@@ -37,10 +37,10 @@ export default function GpsCard({ gpsState, fix }: GpsCardProps): ReactElement {
       <ProgressBar
         progress={filledCount / SEGMENT_ACCURACIES_M.length}
         segmentCount={SEGMENT_ACCURACIES_M.length}
-        accessibilityLabel={t('run.preRun.signal')}
+        accessibilityLabel={t('preRun.signal')}
       />
       <LabelRow
-        labels={gpsState === 'good' ? [accuracyLabel] : [accuracyLabel, t('run.preRun.signalHint')]}
+        labels={gpsState === 'good' ? [accuracyLabel] : [accuracyLabel, t('preRun.signalHint')]}
       />
     </Card>
   );

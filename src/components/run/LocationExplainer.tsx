@@ -27,12 +27,12 @@ export default function LocationExplainer({ access }: LocationExplainerProps): R
   return (
     <Card variant="accent">
       <PixelText role="heading" variant="title">
-        {t(`run.access.${reason}.title`)}
+        {t(`location.access.${reason}.title`)}
       </PixelText>
-      <PixelText>{t(`run.access.${reason}.message`)}</PixelText>
+      <PixelText>{t(`location.access.${reason}.message`)}</PixelText>
       <Button
-        label={t('run.access.openSettings')}
-        accessibilityLabel={t('run.access.openSettings')}
+        label={t('location.access.openSettings')}
+        accessibilityLabel={t('location.access.openSettings')}
         onPress={openSettings}
       />
     </Card>

@@ -18,7 +18,7 @@ export default function ModeCard({ mode }: ModeCardProps): ReactElement {
   return (
     <Card variant="accent" style={styles.card}>
       <HareSprite size="xl" />
-      <PixelText align="center">{t(`run.preRun.modeHints.${mode}`, { distance })}</PixelText>
+      <PixelText align="center">{t(`preRun.modeHints.${mode}`, { distance })}</PixelText>
     </Card>
   );
 }

@@ -24,7 +24,7 @@ export default function SaveForm({ needsRouteName }: SaveFormProps): ReactElemen
   const [routeName, setRouteName] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  useBackGuard(routeName !== '', t('run.finish.saveFirst'));
+  useBackGuard(routeName !== '', t('finish.saveFirst'));
 
   async function submitForm(): Promise<void> {
     setIsSubmitted(true);
@@ -35,7 +35,7 @@ export default function SaveForm({ needsRouteName }: SaveFormProps): ReactElemen
 
   async function confirmDiscard(): Promise<void> {
     setIsConfirmingDiscard(false);
-    await discardRun().catch((error: unknown) => showError(t('run.discard.failed'), error));
+    await discardRun().catch((error: unknown) => showError(t('finish.discard.failed'), error));
   }
 
   return (
@@ -43,8 +43,8 @@ export default function SaveForm({ needsRouteName }: SaveFormProps): ReactElemen
       {hasSaveFailed && (
         <Banner
           icon="warning"
-          message={t('run.finish.saveFailed')}
-          detail={t('run.finish.saveFailedDetail')}
+          message={t('finish.saveFailed')}
+          detail={t('finish.saveFailedDetail')}
         />
       )}
       {/* A retry uses the submitted name, so an edit after a failure would be lost. */}
@@ -54,8 +54,8 @@ export default function SaveForm({ needsRouteName }: SaveFormProps): ReactElemen
       <ButtonRow>
         <Button
           variant="secondary"
-          label={t('run.discard.action')}
-          accessibilityLabel={t('run.discard.action')}
+          label={t('finish.discard.action')}
+          accessibilityLabel={t('finish.discard.action')}
           onPress={() => setIsConfirmingDiscard(true)}
         />
         <Button
@@ -66,9 +66,9 @@ export default function SaveForm({ needsRouteName }: SaveFormProps): ReactElemen
       </ButtonRow>
       <ConfirmDialog
         visible={isConfirmingDiscard}
-        title={t('run.discard.title')}
-        message={t('run.discard.message')}
-        confirmLabel={t('run.discard.confirm')}
+        title={t('finish.discard.title')}
+        message={t('finish.discard.message')}
+        confirmLabel={t('finish.discard.confirm')}
         onConfirm={confirmDiscard}
         onCancel={() => setIsConfirmingDiscard(false)}
       />

@@ -23,16 +23,16 @@ export default function StartControls({
       <Button
         size="large"
         icon="play"
-        label={t('run.preRun.start')}
-        accessibilityLabel={t('run.preRun.start')}
+        label={t('preRun.start')}
+        accessibilityLabel={t('preRun.start')}
         disabled={isBlocked || isAwaitingSignal}
         onPress={onStart}
       />
       {!isBlocked && isAwaitingSignal && (
         <Button
           variant="secondary"
-          label={t('run.preRun.startAnyway')}
-          accessibilityLabel={t('run.preRun.startAnyway')}
+          label={t('preRun.startAnyway')}
+          accessibilityLabel={t('preRun.startAnyway')}
           onPress={() => setIsSignalIgnored(true)}
         />
       )}

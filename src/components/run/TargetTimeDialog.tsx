@@ -39,12 +39,12 @@ export default function TargetTimeDialog({
   }
 
   return (
-    <Dialog visible title={t('run.target.title')} onDismiss={onCancel}>
+    <Dialog visible title={t('preRun.target.title')} onDismiss={onCancel}>
       <ButtonRow>
         {TIME_FIELD_NAMES.map((name) => (
           <TextField
             key={name}
-            label={t(`run.target.fields.${name}`)}
+            label={t(`preRun.target.fields.${name}`)}
             value={fields[name]}
             onChangeText={(text) => setFields({ ...fields, [name]: text })}
             inputMode="numeric"
@@ -56,10 +56,10 @@ export default function TargetTimeDialog({
       {isSubmitted && error !== null ? (
         <Banner variant="accent" icon="warning" message={error} />
       ) : (
-        <PixelText align="center">{t('run.target.pace', { pace })}</PixelText>
+        <PixelText align="center">{t('preRun.target.pace', { pace })}</PixelText>
       )}
       <FormButtons
-        submitLabel={t('run.target.confirm')}
+        submitLabel={t('preRun.target.confirm')}
         onSubmit={submitTarget}
         onCancel={onCancel}
       />

@@ -8,6 +8,12 @@ import SettingsRow from '../common/SettingsRow';
 import BackupOutcomeBanner from '../importExport/BackupOutcomeBanner';
 import FileTaskProgress from '../importExport/FileTaskProgress';
 
+const TEXT_KEY_PREFIXES = {
+  import: 'importExport.import',
+  backup: 'backup',
+  restore: 'backup.restore',
+} as const;
+
 export default function DataSettings(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -24,8 +30,8 @@ export default function DataSettings(): ReactElement {
   function renderRow(kind: FileTaskKind, action: () => unknown): ReactElement {
     return (
       <SettingsRow
-        label={t(`importExport.${kind}.title`)}
-        subtitle={t(`importExport.${kind}.subtitle`)}
+        label={t(`${TEXT_KEY_PREFIXES[kind]}.title`)}
+        subtitle={t(`${TEXT_KEY_PREFIXES[kind]}.subtitle`)}
         onPress={activeKind === null ? action : undefined}
       >
         {renderStatus(kind)}

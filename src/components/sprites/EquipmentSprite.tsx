@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { COLORS } from '../../theme/colors';
 import { SPRITE_SIZES, type SpriteSize } from '../../theme/spacing';
 import type { EquipmentId } from '../../types/profile';
-import { EQUIPMENT_GRIDS } from './equipment';
+import { EQUIPMENT_GRIDS } from '../../sprites/equipment';
 import Sprite from './Sprite';
 
 interface EquipmentSpriteProps {

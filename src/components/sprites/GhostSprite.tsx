@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { SPRITE_SIZES, type SpriteSize } from '../../theme/spacing';
-import { GHOST_GRID } from './ghost';
+import { GHOST_GRID } from '../../sprites/ghost';
 import Sprite from './Sprite';
 
 interface GhostSpriteProps {

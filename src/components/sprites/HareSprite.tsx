@@ -2,7 +2,7 @@ import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { SPRITE_SIZES, type SpriteSize } from '../../theme/spacing';
 import type { EquipmentId } from '../../types/profile';
-import { getHareGrid } from './hareEquipment';
+import { getHareGrid } from '../../sprites/hareEquipment';
 import { EquipmentContext } from './EquipmentContext';
 import Sprite from './Sprite';
 

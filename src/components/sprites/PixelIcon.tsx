@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { COLORS } from '../../theme/colors';
 import { ICON_SIZE } from '../../theme/spacing';
-import { ICON_GRIDS, type IconName } from './icons';
+import { ICON_GRIDS, type IconName } from '../../sprites/icons';
 import Sprite from './Sprite';
 
 interface PixelIconProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { createCellPath } from '../../utils/pixelPath';
-import { getSpriteLayers, type SpriteGrid } from './spriteGrid';
+import { getSpriteLayers, type SpriteGrid } from '../../sprites/spriteGrid';
 
 interface LayerPath {
   color: string;

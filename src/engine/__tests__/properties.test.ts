@@ -14,7 +14,7 @@ import {
   createRunPlan,
 } from '../../../dev/synthetic/plans';
 import { RunScript } from '../../../dev/synthetic/RunScript';
-import { SAMPLE_SCALES } from '../../types/run';
+import { SAMPLE_SCALES } from '../../types/sample';
 import { evaluateAttempt } from '../race/evaluateAttempt';
 import { createGhostTimeline } from '../race/ghostTimeline';
 import { RunEngine } from '../RunEngine';

@@ -1,7 +1,7 @@
 import { decode, encode } from '@googlemaps/polyline-codec';
 
 import type { Outline, Trail } from '../../types/geo';
-import type { Sample } from '../../types/run';
+import type { Sample } from '../../types/sample';
 import { computePlanarDistanceM } from './planar';
 import { createProjection, type PlanarPoint } from './projection';
 import { LAP_TOLERANCE_M, removeRepeatedLaps } from './repeatedLaps';

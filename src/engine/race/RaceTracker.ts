@@ -1,5 +1,5 @@
 import type { IncompleteReason } from '../../types/race';
-import type { Sample } from '../../types/run';
+import type { Sample } from '../../types/sample';
 import { computePlanarDistanceM } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
 import { Attempt } from './Attempt';

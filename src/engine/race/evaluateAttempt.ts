@@ -1,4 +1,4 @@
-import type { Sample } from '../../types/run';
+import type { Sample } from '../../types/sample';
 import { RaceTracker, type AttemptResult } from './RaceTracker';
 import type { RouteGeometry } from './routeGeometry';
 

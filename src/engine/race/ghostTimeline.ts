@@ -1,5 +1,5 @@
 import type { GhostTimeline } from '../../types/race';
-import type { Sample } from '../../types/run';
+import type { Sample } from '../../types/sample';
 import { simplifyPath } from '../geo/simplify';
 import { clamp, interpolateTable } from '../interpolation';
 import { roundToScale, roundToSecond } from '../recording/rounding';

@@ -1,4 +1,4 @@
-import type { Sample } from '../../types/run';
+import type { Sample } from '../../types/sample';
 import { computePlanarDistanceM } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
 import { MAX_ACCURACY_M, SIGNAL_GAP_MS } from '../recording/gpsState';

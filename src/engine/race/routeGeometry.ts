@@ -1,6 +1,7 @@
 import type { GeoPoint } from '../../types/geo';
 import type { RouteRecord } from '../../types/route';
-import type { RunSummary, Sample } from '../../types/run';
+import type { RunSummary } from '../../types/run';
+import type { Sample } from '../../types/sample';
 import { computeCumulativeDistancesM } from '../geo/distance';
 import { createProjection } from '../geo/projection';
 import { simplifyPath } from '../geo/simplify';

@@ -1,5 +1,5 @@
 import type { Coordinate, Trail } from '../../types/geo';
-import type { Sample } from '../../types/run';
+import type { Sample } from '../../types/sample';
 
 const MAX_POINT_COUNT = 1000;
 const INITIAL_SPACING_M = 5;

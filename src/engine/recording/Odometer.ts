@@ -1,5 +1,5 @@
 import type { Coordinate } from '../../types/geo';
-import type { Sample } from '../../types/run';
+import type { Sample } from '../../types/sample';
 import { computeDistanceM } from '../geo/distance';
 
 /** Sums steps from the last counted position. A step below minStepM waits for a later position. */

@@ -1,6 +1,6 @@
 import type { GeoPoint } from '../../types/geo';
 import type { RunCommand, RunStatus } from '../../types/liveRun';
-import { SAMPLE_SCALES, type Sample, type SensorReadings } from '../../types/run';
+import { SAMPLE_SCALES, type Sample, type SensorReadings } from '../../types/sample';
 import { MAX_ACCURACY_M } from './gpsState';
 import { Odometer } from './Odometer';
 import { roundReading, roundToScale } from './rounding';

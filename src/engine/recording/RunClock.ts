@@ -1,5 +1,5 @@
 import type { GeoPoint } from '../../types/geo';
-import type { Sample } from '../../types/run';
+import type { Sample } from '../../types/sample';
 import { findSampleIndex } from '../findSampleIndex';
 import { computeDistanceM } from '../geo/distance';
 import { extendSequence, isTimeInRange, MAX_SPEED_MPS } from './fixValidation';

@@ -1,6 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import type { GeoPoint } from '../../types/geo';
-import { SAMPLE_SCALES } from '../../types/run';
+import { SAMPLE_SCALES } from '../../types/sample';
 
 /** No altitude, heart rate or cadence has a larger magnitude. */
 const MAX_READING = 100_000;

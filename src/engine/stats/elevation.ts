@@ -1,4 +1,4 @@
-import type { Sample } from '../../types/run';
+import type { Sample } from '../../types/sample';
 
 const SMOOTHING_TIME_CONSTANT_MS = 15_000;
 const CLIMB_THRESHOLD_M = 3;

@@ -1,4 +1,4 @@
-import type { Sample } from '../../types/run';
+import type { Sample } from '../../types/sample';
 import { STOP_SPEED_MPS } from '../recording/StandstillDetector';
 
 const CURRENT_PACE_WINDOW_MS = 30_000;

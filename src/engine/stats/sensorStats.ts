@@ -1,4 +1,4 @@
-import type { Sample, SensorReadings } from '../../types/run';
+import type { Sample, SensorReadings } from '../../types/sample';
 
 /** One reading after a long signal gap does not represent the whole gap. */
 const MAX_READING_WEIGHT_MS = 30_000;

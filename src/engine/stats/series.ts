@@ -1,5 +1,5 @@
 import type { SeriesPoint } from '../../types/chart';
-import type { Sample } from '../../types/run';
+import type { Sample } from '../../types/sample';
 import { computePaceSPerKm } from './pace';
 import { computeSensorAverage } from './sensorStats';
 

@@ -1,6 +1,8 @@
 import { app } from './app';
+import { backup } from './backup';
 import { common } from './common';
 import { cues } from './cues';
+import { finish } from './finish';
 import { health } from './health';
 import { history } from './history';
 import { home } from './home';
@@ -8,6 +10,7 @@ import { importExport } from './importExport';
 import { level } from './level';
 import { liveDisplay } from './liveDisplay';
 import { location } from './location';
+import { preRun } from './preRun';
 import { routes } from './routes';
 import { run } from './run';
 import { sensors } from './sensors';
@@ -16,8 +19,10 @@ import { watch } from './watch';
 
 export const en = {
   app,
+  backup,
   common,
   cues,
+  finish,
   health,
   history,
   home,
@@ -25,6 +30,7 @@ export const en = {
   level,
   liveDisplay,
   location,
+  preRun,
   routes,
   run,
   sensors,

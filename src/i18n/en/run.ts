@@ -3,53 +3,6 @@ export const run = {
   gps: { searching: 'GPS SEARCHING', weak: 'GPS WEAK', good: 'GPS GOOD', lost: 'NO GPS' },
   ghosts: { best: 'BEST', last: 'LAST', target: 'TARGET' },
   resume: 'RESUME',
-  routeChoice: {
-    title: 'CHOOSE A ROUTE',
-    newestFirst: 'NEWEST FIRST',
-    nearestFirst: 'NEAREST START FIRST',
-  },
-  preRun: {
-    modeHints: {
-      free: 'RUN ANYWHERE, FOR AS LONG AS YOU LIKE',
-      build: 'WALK OR RUN AT LEAST {{distance}}. YOUR TIME BECOMES THE FIRST GHOST',
-    },
-    signal: 'GPS signal',
-    accuracy: 'ACCURACY {{distance}}',
-    signalHint: 'MOVE UNDER OPEN SKY',
-    start: 'START',
-    startAnyway: 'START ANYWAY',
-    startFailed: 'THE RUN COULD NOT START – CHECK LOCATION AND TRY AGAIN',
-    timeToBeat: 'TIME TO BEAT',
-    ghostChoice: 'Ghost to race',
-  },
-  target: {
-    title: 'TARGET TIME',
-    fields: { hours: 'HOURS', minutes: 'MIN', seconds: 'SEC' },
-    pace: 'EVEN PACE {{pace}}',
-    malformed: 'USE WHOLE NUMBERS, AND AT MOST 59 SECONDS',
-    outOfRange: 'ENTER A TIME FROM {{min}} TO {{max}}',
-    confirm: 'SET',
-    change: 'CHANGE TARGET',
-  },
-  access: {
-    denied: {
-      title: 'LOCATION NEEDED',
-      message: 'PACEGEIST MEASURES RUNS WITH GPS. ALLOW LOCATION ACCESS IN SETTINGS.',
-    },
-    approximate: {
-      title: 'PRECISE LOCATION NEEDED',
-      message:
-        'AN APPROXIMATE POSITION CANNOT MEASURE A RUN. TURN ON PRECISE LOCATION IN SETTINGS.',
-    },
-    disabled: {
-      title: 'LOCATION IS OFF',
-      message: 'PACEGEIST MEASURES RUNS WITH GPS. TURN ON THE PHONE’S LOCATION SERVICES.',
-    },
-    openSettings: 'OPEN SETTINGS',
-    backgroundWarning: 'TRACKING MAY STOP WHILE LOCKED',
-    backgroundAction: 'ALWAYS ALLOW GPS',
-    checkFailed: 'LOCATION ACCESS COULD NOT BE CHECKED',
-  },
   race: {
     gapDirections: { ahead: 'AHEAD', behind: 'BEHIND', even: 'EVEN' },
     toStart: '{{distance}} TO START',
@@ -83,24 +36,5 @@ export const run = {
     locked: 'LOCKED',
     unlock: 'UNLOCK',
     holdToUnlock: 'HOLD TO UNLOCK',
-  },
-  finish: {
-    tooShort: 'THIS SAVES AS A FREE RUN',
-    tooShortDetail: 'A ROUTE NEEDS AT LEAST {{distance}} OF GPS TRAIL',
-    saveFailed: 'SAVE FAILED – RETRYING',
-    saveFailedDetail: 'YOUR RUN IS KEPT. CHECK FREE SPACE',
-    saveFirst: 'SAVE OR DISCARD THIS ROUTE FIRST',
-  },
-  discard: {
-    action: 'DISCARD',
-    title: 'DISCARD RUN?',
-    message: 'THE RECORDING IS DELETED. THIS CANNOT BE UNDONE.',
-    confirm: 'DISCARD RUN',
-    failed: 'THE RUN COULD NOT BE DISCARDED. TRY AGAIN.',
-  },
-  recovery: {
-    title: 'RUN INTERRUPTED',
-    resumeFailed: 'THE RUN COULD NOT RESUME – CHECK LOCATION, OR SAVE IT',
-    saveFailed: 'THE RUN COULD NOT BE SAVED – TRY AGAIN',
   },
 } as const;

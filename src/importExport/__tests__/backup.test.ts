@@ -12,7 +12,7 @@ function getProfileState(phone) {
 
 async function launchPhoneWithRuns(...runOverrides) {
   const phone = await launchPhone();
-  for (const overrides of runOverrides) await getLibrary(phone).saveRun(createRun(overrides));
+  for (const overrides of runOverrides) await phone.runtime.library.saveRun(createRun(overrides));
   await flushPromises();
   return phone;
 }
@@ -33,7 +33,8 @@ test.each([
   const phone = await launchPhone();
   await restoreContent(phone, content);
 
-  const { routes, loadRun } = getLibrary(phone);
+  const { routes } = getLibrary(phone);
+  const { loadRun } = phone.runtime.library;
   expect(routes).toMatchObject([{ name: '<Tom & "Jo"> Süd', attemptCount: 2, bestMs: 60_000 }]);
   const { samples } = await loadRun(routes[0].bestRunId);
   expect(samples.at(-1)).toMatchObject({ distM: 300, movingMs: 60_000, hr: 150 });
@@ -43,8 +44,8 @@ test.each([
 test('a run that spans several reads arrives unchanged on a new phone', async () => {
   const oldPhone = await launchPhoneWithRuns({ samples: createSamples(15_000) });
   const phone = await moveToNewPhone(oldPhone);
-  const expectedRun = await getLibrary(oldPhone).loadRun('run-1');
-  expect(await getLibrary(phone).loadRun('run-1')).toEqual(expectedRun);
+  const expectedRun = await oldPhone.runtime.library.loadRun('run-1');
+  expect(await phone.runtime.library.loadRun('run-1')).toEqual(expectedRun);
 });
 
 test.each([
@@ -69,8 +70,8 @@ test('a second restore keeps later edits and new runs, and doubles nothing', asy
   const phone = await launchPhone();
   const route = await phone.buildRoute(new RunScript().moveTo(300, 0), 'Canal');
   const backup = await createBackup(phone);
-  await getLibrary(phone).renameRoute(route.id, 'Towpath');
-  await getLibrary(phone).saveRun(createRun());
+  await phone.runtime.library.renameRoute(route.id, 'Towpath');
+  await phone.runtime.library.saveRun(createRun());
   const { runs, routes } = getLibrary(phone);
 
   const outcome = await restoreContent(phone, backup);
@@ -86,7 +87,7 @@ test('an unreadable run is left out of a backup, and an earlier backup repairs i
   expect(getLibrary(await moveToNewPhone(phone)).runs).toMatchObject([{ id: 'run-2' }]);
   expect(phone.runtime.backupStore.getState().outcome).toMatchObject({ unreadableRunCount: 1 });
   await restoreContent(phone, earlierBackup);
-  expect((await getLibrary(phone).loadRun('run-1')).samples).toHaveLength(100);
+  expect((await phone.runtime.library.loadRun('run-1')).samples).toHaveLength(100);
 });
 
 test('a backup that cannot be written is neither shared nor kept', async () => {

@@ -74,7 +74,7 @@ describe('duplicates', () => {
   test('a deleted run can be imported again', async () => {
     const phone = await launchPhone();
     await importContents(phone, GPX);
-    await getLibrary(phone).deleteRun(getLibrary(phone).runs[0].id);
+    await phone.runtime.library.deleteRun(getLibrary(phone).runs[0].id);
     expect(await importContents(phone, GPX)).toEqual(['imported']);
   });
 
@@ -84,7 +84,7 @@ describe('duplicates', () => {
     const route = await phone.buildRoute(new RunScript().moveTo(400, 0), 'Canal');
     await shareRouteGpx(files, route);
     const routeGpx = files.lastSharedFile.content;
-    await shareRunGpx(files, await getLibrary(phone).loadRun(route.sourceRunId));
+    await shareRunGpx(files, await phone.runtime.library.loadRun(route.sourceRunId));
 
     const results = await importContents(phone, routeGpx, files.lastSharedFile.content);
     expect(results).toEqual(['duplicate', 'duplicate']);

@@ -22,7 +22,8 @@ const CONTENTS = [
 
 /** Rejects when a listed run lacks its samples. */
 async function summarizeLibrary(phone) {
-  const { runs, routes, loadRun } = getLibrary(phone);
+  const { runs, routes } = getLibrary(phone);
+  const { loadRun } = phone.runtime.library;
   const loadedRuns = await Promise.all(runs.map(({ id }) => loadRun(id)));
   return {
     sampleCounts: loadedRuns.map(({ samples }) => samples.length),

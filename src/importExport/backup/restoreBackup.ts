@@ -1,6 +1,6 @@
+import type { Library } from '../../library/Library';
 import type { PickedFile } from '../../services/files/FileService';
-import type { LibraryStore } from '../../stores/libraryStore';
-import type { ProfileStore } from '../../stores/profileStore';
+import type { Profile } from '../../types/profile';
 import type { RunSummary } from '../../types/run';
 import { withErrorCode } from '../FileError';
 import { createStepReporter, type ProgressReporter } from '../progress';
@@ -18,8 +18,9 @@ export interface RestoreSummary {
 }
 
 interface RestoreTarget {
-  libraryStore: LibraryStore;
-  profileStore: ProfileStore;
+  library: Library;
+  getProfile: () => Profile;
+  updateProfile: (changes: Partial<Profile>) => Promise<void>;
 }
 
 /** An export that was in progress during the backup will never report its result. */
@@ -30,17 +31,16 @@ function settleHealthStatus(summary: RunSummary): RunSummary {
 
 /** Merges a backup by id. It writes nothing unless the whole file is valid. */
 export async function restoreBackup(
-  { libraryStore, profileStore }: RestoreTarget,
+  { library, getProfile, updateProfile }: RestoreTarget,
   file: PickedFile,
   reportProgress: ProgressReporter,
 ): Promise<RestoreSummary> {
-  const { restoreRun, restoreRoute } = libraryStore.getState();
+  const { restoreRun, restoreRoute } = library;
   const summary = { runCount: 0, routeCount: 0, unchangedCount: 0 };
 
   async function storeRecord(record: BackupRecord): Promise<void> {
     if (record.type === 'profile') {
-      const { profile, updateProfile } = profileStore.getState();
-      const highestLevel = Math.max(profile.highestLevel, record.profile.highestLevel);
+      const highestLevel = Math.max(getProfile().highestLevel, record.profile.highestLevel);
       await updateProfile({ ...record.profile, highestLevel });
     } else if (record.type === 'route') {
       const wasStored = await restoreRoute(record.route);

@@ -1,6 +1,6 @@
+import type { Library } from '../../library/Library';
 import { routeRecordSchema } from '../../storage/schemas';
-import type { LibraryStore } from '../../stores/libraryStore';
-import type { ProfileStore } from '../../stores/profileStore';
+import type { Profile } from '../../types/profile';
 import type { ProgressReporter } from '../progress';
 import { BACKUP_HEADER, type BackupRecord, portableProfileSchema } from './backupFormat';
 
@@ -12,18 +12,18 @@ export interface BackupSummary {
 }
 
 interface BackupSource {
-  libraryStore: LibraryStore;
-  profileStore: ProfileStore;
+  library: Library;
+  getProfile: () => Profile;
   logError: (error: unknown) => void;
 }
 
 /** Writes one line per call of writeText, and holds the samples of one run at a time. */
 export async function writeBackup(
-  { libraryStore, profileStore, logError }: BackupSource,
+  { library, getProfile, logError }: BackupSource,
   writeText: (text: string) => void,
   reportProgress: ProgressReporter,
 ): Promise<BackupSummary> {
-  const { runs, routes, loadEncodedRun } = libraryStore.getState();
+  const { runs, routes } = library.getContents();
   const summary = { runCount: 0, routeCount: routes.length, unreadableRunCount: 0 };
   let recordCount = 0;
 
@@ -36,12 +36,12 @@ export async function writeBackup(
   // A restore follows this order, so highestLevel is known before any run can cause a level-up.
   writeRecord({
     type: 'profile',
-    profile: portableProfileSchema.parse(profileStore.getState().profile),
+    profile: portableProfileSchema.parse(getProfile()),
   });
   for (const route of routes) writeRecord({ type: 'route', route: routeRecordSchema.parse(route) });
   for (const [index, { id }] of runs.entries()) {
     await reportProgress(index / runs.length);
-    const run = await loadEncodedRun(id).catch((error: unknown) => {
+    const run = await library.loadEncodedRun(id).catch((error: unknown) => {
       logError(error);
       return null;
     });

@@ -1,6 +1,7 @@
 import type { GeoPoint } from '../../types/geo';
 import type { RouteRecord } from '../../types/route';
-import type { Run, Sample } from '../../types/run';
+import type { Run } from '../../types/run';
+import type { Sample } from '../../types/sample';
 
 const COORDINATE_DIGITS = 7;
 /** Bounds the length of one string, and the number of writes. */

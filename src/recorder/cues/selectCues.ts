@@ -1,7 +1,7 @@
 import { determineRaceResult } from '../../engine/race/raceResult';
 import { computeSplitDurationMs } from '../../engine/stats/splits';
 import type { LiveRun, RunMetrics } from '../../types/liveRun';
-import type { Sample } from '../../types/run';
+import type { Sample } from '../../types/sample';
 import type { Cue } from './Cue';
 
 /** A gap this close to zero does not change the lead. */

@@ -1,6 +1,6 @@
 import type { EncodedBitmap } from '../../services/liveDisplay/LiveDisplay';
+import type { Cell } from '../../types/cell';
 import type { GridSize } from '../../utils/pixelLine';
-import type { Cell } from '../../utils/pixelPath';
 
 /** A one-bit image. Everything drawn must lie inside it. */
 export class Bitmap {

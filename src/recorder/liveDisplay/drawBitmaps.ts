@@ -1,12 +1,12 @@
-import { GHOST_GRID } from '../../components/sprites/ghost';
-import { getHareGrid } from '../../components/sprites/hareEquipment';
-import { getSpriteLayers, type SpriteGrid } from '../../components/sprites/spriteGrid';
+import { GHOST_GRID } from '../../sprites/ghost';
+import { getHareGrid } from '../../sprites/hareEquipment';
+import { getSpriteLayers, type SpriteGrid } from '../../sprites/spriteGrid';
 import { clamp } from '../../engine/interpolation';
 import type { EncodedBitmap } from '../../services/liveDisplay/LiveDisplay';
 import { TONES } from '../../theme/colors';
+import type { Cell } from '../../types/cell';
 import type { Coordinate, Trail } from '../../types/geo';
 import type { EquipmentId } from '../../types/profile';
-import type { Cell } from '../../utils/pixelPath';
 import { fitViewport, locateCell, rasterizeTrail } from '../../utils/pixelTrail';
 import { Bitmap } from './Bitmap';
 import { memoizeLast } from './memoizeLast';

@@ -1,7 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { StepCounter } from '../../services/stepCounter/StepCounter';
+import type { RecorderListener } from '../RunRecorder';
 import type { SensorCache } from '../SensorCache';
-import { attachSensorPolling, type PollingDependencies } from './sensorPolling';
+import { createSensorPoller, type PollingDependencies } from './sensorPolling';
 
 /** How far back an interval starts. One that spans START or a resume would include a standstill. */
 const STEP_LOOKBACK_MS = 18_000;
@@ -12,8 +13,8 @@ interface CadenceDependencies extends PollingDependencies {
 }
 
 /** Reports the phone's cadence during a run. The first run prompts for the permission. */
-export function attachCadenceReader(dependencies: CadenceDependencies): void {
-  const { recorder, stepCounter, sensorCache, clock } = dependencies;
+export function createCadenceReader(dependencies: CadenceDependencies): RecorderListener {
+  const { stepCounter, sensorCache, clock } = dependencies;
   let statusChangedAtMs = -Infinity;
 
   async function startCountingIfAllowed(): Promise<boolean> {
@@ -22,10 +23,7 @@ export function attachCadenceReader(dependencies: CadenceDependencies): void {
     return isAllowed;
   }
 
-  recorder.addListener((run, previousRun) => {
-    if (run?.metrics.status !== previousRun?.metrics.status) statusChangedAtMs = clock.now();
-  });
-  attachSensorPolling(dependencies, () => {
+  const pollSensor = createSensorPoller(dependencies, () => {
     const hasStarted = startCountingIfAllowed();
     return {
       async poll() {
@@ -39,4 +37,8 @@ export function attachCadenceReader(dependencies: CadenceDependencies): void {
       },
     };
   });
+  return (run, previousRun) => {
+    if (run?.metrics.status !== previousRun?.metrics.status) statusChangedAtMs = clock.now();
+    return pollSensor(run, previousRun);
+  };
 }

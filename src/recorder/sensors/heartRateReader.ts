@@ -1,24 +1,27 @@
 import type { HeartRateMonitor } from '../../services/heartRate/HeartRateMonitor';
-import type { ProfileStore } from '../../stores/profileStore';
+import type { Profile } from '../../types/profile';
+import type { RecorderListener } from '../RunRecorder';
 import type { SensorCache } from '../SensorCache';
-import { attachSensorPolling, type PollingDependencies } from './sensorPolling';
+import { createSensorPoller, type PollingDependencies } from './sensorPolling';
 
 interface HeartRateReaderDependencies extends PollingDependencies {
   heartRateMonitor: HeartRateMonitor;
-  profileStore: ProfileStore;
+  getProfile: () => Profile;
   sensorCache: SensorCache;
 }
 
 /** Keeps the remembered strap connected during a run, and reports its heart rate. */
-export function attachHeartRateReader(dependencies: HeartRateReaderDependencies): void {
-  const { heartRateMonitor, profileStore, sensorCache } = dependencies;
+export function createHeartRateReader(dependencies: HeartRateReaderDependencies): RecorderListener {
+  const { heartRateMonitor, getProfile, sensorCache } = dependencies;
   let connection: AbortController | undefined;
+  let connectedDeviceId: string | undefined;
 
   /** Stays pending while the strap is connected, so the next poll is a reconnection. */
   async function streamHeartRate(): Promise<void> {
-    const { heartRateDevice } = profileStore.getState().profile;
+    const { heartRateDevice } = getProfile();
     if (!heartRateDevice) return;
     connection = new AbortController();
+    connectedDeviceId = heartRateDevice.id;
     const { signal } = connection;
     if ((await heartRateMonitor.getAccess()) !== 'granted' || signal.aborted) return;
     await heartRateMonitor.streamHeartRate(
@@ -28,11 +31,12 @@ export function attachHeartRateReader(dependencies: HeartRateReaderDependencies)
     );
   }
 
-  profileStore.subscribe(({ profile }, { profile: previousProfile }) => {
-    if (profile.heartRateDevice?.id !== previousProfile.heartRateDevice?.id) connection?.abort();
-  });
-  attachSensorPolling(dependencies, () => ({
+  const pollSensor = createSensorPoller(dependencies, () => ({
     poll: streamHeartRate,
     stop: () => Promise.resolve(connection?.abort()),
   }));
+  return (run, previousRun) => {
+    if (getProfile().heartRateDevice?.id !== connectedDeviceId) connection?.abort();
+    return pollSensor(run, previousRun);
+  };
 }

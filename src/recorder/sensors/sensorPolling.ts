@@ -1,5 +1,5 @@
 import type { Clock } from '../../services/clock/Clock';
-import { isRunActive, type RunRecorder } from '../RunRecorder';
+import { isRunActive, type RecorderListener } from '../RunRecorder';
 
 /** Under half the age at which a reading is stale, so that one failed poll shows no dash. */
 const POLL_INTERVAL_MS = 4000;
@@ -13,7 +13,6 @@ interface SensorSession {
 }
 
 export interface PollingDependencies {
-  recorder: RunRecorder;
   clock: Clock;
   logError: (error: unknown) => void;
 }
@@ -59,13 +58,13 @@ class SessionPoller {
  * Starts a session for each run and polls it on recorder updates, which continue on a locked phone
  * when timers do not. The recorder never waits for a sensor.
  */
-export function attachSensorPolling(
-  { recorder, clock, logError }: PollingDependencies,
+export function createSensorPoller(
+  { clock, logError }: PollingDependencies,
   startSession: () => SensorSession,
-): void {
+): RecorderListener {
   let poller: SessionPoller | null = null;
 
-  recorder.addListener((run) => {
+  return (run) => {
     if (isRunActive(run)) {
       poller ??= new SessionPoller(startSession(), logError);
       poller.pollIfDue(clock.now());
@@ -73,5 +72,5 @@ export function attachSensorPolling(
       poller?.stopSession();
       poller = null;
     }
-  });
+  };
 }

@@ -17,6 +17,7 @@ import RunStatGrid from '../../components/review/RunStatGrid';
 import AttemptOffers from '../../components/routes/AttemptOffers';
 import { canMakeRoute } from '../../engine/race/routeGeometry';
 import { useUnits } from '../../hooks/useProfile';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useSavedRoute } from '../../hooks/useSavedRoute';
 import { useLibraryStore } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../types/navigation';
@@ -31,7 +32,7 @@ export default function RunDetailScreen({
   const units = useUnits();
   const run = useLibraryStore((state) => state.runs.find(({ id }) => id === params.runId));
   const routes = useLibraryStore((state) => state.routes);
-  const deleteRun = useLibraryStore((state) => state.deleteRun);
+  const { deleteRun } = useRuntime().library;
   const route = useSavedRoute(run?.routeId ?? null);
   const candidateRuns = useMemo(() => (run ? [run] : []), [run]);
   const goBack = (): void => navigation.goBack();

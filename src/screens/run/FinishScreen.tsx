@@ -50,8 +50,8 @@ export default function FinishScreen({
         <Banner
           variant="accent"
           icon="warning"
-          message={t('run.finish.tooShort')}
-          detail={t('run.finish.tooShortDetail', {
+          message={t('finish.tooShort')}
+          detail={t('finish.tooShortDetail', {
             distance: formatShortDistanceWithUnit(MIN_ROUTE_LENGTH_M, units),
           })}
         />

@@ -44,7 +44,7 @@ export default function PreRunScreen({
     try {
       await startRun(params.mode === 'ghost' ? { ...params, ghostChoice } : params);
     } catch (error) {
-      showError(t('run.preRun.startFailed'), error);
+      showError(t('preRun.startFailed'), error);
     }
   }
 
@@ -69,8 +69,8 @@ export default function PreRunScreen({
         <Banner
           variant="accent"
           icon="warning"
-          message={t('run.access.backgroundWarning')}
-          detail={t('run.access.backgroundAction')}
+          message={t('location.access.backgroundWarning')}
+          detail={t('location.access.backgroundAction')}
           onPress={requestBackgroundPermission}
         />
       )}

@@ -24,11 +24,11 @@ export default function RouteChoiceScreen({
   const [isListTouched, setIsListTouched] = useState(false);
   const fix = useFirstFix(routes.length > 0 && !isListTouched);
   const entries = useMemo(() => sortByStartDistance(routes, fix), [routes, fix]);
-  const orderLabel = t(fix ? 'run.routeChoice.nearestFirst' : 'run.routeChoice.newestFirst');
+  const orderLabel = t(fix ? 'preRun.routeChoice.nearestFirst' : 'preRun.routeChoice.newestFirst');
 
   return (
     <Screen
-      title={t('run.routeChoice.title')}
+      title={t('preRun.routeChoice.title')}
       onBack={() => navigation.goBack()}
       scrollable={false}
     >

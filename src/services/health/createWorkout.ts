@@ -1,5 +1,6 @@
 import type { GeoPoint } from '../../types/geo';
-import type { Run, Sample } from '../../types/run';
+import type { Run } from '../../types/run';
+import type { Sample } from '../../types/sample';
 
 const MIN_TRACK_POINT_COUNT = 2;
 

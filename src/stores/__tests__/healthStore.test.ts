@@ -10,7 +10,8 @@ let healthExporter;
 
 async function storeRun(actionName = 'saveRun', overrides = {}) {
   const run = actionName === 'restoreRun' ? createEncodedRun(overrides) : createRun(overrides);
-  await phone.runtime.libraryStore.getState()[actionName](run);
+  await phone.runtime.library[actionName](run);
+  phone.runtime.library.publishContents();
   await flushPromises();
 }
 
@@ -34,7 +35,7 @@ describe('automatic export', () => {
   test.each([
     ['saveRun', 'phone', 'exported'],
     ['mergeRun', 'watch', 'exported'],
-    ['saveRun', 'import', 'none'],
+    ['importRun', 'import', 'none'],
     ['restoreRun', 'phone', 'none'],
   ])('%s with sampleSource %s leaves the status %s', async (actionName, sampleSource, expected) => {
     await storeRun(actionName, { sampleSource });
@@ -143,7 +144,7 @@ describe('an export that hangs', () => {
 
   test('causes no error when its run and a queued run are deleted', async () => {
     await storeRun('saveRun', { id: 'run-2' });
-    const { deleteRun } = phone.runtime.libraryStore.getState();
+    const { deleteRun } = phone.runtime.library;
 
     await Promise.all([deleteRun(RUN_ID), deleteRun('run-2')]);
     healthExporter.resumeExports();

@@ -42,7 +42,7 @@ test('sends the ghost again when the best changes and the route does not', async
   const route = await devices.buildRoute();
   expect(devices.watch.sync.findRoute(route.id).ghost.timeline.timeMs.at(-1)).toBe(route.bestMs);
 
-  await devices.getLibrary().deleteRun(route.bestRunId);
+  await devices.phone.runtime.library.deleteRun(route.bestRunId);
   await flushPromises();
   expect(devices.watch.sync.findRoute(route.id).ghost).toBeNull();
 });
@@ -122,7 +122,7 @@ test('syncs everything again when its state is unreadable', async () => {
 test('keeps only the newest runs on the watch and in its state', async () => {
   for (let index = 0; index < 3 * RECENT_RUN_COUNT; index += 1) {
     const startedAt = createTimestamp(START_TIME_MS + index);
-    await devices.getLibrary().saveRun(createRun({ id: `run-${index}`, startedAt }));
+    await devices.phone.runtime.library.saveRun(createRun({ id: `run-${index}`, startedAt }));
     await flushPromises();
   }
   const recentRuns = devices.getLibrary().runs.slice(0, RECENT_RUN_COUNT);
@@ -140,9 +140,11 @@ test('sends a route of over 60 KB as a file', async () => {
     accuracyM: 5,
   }));
   const packets = devices.recordPackets();
-  const route = await devices
-    .getLibrary()
-    .createRoute({ name: 'Zigzag', points, sourceRunId: null });
+  const route = await devices.phone.runtime.library.createRoute({
+    name: 'Zigzag',
+    points,
+    sourceRunId: null,
+  });
   await flushPromises();
   expect(packets[0].transport).toBe('file');
   expect(devices.watch.sync.findRoute(route.id).route).toEqual(route);

@@ -129,7 +129,7 @@ describe('during a mirrored run', () => {
 
   test('does not bring back a deleted run whose watch copy ends later', async () => {
     const liveMessages = devices.interceptMessages(({ type }) => type.startsWith('live'));
-    await devices.getLibrary().deleteRun((await devices.phone.saveRun()).id);
+    await devices.phone.runtime.library.deleteRun((await devices.phone.saveRun()).id);
     await continueRunning(10);
     await devices.deliverPackets(liveMessages);
     expect(devices.getWatchRun()).toBeNull();

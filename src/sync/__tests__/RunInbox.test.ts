@@ -28,7 +28,7 @@ async function deleteAllData() {
 
 test('stores the fixture run with its samples and an outline', async () => {
   await devices.deliverPackets([{ receiver: 'phone', json: JSON.stringify(runUpsert) }]);
-  const run = await devices.getLibrary().loadRun(runUpsert.entityId);
+  const run = await devices.phone.runtime.library.loadRun(runUpsert.entityId);
   expect(run).toMatchObject({ sampleSource: 'watch', distanceM: 10.02, healthStatus: 'none' });
   expect(run.samples.map(({ altM }) => altM)).toEqual([34, 34.1, null, 34.3]);
   expect(run.outline.polylines).toHaveLength(1);
@@ -40,7 +40,7 @@ test('syncs a 4-hour run with no message over 60 KB', async () => {
   const packets = devices.recordPackets();
   await devices.setLinkStatus('reachable');
 
-  const run = await devices.getLibrary().loadRun(runId);
+  const run = await devices.phone.runtime.library.loadRun(runId);
   expect(run.movingMs).toBe(4 * HOUR_MS);
   expect(run.samples).toHaveLength(14_401);
   expect(devices.phone.runtime.profileStore.getState().profile.highestLevel).toBe(3);
@@ -52,7 +52,7 @@ test('syncs a 4-hour run with no message over 60 KB', async () => {
 test('keeps both a rename on the phone and a new best on the watch', async () => {
   const route = await devices.buildRoute();
   await devices.setLinkStatus('unreachable');
-  await devices.getLibrary().renameRoute(route.id, 'River Loop');
+  await devices.phone.runtime.library.renameRoute(route.id, 'River Loop');
   const runId = await devices.saveWatchRun(createShortRun(5), route.id);
   await devices.setLinkStatus('reachable');
 
@@ -108,7 +108,7 @@ test('stores a new best exactly once, whichever write the app stops at', async (
     await devices.advanceTime(INITIAL_RETRY_DELAY_MS);
 
     expect(listRunIds()).toEqual([runId, route.bestRunId]);
-    expect((await devices.getLibrary().loadRun(runId)).samples).toHaveLength(49);
+    expect((await devices.phone.runtime.library.loadRun(runId)).samples).toHaveLength(49);
     expect(devices.watch.sync.findRoute(route.id).ghost.runId).toBe(runId);
     expect(listWatchOutboxIds()).toEqual([]);
   }
@@ -116,7 +116,7 @@ test('stores a new best exactly once, whichever write the app stops at', async (
 
 test('does not bring back a deleted run when its messages arrive again', async () => {
   const packets = devices.recordPackets();
-  await devices.getLibrary().deleteRun(await devices.saveWatchRun());
+  await devices.phone.runtime.library.deleteRun(await devices.saveWatchRun());
   await flushPromises();
   await devices.deliverPackets(packets.toReversed());
   expect(listRunIds()).toEqual([]);
@@ -129,7 +129,8 @@ describe('DELETE ALL DATA', () => {
     await deleteAllData();
     expect(devices.listWatchIds('delete').sort()).toEqual([route.bestRunId, route.id]);
 
-    await devices.getLibrary().restoreRoute(route);
+    await devices.phone.runtime.library.restoreRoute(route);
+    devices.phone.runtime.library.publishContents();
     await flushPromises();
     expect(devices.listWatchIds('routeUpsert')).toEqual([route.id]);
   });

@@ -31,16 +31,16 @@ const STEPS = {
   async deleteRun({ devices, expectedRunIds }, choice) {
     const run = selectItem(devices.getLibrary().runs, choice);
     if (!run) return;
-    await devices.getLibrary().deleteRun(run.id);
+    await devices.phone.runtime.library.deleteRun(run.id);
     expectedRunIds.delete(run.id);
   },
   async renameRoute({ devices }, choice) {
     const route = selectItem(devices.getLibrary().routes, choice);
-    if (route) await devices.getLibrary().renameRoute(route.id, `Route ${choice}`);
+    if (route) await devices.phone.runtime.library.renameRoute(route.id, `Route ${choice}`);
   },
   async deleteRoute({ devices }, choice) {
     const route = selectItem(devices.getLibrary().routes, choice);
-    if (route) await devices.getLibrary().deleteRoute(route.id);
+    if (route) await devices.phone.runtime.library.deleteRoute(route.id);
   },
   async deleteAllData({ devices, expectedRunIds }) {
     await devices.phone.runtime.appStore.getState().deleteAllData();

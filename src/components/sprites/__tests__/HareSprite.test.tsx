@@ -1,7 +1,7 @@
 import { act, renderAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { EquipmentContext } from '../EquipmentContext';
-import { getHareGrid } from '../hareEquipment';
+import { getHareGrid } from '../../../sprites/hareEquipment';
 import HareSprite from '../HareSprite';
 import Sprite from '../Sprite';
 

@@ -94,7 +94,7 @@ test.each([
   await phone.recordRun(STANDSTILL);
 
   await action();
-  await flushPromises();
+  await phone.runtime.recorder.handleTick();
 
   expect(monitor.connection).toBeNull();
 });

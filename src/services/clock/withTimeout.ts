@@ -1,4 +1,4 @@
-import type { Clock } from '../services/clock/Clock';
+import type { Clock } from './Clock';
 
 export class TimeoutError extends Error {
   override readonly name = 'TimeoutError';

@@ -1,4 +1,4 @@
-import { EQUIPMENT_IDS } from '../../../types/profile';
+import { EQUIPMENT_IDS } from '../../types/profile';
 import { EQUIPMENT_GRIDS } from '../equipment';
 import { GHOST_GRID } from '../ghost';
 import { HARE_GRIDS } from '../hare';

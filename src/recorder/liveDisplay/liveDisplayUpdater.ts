@@ -1,25 +1,24 @@
 import { Mutex } from 'async-mutex';
 import type { Clock } from '../../services/clock/Clock';
 import type { LiveDisplay } from '../../services/liveDisplay/LiveDisplay';
-import type { ProfileStore } from '../../stores/profileStore';
 import type { LiveRun } from '../../types/liveRun';
-import { isRunActive, type RunRecorder } from '../RunRecorder';
+import type { Profile } from '../../types/profile';
+import { isRunActive, type RecorderListener } from '../RunRecorder';
 import { createContent } from './createContent';
 import { type DisplayStatus, selectDisplayStatus } from './displayStatus';
 
 const UPDATE_INTERVAL_MS = 5000;
 
 interface LiveDisplayDependencies {
-  recorder: RunRecorder;
   liveDisplay: LiveDisplay;
-  profileStore: ProfileStore;
+  getProfile: () => Profile;
   clock: Clock;
   logError: (error: unknown) => void;
 }
 
 /** Updates the lock screen every 5 s and at each change of status, from START until FINISH. */
-export function attachLiveDisplay(dependencies: LiveDisplayDependencies): void {
-  const { recorder, liveDisplay, profileStore, clock, logError } = dependencies;
+export function createLiveDisplayUpdater(dependencies: LiveDisplayDependencies): RecorderListener {
+  const { liveDisplay, getProfile, clock, logError } = dependencies;
   const mutex = new Mutex();
   let lastUpdateAtMs = -Infinity;
   let lastStatus: DisplayStatus | null = null;
@@ -52,17 +51,14 @@ export function attachLiveDisplay(dependencies: LiveDisplayDependencies): void {
     if (!isDue && !hasChanged) return;
     lastStatus = status;
     lastUpdateAtMs = nowMs;
-    const { profile } = profileStore.getState();
+    const profile = getProfile();
     enqueueCall(() => liveDisplay.showContent(createContent(run, profile, nowMs)));
   }
 
   // A crash leaves its display on the lock screen.
   endDisplay();
-  liveDisplay.addTickListener(() => {
-    recorder.handleTick().catch(logError);
-  });
-  recorder.addListener((run, previousRun) => {
+  return (run, previousRun) => {
     if (run && isRunActive(run)) updateDisplay(run, previousRun);
     else endDisplay();
-  });
+  };
 }

@@ -1,4 +1,4 @@
-import type { EquipmentId } from '../../types/profile';
+import type { EquipmentId } from '../types/profile';
 import type { SpriteGrid } from './spriteGrid';
 
 /** Each item on its own, for the equipment grid. */

@@ -1,16 +1,16 @@
-import { listAttempts, findBestAttempt } from '../../engine/history/attempts';
-import { createEvenPaceTimeline, createGhostTimeline } from '../../engine/race/ghostTimeline';
-import type { GhostReference, GhostTimeline, RacePlan } from '../../types/race';
-import type { RouteRecord } from '../../types/route';
-import type { RunSummary } from '../../types/run';
+import { listAttempts, findBestAttempt } from '../engine/history/attempts';
+import { createEvenPaceTimeline, createGhostTimeline } from '../engine/race/ghostTimeline';
+import type { GhostReference, GhostTimeline, RacePlan } from '../types/race';
+import type { RouteRecord } from '../types/route';
+import type { RunSummary } from '../types/run';
 import type { LibraryContext } from './LibraryContext';
 
-export interface RaceActions {
+export interface RaceOperations {
   /** Resolves to null when the route has been deleted. */
   loadRacePlan: (routeId: string, ghost: GhostReference | null) => Promise<RacePlan | null>;
 }
 
-export function createRaceActions({ database, logError }: LibraryContext): RaceActions {
+export function createRaceOperations({ database, logError }: LibraryContext): RaceOperations {
   const { runs, routes } = database;
   /** START, Finish and Run detail need the same ghost, and matching a marathon is slow. */
   let lastTimeline: { key: string; timeline: GhostTimeline } | null = null;

@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
-import { createCountedAttempt, type AttemptOffer } from '../../engine/history/attemptOffers';
-import { evaluateAttempt } from '../../engine/race/evaluateAttempt';
-import { mayCompleteRoute } from '../../engine/race/routeRecognition';
-import type { RouteRecord } from '../../types/route';
-import type { Run, RunSummary } from '../../types/run';
-import { createUpdatedAt } from '../../utils/timestamps';
+import { createCountedAttempt, type AttemptOffer } from '../engine/history/attemptOffers';
+import { evaluateAttempt } from '../engine/race/evaluateAttempt';
+import { mayCompleteRoute } from '../engine/race/routeRecognition';
+import type { RouteRecord } from '../types/route';
+import type { Run, RunSummary } from '../types/run';
+import { createUpdatedAt } from '../utils/timestamps';
 import type { LibraryContext } from './LibraryContext';
 
 /** Half a frame at 60 Hz. */
@@ -17,7 +17,7 @@ interface OfferSearch {
   onOffer: (offer: AttemptOffer) => void;
 }
 
-export interface RecognitionActions {
+export interface RecognitionOperations {
   /**
    * Reports, for each run without a route, the longest route that it completes. It reads one run's
    * samples at a time and yields to the event loop in between. An unreadable run is skipped.
@@ -32,7 +32,7 @@ function createOffer(run: Run, route: RouteRecord): AttemptOffer | null {
   return raceMs === null ? null : { runId: run.id, routeId: route.id, raceMs, courseProgress };
 }
 
-export function createRecognitionActions(context: LibraryContext): RecognitionActions {
+export function createRecognitionOperations(context: LibraryContext): RecognitionOperations {
   const { database, clock, logError, applyChange } = context;
   const searchMutex = new Mutex();
   /** By route geometry and recording, so that a repeated search reads no samples. */

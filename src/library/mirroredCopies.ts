@@ -1,4 +1,4 @@
-import type { Run, RunSummary } from '../../types/run';
+import type { Run, RunSummary } from '../types/run';
 
 const MAX_MOVING_TIME_DIFFERENCE_MS = 60_000;
 /** A device with no GPS signal never auto-pauses, so its copy gains time but no distance. */

@@ -47,7 +47,7 @@ describe('during a run', () => {
 
   test.each([
     ['FINISH', () => phone.runtime.recorder.applyCommand('finish')],
-    ['a discard', () => phone.runtime.recorder.closeRun()],
+    ['a discard', () => phone.runtime.recorder.closeRun('discarded')],
     ['the launch after a crash', () => restartPhone(phone, { liveDisplay })],
   ])('ends at %s', async (_, endRun) => {
     expect(liveDisplay.content).not.toBeNull();

@@ -1,4 +1,4 @@
-import { ManualClock } from '../../../dev/fakes/ManualClock';
+import { ManualClock } from '../../../../dev/fakes/ManualClock';
 import { TimeoutError, withTimeout } from '../withTimeout';
 
 test('resolves with the result and cancels its timer', async () => {

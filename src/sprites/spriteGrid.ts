@@ -1,5 +1,5 @@
-import { TONES } from '../../theme/colors';
-import type { Cell } from '../../utils/pixelPath';
+import { TONES } from '../theme/colors';
+import type { Cell } from '../types/cell';
 
 /** A square of pixels, one string per row. `.` is transparent; see SYMBOL_COLORS for the rest. */
 export type SpriteGrid = readonly string[];

@@ -1,4 +1,4 @@
-import type { EquipmentId } from '../../types/profile';
+import type { EquipmentId } from '../types/profile';
 import { HARE_GRIDS, type HareFrame } from './hare';
 import { applyPatch, type SpriteGrid, type SpritePatch } from './spriteGrid';
 

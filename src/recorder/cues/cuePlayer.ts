@@ -1,8 +1,8 @@
 import type { HapticIntent } from '../../services/haptics/Haptics';
 import type { Speech } from '../../services/speech/Speech';
-import type { ProfileStore } from '../../stores/profileStore';
+import type { Profile } from '../../types/profile';
 import { getUnitLengthM } from '../../utils/units';
-import type { RunRecorder } from '../RunRecorder';
+import type { RecorderListener, RunRecorder } from '../RunRecorder';
 import type { Cue } from './Cue';
 import { formatCue } from './formatCue';
 import { createCueState, type CueState, reduceCueState, selectCues } from './selectCues';
@@ -28,35 +28,35 @@ const HAPTIC_INTENTS: Record<Cue['kind'], HapticIntent> = {
 interface CueDependencies {
   recorder: RunRecorder;
   speech: Speech;
-  profileStore: ProfileStore;
+  getProfile: () => Profile;
   playHaptic: (intent: HapticIntent) => void;
   logError: (error: unknown) => void;
 }
 
 /** Plays each cue by voice and by vibration, as the settings allow. The recorder never waits. */
-export function attachCues(dependencies: CueDependencies): void {
-  const { recorder, speech, profileStore, playHaptic, logError } = dependencies;
+export function createCuePlayer(dependencies: CueDependencies): RecorderListener {
+  const { recorder, speech, getProfile, playHaptic, logError } = dependencies;
   let state: CueState | null = null;
 
   function playCues(cues: readonly Cue[]): void {
-    const { voiceCues, units } = profileStore.getState().profile;
+    const { voiceCues, units } = getProfile();
     // A second vibration would cut off the first.
     playHaptic(HAPTIC_INTENTS[cues[0].kind]);
     if (!voiceCues) return;
     for (const cue of cues) speech.speakText(formatCue(cue, units)).catch(logError);
   }
 
-  recorder.addListener((run, previousRun) => {
+  return (run, previousRun) => {
     if (run === null || previousRun === null) {
       state = null;
       return;
     }
     state ??= createCueState(previousRun);
-    const splitLengthM = getUnitLengthM(profileStore.getState().profile.units);
+    const splitLengthM = getUnitLengthM(getProfile().units);
     const samples = recorder.getSamples();
     const cues = selectCues({ run, previousRun, samples, splitLengthM }, state);
     if (cues.length === 0) return;
     for (const cue of cues) state = reduceCueState(state, cue, run.metrics.movingMs);
     playCues(cues);
-  });
+  };
 }

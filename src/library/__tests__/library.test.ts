@@ -18,16 +18,16 @@ beforeEach(async () => {
 });
 
 test('deleting a run removes its samples', async () => {
-  await getLibrary().saveRun(createRun());
+  await phone.runtime.library.saveRun(createRun());
 
-  await getLibrary().deleteRun('run-1');
+  await phone.runtime.library.deleteRun('run-1');
 
   expect(await phone.services.keyValueStore.getAllKeys()).not.toContain('samples/run-1/phone/0');
 });
 
 test('the highest level outlasts the runs that earned it', async () => {
-  await getLibrary().saveRun(createRun({ distanceM: 20_000 }));
-  await getLibrary().deleteRun('run-1');
+  await phone.runtime.library.saveRun(createRun({ distanceM: 20_000 }));
+  await phone.runtime.library.deleteRun('run-1');
   await flushPromises();
 
   phone = await restartPhone(phone);
@@ -35,29 +35,28 @@ test('the highest level outlasts the runs that earned it', async () => {
   expect(phone.runtime.profileStore.getState().profile.highestLevel).toBe(3);
 });
 
-test('a batch updates the state once', async () => {
+test('an import publishes the contents once', async () => {
   const listener = jest.fn();
   phone.runtime.libraryStore.subscribe(listener);
 
-  await getLibrary().runBatch(async () => {
-    for (const id of ['a', 'b']) await getLibrary().saveRun(createRun({ id }));
-  });
+  for (const id of ['a', 'b']) await phone.runtime.library.importRun(createRun({ id }));
+  phone.runtime.library.publishContents();
 
   expect(listener.mock.calls.map(([state]) => state.runs.length)).toEqual([2]);
 });
 
 test('making a route from one run twice gives one route', async () => {
-  await getLibrary().saveRun(createRun());
+  await phone.runtime.library.saveRun(createRun());
 
-  await Promise.all([1, 2].map(() => getLibrary().createRouteFromRun('run-1', 'Canal')));
+  await Promise.all([1, 2].map(() => phone.runtime.library.createRouteFromRun('run-1', 'Canal')));
 
   expect(getLibrary().routes).toMatchObject([{ sourceRunId: 'run-1', bestMs: 1_500_000 }]);
 });
 
 test("a source run's best is rounded to whole seconds, as a race's is", async () => {
-  await getLibrary().saveRun(createRun({ movingMs: 99_400 }));
+  await phone.runtime.library.saveRun(createRun({ movingMs: 99_400 }));
 
-  await getLibrary().createRouteFromRun('run-1', 'Canal');
+  await phone.runtime.library.createRouteFromRun('run-1', 'Canal');
 
   expect(getLibrary().routes[0].bestMs).toBe(99_000);
 });
@@ -67,7 +66,7 @@ test('a ghost with unreadable samples runs its time at an even pace', async () =
   await phone.services.keyValueStore.setItem(`samples/${route.bestRunId}/phone/0`, 'corrupt');
 
   const ghost = { kind: 'best', runId: route.bestRunId, raceMs: 100_000 };
-  const plan = await getLibrary().loadRacePlan(route.id, ghost);
+  const plan = await phone.runtime.library.loadRacePlan(route.id, ghost);
 
   expect(plan.ghost.timeline).toEqual({ progressM: [0, route.lengthM], timeMs: [0, 100_000] });
 });
@@ -75,10 +74,10 @@ test('a ghost with unreadable samples runs its time at an even pace', async () =
 test('loading the same ghost again reads no samples', async () => {
   const route = await buildRoute();
   const ghost = { kind: 'best', runId: route.bestRunId, raceMs: route.bestMs };
-  await getLibrary().loadRacePlan(route.id, ghost);
+  await phone.runtime.library.loadRacePlan(route.id, ghost);
   phone.services.keyValueStore.onRead = jest.fn();
 
-  await getLibrary().loadRacePlan(route.id, ghost);
+  await phone.runtime.library.loadRacePlan(route.id, ghost);
 
   expect(phone.services.keyValueStore.onRead).not.toHaveBeenCalled();
 });
@@ -87,11 +86,11 @@ describe('mergeRun', () => {
   test('determines the result against the best that the phone knows', async () => {
     const route = await buildRoute();
 
-    await getLibrary().mergeRun(
+    await phone.runtime.library.mergeRun(
       createRun({ routeId: route.id, raceMs: 110_000, result: 'newBest' }),
     );
 
-    expect(await getLibrary().loadRun('run-1')).toMatchObject({
+    expect(await phone.runtime.library.loadRun('run-1')).toMatchObject({
       result: 'slower',
       previousBestMs: 100_000,
     });
@@ -102,18 +101,18 @@ describe('mergeRun', () => {
       sampleSource: 'watch',
       updatedAt: createTimestamp(START_TIME_MS + 60_000),
     });
-    await getLibrary().mergeRun(run);
-    await getLibrary().deleteRun(run.id);
+    await phone.runtime.library.mergeRun(run);
+    await phone.runtime.library.deleteRun(run.id);
 
-    await getLibrary().mergeRun(run);
+    await phone.runtime.library.mergeRun(run);
 
     expect(getLibrary().runs).toEqual([]);
   });
 
   test('a longer copy that lost its GPS signal does not replace a complete one', async () => {
-    await getLibrary().saveRun(createRun());
+    await phone.runtime.library.saveRun(createRun());
 
-    await getLibrary().mergeRun(
+    await phone.runtime.library.mergeRun(
       createRun({ sampleSource: 'watch', movingMs: 1_800_000, distanceM: 0 }),
     );
 
@@ -131,11 +130,13 @@ describe('mergeRun', () => {
     };
 
     for (const sampleSource of sources) {
-      await getLibrary().mergeRun(createRun({ ...copies[sampleSource], routeId, sampleSource }));
+      await phone.runtime.library.mergeRun(
+        createRun({ ...copies[sampleSource], routeId, sampleSource }),
+      );
     }
 
     expect(getLibrary().routes[0].bestMs).toBe(90_000);
-    expect(await getLibrary().loadRun('run-1')).toMatchObject({
+    expect(await phone.runtime.library.loadRun('run-1')).toMatchObject({
       sampleSource: 'watch',
       result: 'newBest',
     });
@@ -144,7 +145,7 @@ describe('mergeRun', () => {
   test('a longer copy of a source run does not change the best of its route', async () => {
     const route = await buildRoute();
 
-    await getLibrary().mergeRun(
+    await phone.runtime.library.mergeRun(
       createRun({ id: route.sourceRunId, sampleSource: 'watch', movingMs: 500_000 }),
     );
 
@@ -160,9 +161,9 @@ describe('mergeRun', () => {
     'started on the %s, with %i ms on the phone and %i ms on the watch',
     (originDevice, phoneMs, watchMs, expectedSource) => {
       const savePhoneCopy = () =>
-        getLibrary().saveRun(createRun({ originDevice, movingMs: phoneMs }));
+        phone.runtime.library.saveRun(createRun({ originDevice, movingMs: phoneMs }));
       const mergeWatchCopy = () =>
-        getLibrary().mergeRun(
+        phone.runtime.library.mergeRun(
           createRun({ originDevice, movingMs: watchMs, sampleSource: 'watch' }),
         );
 
@@ -180,11 +181,11 @@ describe('mergeRun', () => {
 
 describe('restoreRun', () => {
   test('gives a deleted run an updatedAt after its tombstone', async () => {
-    await getLibrary().saveRun(createRun());
-    await getLibrary().deleteRun('run-1');
+    await phone.runtime.library.saveRun(createRun());
+    await phone.runtime.library.deleteRun('run-1');
     const [tombstone] = getLibrary().tombstones;
 
-    await getLibrary().restoreRun(createEncodedRun());
+    await phone.runtime.library.restoreRun(createEncodedRun());
 
     expect(Date.parse(getLibrary().runs[0].updatedAt)).toBeGreaterThan(
       Date.parse(tombstone.updatedAt),
@@ -192,19 +193,19 @@ describe('restoreRun', () => {
   });
 
   test('keeps a newer stored summary', async () => {
-    await getLibrary().saveRun(createRun({ name: 'Newer' }));
+    await phone.runtime.library.saveRun(createRun({ name: 'Newer' }));
 
-    await getLibrary().restoreRun(createEncodedRun({ name: 'Older' }));
+    await phone.runtime.library.restoreRun(createEncodedRun({ name: 'Older' }));
 
     expect(getLibrary().runs).toMatchObject([{ name: 'Newer' }]);
   });
 
   test('repairs unreadable samples', async () => {
-    await getLibrary().saveRun(createRun());
+    await phone.runtime.library.saveRun(createRun());
     await phone.services.keyValueStore.setItem('samples/run-1/phone/0', 'corrupt');
 
-    await getLibrary().restoreRun(createEncodedRun());
+    await phone.runtime.library.restoreRun(createEncodedRun());
 
-    expect((await getLibrary().loadRun('run-1')).samples).toEqual(createSamples(100));
+    expect((await phone.runtime.library.loadRun('run-1')).samples).toEqual(createSamples(100));
   });
 });

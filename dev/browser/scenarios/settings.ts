@@ -1,0 +1,25 @@
+import type { AppDriver } from '../AppDriver';
+import { type Capture, TALL_HEIGHT } from '../captureSteps';
+
+export async function captureScreens(app: AppDriver, capture: Capture): Promise<void> {
+  await app.pressSimulatorControl('REACHABLE');
+  await app.pressControl('SETTINGS', 'tab');
+  await capture('settings');
+  await capture('settings-tall', TALL_HEIGHT);
+  await app.pressControl('DELETE ALL DATA');
+  await capture('delete-all-data');
+  await app.pressControl('CANCEL');
+  await app.pressControl('IMPORT');
+  await capture('import');
+  await app.pressControl('CHOOSE FILES');
+  await app.waitForText('SKIPPED');
+  await capture('import-result');
+  await app.pressControl('Back');
+
+  await app.pressControl('HOME', 'tab');
+  await app.pressSimulatorControl('START ON WATCH', 'button');
+  await app.simulateSeconds(200);
+  await capture('home-watch-run');
+  await app.pressControl('RUN IN PROGRESS ON WATCH');
+  await capture('watch-run');
+}

@@ -1,0 +1,74 @@
+import { Mutex } from 'async-mutex';
+import { deriveHistory, type History } from '../engine/history/history';
+import type { LibraryContext, LibraryDependencies } from './LibraryContext';
+import { createRaceOperations, type RaceOperations } from './raceOperations';
+import { createRecognitionOperations, type RecognitionOperations } from './recognitionOperations';
+import { createRecordingOperations, type RecordingOperations } from './recordingOperations';
+import { createRestoreOperations, type RestoreOperations } from './restoreOperations';
+import { createRouteOperations, type RouteOperations } from './routeOperations';
+import { createRunOperations, type RunOperations } from './runOperations';
+
+const BULK_PUBLISH_INTERVAL_MS = 1000;
+
+type ContentsListener = (contents: History) => void;
+
+/** The only writer of saved runs and routes. An operation rejects when its write fails. */
+export interface Library
+  extends
+    RunOperations,
+    RecordingOperations,
+    RouteOperations,
+    RaceOperations,
+    RecognitionOperations,
+    RestoreOperations {
+  /** Returns the contents as they were last published. */
+  getContents: () => History;
+  addContentsListener: (listener: ContentsListener) => void;
+  /** Derives the contents from the loaded database and passes them to each listener. */
+  publishContents: () => void;
+  /** Removes what an interrupted write left in storage. */
+  cleanStorage: () => Promise<void>;
+  deleteAllRecords: () => Promise<void>;
+}
+
+export function createLibrary(dependencies: LibraryDependencies): Library {
+  const { database, clock, logError } = dependencies;
+  const mutex = new Mutex();
+  const listeners: ContentsListener[] = [];
+  let contents = deriveHistory([], []);
+  let publishedAtMs = -Infinity;
+
+  function publishContents(): void {
+    contents = deriveHistory(database.runs.getRecords(), database.routes.getRecords());
+    for (const listener of listeners) listener(contents);
+    publishedAtMs = clock.now();
+  }
+
+  function publishContentsIfDue(): void {
+    if (Math.abs(clock.now() - publishedAtMs) >= BULK_PUBLISH_INTERVAL_MS) publishContents();
+  }
+
+  const context: LibraryContext = {
+    ...dependencies,
+    applyChange: (change) => mutex.runExclusive(change).finally(publishContents),
+    applyBulkChange: (change) => mutex.runExclusive(change).finally(publishContentsIfDue),
+    removeUnusedValues: () => database.removeUnusedValues().catch(logError),
+  };
+  const runOperations = createRunOperations(context);
+
+  return {
+    ...runOperations,
+    ...createRecordingOperations(context),
+    ...createRouteOperations(context, runOperations),
+    ...createRaceOperations(context),
+    ...createRecognitionOperations(context),
+    ...createRestoreOperations(context),
+    getContents: () => contents,
+    addContentsListener: (listener) => {
+      listeners.push(listener);
+    },
+    publishContents,
+    cleanStorage: () => mutex.runExclusive(context.removeUnusedValues),
+    deleteAllRecords: () => context.applyChange(() => database.deleteAllRecords(clock.now())),
+  };
+}

@@ -1,0 +1,84 @@
+import { createSourceAttempt } from '../engine/history/attempts';
+import { createRouteGeometry } from '../engine/race/routeGeometry';
+import type { GeoPoint } from '../types/geo';
+import type { RouteRecord } from '../types/route';
+import { normalizeName } from '../utils/names';
+import { createTimestamp } from '../utils/timestamps';
+import type { LibraryContext } from './LibraryContext';
+import type { RunOperations } from './runOperations';
+
+interface RouteSource {
+  name: string;
+  points: readonly GeoPoint[];
+  sourceRunId: string | null;
+}
+
+/** A name must satisfy isValidName. */
+export interface RouteOperations {
+  /** Simplifies and stores a route. Resolves to null when it is too short. */
+  createRoute: (source: RouteSource) => Promise<RouteRecord | null>;
+  /** Creates a route whose first attempt is the saved run. Resolves to null when it is too short. */
+  createRouteFromRun: (runId: string, name: string) => Promise<RouteRecord | null>;
+  /** Stores a course from a file, as a bulk change. */
+  importRoute: (route: RouteRecord) => Promise<void>;
+  renameRoute: (routeId: string, name: string) => Promise<void>;
+  /** The route's runs are kept, with no routeId. */
+  deleteRoute: (routeId: string) => Promise<void>;
+}
+
+export function createRouteOperations(
+  context: LibraryContext,
+  runOperations: RunOperations,
+): RouteOperations {
+  const { clock, createId, applyChange, applyBulkChange } = context;
+  const { routes } = context.database;
+
+  async function createRoute({
+    name,
+    points,
+    sourceRunId,
+  }: RouteSource): Promise<RouteRecord | null> {
+    const geometry = createRouteGeometry(points);
+    if (!geometry) return null;
+    // A retry, or a save after a crash, replaces the route that the first try left.
+    const earlierRoute = routes
+      .getRecords()
+      .find((route) => sourceRunId !== null && route.sourceRunId === sourceRunId);
+    const createdAt = createTimestamp(clock.now());
+    const route = routes.renewUpdatedAt(
+      {
+        id: earlierRoute?.id ?? createId(),
+        name: normalizeName(name),
+        ...geometry,
+        createdAt,
+        sourceRunId,
+        updatedAt: createdAt,
+      },
+      clock.now(),
+    );
+    await routes.put(route);
+    return route;
+  }
+
+  return {
+    createRoute: (source) => applyChange(() => createRoute(source)),
+    createRouteFromRun: async (runId, name) => {
+      const run = await runOperations.loadRun(runId);
+      const source = { name, points: run.samples, sourceRunId: runId };
+      const route = await applyChange(() => createRoute(source));
+      if (route) await runOperations.updateRun(runId, createSourceAttempt(run, route));
+      return route;
+    },
+    importRoute: (route) => applyBulkChange(() => routes.put(route)),
+    renameRoute: (routeId, name) =>
+      applyChange(() =>
+        routes.put(
+          routes.renewUpdatedAt(
+            { ...routes.getRecord(routeId), name: normalizeName(name) },
+            clock.now(),
+          ),
+        ),
+      ),
+    deleteRoute: (routeId) => applyChange(() => routes.deleteRecord(routeId, clock.now())),
+  };
+}

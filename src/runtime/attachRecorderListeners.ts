@@ -1,0 +1,38 @@
+import { createCuePlayer } from '../recorder/cues/cuePlayer';
+import { createDraftWriter } from '../recorder/draftWriter';
+import { createLiveDisplayUpdater } from '../recorder/liveDisplay/liveDisplayUpdater';
+import type { RecorderListener } from '../recorder/RunRecorder';
+import { createCadenceReader } from '../recorder/sensors/cadenceReader';
+import { createHeartRateReader } from '../recorder/sensors/heartRateReader';
+import type { WatchSync } from '../sync/createWatchSync';
+import type { Core } from './createCore';
+
+/** Attaches everything that follows the run in progress, in the order in which it is called. */
+export function attachRecorderListeners(core: Core, watchSync: WatchSync): void {
+  const { recorder, database, finishStore, liveRunStore, liveDisplay, logError } = core;
+  const listeners: RecorderListener[] = [
+    // First, so that finishedRun is set before a screen sees the status `finishing`.
+    finishStore.getState().handleRunUpdate,
+    (run) => liveRunStore.setState({ run }),
+    createDraftWriter({
+      ...core,
+      drafts: database.drafts,
+      onFlushed: () => liveRunStore.setState({ isFlushFailing: false }),
+      onFlushFailed: (error) => {
+        if (!liveRunStore.getState().isFlushFailing) logError(error);
+        liveRunStore.setState({ isFlushFailing: true });
+      },
+    }),
+    createLiveDisplayUpdater(core),
+    createCuePlayer(core),
+    createCadenceReader(core),
+    createHeartRateReader(core),
+    watchSync.mirrorRun,
+  ];
+  for (const listener of listeners) recorder.addListener(listener);
+
+  // Android stops JavaScript timers while the phone is locked.
+  liveDisplay.addTickListener(() => {
+    recorder.handleTick().catch(logError);
+  });
+}
