@@ -57,7 +57,7 @@ describe('a route without attempts', () => {
     expect(getLibrary(phone).routes[0].name).toBe(expectedName);
   });
 
-  test.each(['   ', 'A'.repeat(41)])('RENAME rejects %j', async (name) => {
+  test.each(['   ', '\u200b', 'A'.repeat(41)])('RENAME rejects %j', async (name) => {
     await pressControl('RENAME');
     await submitRouteName(name);
 
@@ -142,7 +142,7 @@ describe('a route with attempts of 1:40, 1:20 and 1:30', () => {
     ]);
   });
 
-  test('acceptance check 12: deleting it keeps its 3 runs in History with no route', async () => {
+  test('deleting it keeps its 3 runs in History with no route', async () => {
     await openRouteDetail(phone);
 
     await pressControl('DELETE');

@@ -36,5 +36,7 @@ const styles = StyleSheet.create({
     textTransform: 'uppercase',
     includeFontPadding: false,
     flexShrink: 1,
+    // A word that is longer than the line breaks, and does not cover the controls beside it.
+    maxWidth: '100%',
   },
 });
