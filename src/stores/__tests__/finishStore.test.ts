@@ -23,6 +23,15 @@ test('discarding leaves nothing in storage', async () => {
   expect(phone.services.keyValueStore.getSnapshot()).toEqual({});
 });
 
+test('a discarded run has no savedRunId, although the run before it was saved', async () => {
+  await getFinishState().saveRun('Canal');
+  await phone.recordRun(new RunScript().moveTo(100, 0).sendCommand('finish'));
+
+  await getFinishState().discardRun();
+
+  expect(getFinishState().savedRunId).toBeNull();
+});
+
 describe('when the summary cannot be written', () => {
   beforeEach(async () => {
     phone.services.keyValueStore.onWrite = (key) => {
