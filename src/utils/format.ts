@@ -99,7 +99,8 @@ export function formatShortDistanceWithUnit(distanceM: number | null, units: Uni
   return appendUnit(formatShortDistance(distanceM, units), ` ${getShortDistanceUnitLabel(units)}`);
 }
 
-/** Formats a fraction from 0 to 1 as `46%`. */
+/** Formats a fraction from 0 to 1 as `46%`, rounded down so that no threshold reads as reached. */
 export function formatPercent(fraction: number | null): string {
-  return isPresent(fraction) ? `${Math.round(fraction * 100)}%` : MISSING_VALUE;
+  // Without the epsilon, 0.29 * 100 is 28.999…
+  return isPresent(fraction) ? `${Math.floor((fraction + Number.EPSILON) * 100)}%` : MISSING_VALUE;
 }

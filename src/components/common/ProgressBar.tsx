@@ -8,7 +8,7 @@ const SEGMENT_HEIGHT = 10;
 const DEFAULT_SEGMENT_COUNT = 14;
 
 interface ProgressBarProps {
-  /** From 0 to 1. */
+  /** From 0 to 1. It is rounded down, so that only 1 fills the bar. */
   progress: number;
   accessibilityLabel: string;
   segmentCount?: number;
@@ -19,7 +19,7 @@ export default function ProgressBar({
   accessibilityLabel,
   segmentCount = DEFAULT_SEGMENT_COUNT,
 }: ProgressBarProps): ReactElement {
-  const filledCount = Math.round(progress * segmentCount);
+  const filledCount = Math.floor(progress * segmentCount);
   return (
     <View
       accessible
@@ -27,7 +27,7 @@ export default function ProgressBar({
       accessibilityLabel={accessibilityLabel}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(progress * 100)}
+      aria-valuenow={Math.floor(progress * 100)}
       style={styles.bar}
     >
       {Array.from({ length: segmentCount }, (_, index) => (

@@ -61,8 +61,12 @@ test('formats an elevation just below sea level without a sign', () => {
   expect(formatShortDistance(-0.3, 'km')).toBe('0');
 });
 
-test('formats a fraction as a whole percentage', () => {
-  expect(formatPercent(0.29)).toBe('29%');
+test.each([
+  [0.29, '29%'],
+  [0.977, '97%'],
+  [1, '100%'],
+])('formats the fraction %d as %s', (fraction, expected) => {
+  expect(formatPercent(fraction)).toBe(expected);
 });
 
 test.each([null, NaN, Infinity])('every formatter returns a dash for %p', (value) => {
