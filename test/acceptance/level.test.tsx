@@ -16,12 +16,25 @@ async function launchWithLifetime(distanceM) {
 
 const getProfile = () => phone.runtime.profileStore.getState().profile;
 
-test('the last metres before a level do not read as zero', async () => {
-  await launchWithLifetime(4970);
-  await renderApp(phone);
-  await pressControl(/Level 1/);
+describe('at 4.97 km', () => {
+  beforeEach(async () => {
+    await launchWithLifetime(4970);
+    await renderApp(phone);
+  });
 
-  expect(screen.getByText('0.03 KM TO GO')).toBeOnTheScreen();
+  test('the distance reads short of level 2', () => {
+    expect(screen.getByText('4.97 / 5.00 KM')).toBeOnTheScreen();
+  });
+
+  test('the bar is not full', () => {
+    expect(screen.getByLabelText('Progress to level 2')).toHaveAccessibilityValue({ now: 99 });
+  });
+
+  test('the last metres do not read as zero', async () => {
+    await pressControl(/Level 1/);
+
+    expect(screen.getByText('0.03 KM TO GO')).toBeOnTheScreen();
+  });
 });
 
 describe('the Level screen at 21 km', () => {
@@ -70,5 +83,13 @@ describe('a save that passes 5 km', () => {
     await pressControl('EQUIP HEADBAND');
 
     expect(getProfile().equippedItemId).toBe('headband');
+  });
+
+  test('shows no level-up once the run is deleted', async () => {
+    await pressControl('DELETE');
+    await pressControl('DELETE RUN');
+
+    expect(screen.getByText('LEVEL 1')).toBeOnTheScreen();
+    expect(screen.queryByText('LEVEL UP!')).toBeNull();
   });
 });

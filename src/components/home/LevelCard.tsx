@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { computeLevelProgress } from '../../engine/history/levels';
 import { useUnits } from '../../hooks/useProfile';
 import { SPACING } from '../../theme/spacing';
-import { formatDistance, formatDistanceWithUnit } from '../../utils/format';
+import { getDistanceUnitLabel } from '../../utils/format';
 import FittedText from '../common/FittedText';
 import PixelText from '../common/PixelText';
 import PressableCard from '../common/PressableCard';
 import ProgressBar from '../common/ProgressBar';
+import { formatLevelDistances } from '../level/levelDistances';
 import HareSprite from '../sprites/HareSprite';
 
 interface LevelCardProps {
@@ -19,7 +20,7 @@ interface LevelCardProps {
 export default function LevelCard({ lifetimeM, onPress }: LevelCardProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const { level, nextThresholdM, fraction } = computeLevelProgress(lifetimeM);
+  const { level, fraction } = computeLevelProgress(lifetimeM);
   return (
     <PressableCard
       accessibilityLabel={t('level.open', { level })}
@@ -37,8 +38,8 @@ export default function LevelCard({ lifetimeM, onPress }: LevelCardProps): React
       />
       <PixelText variant="label" color="muted">
         {t('level.distanceOfThreshold', {
-          distance: formatDistance(lifetimeM, units, 1),
-          threshold: formatDistanceWithUnit(nextThresholdM, units, 1),
+          ...formatLevelDistances(lifetimeM, units),
+          unit: getDistanceUnitLabel(units),
         })}
       </PixelText>
     </PressableCard>

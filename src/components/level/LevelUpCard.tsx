@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { listUnlockedItems } from '../../engine/history/levels';
+import { computeLevel, listUnlockedItems } from '../../engine/history/levels';
 import { useSetting } from '../../hooks/useProfile';
-import { useProfileStore } from '../../hooks/useStores';
+import { useLibraryStore, useProfileStore } from '../../hooks/useStores';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import Card from '../common/Card';
@@ -11,15 +11,19 @@ import FittedText from '../common/FittedText';
 import PixelText from '../common/PixelText';
 import HareSprite from '../sprites/HareSprite';
 
-/** Shown from a level-up until the runner dismisses it. The hare previews the newest item. */
+/**
+ * Shown from a level-up until the runner dismisses it, or a deletion or trim takes the level away.
+ * The hare previews the newest item.
+ */
 export default function LevelUpCard(): ReactElement | null {
   const { t } = useTranslation();
   const levelUp = useProfileStore((state) => state.levelUp);
+  const level = useLibraryStore((state) => computeLevel(state.lifetimeM));
   const dismissLevelUp = useProfileStore((state) => state.dismissLevelUp);
   const [, setEquippedItemId] = useSetting('equippedItemId');
-  if (!levelUp) return null;
+  if (!levelUp || level <= levelUp.previousLevel) return null;
 
-  const items = listUnlockedItems(levelUp.previousLevel, levelUp.level);
+  const items = listUnlockedItems(levelUp.previousLevel, level);
   const newestItemId = items.at(-1)?.id;
 
   return (
@@ -30,7 +34,7 @@ export default function LevelUpCard(): ReactElement | null {
       <FittedText role="heading" variant="headline" align="center">
         {t('level.levelUp')}
       </FittedText>
-      <FittedText align="center">{t('level.level', { level: levelUp.level })}</FittedText>
+      <FittedText align="center">{t('level.level', { level })}</FittedText>
       {items.map(({ id }) => (
         <PixelText key={id} align="center">
           {t('level.itemUnlocked', { item: t(`level.items.${id}`) })}

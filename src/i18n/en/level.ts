@@ -3,10 +3,10 @@ export const level = {
   level: 'LEVEL {{level}}',
   open: 'Level {{level}}. Show level and equipment',
   progress: 'Progress to level {{level}}',
-  distanceOfThreshold: '{{distance}} / {{threshold}}',
+  distanceOfThreshold: '{{lifetime}} / {{nextThreshold}} {{unit}}',
   lifetime: 'LIFETIME',
   nextThreshold: 'LEVEL {{level}} AT',
-  remaining: '{{distance}} TO GO',
+  remaining: '{{remaining}} {{unit}} TO GO',
   equipment: 'EQUIPMENT',
   items: {
     headband: 'HEADBAND',

@@ -9,18 +9,20 @@ import RuledGrid from '../../components/common/RuledGrid';
 import Screen from '../../components/common/Screen';
 import StatGrid from '../../components/common/StatGrid';
 import EquipmentCell from '../../components/level/EquipmentCell';
+import { formatLevelDistances } from '../../components/level/levelDistances';
 import HareSprite from '../../components/sprites/HareSprite';
 import { computeLevelProgress, EQUIPMENT_ITEMS } from '../../engine/history/levels';
 import { useUnits } from '../../hooks/useProfile';
 import { useLibraryStore } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../types/navigation';
-import { formatDistance, formatDistanceWithUnit, getDistanceUnitLabel } from '../../utils/format';
+import { getDistanceUnitLabel } from '../../utils/format';
 
 export default function LevelScreen({ navigation }: RootScreenProps<'Level'>): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const lifetimeM = useLibraryStore((state) => state.lifetimeM);
-  const { level, nextThresholdM, fraction } = computeLevelProgress(lifetimeM);
+  const { level, fraction } = computeLevelProgress(lifetimeM);
+  const { lifetime, nextThreshold, remaining } = formatLevelDistances(lifetimeM, units);
   const unit = getDistanceUnitLabel(units);
 
   return (
@@ -36,20 +38,12 @@ export default function LevelScreen({ navigation }: RootScreenProps<'Level'>): R
           progress={fraction}
           accessibilityLabel={t('level.progress', { level: level + 1 })}
         />
-        <PixelText align="center">
-          {t('level.remaining', {
-            distance: formatDistanceWithUnit(nextThresholdM - lifetimeM, units),
-          })}
-        </PixelText>
+        <PixelText align="center">{t('level.remaining', { remaining, unit })}</PixelText>
       </Card>
       <StatGrid
         stats={[
-          { label: t('level.lifetime'), value: formatDistance(lifetimeM, units, 1), unit },
-          {
-            label: t('level.nextThreshold', { level: level + 1 }),
-            value: formatDistance(nextThresholdM, units, 1),
-            unit,
-          },
+          { label: t('level.lifetime'), value: lifetime, unit },
+          { label: t('level.nextThreshold', { level: level + 1 }), value: nextThreshold, unit },
         ]}
       />
       <PixelText role="heading" variant="label" color="muted">
