@@ -1,10 +1,10 @@
-import { useCallback, useState } from 'react';
-import type { CalendarContext } from '../engine/history/dashboard';
+import { useCallback, useEffect, useState } from 'react';
+import { getNextMidnightMs, type CalendarContext } from '../engine/history/calendar';
 import { getUtcOffsetMinutes } from '../utils/timestamps';
 import { useRefreshOnReturn } from './useRefreshOnReturn';
 import { useRuntime } from './useRuntime';
 
-/** Reads the date again whenever the screen is shown, because the app can stay open for days. */
+/** Reads the date again at midnight, and whenever the screen is shown. */
 export function useCalendar(): CalendarContext {
   const { clock, locale } = useRuntime();
   const readCalendar = useCallback((): CalendarContext => {
@@ -16,7 +16,12 @@ export function useCalendar(): CalendarContext {
     };
   }, [clock, locale]);
   const [calendar, setCalendar] = useState(readCalendar);
+  const refreshCalendar = useCallback(() => setCalendar(readCalendar()), [readCalendar]);
 
-  useRefreshOnReturn(useCallback(() => setCalendar(readCalendar()), [readCalendar]));
+  useRefreshOnReturn(refreshCalendar);
+  useEffect(
+    () => clock.setTimer(refreshCalendar, Math.max(0, getNextMidnightMs(calendar) - clock.now())),
+    [calendar, clock, refreshCalendar],
+  );
   return calendar;
 }

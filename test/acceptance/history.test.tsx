@@ -3,9 +3,17 @@ import { createTimestamp } from '../../src/utils/timestamps';
 import { createRun, createRunSummary, START_TIME_MS } from '../support/factories';
 import { launchPhone } from '../support/launchPhone';
 import { performAction, pressControl } from '../support/renderApp';
-import { createStraightRun, getLabels, openTab, trackSampleReads } from '../support/reviewFlow';
+import {
+  createStraightRun,
+  getLabels,
+  openRunDetail,
+  openTab,
+  saveRace,
+  saveRun,
+  trackSampleReads,
+} from '../support/reviewFlow';
 
-const RUN_ROW = /, \d+ [A-Z]{3} · /;
+const RUN_ROW = /, \d+ [A-Z]{3}( \d{4})? · /;
 const MONTH_HEADER = /^[A-Z]+ \d{4}, /;
 
 let phone;
@@ -21,10 +29,67 @@ async function openHistory(...runOverrides) {
   await openTab(phone, 'HISTORY');
 }
 
-test('a row shows the title, date, distance, time and pace', async () => {
+test('a row shows the title, mode, date, distance, time and pace', async () => {
   await openHistory({ name: 'Harbour 5K' });
 
-  expect(getLabels(RUN_ROW)).toEqual(['Harbour 5K, 13 MAY · 11:35, 5.00 KM, 25:00, 5:00/KM']);
+  expect(getLabels(RUN_ROW)).toEqual([
+    'Harbour 5K, FREE RUN, 13 MAY · 11:35, 5.00 KM, 25:00, 5:00/KM',
+  ]);
+});
+
+test('a row shows the year of a date outside this year', async () => {
+  await openHistory({ startedAt: '2025-12-31T08:00:00.000Z' });
+
+  expect(getLabels(RUN_ROW)[0]).toContain('31 DEC 2025 · 08:00');
+});
+
+test('a counted run, a race and a build of one route each show their mode', async () => {
+  const route = await phone.buildRoute(createStraightRun(400, 100), 'Park Loop');
+  await saveRace(phone, route, createStraightRun(400, 90));
+  await saveRun(phone, createStraightRun(400, 80));
+  await openRunDetail(phone);
+
+  await pressControl(/^COUNT 1:20/);
+  await pressControl('Back');
+
+  expect(getLabels(RUN_ROW).map((label) => label.split(', ', 2))).toEqual([
+    ['Park Loop', 'FREE RUN'],
+    ['Park Loop', 'GHOST RACE'],
+    ['Park Loop', 'ROUTE BUILD'],
+  ]);
+});
+
+test('a history within one year has no year button', async () => {
+  await openHistory({});
+
+  expect(screen.queryByRole('button', { name: 'JUMP TO YEAR' })).toBeNull();
+});
+
+describe('with runs in 2026, 2022 and 2019', () => {
+  const getMonthTitles = () => getLabels(MONTH_HEADER).map((label) => label.split(',')[0]);
+
+  beforeEach(async () => {
+    const months = ['2026-05', '2022-11', '2022-03', '2019-07'];
+    await openHistory(...months.map((month) => ({ startedAt: `${month}-01T08:00:00.000Z` })));
+    await pressControl('JUMP TO YEAR');
+  });
+
+  test('each year is offered with its totals', () => {
+    expect(screen.getByRole('button', { name: '2022' })).toHaveTextContent(/2 RUNS · 10 KM/);
+  });
+
+  test('the list starts at the chosen year', async () => {
+    await pressControl('2022');
+
+    expect(getMonthTitles()).toEqual(['NOVEMBER 2022', 'MARCH 2022', 'JULY 2019']);
+  });
+
+  test('LATEST RUNS returns to the top', async () => {
+    await pressControl('2022');
+    await pressControl('LATEST RUNS');
+
+    expect(getMonthTitles()[0]).toBe('MAY 2026');
+  });
 });
 
 test('months are listed newest first with their totals', async () => {

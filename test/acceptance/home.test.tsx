@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createRun } from '../support/factories';
 import { launchPhone } from '../support/launchPhone';
-import { pressControl, renderApp } from '../support/renderApp';
+import { performAction, pressControl, renderApp } from '../support/renderApp';
 
 const WEEK_MS = 7 * 24 * 3_600_000;
 
@@ -16,6 +16,12 @@ describe('a fresh install', () => {
     await pressControl('NO RUNS YET – PRESS START');
 
     expect(screen.getByRole('button', { name: 'START' })).toBeOnTheScreen();
+  });
+
+  test('offers IMPORT', async () => {
+    await pressControl('IMPORT');
+
+    expect(screen.getByRole('heading', { name: 'IMPORT' })).toBeOnTheScreen();
   });
 
   test('is at level 1', () => {
@@ -71,11 +77,33 @@ describe('on a Wednesday, with 3 km on Sunday and 5 km today', () => {
     expect(screen.getByLabelText(/from 8:20\/KM to 5:00\/KM/)).toBeOnTheScreen();
   });
 
-  test('a new week starts while the app stays open', async () => {
+  test.each([
+    ['MONTHS', 'THIS MONTH', /^Monthly distance since JUN 2025: .*, 8\.0 KM$/],
+    ['YEARS', 'THIS YEAR', /^Yearly distance since 2022: .*, 8\.0 KM$/],
+  ])('%s switches the chart to %s', async (period, expectedTitle, expectedSummary) => {
+    await openHome(1);
+
+    await pressControl(period, 'radio');
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.getByLabelText(expectedSummary)).toBeOnTheScreen();
+  });
+
+  test('a new week starts while Home stays open', async () => {
     const phone = await openHome(1);
 
+    await performAction(() => phone.services.clock.advanceTime(WEEK_MS));
+    await performAction(() => phone.services.clock.advanceTime(0));
+
+    expect(screen.getByText('0 RUNS')).toBeOnTheScreen();
+  });
+
+  test('a change of the date shows on the return to Home', async () => {
+    const phone = await openHome(1);
+    const { clock } = phone.services;
+
     await pressControl('ROUTES', 'tab');
-    phone.services.clock.advanceTime(WEEK_MS);
+    clock.setTime(clock.now() + WEEK_MS);
     await pressControl('HOME', 'tab');
 
     expect(screen.getByText('0 RUNS')).toBeOnTheScreen();

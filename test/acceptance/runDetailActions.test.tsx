@@ -28,7 +28,7 @@ describe('MAKE ROUTE', () => {
     expect(getLabels(/^(MAKE ROUTE|DELETE)$/)).toEqual(['DELETE']);
   });
 
-  test('acceptance check 10: a 3 km free run becomes a route with sourceRunId set', async () => {
+  test('a 3 km free run becomes a route with sourceRunId set', async () => {
     const run = await saveRun(phone, createStraightRun(3000, 900));
     await openRunDetail(phone);
 

@@ -5,7 +5,9 @@ import { COLORS } from '../../theme/colors';
 import { createRectPath } from '../../utils/pixelPath';
 import ChartFrame from './ChartFrame';
 
-const BAR_GAP = 8;
+const MAX_BAR_GAP = 8;
+/** Limits the gap to this share of a bar's column, so that many bars stay wider than their gaps. */
+const MAX_GAP_FRACTION = 0.25;
 const SEGMENT_HEIGHT = 6;
 const SEGMENT_PITCH = 8;
 
@@ -26,10 +28,11 @@ export default function BarChart({
   const maxValue = Math.max(0, ...values);
 
   const renderPlot = (size: LayoutSize): ReactElement => {
-    const barPitch = (size.width + BAR_GAP) / values.length;
-    const barWidth = Math.floor(barPitch - BAR_GAP);
+    const barGap = Math.min(MAX_BAR_GAP, (MAX_GAP_FRACTION * size.width) / values.length);
+    const barPitch = (size.width + barGap) / values.length;
+    const barWidth = Math.floor(barPitch - barGap);
     const barPaths = values.map((value, barIndex) => {
-      // Rounding up keeps a short week distinct from an empty one.
+      // Rounding up keeps a small value distinct from zero.
       const segmentCount = Math.ceil((value / maxValue) * Math.round(size.height / SEGMENT_PITCH));
       const x = Math.round(barIndex * barPitch);
       return Array.from({ length: segmentCount }, (_, index) =>

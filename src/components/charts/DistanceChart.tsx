@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { SeriesPoint } from '../../types/chart';
+import type { Series } from '../../types/chart';
 import type { Units } from '../../types/profile';
 import { formatDistanceWithUnit } from '../../utils/format';
 import LineChart, { type LineChartProps } from './LineChart';
@@ -8,21 +8,25 @@ interface DistanceChartProps extends Pick<
   LineChartProps,
   'formatValue' | 'axisKind' | 'accessibilityLabel'
 > {
-  series: readonly SeriesPoint[];
+  series: Series;
+  /** The end of the x axis, which the series need not reach. */
+  distanceM: number;
   units: Units;
 }
 
 /** Plots pace, heart rate, elevation or the gap to the ghost over distance. */
 export default function DistanceChart({
   series,
+  distanceM,
   units,
   ...chartProps
 }: DistanceChartProps): ReactElement {
   return (
     <LineChart
       {...chartProps}
-      points={series.map(({ distanceM, value }) => ({ x: distanceM, y: value }))}
-      xLabels={['0', formatDistanceWithUnit(series.at(-1)?.distanceM ?? null, units, 1)]}
+      lines={series.map((line) => line.map((point) => ({ x: point.distanceM, y: point.value })))}
+      xRange={{ min: 0, max: distanceM }}
+      xLabels={['0', formatDistanceWithUnit(distanceM, units, 1)]}
     />
   );
 }

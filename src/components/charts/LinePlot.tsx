@@ -5,16 +5,14 @@ import { COLORS } from '../../theme/colors';
 import { BORDER_WIDTH } from '../../theme/spacing';
 import type { Cell } from '../../types/cell';
 import { createCellPath, createRectPath } from '../../utils/pixelPath';
-import { computeLineChartLayout } from './lineChartLayout';
-import type { AxisKind, ChartPoint, ValueAxis } from './lineChartLayout';
+import { computeLineChartLayout, type PlotData } from './lineChartLayout';
 
 const CELL_SIZE = 4;
 const MARKER_CELL_COUNT = 3;
+const DOT_SIZE = 2;
 
 interface LinePlotProps {
-  points: readonly ChartPoint[];
-  axis: ValueAxis;
-  axisKind: AxisKind;
+  data: PlotData;
   hasMarkers: boolean;
   size: LayoutSize;
 }
@@ -27,22 +25,18 @@ function createAreaPath(cells: readonly Cell[], baselineY: number): string {
   ).join('');
 }
 
-export default function LinePlot({
-  points,
-  axis,
-  axisKind,
-  hasMarkers,
-  size,
-}: LinePlotProps): ReactElement {
+export default function LinePlot({ data, hasMarkers, size }: LinePlotProps): ReactElement {
   // A margin of one cell on each side leaves room for the markers.
   const grid = {
     columnCount: Math.floor(size.width / CELL_SIZE) - 2,
     rowCount: Math.round(size.height / CELL_SIZE) - 2,
   };
-  const { vertices, line, baselineRow } = computeLineChartLayout(points, axis, axisKind, grid);
+  const { vertices, line, dots, baselineRow } = computeLineChartLayout(data, grid);
   const baselineY = (baselineRow + 0.5) * CELL_SIZE;
-  const cellsAbove = line.filter(({ y }) => y < baselineRow);
-  const cellsBelow = line.filter(({ y }) => y > baselineRow);
+  // An area would hide the dots on one side of the line.
+  const areaEdge = dots.length > 0 ? [] : line;
+  const cellsAbove = areaEdge.filter(({ y }) => y < baselineRow);
+  const cellsBelow = areaEdge.filter(({ y }) => y > baselineRow);
   const doMarkersFit = vertices.length * MARKER_CELL_COUNT <= grid.columnCount;
   const markers = hasMarkers && doMarkersFit ? vertices : [];
 
@@ -50,7 +44,8 @@ export default function LinePlot({
     <Svg {...size} viewBox={`${-CELL_SIZE} ${-CELL_SIZE} ${size.width} ${size.height}`}>
       <Path d={createAreaPath(cellsAbove, baselineY)} fill={COLORS.tertiaryFill} />
       <Path d={createAreaPath(cellsBelow, baselineY)} fill={COLORS.secondaryFill} />
-      {axisKind === 'signed' && (
+      <Path d={createCellPath(dots, CELL_SIZE, DOT_SIZE)} fill={COLORS.secondaryFill} />
+      {data.axisKind === 'signed' && (
         <Path
           d={`M0 ${baselineY}h${grid.columnCount * CELL_SIZE}`}
           stroke={COLORS.border}

@@ -1,13 +1,9 @@
 import type { Cell } from '../../types/cell';
+import type { ChartPoint } from '../../types/chart';
 import { computeRange, rasterizePolylines, type GridSize, type Range } from '../../utils/pixelLine';
 
-export interface ChartPoint {
-  x: number;
-  y: number;
-}
-
 /** The values at the top and bottom rows of a chart. */
-export interface ValueAxis {
+interface ValueAxis {
   top: number;
   bottom: number;
 }
@@ -15,9 +11,18 @@ export interface ValueAxis {
 /** `inverted` puts the lowest value at the top. `signed` always includes zero. */
 export type AxisKind = 'normal' | 'inverted' | 'signed';
 
+export interface PlotData {
+  lines: readonly (readonly ChartPoint[])[];
+  dots: readonly ChartPoint[];
+  xRange: Range;
+  axis: ValueAxis;
+  axisKind: AxisKind;
+}
+
 interface LineChartLayout {
   vertices: Cell[];
   line: Cell[];
+  dots: Cell[];
   /** The row to which the area extends: zero on a signed axis, else the lower edge of the grid. */
   baselineRow: number;
 }
@@ -36,21 +41,20 @@ export function computeValueAxis(points: readonly ChartPoint[], kind: AxisKind):
 }
 
 export function computeLineChartLayout(
-  points: readonly ChartPoint[],
-  axis: ValueAxis,
-  kind: AxisKind,
+  { lines, dots, xRange, axis, axisKind }: PlotData,
   grid: GridSize,
 ): LineChartLayout {
-  const xRange = computeRange(points.map(({ x }) => x));
   const findRow = (value: number): number =>
     scaleToIndex(value, { min: axis.top, max: axis.bottom }, grid.rowCount);
-  const vertices = points.map(({ x, y }) => ({
+  const findCell = ({ x, y }: ChartPoint): Cell => ({
     x: scaleToIndex(x, xRange, grid.columnCount),
     y: findRow(y),
-  }));
+  });
+  const polylines = lines.map((line) => line.map(findCell));
   return {
-    vertices,
-    line: rasterizePolylines([vertices], grid),
-    baselineRow: kind === 'signed' ? findRow(0) : grid.rowCount,
+    vertices: polylines.flat(),
+    line: rasterizePolylines(polylines, grid),
+    dots: dots.map(findCell),
+    baselineRow: axisKind === 'signed' ? findRow(0) : grid.rowCount,
   };
 }

@@ -8,10 +8,14 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';
 import BackButton from './BackButton';
 import FittedText from './FittedText';
 import HeaderBar from './HeaderBar';
+import HeaderButton, { type HeaderButtonProps } from './HeaderButton';
+
+const HEADER_ACTION_WIDTH = 80;
 
 interface ScreenProps {
   title: string;
   onBack?: () => void;
+  headerAction?: HeaderButtonProps;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
   /** False when children is a virtualized list, which scrolls itself. See LIST_PROPS. */
@@ -22,17 +26,20 @@ interface ScreenProps {
 export default function Screen({
   title,
   onBack,
+  headerAction,
   footer,
   scrollable = true,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  // Equal sides keep the title centred.
+  const sideStyle = { width: headerAction ? HEADER_ACTION_WIDTH : MIN_TOUCH_SIZE };
 
   return (
     <View style={[styles.screen, { paddingBottom: isAboveTabBar ? 0 : insets.bottom }]}>
       <HeaderBar>
-        <View style={styles.headerSide}>{onBack && <BackButton onPress={onBack} />}</View>
+        <View style={sideStyle}>{onBack && <BackButton onPress={onBack} />}</View>
         <FittedText
           role="heading"
           variant="title"
@@ -42,7 +49,7 @@ export default function Screen({
         >
           {title}
         </FittedText>
-        <View style={styles.headerSide} />
+        <View style={sideStyle}>{headerAction && <HeaderButton {...headerAction} />}</View>
       </HeaderBar>
       {/* An edge-to-edge Android window is not resized for the keyboard, so it needs padding too. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -62,7 +69,6 @@ export default function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.background },
   fill: { flex: 1 },
-  headerSide: { width: MIN_TOUCH_SIZE },
   content: { flexGrow: 1, padding: SPACING.lg, gap: SPACING.md },
   footer: {
     ...TOP_BORDER,

@@ -5,17 +5,18 @@ import { decodeOutline } from '../../engine/geo/outline';
 import { computePaceSPerKm } from '../../engine/stats/pace';
 import { useUnits } from '../../hooks/useProfile';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useSavedRoute } from '../../hooks/useSavedRoute';
 import { SPACING } from '../../theme/spacing';
 import type { RunSummary } from '../../types/run';
 import { formatDistanceWithUnit, formatDuration, formatPaceWithUnit } from '../../utils/format';
-import { formatRunDate, formatRunTime } from '../../utils/formatDate';
+import { formatCompactDate, formatRunTime, getRunDate } from '../../utils/formatDate';
 import LabelRow from '../common/LabelRow';
 import PixelText from '../common/PixelText';
 import PressableCard from '../common/PressableCard';
 import TrailThumbnail from '../map/TrailThumbnail';
 import PixelIcon from '../sprites/PixelIcon';
-import { getRunTitle } from './runTitle';
+import { getModeLabel, getRunTitle } from './runTitle';
 
 interface RunRowProps {
   run: RunSummary;
@@ -24,16 +25,27 @@ interface RunRowProps {
 export default memo(function RunRow({ run }: RunRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const { clock } = useRuntime();
   const units = useUnits();
   const route = useSavedRoute(run.routeId);
   const trail = useMemo(() => decodeOutline(run.outline), [run.outline]);
   const isBest = route?.bestRunId === run.id;
   const title = getRunTitle(run, route);
-  const date = `${formatRunDate(run, 'dayMonth')} · ${formatRunTime(run)}`;
+  const mode = getModeLabel(run);
+  const subtitle = title !== mode && mode;
+  const date = `${formatCompactDate(getRunDate(run), clock.now())} · ${formatRunTime(run)}`;
   const distance = formatDistanceWithUnit(run.distanceM, units);
   const time = formatDuration(run.movingMs);
   const pace = formatPaceWithUnit(computePaceSPerKm(run.movingMs, run.distanceM), units);
-  const summaryParts = [title, date, distance, time, pace, isBest && t('routes.attempts.best')];
+  const summaryParts = [
+    title,
+    subtitle,
+    date,
+    distance,
+    time,
+    pace,
+    isBest && t('routes.attempts.best'),
+  ];
 
   return (
     <PressableCard
@@ -47,6 +59,7 @@ export default memo(function RunRow({ run }: RunRowProps): ReactElement {
         </PixelText>
         {isBest && <PixelIcon name="star" />}
       </View>
+      {subtitle && <PixelText variant="label">{subtitle}</PixelText>}
       <PixelText variant="label" color="muted">
         {date}
       </PixelText>

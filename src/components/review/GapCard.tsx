@@ -48,6 +48,7 @@ export default function GapCard({ run }: GapCardProps): ReactElement | null {
     <Card title={t('history.gap.title')} detail={finishGap}>
       <DistanceChart
         series={comparison.gapSeries}
+        distanceM={comparison.distanceM}
         units={units}
         axisKind="signed"
         formatValue={formatGap}

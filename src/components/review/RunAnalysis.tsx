@@ -47,7 +47,7 @@ export default function RunAnalysis({ run }: RunAnalysisProps): ReactElement {
         <>
           <GapCard run={{ ...run, samples: loadedRun.samples }} />
           <SplitsCard splits={detail.splits} fastestSplitIndex={detail.fastestSplitIndex} />
-          <RunCharts series={detail.series} />
+          <RunCharts series={detail.series} distanceM={loadedRun.distanceM} />
         </>
       ) : (
         <Card>

@@ -13,9 +13,10 @@ import SeriesCard from './SeriesCard';
 
 interface RunChartsProps {
   series: RunSeries;
+  distanceM: number;
 }
 
-export default memo(function RunCharts({ series }: RunChartsProps): ReactElement {
+export default memo(function RunCharts({ series, distanceM }: RunChartsProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   return (
@@ -24,6 +25,7 @@ export default memo(function RunCharts({ series }: RunChartsProps): ReactElement
         title={t('history.charts.pace')}
         unit={getPaceUnitLabel(units)}
         series={series.pace}
+        distanceM={distanceM}
         axisKind="inverted"
         formatValue={(paceSPerKm) => formatPace(paceSPerKm, units)}
       />
@@ -31,12 +33,14 @@ export default memo(function RunCharts({ series }: RunChartsProps): ReactElement
         title={t('history.charts.heartRate')}
         unit={t('history.stats.heartRateUnit')}
         series={series.heartRate}
+        distanceM={distanceM}
         formatValue={formatInteger}
       />
       <SeriesCard
         title={t('history.charts.elevation')}
         unit={getShortDistanceUnitLabel(units)}
         series={series.elevation}
+        distanceM={distanceM}
         formatValue={(altitudeM) => formatShortDistance(altitudeM, units)}
       />
     </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../hooks/useProfile';
-import type { SeriesPoint } from '../../types/chart';
+import type { Series } from '../../types/chart';
 import { MISSING_VALUE } from '../../utils/format';
 import { computeRange } from '../../utils/pixelLine';
 import DistanceChart from '../charts/DistanceChart';
@@ -11,7 +11,8 @@ import Card from '../common/Card';
 interface SeriesCardProps extends Pick<LineChartProps, 'formatValue' | 'axisKind'> {
   title: string;
   unit: string;
-  series: readonly SeriesPoint[];
+  series: Series;
+  distanceM: number;
 }
 
 /** A titled chart over distance. Renders nothing when the series has no value to show. */
@@ -19,20 +20,24 @@ export default function SeriesCard({
   title,
   unit,
   series,
+  distanceM,
   formatValue,
   axisKind,
 }: SeriesCardProps): ReactElement | null {
   const { t } = useTranslation();
   const units = useUnits();
   // The pace of a long stop has no label, and would flatten the rest of the line.
-  const points = series.filter(({ value }) => formatValue(value) !== MISSING_VALUE);
-  if (points.length === 0) return null;
-  const { min, max } = computeRange(points.map(({ value }) => value));
+  const lines = series
+    .map((line) => line.filter(({ value }) => formatValue(value) !== MISSING_VALUE))
+    .filter((line) => line.length > 0);
+  if (lines.length === 0) return null;
+  const { min, max } = computeRange(lines.flat().map(({ value }) => value));
 
   return (
     <Card title={title} detail={unit}>
       <DistanceChart
-        series={points}
+        series={lines}
+        distanceM={distanceM}
         units={units}
         axisKind={axisKind}
         formatValue={formatValue}

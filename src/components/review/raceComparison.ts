@@ -1,13 +1,14 @@
 import { computeGapSeries, computeSplitGains, type SplitGain } from '../../engine/race/gapSeries';
 import { createGhostTimeline } from '../../engine/race/ghostTimeline';
-import type { SeriesPoint } from '../../types/chart';
+import type { Series } from '../../types/chart';
 import type { Units } from '../../types/profile';
 import type { RacePlan } from '../../types/race';
 import type { Run } from '../../types/run';
 import { getUnitLengthM } from '../../utils/units';
 
 interface RaceComparison {
-  gapSeries: SeriesPoint[];
+  distanceM: number;
+  gapSeries: Series;
   splitGains: SplitGain[];
   /** Positive when the runner finished ahead. */
   finishGapMs: number;
@@ -22,7 +23,8 @@ export function compareWithGhost(
   if (raceMs === null || ghost === null) return null;
   const timeline = createGhostTimeline(route, samples, raceMs);
   return {
-    gapSeries: computeGapSeries(timeline, ghost.timeline),
+    distanceM: route.lengthM,
+    gapSeries: [computeGapSeries(timeline, ghost.timeline)],
     splitGains: computeSplitGains(timeline, ghost.timeline, getUnitLengthM(units)),
     finishGapMs: ghost.raceMs - raceMs,
   };

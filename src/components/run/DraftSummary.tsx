@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../hooks/useProfile';
+import { useRuntime } from '../../hooks/useRuntime';
 import type { Draft } from '../../types/liveRun';
 import { formatDistance, formatDuration, getDistanceUnitLabel } from '../../utils/format';
-import { formatRunDate, formatRunTime } from '../../utils/formatDate';
+import { formatCompactDate, formatRunTime, getRunDate } from '../../utils/formatDate';
 import LabelRow from '../common/LabelRow';
 import StatGrid from '../common/StatGrid';
 
@@ -14,7 +15,8 @@ interface DraftSummaryProps {
 export default function DraftSummary({ draft }: DraftSummaryProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const startTime = `${formatRunDate(draft, 'dayMonth')} ${formatRunTime(draft)}`;
+  const { clock } = useRuntime();
+  const startTime = `${formatCompactDate(getRunDate(draft), clock.now())} ${formatRunTime(draft)}`;
   return (
     <>
       <LabelRow labels={[t(`history.modes.${draft.mode}`), startTime]} />

@@ -13,6 +13,7 @@ export const history = {
     ghost: 'START A RACE',
     build: 'START A BUILD',
   },
+  years: { open: 'YEAR', title: 'JUMP TO YEAR', latest: 'LATEST RUNS' },
   modes: { free: 'FREE RUN', ghost: 'GHOST RACE', build: 'ROUTE BUILD' },
   runCount_one: '{{count}} RUN',
   runCount_other: '{{count}} RUNS',

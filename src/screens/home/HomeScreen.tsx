@@ -1,23 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/common/Banner';
+import LinkRow from '../../components/common/LinkRow';
 import Screen from '../../components/common/Screen';
 import StatGrid from '../../components/common/StatGrid';
+import DistanceCard from '../../components/home/DistanceCard';
 import LevelCard from '../../components/home/LevelCard';
 import PaceTrendCard from '../../components/home/PaceTrendCard';
 import RunLauncher from '../../components/home/RunLauncher';
-import WeekCard from '../../components/home/WeekCard';
+import { formatLevelDistances } from '../../components/level/levelDistances';
 import LevelUpCard from '../../components/level/LevelUpCard';
+import { useCalendar } from '../../hooks/useCalendar';
 import { useOpenPreRun } from '../../hooks/useOpenPreRun';
 import { useUnits } from '../../hooks/useProfile';
 import { useAppStore, useLibraryStore } from '../../hooks/useStores';
 import type { TabScreenProps } from '../../types/navigation';
-import { formatDistance, formatInteger, getDistanceUnitLabel } from '../../utils/format';
+import { formatInteger, getDistanceUnitLabel } from '../../utils/format';
 import RecoveryDialog from '../run/RecoveryDialog';
 
 export default function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
+  const calendar = useCalendar();
   const openPreRun = useOpenPreRun();
   const runs = useLibraryStore((state) => state.runs);
   const lifetimeM = useLibraryStore((state) => state.lifetimeM);
@@ -33,22 +37,29 @@ export default function HomeScreen({ navigation }: TabScreenProps<'Home'>): Reac
         />
       )}
       {runs.length === 0 && !hasUnreadableData && (
-        <Banner variant="accent" message={t('home.empty')} onPress={() => openPreRun('free')} />
+        <>
+          <Banner variant="accent" message={t('home.empty')} onPress={() => openPreRun('free')} />
+          <LinkRow
+            label={t('home.importRuns')}
+            subtitle={t('home.importHint')}
+            onPress={() => navigation.navigate('Import')}
+          />
+        </>
       )}
       <LevelUpCard />
       <LevelCard lifetimeM={lifetimeM} onPress={() => navigation.navigate('Level')} />
-      <WeekCard runs={runs} />
+      <DistanceCard runs={runs} calendar={calendar} />
       <StatGrid
         stats={[
           {
             label: t('level.lifetime'),
-            value: formatDistance(lifetimeM, units, 1),
+            value: formatLevelDistances(lifetimeM, units).lifetime,
             unit: getDistanceUnitLabel(units),
           },
           { label: t('home.runs'), value: formatInteger(runs.length) },
         ]}
       />
-      <PaceTrendCard runs={runs} />
+      <PaceTrendCard runs={runs} calendar={calendar} />
       <RecoveryDialog />
     </Screen>
   );

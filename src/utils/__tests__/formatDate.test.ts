@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { formatDate, formatRunDate } from '../formatDate';
+import { formatCompactDate, formatRunDate } from '../formatDate';
 
 /** Jest cannot change the time zone of its own process. */
 function formatInTimeZone(run, timeZone) {
@@ -29,6 +29,12 @@ test('takes the month and year from an offset east of UTC', () => {
   expect(formatRunDate(run, 'monthYear')).toBe('JANUARY 2027');
 });
 
-test('formats a local date without its year', () => {
-  expect(formatDate(new Date(2026, 10, 16), 'dayMonth')).toBe('16 NOV');
+test.each([
+  ['day', 2026, '16 NOV'],
+  ['day', 2025, '16 NOV 2025'],
+  ['day', 2027, '16 NOV 2027'],
+  ['dayAxis', 2025, 'NOV 2025'],
+  ['monthAxis', 2026, 'NOV'],
+])('in 2026, the compact style %s formats a date in %i as %s', (style, year, expected) => {
+  expect(formatCompactDate(new Date(year, 10, 16), Date.UTC(2026, 11, 1), style)).toBe(expected);
 });

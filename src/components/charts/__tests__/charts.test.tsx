@@ -13,10 +13,14 @@ function renderPaths(chart) {
 }
 
 function renderGapChart(values) {
-  const series = values.map((value, index) => ({ distanceM: index * 1000, value }));
+  const series = values.map((value, index) => ({
+    distanceM: (2000 * index) / values.length,
+    value,
+  }));
   return renderPaths(
     <DistanceChart
-      series={series}
+      series={[series]}
+      distanceM={2000}
       units="km"
       axisKind="signed"
       formatValue={formatGap}

@@ -2,9 +2,14 @@ import { computeLineChartLayout, computeValueAxis } from '../lineChartLayout';
 
 const GRID = { columnCount: 21, rowCount: 11 };
 
-function computeLayout(values, kind) {
+function computeLayout(values, axisKind, splitIntoLines = (points) => [points]) {
   const points = values.map((y, x) => ({ x, y }));
-  return computeLineChartLayout(points, computeValueAxis(points, kind), kind, GRID);
+  const axis = computeValueAxis(points, axisKind);
+  const xRange = { min: 0, max: values.length - 1 };
+  return computeLineChartLayout(
+    { lines: splitIntoLines(points), dots: [], xRange, axis, axisKind },
+    GRID,
+  );
 }
 
 test.each([
@@ -31,4 +36,12 @@ test('centres a single point', () => {
 test('the line crosses every column', () => {
   const columns = computeLayout([1, 9, 2], 'normal').line.map(({ x }) => x);
   expect(new Set(columns).size).toBe(GRID.columnCount);
+});
+
+test('no cell connects two lines', () => {
+  const { line } = computeLayout([1, 2, 3, 4, 5], 'normal', (points) => [
+    points.slice(0, 2),
+    points.slice(3),
+  ]);
+  expect(line.filter(({ x }) => x > 5 && x < 15)).toEqual([]);
 });

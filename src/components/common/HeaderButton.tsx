@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/spacing';
+import FittedText from './FittedText';
+import PressableBase, { type PressAction } from './PressableBase';
+
+export interface HeaderButtonProps extends PressAction {
+  /** One short word. */
+  label: string;
+}
+
+/** The action at the right end of a screen's header. */
+export default function HeaderButton({ label, ...action }: HeaderButtonProps): ReactElement {
+  return (
+    <PressableBase {...action} style={styles.button}>
+      <FittedText variant="body" color="inverse" align="right">
+        {label}
+      </FittedText>
+    </PressableBase>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { paddingRight: SPACING.lg },
+});
