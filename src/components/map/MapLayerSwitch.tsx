@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BORDER } from '../../theme/borders';
@@ -9,30 +9,34 @@ import PressableBase from '../common/PressableBase';
 
 interface MapLayerSwitchProps {
   isTileMapVisible: boolean;
-  onPress: () => void;
+  /** Leaves room below it for the banners of Live run. */
+  isRaised: boolean;
+  onTileMapVisibleChange: (isTileMapVisible: boolean) => void;
 }
 
 /** Sits at the bottom right, because Google's logo at the bottom left must stay visible. */
-export default function MapLayerSwitch({
+export default memo(function MapLayerSwitch({
   isTileMapVisible,
-  onPress,
+  isRaised,
+  onTileMapVisibleChange,
 }: MapLayerSwitchProps): ReactElement {
   const { t } = useTranslation();
   return (
     <PressableBase
-      accessibilityLabel={t(isTileMapVisible ? 'common.map.showTrail' : 'common.map.showMap')}
-      onPress={onPress}
-      style={styles.target}
+      accessibilityLabel={t(isTileMapVisible ? 'run.map.showTrail' : 'run.map.showStreets')}
+      onPress={() => onTileMapVisibleChange(!isTileMapVisible)}
+      style={[styles.target, isRaised && styles.raised]}
     >
-      <PixelText variant="label" align="center" style={styles.label}>
-        {t(isTileMapVisible ? 'common.map.trail' : 'common.map.map')}
+      <PixelText variant="caption" align="center" style={styles.label}>
+        {t(isTileMapVisible ? 'run.map.trail' : 'run.map.streets')}
       </PixelText>
     </PressableBase>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { position: 'absolute', right: SPACING.sm, bottom: 0 },
+  raised: { bottom: SPACING.xl },
   label: {
     ...BORDER,
     paddingHorizontal: SPACING.sm,

@@ -1,17 +1,24 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { MapMarker } from '../../services/map/TileMap';
-import { locateCell, type Viewport } from '../../utils/pixelTrail';
-import { TRAIL_METRICS } from './trailMetrics';
+import { clampCell, locateCell, type Viewport } from '../../utils/pixelTrail';
+import { TRAIL_METRICS, type MapVariant } from './trailMetrics';
 
 interface PixelMarkerProps {
   marker: MapMarker;
   viewport: Viewport;
+  variant: MapVariant;
 }
 
-export default function PixelMarker({ marker, viewport }: PixelMarkerProps): ReactElement {
-  const { cellSize } = TRAIL_METRICS.large;
-  const cell = locateCell(marker.coordinate, viewport);
+/** The runner stays inside the margin. Any other marker can be out of view. */
+export default memo(function PixelMarker({
+  marker,
+  viewport,
+  variant,
+}: PixelMarkerProps): ReactElement {
+  const { cellSize, marginCellCount } = TRAIL_METRICS[variant];
+  const trueCell = locateCell(marker.coordinate, viewport);
+  const cell = marker.id === 'runner' ? clampCell(trueCell, viewport, marginCellCount) : trueCell;
   const position: ViewStyle = {
     left: Math.floor((cell.x + 0.5) * cellSize),
     top: Math.floor((cell.y + 0.5) * cellSize),
@@ -25,7 +32,7 @@ export default function PixelMarker({ marker, viewport }: PixelMarkerProps): Rea
       {marker.sprite}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   marker: { position: 'absolute' },

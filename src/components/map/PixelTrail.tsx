@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import type { LayoutSize } from '../../hooks/useLayoutSize';
 import { COLORS } from '../../theme/colors';
@@ -8,7 +8,7 @@ import { rasterizeTrail, type Viewport } from '../../utils/pixelTrail';
 import { TRAIL_METRICS, type MapVariant } from './trailMetrics';
 
 const BACKGROUND_DOT_SIZE = 2;
-const COURSE_DOT_SIZE = 3;
+const COURSE_DOT_GAP = 2;
 
 interface PixelTrailProps {
   size: LayoutSize;
@@ -28,23 +28,40 @@ function createBackgroundPath({ width, height }: LayoutSize, dotSpacing: number)
   return createCellPath(dots, dotSpacing, BACKGROUND_DOT_SIZE);
 }
 
-/** Three SVG paths for a run of any length. Memoized, so a marker move does not rasterize. */
+function createLinePath(
+  line: Trail | undefined,
+  viewport: Viewport | null,
+  cellSize: number,
+  squareSize: number,
+): string {
+  return line && viewport
+    ? createCellPath(rasterizeTrail(line, viewport), cellSize, squareSize)
+    : '';
+}
+
+/** Three SVG paths for a run of any length. Each is rasterized only when its own input changes. */
 export default memo(function PixelTrail({
   size,
   variant,
   viewport,
   trail,
-  course = [],
+  course,
 }: PixelTrailProps): ReactElement {
   const { cellSize, dotSpacing } = TRAIL_METRICS[variant];
-  const createLinePath = (line: Trail, squareSize: number): string =>
-    viewport ? createCellPath(rasterizeTrail(line, viewport), cellSize, squareSize) : '';
+  const backgroundPath = useMemo(
+    () => (dotSpacing === null ? '' : createBackgroundPath(size, dotSpacing)),
+    [size, dotSpacing],
+  );
+  const coursePath = useMemo(
+    () => createLinePath(course, viewport, cellSize, cellSize - COURSE_DOT_GAP),
+    [course, viewport, cellSize],
+  );
 
   return (
     <Svg {...size}>
-      <Path d={createBackgroundPath(size, dotSpacing)} fill={COLORS.background} />
-      <Path d={createLinePath(course, COURSE_DOT_SIZE)} fill={COLORS.secondaryFill} />
-      <Path d={createLinePath(trail, cellSize)} fill={COLORS.primaryFill} />
+      <Path d={backgroundPath} fill={COLORS.background} />
+      <Path d={coursePath} fill={COLORS.secondaryFill} />
+      <Path d={createLinePath(trail, viewport, cellSize, cellSize)} fill={COLORS.primaryFill} />
     </Svg>
   );
 });

@@ -9,20 +9,27 @@ import { computeMapRegion } from './mapRegion';
 import PixelMarker from './PixelMarker';
 import PixelTrail from './PixelTrail';
 import { TileMapContext } from './TileMapContext';
-import { fitMapViewport, type MapVariant } from './trailMetrics';
+import type { MapVariant } from './trailMetrics';
+import { useCourseArrows } from './useCourseArrows';
+import { useMapViewport } from './useMapViewport';
 
 const EMPTY_TRAIL: Trail = [];
 const LARGE_HEIGHT = 200;
 const THUMBNAIL_SIZE = 96;
 
 interface RunMapProps {
-  /** trail and course are rasterized again whenever their identity changes. */
+  /** A line is rasterized again whenever its identity changes. */
   trail?: Trail;
-  /** Dotted below trail, or solid when trail is omitted. */
+  /** Dotted below trail, or solid when trail is omitted. Arrows show its direction. */
   course?: readonly Coordinate[];
+  /** Dotted below trail, instead of a course. A map that has it is always a pixel trail. */
+  leftOutTrail?: Trail;
   runner?: Coordinate | null;
   ghost?: Coordinate | null;
-  /** A thumbnail has no markers and takes no touches. */
+  /** Shows the ground around the runner, with the arrows just beyond progressM. */
+  isFollowingRunner?: boolean;
+  progressM?: number;
+  /** A thumbnail has no markers and takes no touches. An inset is always a pixel trail. */
   variant?: MapVariant;
   /** The spoken summary. */
   accessibilityLabel: string;
@@ -34,8 +41,11 @@ interface RunMapProps {
 export default function RunMap({
   trail,
   course,
+  leftOutTrail,
   runner,
   ghost,
+  isFollowingRunner = false,
+  progressM = 0,
   variant = 'large',
   accessibilityLabel,
   style,
@@ -43,29 +53,30 @@ export default function RunMap({
   const tileMapComponent = useContext(TileMapContext);
   const [size, handleLayout] = useLayoutSize();
   const [isTileMapLoaded, setIsTileMapLoaded] = useState(false);
-  const [isTrailSelected, setIsTrailSelected] = useState(false);
+  const [isTileMapSelected, setIsTileMapSelected] = useState(true);
 
-  const lines = useMemo(() => {
-    const courseTrail = course ? [course] : EMPTY_TRAIL;
-    return trail ? { trail, course: courseTrail } : { trail: courseTrail, course: EMPTY_TRAIL };
-  }, [trail, course]);
+  const courseTrail = useMemo(() => (course ? [course] : EMPTY_TRAIL), [course]);
+  const lines = trail
+    ? { trail, course: leftOutTrail ?? courseTrail }
+    : { trail: courseTrail, course: EMPTY_TRAIL };
+  const viewport = useMapViewport({ ...lines, runner, isFollowingRunner }, size, variant);
+
+  const isLarge = variant === 'large' || variant === 'live';
   const start = course?.at(0) ?? trail?.at(0)?.at(0);
   const finish = course?.at(-1) ?? (runner ? null : trail?.at(-1)?.at(-1));
-  const origin = start ?? runner;
-  const viewport = useMemo(
-    () =>
-      size && origin
-        ? fitMapViewport([[origin], ...lines.course, ...lines.trail], size, variant)
-        : null,
-    [origin, lines, size, variant],
+  const arrows = useCourseArrows(
+    isLarge ? course : undefined,
+    isFollowingRunner ? progressM : null,
+    viewport?.metersPerCell,
   );
+  const ends = useMemo(() => createMarkers(variant, { start, finish }), [variant, start, finish]);
+  const markers = [...arrows, ...ends, ...createMarkers(variant, { ghost, runner })];
 
-  const hasTileMap = tileMapComponent !== null && viewport !== null;
+  const allowsTiles = variant !== 'inset' && !leftOutTrail;
+  const hasTileMap = allowsTiles && tileMapComponent !== null && viewport !== null;
   // A tile map that mounts again has to load again.
   if (isTileMapLoaded && !hasTileMap) setIsTileMapLoaded(false);
-  const isTileMapVisible = isTileMapLoaded && !isTrailSelected;
-  const isLarge = variant === 'large';
-  const markers = isLarge ? createMarkers({ start, finish, ghost, runner }) : [];
+  const isTileMapVisible = isTileMapLoaded && isTileMapSelected;
   // Panning a live map would move the runner out of view.
   const largeMode = runner ? 'fixed' : 'interactive';
 
@@ -90,7 +101,12 @@ export default function RunMap({
             {size && <PixelTrail {...lines} size={size} variant={variant} viewport={viewport} />}
             {viewport &&
               markers.map((marker) => (
-                <PixelMarker key={marker.id} marker={marker} viewport={viewport} />
+                <PixelMarker
+                  key={marker.id}
+                  marker={marker}
+                  viewport={viewport}
+                  variant={variant}
+                />
               ))}
           </View>
         )}
@@ -98,7 +114,8 @@ export default function RunMap({
       {isLarge && isTileMapLoaded && (
         <MapLayerSwitch
           isTileMapVisible={isTileMapVisible}
-          onPress={() => setIsTrailSelected(!isTrailSelected)}
+          isRaised={variant === 'live'}
+          onTileMapVisibleChange={setIsTileMapSelected}
         />
       )}
     </View>
@@ -108,5 +125,7 @@ export default function RunMap({
 const styles = StyleSheet.create({
   map: { overflow: 'hidden', backgroundColor: COLORS.accentBackground },
   large: { height: LARGE_HEIGHT },
+  live: { flex: 1 },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
+  inset: { flex: 1 },
 });

@@ -18,6 +18,12 @@ export const run = {
     stripSummary: 'You are at {{percent}} of the course, with {{distance}} to go.',
     ghostSummary: 'The ghost is at {{percent}}.',
   },
+  map: {
+    streets: 'STREETS',
+    trail: 'TRAIL',
+    showStreets: 'Show the street map',
+    showTrail: 'Show the pixel trail',
+  },
   live: {
     distance: 'DISTANCE {{unit}}',
     pace: 'PACE',

@@ -1,6 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 import FakeTileMap, { TILE_MAP_TEST_ID } from '../../../../test/fakes/FakeTileMap';
+import { pressControl } from '../../../../test/support/renderApp';
+import { ARROW_GRIDS } from '../../../sprites/mapMarks';
 import * as pixelTrail from '../../../utils/pixelTrail';
 import RunMap from '../RunMap';
 import { TileMapContext } from '../TileMapContext';
@@ -32,6 +34,7 @@ function renderMap(tileMap, props) {
 
 const queryTileMap = () => screen.queryByTestId(TILE_MAP_TEST_ID);
 const queryPixelTrail = () => screen.queryByTestId('pixel-trail');
+const listArrows = () => queryTileMap().props.markers.filter(({ id }) => id.startsWith('arrow'));
 const loadTiles = () => fireEvent(queryTileMap(), 'load');
 
 test('shows the pixel trail with its markers and no switch without a tile map', () => {
@@ -47,12 +50,12 @@ test('shows the pixel trail until the tiles load', () => {
   expect(queryPixelTrail()).toBeNull();
 });
 
-test('switches between the street map and the pixel trail', () => {
+test('switches between the street map and the pixel trail', async () => {
   renderMap(FakeTileMap);
   loadTiles();
-  fireEvent.press(screen.getByText('TRAIL'));
+  await pressControl('TRAIL');
   expect(queryPixelTrail()).toBeVisible();
-  fireEvent.press(screen.getByText('MAP'));
+  await pressControl('STREETS');
   expect(queryPixelTrail()).toBeNull();
 });
 
@@ -78,6 +81,39 @@ test('gives the tile map a region that contains the course', () => {
   expect(center).toEqual({ lat: expect.closeTo(52.005, 6), lon: expect.closeTo(13, 6) });
   expect(latSpanDeg).toBeGreaterThan(0.01);
   expect(latSpanDeg).toBeLessThan(0.015);
+});
+
+test.each([
+  ['north', COURSE, ARROW_GRIDS[0]],
+  ['south', [...COURSE].reverse(), ARROW_GRIDS[4]],
+  ['east', COURSE.map(({ lat }) => ({ lat: 52, lon: lat })), ARROW_GRIDS[2]],
+])('arrows point along a course that heads %s', (_, course, expectedGrid) => {
+  renderMap(FakeTileMap, { course });
+  expect(listArrows().map(({ sprite }) => sprite.props.grid)).toEqual(Array(4).fill(expectedGrid));
+});
+
+describe('following the runner', () => {
+  beforeEach(() =>
+    renderMap(FakeTileMap, { runner: COURSE[2], progressM: 222, isFollowingRunner: true }),
+  );
+
+  test('centres a small region on the runner', () => {
+    const { center, latSpanDeg } = queryTileMap().props.region;
+    expect(center.lat).toBeCloseTo(COURSE[2].lat, 4);
+    expect(latSpanDeg).toBeLessThan(0.004);
+  });
+
+  test('puts the arrows on the next 300 m', () => {
+    const latitudes = listArrows().map(({ coordinate }) => coordinate.lat);
+    expect(Math.min(...latitudes)).toBeGreaterThan(COURSE[2].lat);
+    expect(Math.max(...latitudes)).toBeLessThan(COURSE[5].lat);
+  });
+});
+
+test('draws leftOutTrail as the dotted line', () => {
+  const leftOutTrail = [COURSE.slice(4)];
+  renderMap(null, { course: undefined, trail: TRAIL, leftOutTrail });
+  expect(screen.UNSAFE_getByProps({ trail: TRAIL, course: leftOutTrail })).toBeDefined();
 });
 
 test('mounts no tile map before the first position', () => {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import { COLORS } from '../../../theme/colors';
-import type { MapRegion, TileMapProps } from '../TileMap';
+import { MARKER_IDS, type MapRegion, type TileMapProps } from '../TileMap';
 import { GOOGLE_MAP_STYLE } from './googleMapStyle';
 import GoogleMarker from './GoogleMarker';
 import GooglePolylines from './GooglePolylines';
@@ -20,7 +20,10 @@ function toRegion({ center, latSpanDeg, lonSpanDeg }: MapRegion): Region {
   return { ...toLatLng(center), latitudeDelta: latSpanDeg, longitudeDelta: lonSpanDeg };
 }
 
-/** Mounting it without an API key crashes Android. */
+/**
+ * Mounting it without an API key crashes Android. Android also overwrites a child when another is
+ * inserted before it, so the number of markers is constant and the growing trail comes last.
+ */
 export default function GoogleTileMap({
   region,
   trail,
@@ -31,6 +34,7 @@ export default function GoogleTileMap({
 }: TileMapProps): ReactElement {
   // Android does not call onMapLoaded while the camera keeps moving.
   const [loadingRegion, setLoadingRegion] = useState<MapRegion | null>(region);
+  const markerIds = mode === 'thumbnail' ? [] : MARKER_IDS;
   const isInteractive = mode === 'interactive';
 
   const handleMapLoaded = (): void => {
@@ -59,10 +63,13 @@ export default function GoogleTileMap({
         onMapLoaded={handleMapLoaded}
       >
         <GooglePolylines trail={course} strokes={COURSE_STROKES} />
-        {markers.map((marker, index) => (
-          <GoogleMarker key={marker.id} marker={marker} zIndex={FIRST_MARKER_Z_INDEX + index} />
+        {markerIds.map((id, index) => (
+          <GoogleMarker
+            key={id}
+            marker={markers.find((marker) => marker.id === id)}
+            zIndex={FIRST_MARKER_Z_INDEX + index}
+          />
         ))}
-        {/* Last, because Android overwrites a child when a new segment is inserted before it. */}
         <GooglePolylines trail={trail} strokes={TRAIL_STROKES} />
       </MapView>
     </View>
