@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+/** True until the system has answered, so that nothing moves against the runner's setting. */
 export function useReducedMotion(): boolean {
-  const [isReduced, setIsReduced] = useState(false);
+  const [isReduced, setIsReduced] = useState(true);
 
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((isEnabled) => {
-      if (isEnabled) setIsReduced(true);
-    });
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
     const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
     return () => subscription.remove();
   }, []);

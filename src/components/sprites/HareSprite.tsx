@@ -1,16 +1,18 @@
-import { useContext, useEffect, useState, type ReactElement } from 'react';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useContext, type ReactElement } from 'react';
+import { getHareGrid } from '../../sprites/hareEquipment';
 import { SPRITE_SIZES, type SpriteSize } from '../../theme/spacing';
 import type { EquipmentId } from '../../types/profile';
-import { getHareGrid } from '../../sprites/hareEquipment';
 import { EquipmentContext } from './EquipmentContext';
 import Sprite from './Sprite';
+import SpriteLoop from './SpriteLoop';
 
-const FRAME_DURATION_MS = 250;
+const RUN_FRAMES = ['run1', 'run2'] as const;
+
+export type HarePose = 'idle' | 'run' | 'victory';
 
 interface HareSpriteProps {
   size: SpriteSize;
-  pose?: 'idle' | 'run' | 'victory';
+  pose?: HarePose;
   /** Replaces the equipped item from EquipmentContext, to preview another one. */
   equipmentId?: EquipmentId | null;
 }
@@ -21,18 +23,7 @@ export default function HareSprite({
   equipmentId,
 }: HareSpriteProps): ReactElement {
   const equippedItemId = useContext(EquipmentContext);
-  const isAnimated = !useReducedMotion() && pose === 'run';
-  const [runFrame, setRunFrame] = useState<'run1' | 'run2'>('run1');
-
-  useEffect(() => {
-    if (!isAnimated) return undefined;
-    const timer = setInterval(
-      () => setRunFrame((frame) => (frame === 'run1' ? 'run2' : 'run1')),
-      FRAME_DURATION_MS,
-    );
-    return () => clearInterval(timer);
-  }, [isAnimated]);
-
-  const grid = getHareGrid(pose === 'run' ? runFrame : pose, equipmentId ?? equippedItemId);
-  return <Sprite grid={grid} size={SPRITE_SIZES[size]} />;
+  const itemId = equipmentId ?? equippedItemId;
+  if (pose !== 'run') return <Sprite grid={getHareGrid(pose, itemId)} size={SPRITE_SIZES[size]} />;
+  return <SpriteLoop frames={RUN_FRAMES.map((frame) => getHareGrid(frame, itemId))} size={size} />;
 }
