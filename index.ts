@@ -5,6 +5,8 @@ import { createElement } from 'react';
 import App from './App';
 import { hasGoogleMapsKey } from './src/config/maps';
 import { createRuntime } from './src/runtime/createRuntime';
+import { systemAppLifecycle } from './src/services/appLifecycle/adapters/systemAppLifecycle';
+import { expoBattery } from './src/services/battery/adapters/expoBattery';
 import { systemClock } from './src/services/clock/adapters/systemClock';
 import { yieldToEventLoop } from './src/services/clock/adapters/yieldToEventLoop';
 import { expoFileService } from './src/services/files/adapters/expoFileService';
@@ -27,6 +29,8 @@ const runtime = createRuntime({
   createId: randomUUID,
   logError: (error) => console.error(error),
   yieldToEventLoop,
+  appLifecycle: systemAppLifecycle,
+  battery: expoBattery,
   keyValueStore: asyncKeyValueStore,
   locale: expoDeviceLocale,
   location: createExpoLocationSource(),

@@ -1,6 +1,8 @@
 import type { Page } from 'playwright-core';
 
 const HOLD_DURATION_MS = 2000;
+/** The app ignores a faster second press at the same position, as a double tap. */
+const PRESS_INTERVAL_MS = 550;
 
 type ControlRole = 'button' | 'radio' | 'switch' | 'tab';
 
@@ -18,6 +20,7 @@ export class AppDriver {
 
   async pressControl(name: string | RegExp, role: ControlRole = 'button'): Promise<void> {
     await this.page.getByRole(role, { name, exact: true }).first().click();
+    await this.page.waitForTimeout(PRESS_INTERVAL_MS);
   }
 
   async holdButton(name: string | RegExp): Promise<void> {

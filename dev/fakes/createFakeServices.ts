@@ -1,4 +1,6 @@
 import type { Services } from '../../src/services/Services';
+import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeBattery } from './FakeBattery';
 import { FakeFileService } from './FakeFileService';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeHealthExporter } from './FakeHealthExporter';
@@ -15,6 +17,8 @@ import { MemoryKeyValueStore } from './MemoryKeyValueStore';
 export interface FakeServices extends Services {
   clock: ManualClock;
   loggedErrors: unknown[];
+  appLifecycle: FakeAppLifecycle;
+  battery: FakeBattery;
   keyValueStore: MemoryKeyValueStore;
   location: FakeLocationSource;
   keepAwake: FakeKeepAwake;
@@ -44,6 +48,8 @@ export function createFakeServices(startTimeMs: number): FakeServices {
     loggedErrors,
     logError: (error) => loggedErrors.push(error),
     yieldToEventLoop: () => Promise.resolve(),
+    appLifecycle: new FakeAppLifecycle(),
+    battery: new FakeBattery(),
     keyValueStore: new MemoryKeyValueStore(),
     locale: { getUnits: () => 'km', getFirstWeekday: () => 1 },
     location: new FakeLocationSource(),

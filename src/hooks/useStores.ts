@@ -1,12 +1,13 @@
-import { type StoreApi, useStore } from 'zustand';
+import type { StoreApi } from 'zustand';
 import type { Runtime } from '../runtime/createRuntime';
+import { useForegroundStore } from './useForegroundStore';
 import { useRuntime } from './useRuntime';
 
 type StoreHook<State> = <Slice>(selector: (state: State) => Slice) => Slice;
 
 function createStoreHook<State>(getStore: (runtime: Runtime) => StoreApi<State>): StoreHook<State> {
   return function useRuntimeStore(selector) {
-    return useStore(getStore(useRuntime()), selector);
+    return useForegroundStore(getStore(useRuntime()), selector);
   };
 }
 

@@ -1,3 +1,5 @@
+import type { AppLifecycle } from './appLifecycle/AppLifecycle';
+import type { Battery } from './battery/Battery';
 import type { Clock } from './clock/Clock';
 import type { FileService } from './files/FileService';
 import type { Haptics } from './haptics/Haptics';
@@ -20,6 +22,8 @@ export interface Services {
   logError: (error: unknown) => void;
   /** Resolves in a later task, so that long work lets the screens draw and take input. */
   yieldToEventLoop: () => Promise<void>;
+  appLifecycle: AppLifecycle;
+  battery: Battery;
   keyValueStore: KeyValueStore;
   locale: DeviceLocale;
   location: LocationSource;

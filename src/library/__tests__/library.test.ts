@@ -183,9 +183,10 @@ describe('restoreRun', () => {
   test('gives a deleted run an updatedAt after its tombstone', async () => {
     await phone.runtime.library.saveRun(createRun());
     await phone.runtime.library.deleteRun('run-1');
-    const [tombstone] = getLibrary().tombstones;
+    const tombstone = phone.runtime.database.runs.get('run-1');
 
     await phone.runtime.library.restoreRun(createEncodedRun());
+    phone.runtime.library.publishContents();
 
     expect(Date.parse(getLibrary().runs[0].updatedAt)).toBeGreaterThan(
       Date.parse(tombstone.updatedAt),
@@ -205,6 +206,7 @@ describe('restoreRun', () => {
     await phone.services.keyValueStore.setItem('samples/run-1/phone/0', 'corrupt');
 
     await phone.runtime.library.restoreRun(createEncodedRun());
+    phone.runtime.library.publishContents();
 
     expect((await phone.runtime.library.loadRun('run-1')).samples).toEqual(createSamples(100));
   });
