@@ -64,7 +64,10 @@ async function storeWorkouts(runtime: Runtime, workouts: readonly Workout[]): Pr
     const runId = runtime.createId();
     const routeId = attempts.at(0)?.routeId;
     if (routeId) {
-      const race = await library.loadRacePlan(routeId, selectGhost(attempts, { kind: 'best' }));
+      const race = await library.loadRouteRacePlan(
+        routeId,
+        selectGhost(attempts, { kind: 'best' }),
+      );
       return recordWorkout(workout, { runId, race });
     }
     const run = recordWorkout(workout, { runId, mode: 'build' });

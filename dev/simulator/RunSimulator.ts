@@ -1,6 +1,7 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 import { createProjection } from '../../src/engine/geo/projection';
+import { getRouteRace } from '../../src/engine/getRouteRace';
 import { clamp } from '../../src/engine/interpolation';
 import { Course } from '../../src/engine/race/Course';
 import { createRouteGeometry } from '../../src/engine/race/routeGeometry';
@@ -96,7 +97,7 @@ export class RunSimulator {
   }
 
   private resetRunner(run: LiveRun | null): void {
-    const route = run?.plan.race?.route;
+    const route = getRouteRace(run?.plan)?.route;
     this.isActive = run !== null;
     this.course = route
       ? new Course(route)

@@ -55,7 +55,9 @@ export function computeEngineOutput({ plan, events, restoreIndex }: EngineScenar
   const expectedRun = engine.buildRun('watch');
   const { samples, raceMs } = expectedRun;
   const expectedTimeline =
-    plan.race && raceMs !== null ? createGhostTimeline(plan.race.route, samples, raceMs) : null;
+    plan.race?.kind === 'route' && raceMs !== null
+      ? createGhostTimeline(plan.race.route, samples, raceMs)
+      : null;
   return { expectedMetrics, expectedRun, expectedTimeline };
 }
 

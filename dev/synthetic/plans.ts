@@ -4,7 +4,7 @@ import { computeSourceRaceMs } from '../../src/engine/race/sourceRaceTime';
 import { applyEvent, type RunEvent } from '../../src/engine/replayEvents';
 import { RunEngine } from '../../src/engine/RunEngine';
 import type { RunCheckpoint, RunPlan } from '../../src/types/liveRun';
-import type { RacePlan } from '../../src/types/race';
+import type { RouteRacePlan } from '../../src/types/race';
 import type { RouteRecord } from '../../src/types/route';
 import type { Run } from '../../src/types/run';
 import type { CoursePath } from './courses';
@@ -37,7 +37,7 @@ export function recordRun(plan: RunPlan, events: readonly RunEvent[]): Run {
 }
 
 /** Makes a route from sourceRun, with that run as its best and its ghost. */
-export function createRacePlan(sourceRun: Run): RacePlan {
+export function createRacePlan(sourceRun: Run): RouteRacePlan {
   const { id, samples, endedAt } = sourceRun;
   const geometry = createRouteGeometry(samples);
   if (geometry === null) {
@@ -55,11 +55,16 @@ export function createRacePlan(sourceRun: Run): RacePlan {
   };
   const raceMs = computeSourceRaceMs(sourceRun, route);
   const timeline = createGhostTimeline(route, samples, raceMs);
-  return { route, ghost: { kind: 'best', runId: id, raceMs, timeline }, bestMs: raceMs };
+  return {
+    kind: 'route',
+    route,
+    ghost: { kind: 'best', runId: id, raceMs, timeline },
+    bestMs: raceMs,
+  };
 }
 
 /** A race on `course` against a ghost at an even 5:00 per kilometre. */
-export function createCourseRacePlan(course: CoursePath): RacePlan {
+export function createCourseRacePlan(course: CoursePath): RouteRacePlan {
   const events = generateEvents(new RunScript(...course[0]).followPath(course, GHOST_SPEED_MPS));
   return createRacePlan(recordRun(createRunPlan({ mode: 'build' }), events));
 }
@@ -67,5 +72,10 @@ export function createCourseRacePlan(course: CoursePath): RacePlan {
 /** What a draft flush at timeMs would store. */
 export function createCheckpoint(engine: RunEngine, timeMs: number): RunCheckpoint {
   const { movingMs } = engine.getMetrics(timeMs);
-  return { samples: engine.samples, movingMs, lastFlushAt: new Date(timeMs).toISOString() };
+  return {
+    commands: [],
+    samples: engine.samples,
+    movingMs,
+    lastFlushAt: new Date(timeMs).toISOString(),
+  };
 }

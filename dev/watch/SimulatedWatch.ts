@@ -72,7 +72,7 @@ export class SimulatedWatch {
       runId: this.services.createId(),
       originDevice: 'watch',
       autoPause: this.sync.findProfile()?.autoPause ?? true,
-      race: race ? { ...race, bestMs: race.ghost?.raceMs ?? null } : null,
+      race: race ? { kind: 'route', ...race, bestMs: race.ghost?.raceMs ?? null } : null,
     });
   }
 
@@ -148,7 +148,7 @@ export class SimulatedWatch {
       runId: entityId,
       originDevice: 'phone',
       autoPause,
-      race: route ? { route, ghost: race.ghost, bestMs: race.bestMs } : null,
+      race: route ? { kind: 'route', route, ghost: race.ghost, bestMs: race.bestMs } : null,
     });
   }
 
@@ -184,7 +184,7 @@ export class SimulatedWatch {
     const payload = liveTickPayloadSchema.parse({
       ...run,
       originDevice: plan.originDevice,
-      race: plan.race && { ...plan.race, routeId: plan.race.route.id },
+      race: plan.race?.kind === 'route' ? { ...plan.race, routeId: plan.race.route.id } : null,
       lastCommand: this.lastCommand,
     });
     const updatedAt = createUpdatedAt(clock.now(), this.lastTickAt);

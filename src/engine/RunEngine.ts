@@ -24,7 +24,7 @@ const RELOCATION_FIX_COUNT = 3;
 const MAX_CACHED_SAMPLE_COUNT = 15;
 
 function createTracker(plan: RunPlan): RaceTracker | null {
-  return plan.race === null ? null : new RaceTracker(plan.race.route);
+  return plan.race?.kind === 'route' ? new RaceTracker(plan.race.route) : null;
 }
 
 /** One run, from plan.startedAt. It has no I/O and no clock: time arrives with each call. */
@@ -108,7 +108,10 @@ export class RunEngine {
       gpsState,
       position,
       trail: this.trail.segments,
-      race: tracker && plan.race && computeRaceMetrics(tracker, plan.race, runner),
+      race:
+        tracker && plan.race?.kind === 'route'
+          ? computeRaceMetrics(tracker, plan.race, runner)
+          : null,
     };
   }
 

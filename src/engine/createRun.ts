@@ -1,7 +1,8 @@
 import type { RunPlan } from '../types/liveRun';
-import type { Run, SampleSource } from '../types/run';
+import { NEW_RUN_DEFAULTS, type Run, type SampleSource } from '../types/run';
 import { SAMPLE_SCALES, type Sample } from '../types/sample';
 import { createOutline } from './geo/outline';
+import { getRouteRace } from './getRouteRace';
 import { determineRaceResult } from './race/raceResult';
 import type { AttemptResult } from './race/RaceTracker';
 import { roundToScale } from './recording/rounding';
@@ -22,13 +23,14 @@ export function createRun(
   { samples, sampleSource, movingMs, endedAtMs, attempt }: RecordedData,
 ): Run {
   const endedAt = new Date(endedAtMs).toISOString();
-  const previousBestMs = plan.race?.bestMs ?? null;
-  const ghost = plan.race?.ghost;
+  const race = getRouteRace(plan);
+  const previousBestMs = race?.bestMs ?? null;
+  const ghost = race?.ghost;
   return {
+    ...NEW_RUN_DEFAULTS,
     id: plan.runId,
     mode: plan.mode,
-    name: null,
-    routeId: plan.race?.route.id ?? null,
+    routeId: race?.route.id ?? null,
     startedAt: plan.startedAt,
     endedAt,
     utcOffsetMinutes: plan.utcOffsetMinutes,
@@ -47,8 +49,6 @@ export function createRun(
     ghostKind: ghost?.kind ?? null,
     ghostRunId: ghost?.runId ?? null,
     ghostMs: ghost?.raceMs ?? null,
-    healthStatus: 'none',
-    healthFailureReason: null,
     originDevice: plan.originDevice,
     sampleSource,
     updatedAt: endedAt,

@@ -13,7 +13,7 @@ export function useOpenPreRun(): (mode: RunMode, routeId?: string) => void {
   return (mode, routeId) => {
     if (currentRunScreen) navigation.navigate(currentRunScreen);
     else if (mode !== 'ghost') navigation.navigate('PreRun', { mode });
-    else if (routeId === undefined) navigation.navigate('RouteChoice');
-    else navigation.navigate('PreRun', { mode, routeId });
+    else if (routeId === undefined) navigation.navigate('RaceChoice');
+    else navigation.navigate('PreRun', { mode, race: { kind: 'route', routeId } });
   };
 }

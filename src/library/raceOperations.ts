@@ -1,13 +1,23 @@
 import { listAttempts, findBestAttempt } from '../engine/history/attempts';
 import { createEvenPaceTimeline, createGhostTimeline } from '../engine/race/ghostTimeline';
-import type { GhostReference, GhostTimeline, RacePlan } from '../types/race';
+import type {
+  GhostReference,
+  GhostTimeline,
+  RacePlan,
+  RaceReference,
+  RouteRacePlan,
+} from '../types/race';
 import type { RouteRecord } from '../types/route';
 import type { RunSummary } from '../types/run';
 import type { LibraryContext } from './LibraryContext';
 
 export interface RaceOperations {
+  loadRacePlan: (reference: RaceReference) => Promise<RacePlan | null>;
   /** Resolves to null when the route has been deleted. */
-  loadRacePlan: (routeId: string, ghost: GhostReference | null) => Promise<RacePlan | null>;
+  loadRouteRacePlan: (
+    routeId: string,
+    ghost: GhostReference | null,
+  ) => Promise<RouteRacePlan | null>;
 }
 
 export function createRaceOperations({ database, logError }: LibraryContext): RaceOperations {
@@ -41,15 +51,23 @@ export function createRaceOperations({ database, logError }: LibraryContext): Ra
     return createEvenPaceTimeline(route.lengthM, ghost.raceMs);
   }
 
+  async function loadRouteRacePlan(
+    routeId: string,
+    ghost: GhostReference | null,
+  ): Promise<RouteRacePlan | null> {
+    const route = routes.findRecord(routeId);
+    if (!route) return null;
+    return {
+      kind: 'route',
+      route,
+      ghost: ghost && { ...ghost, timeline: await loadTimeline(route, ghost) },
+      bestMs: findBestAttempt(listAttempts(runs.getRecords(), routeId))?.raceMs ?? null,
+    };
+  }
+
   return {
-    loadRacePlan: async (routeId, ghost) => {
-      const route = routes.findRecord(routeId);
-      if (!route) return null;
-      return {
-        route,
-        ghost: ghost && { ...ghost, timeline: await loadTimeline(route, ghost) },
-        bestMs: findBestAttempt(listAttempts(runs.getRecords(), routeId))?.raceMs ?? null,
-      };
-    },
+    loadRouteRacePlan,
+    loadRacePlan: async (reference) =>
+      reference.kind === 'route' ? loadRouteRacePlan(reference.routeId, reference.ghost) : null,
   };
 }

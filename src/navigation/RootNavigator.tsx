@@ -14,7 +14,7 @@ import RouteDetailScreen from '../screens/routes/RouteDetailScreen';
 import FinishScreen from '../screens/run/FinishScreen';
 import LiveRunScreen from '../screens/run/LiveRunScreen';
 import PreRunScreen from '../screens/run/PreRunScreen';
-import RouteChoiceScreen from '../screens/run/RouteChoiceScreen';
+import RaceChoiceScreen from '../screens/run/RaceChoiceScreen';
 import WatchRunScreen from '../screens/run/WatchRunScreen';
 import ImportScreen from '../screens/settings/ImportScreen';
 import { COLORS } from '../theme/colors';
@@ -44,7 +44,7 @@ export default function RootNavigator(): ReactElement {
     <NavigationContainer theme={THEME} initialState={getInitialState(liveRunStore.getState().run)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="RouteChoice" component={RouteChoiceScreen} />
+        <Stack.Screen name="RaceChoice" component={RaceChoiceScreen} />
         <Stack.Screen name="PreRun" component={PreRunScreen} />
         <Stack.Screen name="RunDetail" component={RunDetailScreen} />
         <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />

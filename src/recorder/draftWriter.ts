@@ -1,3 +1,4 @@
+import { getRouteRace } from '../engine/getRouteRace';
 import type { Clock } from '../services/clock/Clock';
 import type { DraftRepository } from '../storage/DraftRepository';
 import type { Draft, LiveRun } from '../types/liveRun';
@@ -17,7 +18,8 @@ interface DraftWriterDependencies {
 }
 
 function createDraft({ plan, metrics }: LiveRun, samples: readonly Sample[], nowMs: number): Draft {
-  const { runId, mode, startedAt, utcOffsetMinutes, originDevice, autoPause, race } = plan;
+  const { runId, mode, startedAt, utcOffsetMinutes, originDevice, autoPause } = plan;
+  const race = getRouteRace(plan);
   const ghost = race?.ghost;
   return {
     runId,
@@ -26,8 +28,12 @@ function createDraft({ plan, metrics }: LiveRun, samples: readonly Sample[], now
     utcOffsetMinutes,
     originDevice,
     autoPause,
-    routeId: race?.route.id ?? null,
-    ghost: ghost ? { kind: ghost.kind, runId: ghost.runId, raceMs: ghost.raceMs } : null,
+    commands: [],
+    race: race && {
+      kind: 'route',
+      routeId: race.route.id,
+      ghost: ghost ? { kind: ghost.kind, runId: ghost.runId, raceMs: ghost.raceMs } : null,
+    },
     samples,
     movingMs: metrics.movingMs,
     lastFlushAt: createTimestamp(nowMs),

@@ -3,7 +3,9 @@ import type { KeyValueStore } from '../services/keyValueStore/KeyValueStore';
 import type { Draft } from '../types/liveRun';
 import type { Profile } from '../types/profile';
 import type { RouteRecord } from '../types/route';
+import type { FoundRoute, HiddenSuggestion, RunAnalysis } from '../types/runAnalysis';
 import { DraftRepository, listDraftRunIds } from './DraftRepository';
+import { foundRouteSchema, hiddenSuggestionSchema, runAnalysisSchema } from './ghostSchemas';
 import { JsonStore } from './JsonStore';
 import { RecordTable } from './RecordTable';
 import { RunRepository } from './RunRepository';
@@ -24,6 +26,9 @@ export class Database {
   readonly runs: RunRepository;
   readonly routes: TombstoneTable<RouteRecord>;
   readonly profiles: RecordTable<{ id: string; profile: Profile }>;
+  readonly hiddenSuggestions: RecordTable<HiddenSuggestion>;
+  readonly runAnalyses: RecordTable<RunAnalysis>;
+  readonly foundRoutes: RecordTable<FoundRoute>;
   readonly drafts: DraftRepository;
   private readonly samples: SampleRepository;
 
@@ -35,12 +40,30 @@ export class Database {
     // The longest route is about 1 MB, half of what Android can read from one value.
     this.routes = new TombstoneTable(this.store, {
       name: 'routes',
+      recordKind: 'route',
       rowSchema: routeRecordSchema,
       rowsPerPage: 1,
     });
     this.profiles = new RecordTable(this.store, {
       name: 'profile',
+      recordKind: 'profile',
       rowSchema: z.object({ id: z.string(), profile: profileSchema }),
+      rowsPerPage: 1,
+    });
+    this.hiddenSuggestions = new RecordTable(this.store, {
+      name: 'hiddenSuggestions',
+      recordKind: 'hiddenSuggestion',
+      rowSchema: hiddenSuggestionSchema,
+      rowsPerPage: 20,
+    });
+    this.runAnalyses = new RecordTable(this.store, {
+      name: 'runAnalyses',
+      rowSchema: runAnalysisSchema,
+      rowsPerPage: 50,
+    });
+    this.foundRoutes = new RecordTable(this.store, {
+      name: 'foundRoutes',
+      rowSchema: foundRouteSchema,
       rowsPerPage: 1,
     });
   }
@@ -48,8 +71,10 @@ export class Database {
   /** Reads everything except the samples of saved runs, and writes nothing. */
   async load(): Promise<LoadResult> {
     const allKeys = await this.store.getAllKeys();
-    const tables = [this.runs, this.routes, this.profiles];
-    await Promise.all(tables.map((table) => table.load(allKeys)));
+    const tables = [this.runs, this.routes, this.profiles, this.hiddenSuggestions];
+    // An unreadable row of these is computed again.
+    const derivedTables = [this.runAnalyses, this.foundRoutes];
+    await Promise.all([...tables, ...derivedTables].map((table) => table.load(allKeys)));
 
     const drafts: Draft[] = [];
     const readErrors = tables.flatMap((table) => table.loadErrors);
@@ -86,6 +111,9 @@ export class Database {
     await this.drafts.removeDrafts(listDraftRunIds(await this.store.getAllKeys()));
     await this.runs.deleteAllRecords(nowMs);
     await this.routes.deleteAllRecords(nowMs);
+    for (const table of [this.hiddenSuggestions, this.runAnalyses, this.foundRoutes]) {
+      await table.replacePages(() => []);
+    }
     await this.removeUnusedValues();
   }
 

@@ -3,9 +3,10 @@ import { z } from 'zod';
 import type { Draft } from '../types/liveRun';
 import { DEVICES, RUN_MODES } from '../types/run';
 import type { JsonStore } from './JsonStore';
+import { upgradeRecord } from './migrations';
 import { decodeChunk, sampleChunkSchema, SAMPLES_PER_CHUNK } from './sampleChunks';
 import type { RecordingId, SampleRepository } from './SampleRepository';
-import { ghostReferenceSchema, idSchema, timestampSchema } from './schemas';
+import { commandsSchema, idSchema, raceReferenceSchema, timestampSchema } from './schemas';
 
 const KEY_PREFIX = 'drafts/';
 
@@ -16,8 +17,8 @@ const storedDraftSchema = z.object({
   utcOffsetMinutes: z.number(),
   originDevice: z.enum(DEVICES),
   autoPause: z.boolean(),
-  routeId: idSchema.nullable(),
-  ghost: ghostReferenceSchema.nullable(),
+  race: raceReferenceSchema.nullable(),
+  commands: commandsSchema,
   movingMs: z.number(),
   lastFlushAt: timestampSchema,
   fullChunkCount: z.int().nonnegative(),
@@ -47,7 +48,11 @@ export class DraftRepository {
   ) {}
 
   async readDraft(runId: string): Promise<Draft> {
-    const storedDraft = await this.store.read(KEY_PREFIX + runId, storedDraftSchema);
+    const storedDraft = await this.store.read(
+      KEY_PREFIX + runId,
+      storedDraftSchema,
+      (data, version) => upgradeRecord('draft', data, version),
+    );
     const { fullChunkCount, lastChunk, ...header } = storedDraft;
     const samples = await this.samples.reopenRecording(getRecordingId(runId), fullChunkCount);
     return { ...header, samples: lastChunk ? samples.concat(decodeChunk(lastChunk)) : samples };

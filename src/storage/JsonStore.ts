@@ -1,18 +1,26 @@
 import { z } from 'zod';
 import type { KeyValueStore } from '../services/keyValueStore/KeyValueStore';
+import { FORMAT_VERSION } from './migrations';
 
-/** Every value carries its own version, so a migration can proceed one atomic write at a time. */
-const FORMAT_VERSION = 1;
+const envelopeSchema = z.object({
+  version: z.int().min(1).max(FORMAT_VERSION),
+  data: z.unknown(),
+});
 
-const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
+/** Converts data of the given version to FORMAT_VERSION. */
+type Upgrade = (data: unknown, version: number) => unknown;
 
-export class UnreadableValueError extends Error {
+/** The value was read and cannot be used. Unlike a failed read, this does not pass with a retry. */
+export class InvalidValueError extends Error {
   constructor(key: string, cause: unknown) {
     super(`The stored value at key "${key}" is missing or invalid`, { cause });
   }
 }
 
-/** Stores versioned JSON values and validates them on read. */
+/**
+ * Stores JSON values that each carry their format version. An older value is upgraded as it is
+ * read, so a migration has no write that could be interrupted.
+ */
 export class JsonStore {
   constructor(private readonly keyValueStore: KeyValueStore) {}
 
@@ -20,13 +28,14 @@ export class JsonStore {
     return this.keyValueStore.getAllKeys();
   }
 
-  /** Throws UnreadableValueError unless the value at key exists and matches schema. */
-  async read<Data>(key: string, schema: z.ZodType<Data>): Promise<Data> {
+  /** Rejects with InvalidValueError, or with the key-value store's error when the read fails. */
+  async read<Data>(key: string, schema: z.ZodType<Data>, upgrade?: Upgrade): Promise<Data> {
+    const json = await this.keyValueStore.getItem(key);
     try {
-      const json = await this.keyValueStore.getItem(key);
-      return schema.parse(envelopeSchema.parse(JSON.parse(json ?? 'null')).data);
+      const { version, data } = envelopeSchema.parse(JSON.parse(json ?? 'null'));
+      return schema.parse(upgrade ? upgrade(data, version) : data);
     } catch (error) {
-      throw new UnreadableValueError(key, error);
+      throw new InvalidValueError(key, error);
     }
   }
 

@@ -25,6 +25,7 @@ export class RunRepository extends TombstoneTable<StoredRun> {
   ) {
     super(store, {
       name: 'runs',
+      recordKind: 'run',
       rowSchema: runSummarySchema.extend({ chunkCount: z.int().nonnegative() }),
       rowsPerPage: RUNS_PER_PAGE,
     });

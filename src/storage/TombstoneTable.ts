@@ -58,6 +58,8 @@ export class TombstoneTable<Entity extends VersionedRecord> extends RecordTable<
   }
 
   deleteAllRecords(nowMs: number): Promise<void> {
-    return this.replaceAll((row) => (isTombstone(row) ? row : createTombstone(row, nowMs)));
+    return this.replacePages((rows) =>
+      rows.map((row) => (isTombstone(row) ? row : createTombstone(row, nowMs))),
+    );
   }
 }

@@ -38,7 +38,7 @@ export function createLiveRunStore(dependencies: LiveRunDependencies): LiveRunSt
     if (request.mode !== 'ghost') return null;
     const { runs } = library.getContents();
     const ghost = selectGhost(listAttempts(runs, request.routeId), request.ghostChoice);
-    return library.loadRacePlan(request.routeId, ghost);
+    return library.loadRouteRacePlan(request.routeId, ghost);
   }
 
   return createStore<LiveRunState>(() => ({

@@ -21,7 +21,7 @@ interface ProfileState {
   getProfile: () => Profile;
   /** Reads the profile from the loaded database. */
   refreshProfile: () => void;
-  /** Rejects, and changes nothing, when the write fails. */
+  /** Dates the changes unless they include changedAt. A failed write rejects and changes nothing. */
   updateProfile: (changes: Partial<Profile>) => Promise<void>;
   raiseHighestLevel: (level: number) => Promise<void>;
   dismissLevelUp: () => void;
@@ -41,15 +41,19 @@ function createDefaultProfile(locale: DeviceLocale): Profile {
     units: locale.getUnits(),
     autoPause: true,
     mapTiles: true,
+    raceView: 'chase',
+    mapFollowsRunner: false,
     liveStyle: 'strip',
     voiceCues: true,
+    cueInterval: 'oneUnit',
     haptics: true,
+    recordOnWatch: true,
     healthExport: false,
     heartRateDevice: null,
     equippedItemId: null,
     highestLevel: 1,
     dataDeletedAt: null,
-    updatedAt: createTimestamp(0),
+    changedAt: {},
   };
 }
 
@@ -58,11 +62,17 @@ export function createProfileStore({ database, clock, locale }: ProfileDependenc
 
   return createStore((set, get) => {
     async function writeProfile(changes: Partial<Profile>): Promise<void> {
-      const previous = get().profile;
-      const updatedAt = createUpdatedAt(clock.now(), previous.updatedAt);
-      const profile = { ...previous, ...changes, updatedAt };
+      const profile = { ...get().profile, ...changes };
       await database.profiles.put({ id: PROFILE_ID, profile });
       set({ profile });
+    }
+
+    function updateProfile(changes: Partial<Profile>): Promise<void> {
+      const changedAt = { ...get().profile.changedAt };
+      for (const field of Object.keys(changes)) {
+        changedAt[field] = createUpdatedAt(clock.now(), changedAt[field]);
+      }
+      return writeProfile({ changedAt, ...changes });
     }
 
     return {
@@ -72,7 +82,7 @@ export function createProfileStore({ database, clock, locale }: ProfileDependenc
       refreshProfile: () => {
         set({ profile: database.profiles.get(PROFILE_ID)?.profile ?? get().profile });
       },
-      updateProfile: (changes) => mutex.runExclusive(() => writeProfile(changes)),
+      updateProfile: (changes) => mutex.runExclusive(() => updateProfile(changes)),
       raiseHighestLevel: (level) =>
         mutex.runExclusive(async () => {
           const { highestLevel } = get().profile;
@@ -85,7 +95,9 @@ export function createProfileStore({ database, clock, locale }: ProfileDependenc
         const dataDeletedAt = createTimestamp(clock.now());
         await get().updateProfile({ ...createDefaultProfile(locale), dataDeletedAt });
         // Also empties any unreadable page that holds an earlier profile.
-        await database.profiles.replaceAll((row) => ({ ...row, profile: get().profile }));
+        await database.profiles.replacePages((rows) =>
+          rows.map((row) => ({ ...row, profile: get().profile })),
+        );
         set({ levelUp: null });
       },
     };

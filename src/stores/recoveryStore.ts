@@ -28,7 +28,7 @@ export function createRecoveryStore({ recorder, library }: RecoveryDependencies)
 
   async function loadPlan(draft: Draft): Promise<RunPlan> {
     const { runId, mode, startedAt, utcOffsetMinutes, originDevice, autoPause } = draft;
-    const race = draft.routeId === null ? null : await loadRacePlan(draft.routeId, draft.ghost);
+    const race = draft.race && (await loadRacePlan(draft.race));
     return { runId, mode, startedAt, utcOffsetMinutes, originDevice, autoPause, race };
   }
 

@@ -85,7 +85,10 @@ export class PhoneRunMirror {
       updatedAt: createTimestamp(nowMs),
       payload: {
         autoPause,
-        race: race && { routeId: race.route.id, ghost: race.ghost, bestMs: race.bestMs },
+        race:
+          race?.kind === 'route'
+            ? { routeId: race.route.id, ghost: race.ghost, bestMs: race.bestMs }
+            : null,
       },
     });
   }

@@ -1,6 +1,6 @@
 import { createOutline } from '../engine/geo/outline';
 import { decodeChunk } from '../storage/sampleChunks';
-import type { Run } from '../types/run';
+import { NEW_RUN_DEFAULTS, type Run } from '../types/run';
 import type { ToPhone } from './messages';
 import type { Outbox } from './Outbox';
 import type { SyncContext } from './SyncContext';
@@ -10,12 +10,10 @@ type RunMessage = ToPhone<'runUpsert'>;
 function decodeRun({ entityId, updatedAt, payload }: RunMessage): Run {
   const samples = payload.chunks.flatMap(decodeChunk);
   return {
+    ...NEW_RUN_DEFAULTS,
     ...payload.summary,
     id: entityId,
-    name: null,
     outline: createOutline(samples),
-    healthStatus: 'none',
-    healthFailureReason: null,
     sampleSource: 'watch',
     updatedAt,
     samples,

@@ -17,7 +17,7 @@ function createRacePlan({ payload: { race } }: Tick, { database }: SyncContext):
     ...race.ghost,
     timeline: createEvenPaceTimeline(route.lengthM, race.ghost.raceMs),
   };
-  return { route, ghost, bestMs: race.bestMs };
+  return { kind: 'route', route, ghost, bestMs: race.bestMs };
 }
 
 /** Turns the ticks of a run that only the watch records into snapshots for the phone's screen. */
@@ -50,7 +50,7 @@ export class WatchRunSession extends LiveSession {
       this.trail.addSample({ ...metrics.position, distM: metrics.distanceM, segmentIndex });
     }
     this.acceptTick(tick);
-    const race = this.plan.race && metrics.race;
+    const race = this.plan.race && metrics.race && { ...metrics.race, pathGhost: null };
     return { plan: this.plan, metrics: { ...metrics, race, trail: this.trail.segments }, sensors };
   }
 }

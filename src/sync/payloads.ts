@@ -37,7 +37,7 @@ const raceMetricsSchema = z.object({
   gapMs: nullableNumberSchema,
   projectedRaceMs: nullableNumberSchema,
   ghostProgress: nullableNumberSchema,
-}) satisfies z.ZodType<RaceMetrics>;
+}) satisfies z.ZodType<Omit<RaceMetrics, 'pathGhost'>>;
 
 const metricsSchema = z.object({
   status: z.enum(RUN_STATUSES),
@@ -48,7 +48,7 @@ const metricsSchema = z.object({
   gpsState: z.enum(['searching', 'weak', 'good', 'lost']),
   position: positionSchema,
   race: raceMetricsSchema.nullable(),
-}) satisfies z.ZodType<Omit<RunMetrics, 'trail'>>;
+}) satisfies z.ZodType<Omit<RunMetrics, 'trail' | 'race'>>;
 
 export const profilePayloadSchema = profileSchema
   .pick({ units: true, autoPause: true, equippedItemId: true, dataDeletedAt: true })
@@ -76,6 +76,16 @@ export const recordedRunPayloadSchema = z.object({
     id: true,
     name: true,
     outline: true,
+    trim: true,
+    areRidesKept: true,
+    isIndoor: true,
+    isCounted: true,
+    original: true,
+    unlinkedRace: true,
+    distanceRace: true,
+    anyPathRace: true,
+    commands: true,
+    altitudeDatum: true,
     healthStatus: true,
     healthFailureReason: true,
     sampleSource: true,

@@ -36,7 +36,7 @@ function describeRoute(routeWithBest: Route, library: Library): ReplicaEntity {
   return {
     fingerprint: `${updatedAt} ${bestRunId} ${bestMs}`,
     createMessage: async (header) => {
-      const race = await library.loadRacePlan(id, best);
+      const race = await library.loadRouteRacePlan(id, best);
       return { type: 'routeUpsert', ...header, payload: { route, ghost: race?.ghost ?? null } };
     },
   };

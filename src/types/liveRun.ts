@@ -1,5 +1,5 @@
 import type { Coordinate, Trail } from './geo';
-import type { GhostReference, RaceMetrics, RacePlan } from './race';
+import type { RaceMetrics, RacePlan, RaceReference } from './race';
 import type { Device, RunMode } from './run';
 import type { Sample, SensorReadings } from './sample';
 
@@ -9,6 +9,12 @@ export type RunStatus = (typeof RUN_STATUSES)[number];
 
 export const RUN_COMMANDS = ['pause', 'resume', 'finish'] as const;
 export type RunCommand = (typeof RUN_COMMANDS)[number];
+
+export interface CommandEvent {
+  /** On the clock of the run's samples. */
+  t: number;
+  command: RunCommand;
+}
 
 export type RunOutcome = 'saved' | 'discarded';
 
@@ -28,6 +34,7 @@ export interface RunPlan {
 /** What the engine needs, beside the plan, to continue an interrupted run. */
 export interface RunCheckpoint {
   samples: readonly Sample[];
+  commands: readonly CommandEvent[];
   movingMs: number;
   lastFlushAt: string;
 }
@@ -54,6 +61,5 @@ export interface LiveRun {
 
 /** The stored form of a run in progress. It refers to its route and ghost without copying them. */
 export interface Draft extends Omit<RunPlan, 'race'>, RunCheckpoint {
-  routeId: string | null;
-  ghost: GhostReference | null;
+  race: RaceReference | null;
 }

@@ -36,7 +36,8 @@ export function formatDistanceToStart(distanceM: number | null, units: Units): s
   return t('run.race.toStart', { distance });
 }
 
-function prependOpponent(detail: string, { ghost }: RacePlan): string {
+function prependOpponent(detail: string, plan: RacePlan): string {
+  const ghost = plan.kind === 'anyPath' ? null : plan.ghost;
   if (!ghost) return detail;
   return `${t('run.race.opponent', { ghost: t(`run.ghosts.${ghost.kind}`) })} · ${detail}`;
 }
@@ -49,12 +50,14 @@ export function formatRaceStatus(race: RaceMetrics, plan: RacePlan, units: Units
         headline: formatDistanceToStart(race.distanceToStartM, units),
         detail: t('run.race.startHint'),
       };
+    case 'newGround':
     case 'racing': {
       const projection = t('run.race.projected', { time: formatDuration(race.projectedRaceMs) });
       return { headline: gap ?? t('routes.noGhost'), detail: prependOpponent(projection, plan) };
     }
     case 'complete': {
-      const isNewBest = determineRaceResult(race.raceMs, plan.bestMs) === 'newBest';
+      const isNewBest =
+        plan.kind === 'route' && determineRaceResult(race.raceMs, plan.bestMs) === 'newBest';
       const time = formatDuration(race.raceMs);
       return {
         headline: t(isNewBest ? 'run.race.newBest' : 'run.race.finished', { time }),

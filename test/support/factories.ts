@@ -1,4 +1,5 @@
 import { encodeChunk } from '../../src/storage/sampleChunks';
+import { NEW_RUN_DEFAULTS } from '../../src/types/run';
 import { createTimestamp } from '../../src/utils/timestamps';
 
 /** A Wednesday, at noon UTC. */
@@ -24,9 +25,9 @@ export function createSamples(sampleCount) {
 /** A free run of 5 km in 25:00. */
 export function createRunSummary(overrides = {}) {
   return {
+    ...NEW_RUN_DEFAULTS,
     id: 'run-1',
     mode: 'free',
-    name: null,
     routeId: null,
     startedAt: createTimestamp(START_TIME_MS - 1_500_000),
     endedAt: createTimestamp(START_TIME_MS),
@@ -46,8 +47,6 @@ export function createRunSummary(overrides = {}) {
     ghostKind: null,
     ghostRunId: null,
     ghostMs: null,
-    healthStatus: 'none',
-    healthFailureReason: null,
     originDevice: 'phone',
     sampleSource: 'phone',
     updatedAt: createTimestamp(START_TIME_MS),

@@ -36,7 +36,7 @@ export default function RunLauncher(): ReactElement {
           variant="secondary"
           label={t('run.modes.ghost')}
           accessibilityLabel={t('run.modes.ghost')}
-          onPress={() => navigation.navigate('RouteChoice')}
+          onPress={() => navigation.navigate('RaceChoice')}
         />
         <Button
           variant="secondary"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useToastStore } from '../../hooks/useStores';
 import { shareRouteGpx, shareRunGpx } from '../../importExport/shareGpx';
-import { UnreadableValueError } from '../../storage/JsonStore';
+import { InvalidValueError } from '../../storage/JsonStore';
 import type { RouteRecord } from '../../types/route';
 import Button from '../common/Button';
 
@@ -21,7 +21,7 @@ export default function ShareGpxButton(props: ShareGpxButtonProps): ReactElement
       if ('route' in props) await shareRouteGpx(files, props.route);
       else await shareRunGpx(files, await loadRun(props.runId));
     } catch (error) {
-      const cause = error instanceof UnreadableValueError ? 'unreadableRun' : 'failed';
+      const cause = error instanceof InvalidValueError ? 'unreadableRun' : 'failed';
       showError(t(`importExport.share.${cause}`), error);
     }
   }

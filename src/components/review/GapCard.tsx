@@ -4,7 +4,7 @@ import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useUnits } from '../../hooks/useProfile';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useLibraryStore } from '../../hooks/useStores';
-import type { RacePlan } from '../../types/race';
+import type { RouteRacePlan } from '../../types/race';
 import type { Run } from '../../types/run';
 import { formatGap } from '../../utils/format';
 import DistanceChart from '../charts/DistanceChart';
@@ -19,12 +19,18 @@ interface GapCardProps {
 }
 
 /** Loads the route and the ghost of a complete race. */
-function useRacePlan({ routeId, raceMs, ghostKind, ghostRunId, ghostMs }: Run): RacePlan | null {
-  const { loadRacePlan } = useRuntime().library;
+function useRacePlan({
+  routeId,
+  raceMs,
+  ghostKind,
+  ghostRunId,
+  ghostMs,
+}: Run): RouteRacePlan | null {
+  const { loadRouteRacePlan } = useRuntime().library;
   const loadPlan = useCallback(async () => {
     if (routeId === null || raceMs === null || ghostKind === null || ghostMs === null) return null;
-    return loadRacePlan(routeId, { kind: ghostKind, runId: ghostRunId, raceMs: ghostMs });
-  }, [loadRacePlan, routeId, raceMs, ghostKind, ghostRunId, ghostMs]);
+    return loadRouteRacePlan(routeId, { kind: ghostKind, runId: ghostRunId, raceMs: ghostMs });
+  }, [loadRouteRacePlan, routeId, raceMs, ghostKind, ghostRunId, ghostMs]);
   return useAsyncResult(loadPlan).value;
 }
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useToastStore } from '../../hooks/useStores';
-import { UnreadableValueError } from '../../storage/JsonStore';
+import { InvalidValueError } from '../../storage/JsonStore';
 import type { RunSummary } from '../../types/run';
 import Button from '../common/Button';
 import RouteNameDialog from '../routes/RouteNameDialog';
@@ -25,7 +25,7 @@ export default function MakeRouteButton({ run }: MakeRouteButtonProps): ReactEle
       showToast(t(route ? 'history.detail.routeMade' : 'history.detail.routeTooShort'));
     } catch (error) {
       // The dialog shows a failed write itself, and stays open for a retry.
-      if (!(error instanceof UnreadableValueError)) throw error;
+      if (!(error instanceof InvalidValueError)) throw error;
       showError(t('history.detail.unreadable'), error);
     }
   }

@@ -2,7 +2,7 @@ import { computeGapSeries, computeSplitGains, type SplitGain } from '../../engin
 import { createGhostTimeline } from '../../engine/race/ghostTimeline';
 import type { Series } from '../../types/chart';
 import type { Units } from '../../types/profile';
-import type { RacePlan } from '../../types/race';
+import type { RouteRacePlan } from '../../types/race';
 import type { Run } from '../../types/run';
 import { getUnitLengthM } from '../../utils/units';
 
@@ -17,7 +17,7 @@ interface RaceComparison {
 /** Returns null for an incomplete race, and for one without a ghost. */
 export function compareWithGhost(
   { samples, raceMs }: Pick<Run, 'samples' | 'raceMs'>,
-  { route, ghost }: RacePlan,
+  { route, ghost }: RouteRacePlan,
   units: Units,
 ): RaceComparison | null {
   if (raceMs === null || ghost === null) return null;

@@ -4,7 +4,7 @@ import { listAttempts, selectGhost } from '../../engine/history/attempts';
 import { computePaceSPerKm } from '../../engine/stats/pace';
 import { useUnits } from '../../hooks/useProfile';
 import { useLibraryStore } from '../../hooks/useStores';
-import { GHOST_KINDS, type GhostChoice, type GhostKind } from '../../types/race';
+import type { GhostChoice } from '../../types/race';
 import type { Route } from '../../types/route';
 import { formatDuration, formatPaceWithUnit } from '../../utils/format';
 import Button from '../common/Button';
@@ -15,6 +15,8 @@ import TargetTimeDialog from './TargetTimeDialog';
 
 /** 6:00 per kilometre, which is the initial target on a route with no complete attempt. */
 const DEFAULT_PACE_MS_PER_M = 360;
+
+const GHOST_KINDS = ['best', 'last', 'target'] as const;
 
 interface GhostPickerProps {
   route: Route;
@@ -34,7 +36,7 @@ export default memo(function GhostPicker({
   const ghost = selectGhost(listAttempts(runs, route.id), choice);
   const pace = ghost && formatPaceWithUnit(computePaceSPerKm(ghost.raceMs, route.lengthM), units);
 
-  function selectKind(kind: GhostKind): void {
+  function selectKind(kind: (typeof GHOST_KINDS)[number]): void {
     if (kind === 'target') setIsEditingTarget(true);
     else onChoiceChange({ kind });
   }
@@ -51,7 +53,7 @@ export default memo(function GhostPicker({
       </FittedText>
       <SegmentedControl
         options={GHOST_KINDS.map((kind) => ({ value: kind, label: t(`run.ghosts.${kind}`) }))}
-        value={choice.kind}
+        value={choice.kind === 'attempt' ? 'best' : choice.kind}
         onValueChange={selectKind}
         accessibilityLabel={t('preRun.ghostChoice')}
       />

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getRouteRace } from '../../engine/getRouteRace';
 import { Course } from '../../engine/race/Course';
 import { SPACING } from '../../theme/spacing';
 import type { LiveRun } from '../../types/liveRun';
@@ -19,7 +20,7 @@ export default function LiveMap({ run: { plan, metrics }, notice }: LiveMapProps
   const { t } = useTranslation();
   const { status, race } = metrics;
   const isGpsLost = metrics.gpsState === 'lost';
-  const route = plan.race?.route;
+  const route = getRouteRace(plan)?.route;
   const course = useMemo(() => route && new Course(route), [route]);
   const ghostProgress = race?.ghostProgress ?? null;
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getRouteRace } from '../../engine/getRouteRace';
 import { useBackGuard } from '../../hooks/useBackGuard';
 import { useUnits } from '../../hooks/useProfile';
 import { COLORS } from '../../theme/colors';
@@ -40,7 +41,7 @@ export default function LiveRunView({ run, onCommand, notice }: LiveRunViewProps
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <RunStatusBar
-        title={plan.race?.route.name ?? t(`run.modes.${plan.mode}`)}
+        title={getRouteRace(plan)?.route.name ?? t(`run.modes.${plan.mode}`)}
         gpsState={metrics.gpsState}
         isLocked={isLocked}
         onLockChange={setIsLocked}

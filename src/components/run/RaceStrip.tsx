@@ -42,11 +42,11 @@ export default memo(function RaceStrip({
 
   return (
     <View accessible accessibilityLabel={summaries.join(' ')}>
-      <StripLane progress={courseProgress} label={progressLabel}>
+      <StripLane progress={courseProgress ?? 0} label={progressLabel}>
         {isMoving ? SPRITES.runningHare : SPRITES.idleHare}
       </StripLane>
       <ProgressBar
-        progress={courseProgress}
+        progress={courseProgress ?? 0}
         segmentCount={SEGMENT_COUNT}
         accessibilityLabel={progressLabel}
       />

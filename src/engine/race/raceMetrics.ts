@@ -1,5 +1,5 @@
 import type { Coordinate } from '../../types/geo';
-import type { Ghost, RaceMetrics, RacePlan } from '../../types/race';
+import type { Ghost, RaceMetrics, RouteRacePlan } from '../../types/race';
 import { computeDistanceM } from '../geo/distance';
 import { clamp, interpolateLinear } from '../interpolation';
 import type { Attempt } from './Attempt';
@@ -59,7 +59,7 @@ function computeRaceTimes(tracker: RaceTracker, ghost: Ghost | null, movingMs: n
 
 export function computeRaceMetrics(
   tracker: RaceTracker,
-  { route, ghost }: RacePlan,
+  { route, ghost }: RouteRacePlan,
   { movingMs, position, hasFinishedRun }: RunnerState,
 ): RaceMetrics {
   const { attempt, course, progressM } = tracker;
@@ -77,6 +77,7 @@ export function computeRaceMetrics(
     isRaceTimeFinal: hasFinishedRun || attempt?.isFinal === true,
     gapMs,
     projectedRaceMs,
+    pathGhost: null,
     ghostProgress: ghostProgressM === null ? null : ghostProgressM / course.lengthM,
   };
 }

@@ -11,10 +11,13 @@ import { level } from './level';
 import { liveDisplay } from './liveDisplay';
 import { location } from './location';
 import { preRun } from './preRun';
+import { raceChoice } from './raceChoice';
+import { records } from './records';
 import { routes } from './routes';
 import { run } from './run';
 import { sensors } from './sensors';
 import { settings } from './settings';
+import { trim } from './trim';
 import { watch } from './watch';
 
 export const en = {
@@ -31,9 +34,12 @@ export const en = {
   liveDisplay,
   location,
   preRun,
+  raceChoice,
+  records,
   routes,
   run,
   sensors,
   settings,
+  trim,
   watch,
 } as const;

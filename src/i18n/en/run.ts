@@ -1,7 +1,7 @@
 export const run = {
   modes: { free: 'FREE RUN', ghost: 'RACE GHOST', build: 'BUILD ROUTE' },
   gps: { searching: 'GPS SEARCHING', weak: 'GPS WEAK', good: 'GPS GOOD', lost: 'NO GPS' },
-  ghosts: { best: 'BEST', last: 'LAST', target: 'TARGET' },
+  ghosts: { best: 'BEST', last: 'LAST', attempt: 'ATTEMPT', record: 'RECORD', target: 'TARGET' },
   resume: 'RESUME',
   race: {
     gapDirections: { ahead: 'AHEAD', behind: 'BEHIND', even: 'EVEN' },

@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { FORMAT_VERSION, upgradeRecord } from '../../storage/migrations';
 import { sampleChunkSchema } from '../../storage/sampleChunks';
 import { profileSchema, routeRecordSchema, runSummarySchema } from '../../storage/schemas';
 
 export const BACKUP_EXTENSION = 'jsonl';
 
 /** The first line of a backup. Every later line is a BackupRecord. */
-export const BACKUP_HEADER = { format: 'pacegeist-backup', version: 1 } as const;
+export const BACKUP_HEADER = { format: 'pacegeist-backup', version: FORMAT_VERSION } as const;
 
 export const BACKUP_SIGNATURE = JSON.stringify(BACKUP_HEADER.format);
 
@@ -19,7 +20,6 @@ export const portableProfileSchema = profileSchema.omit({
   heartRateDevice: true,
   healthExport: true,
   dataDeletedAt: true,
-  updatedAt: true,
 });
 
 export const backupRecordSchema = z.discriminatedUnion('type', [
@@ -35,3 +35,13 @@ export const backupRecordSchema = z.discriminatedUnion('type', [
 ]);
 
 export type BackupRecord = z.infer<typeof backupRecordSchema>;
+
+/** Parses a line of a backup whose header has the given version. */
+export function parseBackupRecord(json: string, version: number): BackupRecord {
+  const record = z.looseObject({ type: z.string() }).parse(JSON.parse(json));
+  if (record.type === 'profile')
+    return backupRecordSchema.parse(upgradeRecord('profile', record, version));
+  if (record.type === 'route') record.route = upgradeRecord('route', record.route, version);
+  if (record.type === 'run') record.summary = upgradeRecord('run', record.summary, version);
+  return backupRecordSchema.parse(record);
+}

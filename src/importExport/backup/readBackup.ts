@@ -1,4 +1,3 @@
-import type { z } from 'zod';
 import type { PickedFile } from '../../services/files/FileService';
 import { FileError, withErrorCode } from '../FileError';
 import { identifyFormat } from '../formats/identifyFormat';
@@ -9,7 +8,7 @@ import {
   BACKUP_HEADER,
   backupHeaderSchema,
   type BackupRecord,
-  backupRecordSchema,
+  parseBackupRecord,
 } from './backupFormat';
 
 const SIZE_LIMIT = { maxBytes: MAX_BACKUP_BYTES, errorCode: 'backupTooLarge' } as const;
@@ -49,10 +48,11 @@ async function readLines(
   if (remainder.trim()) await handleLine({ text: remainder, hasLineBreak: false });
 }
 
-function parseLine<Value>({ text, hasLineBreak }: Line, schema: z.ZodType<Value>): Promise<Value> {
-  return withErrorCode(hasLineBreak ? 'damaged' : 'truncated', () =>
-    schema.parse(JSON.parse(text)),
-  );
+function parseLine<Value>(
+  { text, hasLineBreak }: Line,
+  parse: (json: string) => Value,
+): Promise<Value> {
+  return withErrorCode(hasLineBreak ? 'damaged' : 'truncated', () => parse(text));
 }
 
 /** Passes each record of file to handleRecord. Rejects with FileError at the first defect. */
@@ -61,19 +61,19 @@ export async function readBackup(
   handleRecord: (record: BackupRecord) => Promise<void>,
   reportProgress: ProgressReporter,
 ): Promise<void> {
-  let hasHeader = false;
+  let header: { version: number } | undefined;
   let hasEnd = false;
   let recordCount = 0;
 
   async function handleLine(line: Line): Promise<void> {
-    if (!hasHeader) {
-      const { version } = await parseLine(line, backupHeaderSchema);
-      if (version > BACKUP_HEADER.version) throw new FileError('newerBackup');
-      hasHeader = true;
+    if (!header) {
+      header = await parseLine(line, (json) => backupHeaderSchema.parse(JSON.parse(json)));
+      if (header.version > BACKUP_HEADER.version) throw new FileError('newerBackup');
       return;
     }
     if (hasEnd) throw new FileError('damaged');
-    const record = await parseLine(line, backupRecordSchema);
+    const { version } = header;
+    const record = await parseLine(line, (json) => parseBackupRecord(json, version));
     if (record.type === 'end' && record.recordCount !== recordCount) throw new FileError('damaged');
     hasEnd = record.type === 'end';
     recordCount += 1;

@@ -66,7 +66,7 @@ test('a ghost with unreadable samples runs its time at an even pace', async () =
   await phone.services.keyValueStore.setItem(`samples/${route.bestRunId}/phone/0`, 'corrupt');
 
   const ghost = { kind: 'best', runId: route.bestRunId, raceMs: 100_000 };
-  const plan = await phone.runtime.library.loadRacePlan(route.id, ghost);
+  const plan = await phone.runtime.library.loadRouteRacePlan(route.id, ghost);
 
   expect(plan.ghost.timeline).toEqual({ progressM: [0, route.lengthM], timeMs: [0, 100_000] });
 });
@@ -74,10 +74,10 @@ test('a ghost with unreadable samples runs its time at an even pace', async () =
 test('loading the same ghost again reads no samples', async () => {
   const route = await buildRoute();
   const ghost = { kind: 'best', runId: route.bestRunId, raceMs: route.bestMs };
-  await phone.runtime.library.loadRacePlan(route.id, ghost);
+  await phone.runtime.library.loadRouteRacePlan(route.id, ghost);
   phone.services.keyValueStore.onRead = jest.fn();
 
-  await phone.runtime.library.loadRacePlan(route.id, ghost);
+  await phone.runtime.library.loadRouteRacePlan(route.id, ghost);
 
   expect(phone.services.keyValueStore.onRead).not.toHaveBeenCalled();
 });

@@ -1,3 +1,4 @@
+import { getRouteRace } from '../../engine/getRouteRace';
 import { determineRaceResult } from '../../engine/race/raceResult';
 import { computeSplitDurationMs } from '../../engine/stats/splits';
 import type { LiveRun, RunMetrics } from '../../types/liveRun';
@@ -83,7 +84,7 @@ const selectSplitCue: CueRule = ({ run: { metrics }, previousRun, samples, split
 function selectResultCue({ run, previousRun }: CueInput): Cue | null {
   const { race } = run.metrics;
   if (!race?.isRaceTimeFinal || previousRun.metrics.race?.isRaceTimeFinal) return null;
-  const bestMs = run.plan.race?.bestMs ?? null;
+  const bestMs = getRouteRace(run.plan)?.bestMs ?? null;
   const result = determineRaceResult(race.phase === 'complete' ? race.raceMs : null, bestMs);
   if (result === 'incomplete') return { kind: 'raceIncomplete' };
   return { kind: result, raceMs: race.raceMs, bestMs, gapMs: race.gapMs };

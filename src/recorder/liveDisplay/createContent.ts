@@ -1,3 +1,4 @@
+import { getRouteRace } from '../../engine/getRouteRace';
 import { roundToSecond } from '../../engine/recording/rounding';
 import { t } from '../../i18n';
 import type { LiveDisplayContent } from '../../services/liveDisplay/LiveDisplay';
@@ -64,7 +65,7 @@ export function createContent(
   const status = selectDisplayStatus(metrics);
   const [headline, ...details] = listMetrics(metrics, settings);
   return {
-    title: plan.race?.route.name.toUpperCase() ?? MODE_LABELS[plan.mode],
+    title: getRouteRace(plan)?.route.name.toUpperCase() ?? MODE_LABELS[plan.mode],
     status: status && formatStatus(status, run, units),
     headline: headline.full,
     detail: details.map(({ full }) => full).join(' · '),
@@ -76,7 +77,7 @@ export function createContent(
     icon: drawIcon(equippedItemId),
     trail: liveStyle === 'trail' ? drawTrail(metrics.trail, metrics.position) : null,
     strip:
-      liveStyle === 'strip' && race && race.ghostProgress !== null
+      liveStyle === 'strip' && race && race.courseProgress !== null && race.ghostProgress !== null
         ? drawStrip(race.courseProgress, race.ghostProgress, equippedItemId)
         : null,
   };

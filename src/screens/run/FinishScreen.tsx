@@ -7,6 +7,7 @@ import RaceResultCard from '../../components/review/RaceResultCard';
 import RunStatGrid from '../../components/review/RunStatGrid';
 import SaveForm from '../../components/run/SaveForm';
 import TrailPreview from '../../components/run/TrailPreview';
+import { getRouteRace } from '../../engine/getRouteRace';
 import { createRouteGeometry, MIN_ROUTE_LENGTH_M } from '../../engine/race/routeGeometry';
 import { useUnits } from '../../hooks/useProfile';
 import { useFinishStore, useLiveRunStore } from '../../hooks/useStores';
@@ -21,7 +22,7 @@ export default function FinishScreen({
   const units = useUnits();
   const finishedRun = useFinishStore((state) => state.finishedRun);
   const savedRunId = useFinishStore((state) => state.savedRunId);
-  const routeName = useLiveRunStore((state) => state.run?.plan.race?.route.name);
+  const routeName = useLiveRunStore((state) => getRouteRace(state.run?.plan)?.route.name);
   // Outlives finishedRun, so that the screen does not go blank while it closes.
   const [run] = useState(finishedRun);
   const needsRouteName = useMemo(

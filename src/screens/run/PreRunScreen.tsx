@@ -26,7 +26,9 @@ export default function PreRunScreen({
   const currentRunScreen = useCurrentRunScreen();
   const startRun = useLiveRunStore((state) => state.startRun);
   const showError = useToastStore((state) => state.showError);
-  const route = useSavedRoute(params.mode === 'ghost' ? params.routeId : null);
+  const routeId =
+    params.mode === 'ghost' && params.race.kind === 'route' ? params.race.routeId : null;
+  const route = useSavedRoute(routeId);
   const [ghostChoice, setGhostChoice] = useState<GhostChoice>({ kind: 'best' });
   const { permissions, requestBackgroundPermission } = useLocationPermissions();
   const isGranted = permissions?.foreground === 'granted';
@@ -42,7 +44,9 @@ export default function PreRunScreen({
 
   async function handleStart(): Promise<void> {
     try {
-      await startRun(params.mode === 'ghost' ? { ...params, ghostChoice } : params);
+      await startRun(
+        params.mode === 'ghost' ? { mode: 'ghost', routeId: routeId ?? '', ghostChoice } : params,
+      );
     } catch (error) {
       showError(t('preRun.startFailed'), error);
     }

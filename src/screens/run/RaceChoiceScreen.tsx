@@ -14,9 +14,9 @@ import type { RootScreenProps } from '../../types/navigation';
 import { formatDistanceToStart } from '../../utils/formatRace';
 import { sortByStartDistance } from '../../utils/routeOrder';
 
-export default function RouteChoiceScreen({
+export default function RaceChoiceScreen({
   navigation,
-}: RootScreenProps<'RouteChoice'>): ReactElement {
+}: RootScreenProps<'RaceChoice'>): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const routes = useLibraryStore((state) => state.routes);
@@ -44,7 +44,12 @@ export default function RouteChoiceScreen({
           <RouteCard
             route={route}
             detail={fix ? formatDistanceToStart(startDistanceM, units) : undefined}
-            onPress={() => navigation.navigate('PreRun', { mode: 'ghost', routeId: route.id })}
+            onPress={() =>
+              navigation.navigate('PreRun', {
+                mode: 'ghost',
+                race: { kind: 'route', routeId: route.id },
+              })
+            }
           />
         )}
         ListEmptyComponent={

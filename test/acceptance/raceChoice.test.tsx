@@ -4,7 +4,7 @@ import { launchPhone } from '../support/launchPhone';
 import { pressControl, renderApp } from '../support/renderApp';
 import { deliverFix } from '../support/runFlow';
 
-async function openRouteChoice(foreground = 'granted') {
+async function openRaceChoice(foreground = 'granted') {
   const phone = await launchPhone();
   await phone.buildRoute(new RunScript().moveTo(240, 0), 'South');
   await phone.buildRoute(new RunScript(0, 3000).moveTo(240, 3000), 'North');
@@ -19,7 +19,7 @@ function getRouteNames() {
 }
 
 test('the route with the nearest start comes first', async () => {
-  const phone = await openRouteChoice();
+  const phone = await openRaceChoice();
   await deliverFix(phone, { northM: 100 });
 
   expect(getRouteNames()).toEqual(['South', 'North']);
@@ -28,7 +28,7 @@ test('the route with the nearest start comes first', async () => {
 });
 
 test('a second fix does not reorder the list', async () => {
-  const phone = await openRouteChoice();
+  const phone = await openRaceChoice();
   await deliverFix(phone);
   await deliverFix(phone, { northM: 3000 });
 
@@ -36,7 +36,7 @@ test('a second fix does not reorder the list', async () => {
 });
 
 test('a fix does not reorder the list once it has been touched', async () => {
-  const phone = await openRouteChoice();
+  const phone = await openRaceChoice();
   fireEvent(screen.getByText('North'), 'touchStart');
   await deliverFix(phone);
 
@@ -44,7 +44,7 @@ test('a fix does not reorder the list once it has been touched', async () => {
 });
 
 test('without location access the newest route comes first, and no prompt is shown', async () => {
-  const phone = await openRouteChoice('undetermined');
+  const phone = await openRaceChoice('undetermined');
 
   expect(getRouteNames()).toEqual(['North', 'South']);
   expect(phone.services.location.permissions.foreground).toBe('undetermined');

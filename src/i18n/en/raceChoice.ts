@@ -1,0 +1,1 @@
+export const raceChoice = {} as const;

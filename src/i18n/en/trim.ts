@@ -1,0 +1,1 @@
+export const trim = {} as const;
