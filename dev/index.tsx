@@ -6,6 +6,7 @@ import { RuntimeContext } from '../src/hooks/useRuntime';
 import { createRuntime, type Runtime } from '../src/runtime/createRuntime';
 import { yieldToEventLoop } from '../src/services/clock/adapters/yieldToEventLoop';
 import { asyncKeyValueStore } from '../src/services/keyValueStore/adapters/asyncKeyValueStore';
+import { enableBrowserAnimationLoops } from './enableBrowserAnimationLoops';
 import { createFakeServices } from './fakes/createFakeServices';
 import LiveDisplayPreview from './panel/LiveDisplayPreview';
 import PanelLayout from './panel/PanelLayout';
@@ -64,4 +65,5 @@ function DevApp(): ReactElement {
 }
 
 launchSimulation().catch(services.logError);
+enableBrowserAnimationLoops();
 registerRootComponent(DevApp);

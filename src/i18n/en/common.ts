@@ -12,10 +12,4 @@ export const common = {
   chart: {
     empty: 'NO DATA YET',
   },
-  map: {
-    map: 'MAP',
-    trail: 'TRAIL',
-    showMap: 'Show the street map',
-    showTrail: 'Show the pixel trail',
-  },
 } as const;
