@@ -7,8 +7,13 @@ const PLATFORMS = ['ios', 'android'];
 const nodeProject = {
   displayName: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
-  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/services/'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/services/', '<rootDir>/test/interop/'],
 };
+
+/** These tests need the watch's compiled Swift core. .ci/test-watch builds it and sets the path. */
+const interopProjects = process.env.WATCH_HOST_PATH
+  ? [{ displayName: 'interop', testMatch: ['<rootDir>/test/interop/*.test.ts'] }]
+  : [];
 
 /** Screens, components and native adapters run once per phone platform. */
 function createPlatformProject(platform) {
@@ -23,6 +28,6 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  projects: [nodeProject, ...PLATFORMS.map(createPlatformProject)],
+  projects: [nodeProject, ...PLATFORMS.map(createPlatformProject), ...interopProjects],
   testTimeout: 60_000,
 };

@@ -1,7 +1,18 @@
 import * as fc from 'fast-check';
-import { createShortRun, PairedDevices } from '../../../test/fakes/PairedDevices';
-import { RECENT_RUN_COUNT } from '../replica';
-import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS } from '../RetryTimer';
+import { RECENT_RUN_COUNT } from '../../src/sync/replica';
+import { INITIAL_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS } from '../../src/sync/RetryTimer';
+import { createShortRun } from '../fakes/PairedDevices';
+import { SwiftPairedDevices } from './SwiftPairedDevices';
+import { WatchHost } from './WatchHost';
+
+/** The watch retries a failed SAVE after this long. */
+const SAVE_RETRY_DELAY_MS = 5000;
+
+jest.setTimeout(5 * 60_000);
+
+const host = new WatchHost();
+
+afterAll(() => host.closePipes());
 
 function selectItem(items, choice) {
   return items[choice % items.length];
@@ -15,13 +26,32 @@ function listSortedIds(records) {
   return records.map(({ id }) => id).sort();
 }
 
+/** Saves whatever the watch is recording or has recovered, and waits out a failed write. */
+async function saveOnWatch(devices) {
+  devices.watch.performAction('saveDraft');
+  devices.watch.pressCommand('finish');
+  devices.watch.saveRun();
+  await devices.advanceTime(SAVE_RETRY_DELAY_MS);
+}
+
+async function recordWatchRun({ devices, expectedRunIds }, choice) {
+  // The watch can still hold its copy of a mirrored run, if it missed the end.
+  await saveOnWatch(devices);
+  devices.watch.startRun(selectItem(Object.keys(devices.watch.getState().routes).sort(), choice));
+  expectedRunIds.add(devices.getWatchRun().plan.runId);
+  await devices.phone.playScript(createFastRun(choice));
+}
+
 /** Each step receives the simulation and an arbitrary natural number. */
 const STEPS = {
-  async saveWatchRun({ devices, expectedRunIds }, choice) {
-    // The watch can still hold its copy of a mirrored run, if it missed the end.
-    devices.watch.saveRun();
-    const routeId = selectItem(devices.listWatchIds('routeUpsert'), choice);
-    expectedRunIds.add(await devices.saveWatchRun(createFastRun(choice), routeId));
+  async saveWatchRun(simulation, choice) {
+    await recordWatchRun(simulation, choice);
+    await saveOnWatch(simulation.devices);
+  },
+  async recoverWatchRun(simulation, choice) {
+    await recordWatchRun(simulation, choice);
+    await simulation.devices.watch.restartApp();
+    await saveOnWatch(simulation.devices);
   },
   async buildMirroredRoute({ devices, expectedRunIds }, choice) {
     expectedRunIds.add(
@@ -56,7 +86,9 @@ const STEPS = {
     devices.deliverPackets(delayedPackets.splice(choice % (delayedPackets.length + 1)).reverse()),
   waitForRetry: ({ devices }) => devices.advanceTime(INITIAL_RETRY_DELAY_MS),
   restartPhone: ({ devices }) => devices.restartPhone(),
-  restartWatch: ({ devices }) => devices.launchWatch(devices.watch.storage),
+  restartWatch: ({ devices }) => devices.watch.restartApp(),
+  failWatchWrite: ({ devices }, choice) =>
+    devices.watch.performAction('failWrite', { successCount: choice % 8 }),
 };
 
 const stepArbitrary = fc.tuple(fc.constantFrom(...Object.keys(STEPS)), fc.nat(1000));
@@ -74,25 +106,23 @@ function injectFaults({ devices, delayedPackets }, faults) {
 
 function expectConvergence({ devices, expectedRunIds }) {
   const { runs, routes } = devices.getLibrary();
-  const { sync, storage } = devices.watch;
+  const watch = devices.watch.getState();
   expect(listSortedIds(runs)).toEqual([...expectedRunIds].sort());
-  expect(devices.listWatchIds('runUpsert').sort()).toEqual(
+  expect(Object.keys(watch.recentRuns).sort()).toEqual(
     listSortedIds(runs.slice(0, RECENT_RUN_COUNT)),
   );
-  expect(devices.listWatchIds('routeUpsert').sort()).toEqual(listSortedIds(routes));
+  expect(Object.keys(watch.routes).sort()).toEqual(listSortedIds(routes));
   for (const { id, name, bestMs } of routes) {
-    const { route, ghost } = sync.findRoute(id);
+    const { route, ghost } = watch.routes[id];
     expect([route.name, ghost?.raceMs ?? null]).toEqual([name, bestMs]);
   }
-  expect(sync.findProfile().units).toBe(
-    devices.phone.runtime.profileStore.getState().profile.units,
-  );
-  expect([storage.outbox.size, devices.getSyncState().queuedCount]).toEqual([0, 0]);
-  expect(devices.phone.services.loggedErrors).toEqual([]);
+  expect(watch.profile.units).toBe(devices.phone.runtime.profileStore.getState().profile.units);
+  expect([watch.outboxRuns, devices.getSyncState().queuedCount]).toEqual([{}, 0]);
+  expect(devices.listLoggedErrors()).toEqual([]);
 }
 
 async function runSimulation(steps, faults) {
-  const devices = await new PairedDevices().launchApps();
+  const devices = await new SwiftPairedDevices(host).launchApps();
   const simulation = { devices, expectedRunIds: new Set(), delayedPackets: [] };
   injectFaults(simulation, faults);
   for (const [name, choice] of steps) {
@@ -103,7 +133,9 @@ async function runSimulation(steps, faults) {
   await devices.stopIntercepting();
   await devices.setLinkStatus('reachable');
   await devices.advanceTime(1000);
-  devices.watch.saveRun();
+  await saveOnWatch(devices);
+  // The first retry can still meet the failure of failWatchWrite.
+  await devices.advanceTime(MAX_RETRY_DELAY_MS);
   await devices.advanceTime(MAX_RETRY_DELAY_MS);
   expectConvergence(simulation);
 
@@ -111,7 +143,7 @@ async function runSimulation(steps, faults) {
   expectConvergence(simulation);
 }
 
-test('converges with no run lost, doubled or resurrected, whatever the link does', async () => {
+test('converges with exactly the saved, undeleted runs under loss, duplication and restarts', async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.array(stepArbitrary, { maxLength: 40, size: 'max' }),
