@@ -10,11 +10,9 @@ export interface TimedCommand {
   updatedAt: string;
 }
 
-/** The later command wins, except that `finish` is final. */
+/** The later command wins, whichever device it came from. */
 export function supersedesCommand(candidate: TimedCommand, current: TimedCommand | null): boolean {
-  if (current === null) return true;
-  if (current.command === 'finish') return false;
-  return candidate.command === 'finish' || candidate.updatedAt > current.updatedAt;
+  return current === null || candidate.updatedAt > current.updatedAt;
 }
 
 /** Orders the ticks and commands of one run, whichever device started it. */
@@ -56,7 +54,6 @@ export class LiveSession {
   }
 
   issueCommand(command: RunCommand): void {
-    if (this.lastCommand?.command === 'finish') return;
     const updatedAt = createUpdatedAt(this.context.clock.now(), this.lastCommand?.updatedAt);
     this.lastCommand = { command, updatedAt };
     this.sendCommand(this.lastCommand);

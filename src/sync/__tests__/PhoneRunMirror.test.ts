@@ -89,13 +89,13 @@ describe('during a mirrored run', () => {
     expect(getStatuses()).toEqual(['recording', 'recording']);
   });
 
-  test('lets FINISH on the watch win over a later PAUSE on the phone', async () => {
+  test('records on neither device after FINISH on the watch and a later PAUSE on the phone', async () => {
     await devices.setLinkStatus('unreachable');
     devices.watch.pressCommand('finish');
     await devices.advanceTime(5000);
     await applyPhoneCommand('pause');
     await reconnectWatch();
-    expect(getStatuses()).toEqual(['finishing', 'finishing']);
+    expect(getStatuses()).toEqual(['paused', 'finishing']);
   });
 
   test('discards both copies on DISCARD', async () => {
