@@ -4,6 +4,7 @@ import {
   applyAck,
   applyInstallId,
   createOutboxState,
+  hasPendingEntry,
   listPendingEntries,
   type OutboxState,
   outboxStateSchema,
@@ -74,11 +75,18 @@ export class Outbox {
     this.context.sender.sendDurable({ ...hello, type: 'ack' });
   }
 
+  /**
+   * Only the last pending ack is stored at once, because each write holds the whole state. An ack
+   * that a crash loses costs one repeated message.
+   */
   async handleAck(ack: ToPhone<'ack'>): Promise<void> {
     await this.loadState();
     const nowMs = this.context.clock.now();
-    this.state = applyAck(applyInstallId(this.state, ack.payload.installId, nowMs), ack, nowMs);
-    await this.flushChanges();
+    const previous = this.state;
+    this.state = applyAck(applyInstallId(previous, ack.payload.installId, nowMs), ack, nowMs);
+    const isLastAck = hasPendingEntry(previous) && !hasPendingEntry(this.state);
+    if (isLastAck || this.state.installId !== previous.installId) await this.flushChanges();
+    else this.publishProgress();
   }
 
   /** An unreadable state is replaced, which costs only one full sync. */

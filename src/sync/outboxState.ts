@@ -62,3 +62,7 @@ export function queueChanges(state: OutboxState, replica: Replica, nowMs: number
 export function listPendingEntries(state: OutboxState): OutboxEntry[] {
   return state.entries.filter((entry) => !entry.isAcknowledged);
 }
+
+export function hasPendingEntry(state: OutboxState): boolean {
+  return state.entries.some((entry) => !entry.isAcknowledged);
+}

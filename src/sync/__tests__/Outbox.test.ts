@@ -89,6 +89,42 @@ test('keeps a change queued when the ack of an earlier version arrives', async (
   expect(devices.getSyncState().queuedCount).toBe(1);
 });
 
+describe('when its state cannot be written', () => {
+  let packets;
+
+  beforeEach(async () => {
+    packets = devices.recordPackets();
+    devices.phone.services.keyValueStore.onWrite = (key) => {
+      if (key === 'watchOutbox') throw new Error('The disk is full');
+    };
+    await updateProfile({ units: 'mi' });
+    await devices.advanceTime(INITIAL_RETRY_DELAY_MS);
+  });
+
+  test('sends nothing', () => {
+    expect(packets).toEqual([]);
+  });
+
+  test('sends the change once a retry has written it', async () => {
+    devices.phone.services.keyValueStore.onWrite = () => undefined;
+    await devices.advanceTime(2 * INITIAL_RETRY_DELAY_MS);
+    expect(devices.watch.sync.findProfile().units).toBe('mi');
+  });
+});
+
+test('writes its state once for all the acks of a sync, repeated ones included', async () => {
+  await devices.setLinkStatus('unreachable');
+  for (const name of ['A', 'B', 'C', 'D']) await devices.buildRoute(name);
+  const acks = devices.interceptMessages(({ type }) => type === 'ack');
+  await devices.setLinkStatus('reachable');
+  const onWrite = jest.spyOn(devices.phone.services.keyValueStore, 'onWrite');
+
+  for (const ack of [...acks, ...acks]) await devices.deliverPackets([ack]);
+
+  expect(devices.getSyncState().queuedCount).toBe(0);
+  expect(onWrite).toHaveBeenCalledTimes(1);
+});
+
 test('syncs a change that is made after the clock was set back', async () => {
   devices.clock.setTime(START_TIME_MS - 3_600_000);
   await updateProfile({ units: 'mi' });
