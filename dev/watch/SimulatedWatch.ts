@@ -18,6 +18,7 @@ import type { LiveRun, RunCommand, RunPlan } from '../../src/types/liveRun';
 import type { SensorReadings } from '../../src/types/sample';
 import { createTimestamp, createUpdatedAt, getUtcOffsetMinutes } from '../../src/utils/timestamps';
 import type { LoopbackWatchLink } from '../fakes/LoopbackWatchLink';
+import { createRacePlan } from './createRacePlan';
 import { createWatchStorage, SimulatedWatchSync } from './SimulatedWatchSync';
 
 const TICK_INTERVAL_MS = 1000;
@@ -72,7 +73,7 @@ export class SimulatedWatch {
       runId: this.services.createId(),
       originDevice: 'watch',
       autoPause: this.sync.findProfile()?.autoPause ?? true,
-      race: race ? { kind: 'route', ...race, bestMs: race.ghost?.raceMs ?? null } : null,
+      race: race ? createRacePlan(race, race.ghost?.raceMs ?? null) : null,
     });
   }
 
@@ -148,7 +149,7 @@ export class SimulatedWatch {
       runId: entityId,
       originDevice: 'phone',
       autoPause,
-      race: route ? { kind: 'route', route, ghost: race.ghost, bestMs: race.bestMs } : null,
+      race: route ? createRacePlan({ route, ghost: race.ghost }, race.bestMs) : null,
     });
   }
 

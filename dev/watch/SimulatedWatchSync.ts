@@ -53,6 +53,7 @@ export class SimulatedWatchSync {
       chunks: Array.from({ length: countChunks(samples.length) }, (_, chunkIndex) =>
         encodeChunk(samples, chunkIndex),
       ),
+      areRidesKept: summary.areRidesKept,
       dataDeletedAt: this.findProfile()?.dataDeletedAt ?? null,
     });
     const header = { entityId: summary.id, updatedAt: summary.endedAt };

@@ -1,7 +1,8 @@
 import { isRunActive } from '../recorder/RunRecorder';
+import { withTimeout } from '../services/clock/withTimeout';
 import type { LiveRun, RunCommand, RunOutcome, RunPlan, RunStatus } from '../types/liveRun';
 import { createTimestamp } from '../utils/timestamps';
-import { withTimeout } from '../services/clock/withTimeout';
+import { createLiveStartPayload } from './createPayloads';
 import { LiveSession } from './LiveSession';
 import type { ToPhone, ToWatch } from './messages';
 import type { SyncContext } from './SyncContext';
@@ -49,7 +50,10 @@ export class PhoneRunMirror {
   }
 
   handleRunUpdate(run: LiveRun): void {
-    if (this.hasWatchEnded || !this.context.sender.hasPeer()) return;
+    const { sender, getProfile } = this.context;
+    if (this.hasWatchEnded || !sender.hasPeer()) return;
+    // An open session outlasts the setting, because its watch still needs the commands.
+    if (!this.session && !getProfile().recordOnWatch) return;
     const session = (this.session ??= this.openSession(run));
     if (!session.hasWatchJoined() && isRunActive(run)) this.sendStartIfDue(run.plan);
     const command = COMMANDS_BY_STATUS[run.metrics.status];
@@ -75,21 +79,15 @@ export class PhoneRunMirror {
     return new LiveSession(run.plan.runId, this.context);
   }
 
-  private sendStartIfDue({ runId, autoPause, race }: RunPlan): void {
+  private sendStartIfDue(plan: RunPlan): void {
     const nowMs = this.context.clock.now();
     if (Math.abs(nowMs - this.startSentAtMs) < START_INTERVAL_MS) return;
     this.startSentAtMs = nowMs;
     this.context.sender.sendLive({
       type: 'liveStart',
-      entityId: runId,
+      entityId: plan.runId,
       updatedAt: createTimestamp(nowMs),
-      payload: {
-        autoPause,
-        race:
-          race?.kind === 'route'
-            ? { routeId: race.route.id, ghost: race.ghost, bestMs: race.bestMs }
-            : null,
-      },
+      payload: createLiveStartPayload(plan),
     });
   }
 

@@ -1,4 +1,5 @@
 import { createOutline } from '../engine/geo/outline';
+import { selectKeptSamples } from '../engine/samples/keptSamples';
 import { decodeChunk } from '../storage/sampleChunks';
 import { NEW_RUN_DEFAULTS, type Run } from '../types/run';
 import type { ToPhone } from './messages';
@@ -9,11 +10,13 @@ type RunMessage = ToPhone<'runUpsert'>;
 
 function decodeRun({ entityId, updatedAt, payload }: RunMessage): Run {
   const samples = payload.chunks.flatMap(decodeChunk);
+  const { areRidesKept } = payload;
   return {
     ...NEW_RUN_DEFAULTS,
     ...payload.summary,
     id: entityId,
-    outline: createOutline(samples),
+    areRidesKept,
+    outline: createOutline(selectKeptSamples({ samples, trim: null, areRidesKept })),
     sampleSource: 'watch',
     updatedAt,
     samples,

@@ -3,6 +3,7 @@ import { idSchema, timestampSchema } from '../storage/schemas';
 import {
   liveCommandPayloadSchema,
   liveEndPayloadSchema,
+  liveRacePayloadSchema,
   liveStartPayloadSchema,
   liveTickPayloadSchema,
   profilePayloadSchema,
@@ -25,6 +26,7 @@ export const messageToWatchSchema = z.discriminatedUnion('type', [
   headerSchema.extend({ type: z.literal('ack'), payload: emptyPayloadSchema }),
   headerSchema.extend({ type: z.literal('liveStart'), payload: liveStartPayloadSchema }),
   headerSchema.extend({ type: z.literal('liveCommand'), payload: liveCommandPayloadSchema }),
+  headerSchema.extend({ type: z.literal('liveRace'), payload: liveRacePayloadSchema }),
   headerSchema.extend({ type: z.literal('liveEnd'), payload: liveEndPayloadSchema }),
 ]);
 
@@ -43,6 +45,7 @@ export type SyncMessage = MessageToWatch | MessageToPhone;
 
 export type ToWatch<Type extends MessageToWatch['type']> = Extract<MessageToWatch, { type: Type }>;
 export type ToPhone<Type extends MessageToPhone['type']> = Extract<MessageToPhone, { type: Type }>;
+export type PayloadToWatch<Type extends MessageToWatch['type']> = ToWatch<Type>['payload'];
 
 export function encodeMessage(message: SyncMessage): string {
   return JSON.stringify({ version: PROTOCOL_VERSION, ...message });

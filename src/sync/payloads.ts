@@ -1,23 +1,24 @@
 import { z } from 'zod';
 import { sampleChunkSchema } from '../storage/sampleChunks';
-import {
-  ghostReferenceSchema,
-  idSchema,
-  profileSchema,
-  routeRecordSchema,
-  runSummarySchema,
-  timestampSchema,
-} from '../storage/schemas';
-import { RUN_COMMANDS, RUN_STATUSES, type RunMetrics } from '../types/liveRun';
-import type { Ghost, RaceMetrics } from '../types/race';
-import { DEVICES } from '../types/run';
+import { idSchema, timestampSchema } from '../storage/schemas';
+
+// These list their own fields and enum values, so that a change to a stored type cannot reach a
+// watch that does not know it. Only the sample format is shared, because both engines produce it.
 
 const nullableNumberSchema = z.number().nullable();
-const positionSchema = z.object({ lat: z.number(), lon: z.number() }).nullable();
+const coordinateSchema = z.object({ lat: z.number(), lon: z.number() });
+const deviceSchema = z.enum(['phone', 'watch']);
+const ghostKindSchema = z.enum(['best', 'last', 'target']);
 
-const ghostSchema = ghostReferenceSchema.extend({
+const ghostReferenceSchema = z.object({
+  kind: ghostKindSchema,
+  runId: idSchema.nullable(),
+  raceMs: z.number(),
+});
+
+export const ghostPayloadSchema = ghostReferenceSchema.extend({
   timeline: z.object({ progressM: z.array(z.number()), timeMs: z.array(z.number()) }),
-}) satisfies z.ZodType<Ghost>;
+});
 
 const raceSchema = z.object({
   routeId: idSchema,
@@ -37,77 +38,95 @@ const raceMetricsSchema = z.object({
   gapMs: nullableNumberSchema,
   projectedRaceMs: nullableNumberSchema,
   ghostProgress: nullableNumberSchema,
-}) satisfies z.ZodType<Omit<RaceMetrics, 'pathGhost'>>;
+});
 
 const metricsSchema = z.object({
-  status: z.enum(RUN_STATUSES),
+  status: z.enum(['recording', 'paused', 'autoPaused', 'finishing']),
   movingMs: z.number(),
   distanceM: z.number(),
   currentPaceSPerKm: nullableNumberSchema,
   averagePaceSPerKm: nullableNumberSchema,
   gpsState: z.enum(['searching', 'weak', 'good', 'lost']),
-  position: positionSchema,
+  position: coordinateSchema.nullable(),
   race: raceMetricsSchema.nullable(),
-}) satisfies z.ZodType<Omit<RunMetrics, 'trail' | 'race'>>;
-
-export const profilePayloadSchema = profileSchema
-  .pick({ units: true, autoPause: true, equippedItemId: true, dataDeletedAt: true })
-  .extend({ syncedSince: timestampSchema });
-
-export const routePayloadSchema = z.object({
-  route: routeRecordSchema,
-  ghost: ghostSchema.nullable(),
 });
 
-export const recentRunPayloadSchema = runSummarySchema.pick({
-  mode: true,
-  routeId: true,
-  startedAt: true,
-  utcOffsetMinutes: true,
-  movingMs: true,
-  distanceM: true,
-  raceMs: true,
-  result: true,
-  previousBestMs: true,
+export const profilePayloadSchema = z.object({
+  units: z.enum(['km', 'mi']),
+  autoPause: z.boolean(),
+  equippedItemId: z.enum(['headband', 'sneakers', 'shades', 'cape', 'crown']).nullable(),
+  dataDeletedAt: timestampSchema.nullable(),
+  syncedSince: timestampSchema,
+});
+
+export const routePayloadSchema = z.object({
+  route: z.object({
+    id: idSchema,
+    name: z.string(),
+    points: z.array(coordinateSchema).min(2),
+    lengthM: z.number().positive(),
+  }),
+  ghost: ghostPayloadSchema.nullable(),
+});
+
+export const recentRunPayloadSchema = z.object({
+  mode: z.enum(['free', 'ghost', 'build']),
+  routeId: idSchema.nullable(),
+  startedAt: timestampSchema,
+  utcOffsetMinutes: z.number(),
+  movingMs: z.number(),
+  distanceM: z.number().nonnegative(),
+  raceMs: nullableNumberSchema,
+  result: z.enum(['newBest', 'slower', 'incomplete']).nullable(),
+  previousBestMs: nullableNumberSchema,
 });
 
 export const recordedRunPayloadSchema = z.object({
-  summary: runSummarySchema.omit({
-    id: true,
-    name: true,
-    outline: true,
-    trim: true,
-    areRidesKept: true,
-    isIndoor: true,
-    isCounted: true,
-    original: true,
-    unlinkedRace: true,
-    distanceRace: true,
-    anyPathRace: true,
-    commands: true,
-    altitudeDatum: true,
-    healthStatus: true,
-    healthFailureReason: true,
-    sampleSource: true,
-    updatedAt: true,
+  summary: recentRunPayloadSchema.extend({
+    endedAt: timestampSchema,
+    elevGainM: z.number(),
+    avgHr: nullableNumberSchema,
+    maxHr: nullableNumberSchema,
+    avgCadence: nullableNumberSchema,
+    courseProgress: nullableNumberSchema,
+    incompleteReason: z.enum(['notStarted', 'notFinished', 'skipped']).nullable(),
+    ghostKind: ghostKindSchema.nullable(),
+    ghostRunId: idSchema.nullable(),
+    ghostMs: nullableNumberSchema,
+    originDevice: deviceSchema,
   }),
   chunks: z.array(sampleChunkSchema),
+  /** The first release omits this, and its totals include rides. */
+  areRidesKept: z.boolean().default(true),
   dataDeletedAt: timestampSchema.nullable(),
 });
 
 export const liveStartPayloadSchema = z.object({
   autoPause: z.boolean(),
-  race: raceSchema.extend({ ghost: ghostSchema.nullable() }).nullable(),
+  race: raceSchema.extend({ ghost: ghostPayloadSchema.nullable() }).nullable(),
 });
 
-export const liveCommandPayloadSchema = z.object({ command: z.enum(RUN_COMMANDS) });
+export const liveCommandPayloadSchema = z.object({
+  command: z.enum(['pause', 'resume', 'finish']),
+});
 
 export const liveTickPayloadSchema = z.object({
-  originDevice: z.enum(DEVICES),
+  originDevice: deviceSchema,
   race: raceSchema.nullable(),
   metrics: metricsSchema,
   sensors: z.object({ hr: nullableNumberSchema, cadence: nullableNumberSchema }),
   lastCommand: liveCommandPayloadSchema.extend({ updatedAt: timestampSchema }).nullable(),
+});
+
+const statSchema = z.object({ label: z.string(), value: z.string() });
+
+export const liveRacePayloadSchema = z.object({
+  title: z.string(),
+  headline: statSchema,
+  isBehind: z.boolean(),
+  courseProgress: nullableNumberSchema,
+  ghostProgress: nullableNumberSchema,
+  detailRows: z.array(z.array(statSchema)),
 });
 
 export const liveEndPayloadSchema = z.object({

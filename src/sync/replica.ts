@@ -3,8 +3,8 @@ import type { Profile } from '../types/profile';
 import type { GhostReference } from '../types/race';
 import type { Route } from '../types/route';
 import type { RunSummary } from '../types/run';
+import { createProfilePayload, createRecentRunPayload, createRoutePayload } from './createPayloads';
 import type { MessageHeader, MessageToWatch } from './messages';
-import { profilePayloadSchema, recentRunPayloadSchema } from './payloads';
 
 export const PROFILE_ENTITY_ID = 'profile';
 export const RECENT_RUN_COUNT = 10;
@@ -20,24 +20,26 @@ interface ReplicaEntity {
 export type Replica = ReadonlyMap<string, ReplicaEntity>;
 
 function describeProfile(profile: Profile, syncedSince: string): ReplicaEntity {
-  const payload = profilePayloadSchema.parse({ ...profile, syncedSince });
+  const payload = createProfilePayload(profile, syncedSince);
   return {
     fingerprint: JSON.stringify(payload),
     createMessage: (header) => ({ type: 'profileUpsert', ...header, payload }),
   };
 }
 
-function describeRoute(routeWithBest: Route, library: Library): ReplicaEntity {
-  const { id, name, points, lengthM, createdAt, sourceRunId, updatedAt } = routeWithBest;
-  const route = { id, name, points, lengthM, createdAt, sourceRunId, updatedAt };
-  const { bestRunId, bestMs } = routeWithBest;
+function describeRoute(route: Route, library: Library): ReplicaEntity {
+  const { id, updatedAt, bestRunId, bestMs } = route;
   const best: GhostReference | null =
     bestMs === null ? null : { kind: 'best', runId: bestRunId, raceMs: bestMs };
   return {
     fingerprint: `${updatedAt} ${bestRunId} ${bestMs}`,
     createMessage: async (header) => {
       const race = await library.loadRouteRacePlan(id, best);
-      return { type: 'routeUpsert', ...header, payload: { route, ghost: race?.ghost ?? null } };
+      return {
+        type: 'routeUpsert',
+        ...header,
+        payload: createRoutePayload(route, race?.ghost ?? null),
+      };
     },
   };
 }
@@ -49,7 +51,7 @@ function describeRun(run: RunSummary): ReplicaEntity {
     createMessage: (header) => ({
       type: 'runUpsert',
       ...header,
-      payload: recentRunPayloadSchema.parse(run),
+      payload: createRecentRunPayload(run),
     }),
   };
 }

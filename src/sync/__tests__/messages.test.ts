@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import version1Messages from '../../../test/fixtures/watch-messages-v1.json';
 import {
   decodeMessage,
   encodeMessage,
@@ -28,6 +29,12 @@ describe.each([
 
   test.each(fixtures)('decodes and encodes %s without loss', (_, json) => {
     expect(JSON.parse(encodeMessage(decodeMessage(json, schema)))).toEqual(JSON.parse(json));
+  });
+
+  test('accepts each message of the first release', () => {
+    for (const json of version1Messages[direction]) {
+      expect(decodeMessage(json, schema).type).toBe(JSON.parse(json).type);
+    }
   });
 
   test.each(readFixtures('rejected'))('rejects %s', (_, json) => {
