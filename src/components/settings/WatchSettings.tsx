@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSetting } from '../../hooks/useProfile';
 import { useSyncStore } from '../../hooks/useStores';
 import { hasWatchApp } from '../../services/watchLink/WatchLink';
 import { formatDate } from '../../utils/formatDate';
 import SettingsGroup from '../common/SettingsGroup';
 import SettingsRow from '../common/SettingsRow';
+import SwitchRow from '../common/SwitchRow';
 
 export default function WatchSettings(): ReactElement {
   const { t } = useTranslation();
   const status = useSyncStore((state) => state.status);
   const count = useSyncStore((state) => state.queuedCount);
   const lastSyncAt = useSyncStore((state) => state.lastSyncAt);
+  const [recordOnWatch, setRecordOnWatch] = useSetting('recordOnWatch');
 
   return (
     <SettingsGroup title={t('watch.title')}>
@@ -20,6 +23,12 @@ export default function WatchSettings(): ReactElement {
       />
       {hasWatchApp(status) && (
         <>
+          <SwitchRow
+            label={t('watch.recordOnWatch.label')}
+            subtitle={t(recordOnWatch ? 'watch.recordOnWatch.on' : 'watch.recordOnWatch.off')}
+            value={recordOnWatch}
+            onValueChange={setRecordOnWatch}
+          />
           <SettingsRow
             label={t('watch.queue')}
             subtitle={count === 0 ? t('watch.emptyQueue') : t('watch.queuedCount', { count })}

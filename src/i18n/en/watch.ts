@@ -22,6 +22,11 @@ export const watch = {
       help: 'RUNS, ROUTES AND SETTINGS SYNC BY THEMSELVES.',
     },
   },
+  recordOnWatch: {
+    label: 'RECORD ON WATCH',
+    on: 'START ON THIS PHONE STARTS YOUR WATCH TOO. THAT ENDS ANY OTHER WORKOUT ON IT.',
+    off: 'START ON THIS PHONE LEAVES YOUR WATCH ALONE, SO IT GIVES NO HEART RATE.',
+  },
   queue: 'WAITING TO SYNC',
   emptyQueue: 'NOTHING',
   queuedCount_one: '{{count}} CHANGE',
@@ -29,6 +34,15 @@ export const watch = {
   lastSync: 'LAST SYNC',
   neverSynced: 'NEVER',
   linkLost: 'WATCH LINK LOST. RECORDING CONTINUES.',
+  banner: {
+    unsaved: { message: 'WATCH RUN NOT SAVED YET', detail: 'SAVE OR DISCARD IT ON YOUR WATCH' },
+    outOfRange: { message: 'WATCH OUT OF RANGE', detail: 'ITS RUN SYNCS ONCE YOU SAVE IT' },
+  },
+  discard: {
+    savedCopy: 'THIS PHONE’S RECORDING IS DELETED. THE RUN YOU SAVED ON YOUR WATCH STAYS.',
+    possibleCopy:
+      'THIS PHONE’S RECORDING IS DELETED. IF YOU SAVED THE RUN ON YOUR WATCH, THAT COPY STAYS.',
+  },
   run: {
     title: 'WATCH RUN',
     useWatchControls: 'WATCH LINK LOST. USE THE BUTTONS ON YOUR WATCH.',
