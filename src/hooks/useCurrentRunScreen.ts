@@ -1,11 +1,14 @@
 import { isRunActive } from '../recorder/RunRecorder';
 import { useLiveRunStore, useWatchRunStore } from './useStores';
 
-/** Returns the screen that shows the unsaved run on either device, or null if there is none. */
+/**
+ * Returns the screen of the run that prevents a new one, or null if there is none. A watch run that
+ * is finished or out of range prevents nothing, because only the watch can end it.
+ */
 export function useCurrentRunScreen(): 'LiveRun' | 'Finish' | 'WatchRun' | null {
   const isActive = useLiveRunStore((state) => isRunActive(state.run));
   const hasPhoneRun = useLiveRunStore((state) => state.run !== null);
-  const hasWatchRun = useWatchRunStore((state) => state.run !== null);
+  const isWatchRecording = useWatchRunStore((state) => isRunActive(state.run) && !state.isLinkLost);
   if (hasPhoneRun) return isActive ? 'LiveRun' : 'Finish';
-  return hasWatchRun ? 'WatchRun' : null;
+  return isWatchRecording ? 'WatchRun' : null;
 }

@@ -5,6 +5,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
+import WatchRunBanner from './WatchRunBanner';
 
 /** The three mode buttons, or the way back to a run that is already in progress. */
 export default function RunLauncher(): ReactElement {
@@ -25,6 +26,7 @@ export default function RunLauncher(): ReactElement {
 
   return (
     <>
+      <WatchRunBanner />
       <Button
         icon="play"
         label={t('run.modes.free')}
