@@ -11,6 +11,7 @@ test('speaks English in a separate audio session', () => {
   const expectedOptions = {
     language: 'en',
     useApplicationAudioSession: false,
+    onStart: expect.any(Function),
     onDone: expect.any(Function),
     onStopped: expect.any(Function),
     onError: expect.any(Function),

@@ -1,4 +1,5 @@
 import { impactAsync, notificationAsync } from 'expo-haptics';
+import { AppState, Vibration } from 'react-native';
 import { expoHaptics } from '../expoHaptics';
 
 jest.mock('expo-haptics', () => ({
@@ -7,7 +8,10 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(),
 }));
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  AppState.currentState = 'active';
+});
 
 test.each([
   ['holdProgress', [['light']], []],
@@ -19,6 +23,15 @@ test.each([
 
   expect(impactAsync.mock.calls).toEqual(expectedImpacts);
   expect(notificationAsync.mock.calls).toEqual(expectedNotifications);
+});
+
+test("plays a cue in the background as the system's vibration", async () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate');
+  AppState.currentState = 'background';
+
+  await expoHaptics.play('warning');
+
+  expect(vibrate).toHaveBeenCalledTimes(1);
 });
 
 test('rejects when the library does', async () => {
