@@ -2,6 +2,7 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import type { MapsExtra } from './src/config/maps';
+import type { PrivacyExtra } from './src/config/privacy';
 import { COLORS } from './src/theme/colors';
 
 const APP_ID = 'app.pacegeist';
@@ -43,7 +44,6 @@ const config: ExpoConfig = {
     appleTeamId: readEnvironmentVariable('APPLE_TEAM_ID'),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
-      NSBluetoothAlwaysUsageDescription: USAGE_DESCRIPTIONS.bluetooth,
       NSSupportsLiveActivities: true,
       // Voice cues and the heart-rate strap. expo-location adds `location`.
       UIBackgroundModes: ['audio', 'bluetooth-central'],
@@ -57,8 +57,7 @@ const config: ExpoConfig = {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: COLORS.accentBackground,
     },
-    // The Bluetooth, step counter and vibration permissions come from the libraries' manifests.
-    // react-native-ble-manager's plugin is omitted: it can limit location access to Android 11.
+    // The other permissions come from the plugins below and from the manifests in modules/.
     permissions: [
       'android.permission.POST_NOTIFICATIONS',
       // expo-task-manager delivers fixes through persisted jobs, which crash without this.
@@ -109,7 +108,13 @@ const config: ExpoConfig = {
       },
     ],
     'react-native-health-connect',
+    // Must follow Health Connect's plugin, or it limits the location permissions to Android 11.
+    [
+      'react-native-ble-manager',
+      { bluetoothAlwaysPermission: USAGE_DESCRIPTIONS.bluetooth, neverForLocation: true },
+    ],
     ['./plugins/withAsyncStorageSize.ts', { sizeMb: DATABASE_SIZE_MB }],
+    './plugins/withImportFileTypes.ts',
     './plugins/withoutBackgroundFetch.ts',
     '@bacons/apple-targets',
   ],
@@ -118,7 +123,8 @@ const config: ExpoConfig = {
       ios: Boolean(iosGoogleMapsApiKey),
       android: Boolean(androidGoogleMapsApiKey),
     },
-  } satisfies MapsExtra,
+    privacyPolicyUrl: readEnvironmentVariable('PRIVACY_POLICY_URL'),
+  } satisfies MapsExtra & PrivacyExtra,
 };
 
 export default config;

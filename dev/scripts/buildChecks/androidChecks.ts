@@ -3,25 +3,25 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import {
-  assertSameMembers,
-  queryProject,
-  readProjectFile,
-  type NativeChecks,
-  type NativeProject,
-} from './nativeProject';
+  isLinked,
+  listLinkedClassNames,
+  listMergedPermissions,
+  listPermissions,
+  readAppManifest,
+  readGradleProperty,
+} from './androidProject';
+import { assertSameMembers, readProjectFile, type NativeChecks } from './nativeProject';
 
-const { Manifest, Properties } = AndroidConfig;
+const { Manifest } = AndroidConfig;
 
-const MANIFEST_PATH = 'src/main/AndroidManifest.xml';
-
-/** docs/building.md gives the reason for each. */
+/** docs/building.md gives the reason for each. None may have a maxSdkVersion. */
 const EXPECTED_PERMISSIONS = [
   'ACCESS_BACKGROUND_LOCATION',
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
   'ACTIVITY_RECOGNITION',
-  'BLUETOOTH up to API 30',
-  'BLUETOOTH_ADMIN up to API 30',
+  'BLUETOOTH',
+  'BLUETOOTH_ADMIN',
   'BLUETOOTH_CONNECT',
   'BLUETOOTH_SCAN',
   'FOREGROUND_SERVICE',
@@ -37,80 +37,16 @@ const EXPECTED_PERMISSIONS = [
   'health.WRITE_HEART_RATE',
 ];
 
-type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
-
-interface PermissionAttributes {
-  'android:name': string;
-  'android:maxSdkVersion'?: string;
-  'tools:node'?: string;
-}
-
-interface LinkedExpoModules {
-  modules: { projects: { sourceDir: string }[] }[];
-}
-
-interface LinkedReactNativeModules {
-  dependencies: Record<string, { platforms: { android: { sourceDir: string } } }>;
-}
-
-/** Returns the Gradle project directory of each autolinked library and local module. */
-function listLinkedDirectories(project: NativeProject): string[] {
-  const queryAutolinking = <Result>(command: string): Result =>
-    queryProject(project, ['expo-modules-autolinking', command, '--platform', 'android']);
-  const { modules } = queryAutolinking<LinkedExpoModules>('resolve');
-  const { dependencies } = queryAutolinking<LinkedReactNativeModules>('react-native-config');
-  return [
-    ...modules.flatMap(({ projects }) => projects),
-    ...Object.values(dependencies).map(({ platforms }) => platforms.android),
-  ].map(({ sourceDir }) => sourceDir);
-}
-
-function isLinked(project: NativeProject, pathFragment: string): boolean {
-  return listLinkedDirectories(project).some((directory) => directory.includes(pathFragment));
-}
-
-function readAppManifest(project: NativeProject): Promise<AndroidManifest> {
-  return Manifest.readAndroidManifestAsync(join(project.directory, 'android/app', MANIFEST_PATH));
-}
-
-function readLibraryManifests(project: NativeProject): Promise<AndroidManifest[]> {
-  const paths = listLinkedDirectories(project).map((directory) => join(directory, MANIFEST_PATH));
-  return Promise.all(paths.filter(existsSync).map(Manifest.readAndroidManifestAsync));
-}
-
-function listPermissions({ manifest }: AndroidManifest): PermissionAttributes[] {
-  return [manifest['uses-permission'] ?? [], manifest['uses-permission-sdk-23'] ?? []]
-    .flat()
-    .map((element) => element.$);
-}
-
-function formatPermission(permission: PermissionAttributes): string {
-  const name = permission['android:name'].replace('android.permission.', '');
-  const maxSdkVersion = permission['android:maxSdkVersion'];
-  return maxSdkVersion === undefined ? name : `${name} up to API ${maxSdkVersion}`;
-}
-
-/** Approximates Gradle's manifest merger. Manifests inside Maven artifacts are not included. */
-async function listMergedPermissions(project: NativeProject): Promise<string[]> {
-  const appPermissions = listPermissions(await readAppManifest(project));
-  const libraryPermissions = (await readLibraryManifests(project)).flatMap(listPermissions);
-  const blockedNames = appPermissions
-    .filter((permission) => permission['tools:node'] === 'remove')
-    .map((permission) => permission['android:name']);
-  return [...appPermissions, ...libraryPermissions]
-    .filter((permission) => !blockedNames.includes(permission['android:name']))
-    .map(formatPermission);
-}
-
-function readGradleProperty(project: NativeProject, key: string): string | undefined {
-  return Properties.parsePropertiesFile(readProjectFile(project, 'android/gradle.properties'))
-    .filter((item) => item.type === 'property')
-    .find((property) => property.key === key)?.value;
-}
-
 export const androidChecks: NativeChecks = {
   'Android declares exactly the permissions that the app uses': async (project) => {
     assertSameMembers(await listMergedPermissions(project), EXPECTED_PERMISSIONS);
+  },
+
+  'Android scans for a strap without location access': async (project) => {
+    const scanPermission = listPermissions(await readAppManifest(project)).find(
+      (permission) => permission['android:name'] === 'android.permission.BLUETOOTH_SCAN',
+    );
+    assert.equal(scanPermission?.['android:usesPermissionFlags'], 'neverForLocation');
   },
 
   'Android disables cloud backup': async (project) => {
@@ -127,7 +63,7 @@ export const androidChecks: NativeChecks = {
   },
 
   "Android handles Health Connect's permission rationale intents": (project) => {
-    const manifestXml = readProjectFile(project, join('android/app', MANIFEST_PATH));
+    const manifestXml = readProjectFile(project, 'android/app/src/main/AndroidManifest.xml');
     assert.match(manifestXml, /"androidx\.health\.ACTION_SHOW_PERMISSIONS_RATIONALE"/);
     assert.match(manifestXml, /"android\.intent\.action\.VIEW_PERMISSION_USAGE"/);
   },
@@ -136,14 +72,31 @@ export const androidChecks: NativeChecks = {
     assert.equal(isLinked(project, 'react-native-health-connect/android-expo'), true);
   },
 
-  'Android links the live display module and generates its notification icon': (project) => {
+  'Android links each class of the local modules': (project) => {
+    assertSameMembers(
+      listLinkedClassNames(project).filter((name) => name.startsWith('app.pacegeist.')),
+      [
+        'app.pacegeist.cueoutput.CueOutputModule',
+        'app.pacegeist.intentlinks.IntentLinksPackage',
+        'app.pacegeist.livedisplay.InterruptionNoticeModule',
+        'app.pacegeist.livedisplay.InterruptionNoticePackage',
+        'app.pacegeist.livedisplay.LiveDisplayModule',
+        'app.pacegeist.stepcounter.StepCounterModule',
+      ],
+    );
+  },
+
+  'Android generates the notification icon': (project) => {
     const iconPath = 'android/app/src/main/res/drawable-mdpi/location_foreground_service_icon.png';
-    assert.equal(isLinked(project, 'modules/live-display'), true);
     assert.equal(existsSync(join(project.directory, iconPath)), true);
   },
 
-  'Android links the step counter module': (project) => {
-    assert.equal(isLinked(project, 'modules/step-counter'), true);
+  'Android accepts a GPX file that another app opens or shares': async (project) => {
+    const activity = Manifest.getMainActivityOrThrow(await readAppManifest(project));
+    const actionNames = (activity['intent-filter'] ?? [])
+      .filter(({ data }) => data?.some(({ $ }) => $['android:mimeType'] === 'application/gpx+xml'))
+      .flatMap(({ action = [] }) => action.map(({ $ }) => $['android:name']));
+    assertSameMembers(actionNames, ['android.intent.action.SEND', 'android.intent.action.VIEW']);
   },
 
   'Android does not link the watch library': (project) => {

@@ -4,7 +4,7 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   assertSameMembers,
-  queryProject,
+  queryAutolinking,
   readProjectFile,
   type NativeChecks,
   type NativeProject,
@@ -18,6 +18,7 @@ const XCODE_PROJECT_PATH = 'ios/Pacegeist.xcodeproj/project.pbxproj';
 const DEBUG_USAGE_DESCRIPTION_KEY = 'NSLocalNetworkUsageDescription';
 
 interface PropertyList {
+  CFBundleDocumentTypes?: { LSItemContentTypes: string[] }[];
   UIBackgroundModes?: string[];
   [key: string]: unknown;
 }
@@ -75,6 +76,36 @@ export const iosChecks: NativeChecks = {
     assertSameMembers(teamIds, [project.environment.APPLE_TEAM_ID]);
   },
 
+  // docs/building.md relies on this: Xcode then creates each target's profile.
+  'iOS signs no target manually': (project) => {
+    assert.doesNotMatch(readProjectFile(project, XCODE_PROJECT_PATH), /= "?Manual"?;/);
+  },
+
+  'iOS accepts activity files and archives from another app': (project) => {
+    const { CFBundleDocumentTypes = [] } = readPlist(project, INFO_PLIST_PATH);
+    assertSameMembers(
+      CFBundleDocumentTypes.flatMap((type) => type.LSItemContentTypes),
+      [
+        'com.topografix.gpx',
+        'com.garmin.tcx',
+        'com.garmin.fit',
+        'org.gnu.gnu-zip-archive',
+        'public.zip-archive',
+      ],
+    );
+  },
+
+  'iOS gives the app a copy of an opened file': (project) => {
+    assert.equal(readPlist(project, INFO_PLIST_PATH).LSSupportsOpeningDocumentsInPlace, false);
+  },
+
+  "expo-location's iOS task reports the ellipsoidal altitude that the adapter converts": (
+    project,
+  ) => {
+    const source = readProjectFile(project, 'node_modules/expo-location/ios/EXLocation.m');
+    assert.match(source, /@"altitude": @\(location\.ellipsoidalAltitude\)/);
+  },
+
   'iOS links Google Maps only with a key from the environment': (project) => {
     const expectedKey = project.environment.GOOGLE_MAPS_IOS_API_KEY;
     const appDelegate = readProjectFile(project, 'ios/Pacegeist/AppDelegate.swift');
@@ -107,12 +138,7 @@ export const iosChecks: NativeChecks = {
   },
 
   'iOS links the live display module': (project) => {
-    const linking = queryProject(project, [
-      'expo-modules-autolinking',
-      'resolve',
-      '--platform',
-      'apple',
-    ]);
+    const linking = queryAutolinking(project, 'resolve', 'apple');
     assert.match(JSON.stringify(linking), /"podName":"LiveDisplay"/);
   },
 

@@ -5,7 +5,10 @@ import { join } from 'node:path';
 import { createTemporaryDirectory, REPOSITORY_DIRECTORY, runPackageCommand } from './workspace';
 
 export type BuildEnvironment = Record<
-  'APPLE_TEAM_ID' | 'GOOGLE_MAPS_ANDROID_API_KEY' | 'GOOGLE_MAPS_IOS_API_KEY',
+  | 'APPLE_TEAM_ID'
+  | 'GOOGLE_MAPS_ANDROID_API_KEY'
+  | 'GOOGLE_MAPS_IOS_API_KEY'
+  | 'PRIVACY_POLICY_URL',
   string
 >;
 
@@ -44,6 +47,14 @@ export function readProjectFile(project: NativeProject, path: string): string {
 export function queryProject<Result>(project: NativeProject, command: string[]): Result {
   const output = runPackageCommand([...command, '--json'], project.directory, project.environment);
   return JSON.parse(output) as Result;
+}
+
+export function queryAutolinking<Result>(
+  project: NativeProject,
+  command: 'resolve' | 'react-native-config',
+  platform: 'android' | 'apple',
+): Result {
+  return queryProject(project, ['expo-modules-autolinking', command, '--platform', platform]);
 }
 
 /** Ignores order and repetition. */

@@ -1,0 +1,114 @@
+import assert from 'node:assert/strict';
+import { existsSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import {
+  assertSameMembers,
+  queryAutolinking,
+  readProjectFile,
+  type NativeChecks,
+  type NativeProject,
+} from './nativeProject';
+
+const ASYNC_STORAGE_DIRECTORY = 'node_modules/@react-native-async-storage/async-storage';
+
+const PATCHED_PATHS = {
+  androidDatabase: `${ASYNC_STORAGE_DIRECTORY}/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java`,
+  iosStorage: `${ASYNC_STORAGE_DIRECTORY}/ios/RNCAsyncStorage.mm`,
+  locationService:
+    'node_modules/expo-location/android/src/main/java/expo/modules/location/services/LocationTaskService.kt',
+  speechModule:
+    'node_modules/expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt',
+  taskService: 'node_modules/expo-task-manager/ios/EXTaskManager/EXTaskService.m',
+};
+
+/** Where an Expo package keeps its source, and the binary that a build prefers to it. */
+const PACKAGE_DIRECTORIES = {
+  android: { source: 'android', precompiled: 'local-maven-repo' },
+  apple: { source: 'ios', precompiled: 'prebuilds' },
+};
+
+interface Linking {
+  configuration?: { buildFromSource: string[] };
+}
+
+/** Returns the installed file on one line, without its line comments. */
+function readCode(project: NativeProject, name: keyof typeof PATCHED_PATHS): string {
+  return readProjectFile(project, PATCHED_PATHS[name])
+    .replace(/\/\/.*/g, '')
+    .replace(/\s+/g, ' ');
+}
+
+function assertCode(
+  project: NativeProject,
+  name: keyof typeof PATCHED_PATHS,
+  expectedCode: string,
+): void {
+  const message = `${PATCHED_PATHS[name]} does not contain "${expectedCode}"`;
+  assert.ok(readCode(project, name).includes(expectedCode), message);
+}
+
+function listPatchedPackages(project: NativeProject, sourceDirectory: string): string[] {
+  const pattern = new RegExp(`(?<=^\\+\\+\\+ b/node_modules/).+?(?=/${sourceDirectory}/)`, 'gm');
+  return readdirSync(join(project.directory, 'patches')).flatMap(
+    (fileName) => readProjectFile(project, `patches/${fileName}`).match(pattern) ?? [],
+  );
+}
+
+function assertPatchesAreCompiled(project: NativeProject, platform: 'android' | 'apple'): void {
+  const { source, precompiled } = PACKAGE_DIRECTORIES[platform];
+  const precompiledPackages = listPatchedPackages(project, source).filter((packageName) =>
+    existsSync(join(project.directory, 'node_modules', packageName, precompiled)),
+  );
+  const { configuration } = queryAutolinking<Linking>(project, 'resolve', platform);
+  assertSameMembers(configuration?.buildFromSource ?? [], precompiledPackages);
+}
+
+export const patchChecks: NativeChecks = {
+  'Android compiles each patched library from source': (project) => {
+    assertPatchesAreCompiled(project, 'android');
+  },
+
+  'iOS compiles each patched library from source': (project) => {
+    assertPatchesAreCompiled(project, 'apple');
+  },
+
+  'Android retries a failed open without deleting the database': (project) => {
+    assertCode(project, 'androidDatabase', 'tries++) { try { mDb = getWritableDatabase();');
+  },
+
+  'Android keeps a database that SQLite reports as corrupt': (project) => {
+    assertCode(project, 'androidDatabase', 'DATABASE_VERSION, corruptDatabase -> {});');
+  },
+
+  'Android reports a failed open to JavaScript': (project) => {
+    assertCode(project, 'androidDatabase', 'lastSQLiteException); return false;');
+  },
+
+  'iOS keeps the key of a value that it fails to read': (project) => {
+    assertCode(project, 'iosStorage', 'if (!*errorOut) { [_manifest removeObjectForKey:key];');
+  },
+
+  'Android stops a location service that is restarted after a process kill': (project) => {
+    assertCode(
+      project,
+      'locationService',
+      'if (flags != 0) { stop() } return START_REDELIVER_INTENT',
+    );
+  },
+
+  'Android keeps the speech engine after the activity is destroyed': (project) => {
+    assert.doesNotMatch(readCode(project, 'speechModule'), /OnActivityDestroys/);
+  },
+
+  'iOS removes a finished task event on the main thread': (project) => {
+    assertCode(project, 'taskService', 'dispatch_get_main_queue(), ^{ [self _removeEventWithId:');
+  },
+
+  'iOS unregisters the location task that it restores at launch': (project) => {
+    assertCode(
+      project,
+      'taskService',
+      '_restoreTasks]; for (NSString *appId in _tasks.allKeys) { [self unregisterAllTasksForAppId:',
+    );
+  },
+};
