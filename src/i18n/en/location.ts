@@ -1,6 +1,8 @@
 export const location = {
   notificationTitle: 'Recording your run',
   notificationBody: 'GPS stays on until you finish.',
+  interruptedTitle: 'Run interrupted',
+  interruptedBody: 'Pacegeist was closed and is not recording. Tap to resume.',
   access: {
     denied: {
       title: 'LOCATION NEEDED',
@@ -19,5 +21,15 @@ export const location = {
     backgroundWarning: 'TRACKING MAY STOP WHILE LOCKED',
     backgroundAction: 'ALWAYS ALLOW GPS',
     checkFailed: 'LOCATION ACCESS COULD NOT BE CHECKED',
+  },
+  battery: {
+    batterySaver: {
+      warning: 'BATTERY SAVER CAN STOP GPS WHILE LOCKED',
+      action: 'TURN IT OFF FOR THIS RUN',
+    },
+    optimization: {
+      warning: 'BATTERY LIMITS CAN STOP THE RECORDING',
+      action: 'SET BATTERY USE TO UNRESTRICTED',
+    },
   },
 } as const;

@@ -10,8 +10,8 @@ export interface LocationPermissions {
 
 export interface TrackingListener {
   /**
-   * Batches can be unsorted and can overlap. The background task awaits the result, because
-   * Android can destroy its JavaScript runtime soon after the task returns.
+   * Batches can be unsorted and can overlap. Altitudes are above sea level. The background task
+   * awaits the result, because Android can destroy its JavaScript runtime soon after it returns.
    */
   onFixes(fixes: GeoPoint[]): Promise<void>;
   /** Tracking continues after an error. */

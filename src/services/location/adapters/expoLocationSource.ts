@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex';
 import * as Location from 'expo-location';
 import { defineTask, type TaskManagerTaskBody } from 'expo-task-manager';
+import { interruptionNoticeModule } from '../../../../modules/live-display/interruptionNotice';
+import { convertPointToSeaLevel } from '../../../engine/geo/geoid';
 import { t } from '../../../i18n';
 import type { GeoPoint } from '../../../types/geo';
 import type { LocationSource, TrackingListener } from '../LocationSource';
@@ -38,10 +40,12 @@ async function deliverTaskEvent(
     listener.onError(new Error(`Location update failed with code ${error.code}: ${error.message}`));
     return;
   }
-  await listener.onFixes(data.locations.map(convertLocationToFix).filter((fix) => fix !== null));
+  const fixes = data.locations.map(convertLocationToFix).filter((fix) => fix !== null);
+  // On both platforms, the task reports heights above the WGS 84 ellipsoid.
+  await listener.onFixes(fixes.map(convertPointToSeaLevel));
 }
 
-/** On iOS these altitudes are above sea level and the task's are ellipsoidal: never mix them. */
+/** Never record these fixes: their altitudes are above sea level on iOS, but not on Android. */
 async function watchFixes(
   onFix: (fix: GeoPoint) => void,
   onError: (error: Error) => void,
@@ -60,10 +64,6 @@ async function watchFixes(
   return () => subscription.remove();
 }
 
-/**
- * Registers the task even if a crash left it registered: a restored task can lack its foreground
- * service, and registering again restarts both the updates and the service.
- */
 async function startTrackingTask(): Promise<void> {
   // Android would accept the registration and deliver nothing.
   if (!(await Location.hasServicesEnabledAsync())) {
@@ -81,9 +81,14 @@ async function startTrackingTask(): Promise<void> {
       killServiceOnDestroy: false,
     },
   });
+  await interruptionNoticeModule?.storeText(
+    t('location.interruptedTitle'),
+    t('location.interruptedBody'),
+  );
 }
 
 async function stopTrackingTask(): Promise<void> {
+  await interruptionNoticeModule?.removeText();
   // Stopping an unregistered task throws.
   if (await Location.hasStartedLocationUpdatesAsync(TRACKING_TASK_NAME)) {
     await Location.stopLocationUpdatesAsync(TRACKING_TASK_NAME);
@@ -96,12 +101,15 @@ async function stopTrackingTask(): Promise<void> {
  */
 export function createExpoLocationSource(): LocationSource {
   let trackingListener: TrackingListener | null = null;
-  // Stopping takes two native calls. A start between them would be cancelled by the second.
+  // Stopping takes several native calls. A start between them would be cancelled by the last.
   const registrationMutex = new Mutex();
+  const stopTracking = (): Promise<void> => registrationMutex.runExclusive(stopTrackingTask);
 
   defineTask<TrackingTaskData>(TRACKING_TASK_NAME, (event) =>
     deliverTaskEvent(event, trackingListener),
   );
+  // The system restores the task of a killed process, but no run is in progress to receive it.
+  stopTracking().catch((error: Error) => trackingListener?.onError(error));
 
   return {
     getPermissions,
@@ -113,6 +121,6 @@ export function createExpoLocationSource(): LocationSource {
       trackingListener = listener;
     },
     startTracking: () => registrationMutex.runExclusive(startTrackingTask),
-    stopTracking: () => registrationMutex.runExclusive(stopTrackingTask),
+    stopTracking,
   };
 }

@@ -1,0 +1,24 @@
+import type { Coordinate, GeoPoint } from '../../types/geo';
+import { interpolateLinear } from '../interpolation';
+import geoidGrid from './geoidGrid.json';
+
+/** The EGM96 model. Rows run north from latitude -90, and columns east from longitude -180. */
+const { stepDeg, heightsM } = geoidGrid;
+
+/** Returns the height of sea level above the WGS 84 ellipsoid. */
+export function computeGeoidHeightM({ lat, lon }: Coordinate): number {
+  const row = (lat + 90) / stepDeg;
+  const column = (lon + 180) / stepDeg;
+  const interpolateRow = (rowHeightsM: number[]): number =>
+    interpolateLinear(rowHeightsM[Math.floor(column)], rowHeightsM[Math.ceil(column)], column % 1);
+  return interpolateLinear(
+    interpolateRow(heightsM[Math.floor(row)]),
+    interpolateRow(heightsM[Math.ceil(row)]),
+    row % 1,
+  );
+}
+
+/** Converts altM from a height above the WGS 84 ellipsoid to one above sea level. */
+export function convertPointToSeaLevel<Point extends GeoPoint>(point: Point): Point {
+  return point.altM === null ? point : { ...point, altM: point.altM - computeGeoidHeightM(point) };
+}
