@@ -1,4 +1,5 @@
 const expoConfig = require('eslint-config-expo/flat');
+const esX = require('eslint-plugin-es-x');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
@@ -42,6 +43,15 @@ const UPWARD_IMPORT_ZONES = LAYERS.slice(1).map((layer, index) => ({
   message: 'A layer must not import from a layer above it. Pass a function in instead.',
 }));
 
+/** TypeScript's ESNext library declares these built-ins, but Hermes does not implement them. */
+const HERMES_RULES = {
+  ...esX.configs['flat/no-iterator-helpers'].rules,
+  'es-x/no-array-fromasync': 'error',
+  'es-x/no-array-prototype-tosorted': ['error', { aggressive: true }],
+  'es-x/no-map-groupby': 'error',
+  'es-x/no-object-groupby': 'error',
+};
+
 function getSourcePath(directoryName) {
   return `./src/${directoryName}`;
 }
@@ -61,7 +71,9 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     extends: [typescriptEslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { project: './tsconfig.json' } },
+    plugins: { 'es-x': esX },
     rules: {
+      ...HERMES_RULES,
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/switch-exhaustiveness-check': 'error',
