@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useAppStore, useToastStore } from '../../hooks/useStores';
 import Button from '../common/Button';
 import ConfirmDialog from '../common/ConfirmDialog';
@@ -8,6 +9,7 @@ import SettingsRow from '../common/SettingsRow';
 
 export default function PrivacySettings(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const deleteAllData = useAppStore((state) => state.deleteAllData);
   const showToast = useToastStore((state) => state.showToast);
   const showError = useToastStore((state) => state.showError);
@@ -25,7 +27,12 @@ export default function PrivacySettings(): ReactElement {
 
   return (
     <SettingsGroup title={t('settings.privacy')}>
-      <SettingsRow label={t('settings.privacyHeadline')} subtitle={t('settings.privacyStatement')}>
+      <SettingsRow
+        label={t('settings.privacyStatement')}
+        subtitle={t('settings.privacySummary')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
+      <SettingsRow label={t('settings.deleteAllLabel')} subtitle={t('settings.deleteAllSubtitle')}>
         <Button
           variant="secondary"
           label={t('settings.deleteAll')}
