@@ -4,6 +4,7 @@ import { ScriptedHealthExporter } from '../fakes/ScriptedHealthExporter';
 import { flushPromises, launchPhone, restartPhone } from '../support/launchPhone';
 import { performAction, pressControl, renderApp } from '../support/renderApp';
 import { finishAndSave, playScript, startRun } from '../support/runFlow';
+import { captureSystemEvents } from '../support/systemEvents';
 
 const SCRIPT = new RunScript().moveTo(0, 100);
 const SWITCH_LABEL = 'Export new runs to your health app';
@@ -40,24 +41,34 @@ beforeEach(async () => {
   phone = await launchPhone({ healthExporter });
 });
 
-test('acceptance check 11: a run saved with health permission denied reads PERMISSION NEEDED', async () => {
-  await openSettings();
-  await pressControl(SWITCH_LABEL, 'switch');
-  expect(getSwitch()).toBeChecked();
-  healthExporter.status = 'denied';
+describe('a run that is saved with export on and permission denied', () => {
+  beforeEach(async () => {
+    await openSettings();
+    await pressControl(SWITCH_LABEL, 'switch');
+    healthExporter.status = 'denied';
+    await pressControl('HOME', 'tab');
+    await startRun(phone);
+    await playScript(phone, SCRIPT);
+    await finishAndSave();
+  });
 
-  await pressControl('HOME', 'tab');
-  await startRun(phone);
-  await playScript(phone, SCRIPT);
-  await finishAndSave();
+  test('reads PERMISSION NEEDED', () => {
+    expect(screen.getByText('PERMISSION NEEDED')).toBeVisible();
+  });
 
-  expect(screen.getByText('PERMISSION NEEDED')).toBeVisible();
-  await pressControl('Back');
-  await pressControl('HISTORY', 'tab');
-  expect(screen.getByRole('button', { name: /FREE RUN.*0\.10/i })).toBeVisible();
-  await pressControl('SETTINGS', 'tab');
-  expect(getSwitch()).not.toBeChecked();
-  expect(screen.getByText('PERMISSION NEEDED')).toBeVisible();
+  test('is in History', async () => {
+    await pressControl('Back');
+    await pressControl('HISTORY', 'tab');
+
+    expect(screen.getByRole('button', { name: /FREE RUN.*0\.10/i })).toBeVisible();
+  });
+
+  test('turns export off', async () => {
+    await pressControl('Back');
+    await pressControl('SETTINGS', 'tab');
+
+    expect(getSwitch()).not.toBeChecked();
+  });
 });
 
 describe('Settings', () => {
@@ -71,14 +82,21 @@ describe('Settings', () => {
     expect(screen.getByText('PERMISSION GRANTED')).toBeVisible();
   });
 
-  test('leaves export off after a refusal, and links to the health app', async () => {
+  test('leaves export off after a refusal', async () => {
     healthExporter.promptAnswer = 'denied';
     await openSettings();
 
     await pressControl(SWITCH_LABEL, 'switch');
-    await pressControl('Open your health app');
 
     expect(getSwitch()).not.toBeChecked();
+  });
+
+  test('links to the health app while permission is denied', async () => {
+    healthExporter.status = 'denied';
+    await openSettings();
+
+    await pressControl('Open your health app');
+
     expect(healthExporter.openSettingsCount).toBe(1);
   });
 
@@ -152,5 +170,37 @@ describe('Run detail', () => {
     await performAction(() => healthExporter.resumeExports());
 
     expect(screen.getByText('FAILED – RETRY')).toBeVisible();
+  });
+});
+
+describe('a run that is saved while the health store is unavailable', () => {
+  let systemEvents;
+
+  beforeEach(async () => {
+    systemEvents = captureSystemEvents();
+    await phone.runtime.healthStore.getState().setAutoExport(true);
+    healthExporter.status = 'unavailable';
+    await phone.recordRun(SCRIPT);
+    await phone.saveRun();
+    await openRunDetail();
+  });
+
+  test('reads NOT AVAILABLE', () => {
+    expect(screen.getByText('NOT AVAILABLE')).toBeVisible();
+  });
+
+  test('links to the installation of the health app', async () => {
+    await pressControl('Install or update your health app');
+
+    expect(healthExporter.openSettingsCount).toBe(1);
+  });
+
+  test('can be exported once the health store is back', async () => {
+    healthExporter.status = 'granted';
+    await systemEvents.returnToForeground();
+
+    await pressControl(RETRY_LABEL);
+
+    expect(screen.getByText('EXPORTED')).toBeVisible();
   });
 });

@@ -31,15 +31,25 @@ test('opening Settings neither starts Bluetooth nor prompts for step counting', 
   expect(phone.services.stepCounter.promptCount).toBe(0);
 });
 
-test('remembers the chosen strap across a restart, and stops the scan', async () => {
-  await startScan();
+describe('choosing a strap', () => {
+  beforeEach(async () => {
+    await startScan();
+    await pressControl('Simulated strap');
+  });
 
-  await pressControl('Simulated strap');
+  test('shows its name', () => {
+    expect(screen.getByText('Simulated strap CONNECTS WHEN A RUN STARTS')).toBeVisible();
+  });
 
-  expect(screen.getByText('Simulated strap CONNECTS WHEN A RUN STARTS')).toBeVisible();
-  expect(monitor.isScanning).toBe(false);
-  const { runtime } = await restartPhone(phone);
-  expect(runtime.profileStore.getState().profile.heartRateDevice).toEqual(SIMULATED_STRAP);
+  test('stops the scan', () => {
+    expect(monitor.isScanning).toBe(false);
+  });
+
+  test('persists across a restart', async () => {
+    const { runtime } = await restartPhone(phone);
+
+    expect(runtime.getProfile().heartRateDevice).toEqual(SIMULATED_STRAP);
+  });
 });
 
 test('forgets a strap', async () => {

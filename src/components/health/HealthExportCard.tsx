@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useHealthStore } from '../../hooks/useStores';
-import { isExportPending } from '../../stores/healthStore';
+import type { PermissionStatus } from '../../types/permission';
 import type { HealthStatus, RunSummary } from '../../types/run';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -15,8 +15,11 @@ interface HealthExportCardProps {
   run: RunSummary;
 }
 
-function getDisplayedStatus(run: RunSummary, isPending: boolean): HealthStatus | 'refused' {
-  if (isPending) return 'exporting';
+type DisplayedStatus = HealthStatus | 'refused' | 'unavailable';
+
+function getSettledStatus(run: RunSummary, permission: PermissionStatus): DisplayedStatus {
+  if (run.healthStatus === 'exported') return 'exported';
+  if (permission === 'unavailable') return 'unavailable';
   if (run.healthFailureReason === 'permission') return 'refused';
   // The stored status remains `exporting` when the export's result could not be written.
   return run.healthStatus === 'exporting' ? 'failed' : run.healthStatus;
@@ -26,29 +29,29 @@ export default function HealthExportCard({ run }: HealthExportCardProps): ReactE
   const { t } = useTranslation();
   const { healthExporter } = useRuntime();
   const permission = useHealthStore((state) => state.permission);
-  const isPending = useHealthStore((state) => isExportPending(state, run.id));
+  const isPending = useHealthStore((state) => state.pendingRunIds.includes(run.id));
   const exportRun = useHealthStore((state) => state.exportRun);
   useRefreshOnReturn(useHealthStore((state) => state.refreshPermission));
 
-  const status = getDisplayedStatus(run, isPending);
-  const action = status === 'none' ? 'export' : 'retry';
-  const isAvailable = permission !== 'unavailable';
-  const explanation = isAvailable
-    ? run.healthFailureReason && t(`health.failure.${run.healthFailureReason}`)
-    : t('health.unavailableHelp');
+  const status = isPending ? 'exporting' : getSettledStatus(run, permission);
+  const hasFailed = status === 'failed' || status === 'refused';
+  const action = hasFailed ? 'retry' : 'export';
 
   return (
     <Card title={t('health.title')}>
       <PixelText>{t(`health.status.${status}`)}</PixelText>
-      {explanation !== null && (
+      {hasFailed && run.healthFailureReason !== null && (
         <PixelText variant="label" color="muted">
-          {explanation}
+          {t(`health.failure.${run.healthFailureReason}`)}
         </PixelText>
       )}
-      {status === 'refused' && isAvailable && permission !== 'granted' && (
+      {status === 'unavailable' && (
+        <PermissionHelp textKey="health.setup" service={healthExporter} />
+      )}
+      {status === 'refused' && permission !== 'granted' && (
         <PermissionHelp textKey="health" service={healthExporter} />
       )}
-      {isAvailable && status !== 'exported' && status !== 'exporting' && (
+      {(hasFailed || status === 'none') && (
         <Button
           variant="secondary"
           label={t(`health.${action}`)}

@@ -19,12 +19,13 @@ export default function HealthSettings(): ReactElement {
   return (
     <SettingsGroup title={t('health.title')}>
       {permission === 'unavailable' ? (
-        <SettingsRow label={t('health.unavailable')} subtitle={t('health.unavailableHelp')} />
+        <SettingsRow label={t('health.status.unavailable')}>
+          <PermissionHelp textKey="health.setup" service={healthExporter} />
+        </SettingsRow>
       ) : (
         <SwitchRow
           label={t('health.autoExport')}
           subtitle={t(`health.permission.${permission}`)}
-
           value={isEnabled}
           onValueChange={setAutoExport}
           accessibilityLabel={t('health.autoExportLabel')}

@@ -6,17 +6,17 @@ import PixelText from '../common/PixelText';
 
 interface PermissionHelpProps {
   /** The group of translations that names the permission. */
-  textKey: 'health' | 'sensors.cadence' | 'sensors.strap';
+  textKey: 'health' | 'health.setup' | 'sensors.cadence' | 'sensors.strap';
   service: { openSettings(): Promise<void> };
 }
 
-/** Says how to grant a refused permission, and opens the place to do it. */
+/** Says how to obtain a missing permission, and opens the system page for it. */
 export default function PermissionHelp({ textKey, service }: PermissionHelpProps): ReactElement {
   const { t } = useTranslation();
   const showError = useToastStore((state) => state.showError);
   return (
     <>
-      <PixelText variant="label">{t(`${textKey}.deniedHelp`)}</PixelText>
+      <PixelText variant="label">{t(`${textKey}.instructions`)}</PixelText>
       <Button
         variant="secondary"
         label={t(`${textKey}.openSettings`)}

@@ -1,4 +1,5 @@
 import type { Coordinate, GeoPoint } from '../../types/geo';
+import type { Run } from '../../types/run';
 import { interpolateLinear } from '../interpolation';
 import geoidGrid from './geoidGrid.json';
 
@@ -21,4 +22,10 @@ export function computeGeoidHeightM({ lat, lon }: Coordinate): number {
 /** Converts altM from a height above the WGS 84 ellipsoid to one above sea level. */
 export function convertPointToSeaLevel<Point extends GeoPoint>(point: Point): Point {
   return point.altM === null ? point : { ...point, altM: point.altM - computeGeoidHeightM(point) };
+}
+
+/** Returns the run as it is exported, with every altitude above sea level. */
+export function convertRunToSeaLevel(run: Run): Run {
+  if (run.altitudeDatum === 'seaLevel') return run;
+  return { ...run, altitudeDatum: 'seaLevel', samples: run.samples.map(convertPointToSeaLevel) };
 }

@@ -8,10 +8,10 @@ export interface HealthExporter {
   getStatus(): Promise<PermissionStatus>;
   /** Prompts where the system still allows a prompt. */
   requestPermission(): Promise<PermissionStatus>;
-  /** Opens the app in which the runner can change the permissions. */
+  /** Opens the health app's permissions, or its store page when it must be installed or updated. */
   openSettings(): Promise<void>;
   /**
-   * Writes the workout, with its track, distance and heart rate where the runner allows each.
+   * Writes the run's kept part, with track, distance and heart rate where the runner allows each.
    * It replaces an export of the same run with an earlier updatedAt, even an unfinished one.
    */
   exportRun(run: Run, route: Route | null): Promise<void>;

@@ -1,3 +1,6 @@
+import { convertRunToSeaLevel } from '../../engine/geo/geoid';
+import { hasPosition } from '../../engine/samples/intervals';
+import { getKeptRun } from '../../engine/samples/keptSamples';
 import type { GeoPoint } from '../../types/geo';
 import type { Run } from '../../types/run';
 import type { Sample } from '../../types/sample';
@@ -15,7 +18,7 @@ export interface WorkoutLimits {
   maxHeartRateCount: number;
 }
 
-/** A run in the form that both health stores accept. */
+/** The kept part of a run, in the form that both health stores accept. */
 export interface Workout {
   runId: string;
   /** Increases with each export of the run. */
@@ -24,6 +27,7 @@ export interface Workout {
   /** Later than startMs and than every sample. */
   endMs: number;
   distanceM: number;
+  isIndoor: boolean;
   track: readonly GeoPoint[];
   heartRates: readonly HeartRateSample[];
 }
@@ -39,18 +43,26 @@ function hasValidHeartRate(sample: Sample): sample is HeartRateSample {
   return sample.hr !== null && sample.hr >= MIN_HR && sample.hr <= MAX_HR;
 }
 
-export function createWorkout(run: Run, limits: WorkoutLimits): Workout {
+export function createWorkout(storedRun: Run, limits: WorkoutLimits): Workout {
+  const run = convertRunToSeaLevel(getKeptRun(storedRun));
   const startMs = Date.parse(run.startedAt);
   const samples = run.samples.filter(({ t }) => t >= startMs);
   const lastSampleMs = samples.at(-1)?.t ?? startMs;
-  const hasTrack = samples.length >= MIN_TRACK_POINT_COUNT;
+  const trackPoints = samples.filter(hasPosition);
+  const hasTrack = !run.isIndoor && trackPoints.length >= MIN_TRACK_POINT_COUNT;
   return {
     runId: run.id,
     version: Date.parse(run.updatedAt),
     startMs,
     endMs: Math.max(Date.parse(run.endedAt), lastSampleMs + 1),
     distanceM: run.distanceM,
-    track: hasTrack ? downsampleItems(samples, limits.maxTrackPointCount) : [],
+    isIndoor: run.isIndoor,
+    track: hasTrack ? downsampleItems(trackPoints, limits.maxTrackPointCount) : [],
     heartRates: downsampleItems(samples.filter(hasValidHeartRate), limits.maxHeartRateCount),
   };
+}
+
+/** The id under which each export of the run replaces the record called `name`. */
+export function createRecordId(workout: Workout, name: string): string {
+  return `${workout.runId}/${name}`;
 }

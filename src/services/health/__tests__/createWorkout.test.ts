@@ -1,4 +1,5 @@
 import { createRun, createSamples, START_TIME_MS } from '../../../../test/support/factories';
+import { NO_POSITION_ACCURACY_M } from '../../../engine/samples/intervals';
 import { createTimestamp } from '../../../utils/timestamps';
 import { createWorkout } from '../createWorkout';
 
@@ -45,4 +46,42 @@ test('omits heart rates that are missing or outside 1 to 300', () => {
   const workout = createWorkout(createRun({ samples }), LIMITS);
 
   expect(workout.heartRates.map(({ hr }) => hr)).toEqual([1, 300]);
+});
+
+describe('a trimmed run', () => {
+  const trim = { startMs: START_TIME_MS + 10_000, endMs: START_TIME_MS + 12_000 };
+  const workout = createWorkout(createRun({ trim }), LIMITS);
+
+  test('spans the kept part', () => {
+    expect(workout).toMatchObject({ startMs: trim.startMs, endMs: trim.endMs + 1 });
+  });
+
+  test.each(['track', 'heartRates'])('has only kept samples in its %s', (field) => {
+    expect(listOffsetsS(workout[field])).toEqual([10, 11, 12]);
+  });
+});
+
+describe('a sample without a position', () => {
+  const samples = createSamples(3);
+  samples[1].accuracyM = NO_POSITION_ACCURACY_M;
+  const workout = createWorkout(createRun({ samples }), LIMITS);
+
+  test('is omitted from the track', () => {
+    expect(listOffsetsS(workout.track)).toEqual([0, 2]);
+  });
+
+  test('keeps its heart rate', () => {
+    expect(listOffsetsS(workout.heartRates)).toEqual([0, 1, 2]);
+  });
+});
+
+test('has no track for an indoor run that received fixes', () => {
+  expect(createWorkout(createRun({ isIndoor: true }), LIMITS).track).toEqual([]);
+});
+
+test('converts ellipsoidal altitudes to sea level', () => {
+  const { track } = createWorkout(createRun({ altitudeDatum: 'ellipsoid' }), LIMITS);
+
+  // The first sample is 40 m above the ellipsoid, where sea level is about 42 m above it.
+  expect(track[0].altM).toBeCloseTo(-2, 0);
 });

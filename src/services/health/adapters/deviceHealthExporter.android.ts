@@ -1,4 +1,6 @@
+import { Linking } from 'react-native';
 import {
+  deleteRecordsByTimeRange,
   getGrantedPermissions,
   getSdkStatus,
   initialize,
@@ -8,7 +10,8 @@ import {
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
 import type { PermissionStatus } from '../../../types/permission';
-import { createWorkout, type WorkoutLimits } from '../createWorkout';
+import type { Run } from '../../../types/run';
+import { createWorkout, type Workout, type WorkoutLimits } from '../createWorkout';
 import type { HealthExporter } from '../HealthExporter';
 import {
   createDistanceRecord,
@@ -21,6 +24,12 @@ const WRITTEN_TYPES = ['ExerciseSession', 'ExerciseRoute', 'Distance', 'HeartRat
 /** Health Connect limits a record to 1 MB. */
 const LIMITS: WorkoutLimits = { maxTrackPointCount: 5000, maxHeartRateCount: 5000 };
 
+const STORE_PAGE_URL = 'market://details?id=com.google.android.apps.healthdata';
+
+async function isAvailable(): Promise<boolean> {
+  return (await getSdkStatus()) === SdkAvailabilityStatus.SDK_AVAILABLE;
+}
+
 /** Also initializes the client, which every call except getSdkStatus requires. */
 async function getWritableTypes(): Promise<string[]> {
   await initialize();
@@ -31,8 +40,22 @@ async function getWritableTypes(): Promise<string[]> {
 }
 
 async function getStatus(): Promise<PermissionStatus> {
-  if ((await getSdkStatus()) !== SdkAvailabilityStatus.SDK_AVAILABLE) return 'unavailable';
+  if (!(await isAvailable())) return 'unavailable';
   return (await getWritableTypes()).includes('ExerciseSession') ? 'granted' : 'undetermined';
+}
+
+async function writeHeartRates(workout: Workout, run: Run): Promise<void> {
+  if (workout.heartRates.length > 0) {
+    await insertRecords([createHeartRateRecord(workout)]);
+  } else if (run.samples.some(({ hr }) => hr !== null)) {
+    // An earlier export can hold heart rates that are now left out. Deleting by id fails when there
+    // is no record. A time range does not, and matches only this app's records.
+    await deleteRecordsByTimeRange('HeartRate', {
+      operator: 'between',
+      startTime: run.startedAt,
+      endTime: run.endedAt,
+    });
+  }
 }
 
 export const deviceHealthExporter: HealthExporter = {
@@ -47,7 +70,10 @@ export const deviceHealthExporter: HealthExporter = {
     return (await getStatus()) === 'granted' ? 'granted' : 'denied';
   },
 
-  openSettings: () => Promise.resolve(openHealthConnectSettings()),
+  async openSettings() {
+    if (await isAvailable()) openHealthConnectSettings();
+    else await Linking.openURL(STORE_PAGE_URL);
+  },
 
   async exportRun(run, route) {
     const writableTypes = await getWritableTypes();
@@ -56,11 +82,8 @@ export const deviceHealthExporter: HealthExporter = {
 
     // insertRecords accepts only one record type per call.
     await insertRecords([createSessionRecord({ ...workout, track }, run.name ?? route?.name)]);
-    if (workout.distanceM > 0 && writableTypes.includes('Distance')) {
-      await insertRecords([createDistanceRecord(workout)]);
-    }
-    if (workout.heartRates.length > 0 && writableTypes.includes('HeartRate')) {
-      await insertRecords([createHeartRateRecord(workout)]);
-    }
+    // Also for 0 m, which replaces the distance of an earlier export.
+    if (writableTypes.includes('Distance')) await insertRecords([createDistanceRecord(workout)]);
+    if (writableTypes.includes('HeartRate')) await writeHeartRates(workout, run);
   },
 };

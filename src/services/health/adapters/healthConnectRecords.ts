@@ -7,7 +7,7 @@ import {
 } from 'react-native-health-connect';
 import type { GeoPoint } from '../../../types/geo';
 import { createTimestamp } from '../../../utils/timestamps';
-import type { Workout } from '../createWorkout';
+import { createRecordId, type Workout } from '../createWorkout';
 
 type CommonFields = Pick<DistanceRecord, 'startTime' | 'endTime' | 'metadata'>;
 
@@ -21,7 +21,7 @@ function createCommonFields(workout: Workout, name: string): CommonFields {
     startTime: createTimestamp(workout.startMs),
     endTime: createTimestamp(workout.endMs),
     metadata: {
-      clientRecordId: `${workout.runId}/${name}`,
+      clientRecordId: createRecordId(workout, name),
       clientRecordVersion: workout.version,
       recordingMethod: RecordingMethod.RECORDING_METHOD_ACTIVELY_RECORDED,
     },
@@ -53,7 +53,7 @@ export function createSessionRecord(workout: Workout, title?: string): ExerciseS
   return {
     ...createCommonFields(workout, 'workout'),
     recordType: 'ExerciseSession',
-    exerciseType: ExerciseType.RUNNING,
+    exerciseType: workout.isIndoor ? ExerciseType.RUNNING_TREADMILL : ExerciseType.RUNNING,
     title,
     exerciseRoute: createExerciseRoute(workout.track),
   };

@@ -1,9 +1,11 @@
+import { Linking } from 'react-native';
 import * as HealthConnect from 'react-native-health-connect';
 import { createRun, createSamples, START_TIME_MS } from '../../../../../test/support/factories';
 import { deviceHealthExporter } from '../deviceHealthExporter';
 
 jest.mock('react-native-health-connect', () => ({
   ...jest.requireActual('react-native-health-connect'),
+  deleteRecordsByTimeRange: jest.fn(),
   getGrantedPermissions: jest.fn(),
   getSdkStatus: jest.fn(),
   initialize: jest.fn(),
@@ -84,6 +86,16 @@ describe('permission', () => {
 
     expect(HealthConnect.openHealthConnectSettings).toHaveBeenCalledTimes(1);
   });
+
+  test('opens the store page of a Health Connect that is missing or outdated', async () => {
+    HealthConnect.getSdkStatus.mockResolvedValue(SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED);
+
+    await deviceHealthExporter.openSettings();
+
+    expect(Linking.openURL).toHaveBeenCalledWith(
+      'market://details?id=com.google.android.apps.healthdata',
+    );
+  });
 });
 
 describe('exportRun', () => {
@@ -145,13 +157,36 @@ describe('exportRun', () => {
     expect(session.exerciseRoute.route.map(({ altitude }) => altitude.value)).toEqual(expected);
   });
 
-  test.each([
-    ['a run with no samples', { ...RUN, distanceM: 0, samples: [] }, PERMISSIONS],
-    ['a runner who allows nothing else', RUN, [PERMISSIONS[0]]],
-  ])('inserts only the session for %s', async (_, run, grantedPermissions) => {
-    HealthConnect.getGrantedPermissions.mockResolvedValue(grantedPermissions);
+  test('inserts an indoor run as a treadmill session', async () => {
+    const [[session]] = await exportRun({ ...RUN, isIndoor: true, samples: [] });
 
-    expect(await exportRun(run)).toMatchObject([
+    expect(session.exerciseType).toBe(HealthConnect.ExerciseType.RUNNING_TREADMILL);
+  });
+
+  test('neither inserts nor deletes heart rates for a run that has none', async () => {
+    const insertions = await exportRun({ ...RUN, samples: [] });
+
+    expect(insertions.map(([record]) => record.recordType)).toEqual([
+      'ExerciseSession',
+      'Distance',
+    ]);
+    expect(HealthConnect.deleteRecordsByTimeRange).not.toHaveBeenCalled();
+  });
+
+  test('deletes the heart rates when a trim leaves them all out', async () => {
+    const samples = [RUN.samples[0], { ...RUN.samples[1], hr: null }];
+
+    await exportRun({ ...RUN, samples, trim: { startMs: samples[1].t, endMs: samples[1].t } });
+
+    expect(HealthConnect.deleteRecordsByTimeRange.mock.calls).toEqual([
+      ['HeartRate', { operator: 'between', startTime: RUN.startedAt, endTime: RUN.endedAt }],
+    ]);
+  });
+
+  test('inserts only the session for a runner who allows nothing else', async () => {
+    HealthConnect.getGrantedPermissions.mockResolvedValue([PERMISSIONS[0]]);
+
+    expect(await exportRun(RUN)).toMatchObject([
       [{ recordType: 'ExerciseSession', exerciseRoute: { route: [] } }],
     ]);
   });

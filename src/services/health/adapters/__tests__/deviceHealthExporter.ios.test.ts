@@ -5,9 +5,12 @@ import { deviceHealthExporter } from '../deviceHealthExporter';
 
 jest.mock('@kingstinct/react-native-healthkit', () => ({
   AuthorizationStatus: { notDetermined: 0, sharingDenied: 1, sharingAuthorized: 2 },
+  ComparisonPredicateOperator: { lessThan: 0 },
   WorkoutActivityType: { running: 37 },
   authorizationStatusFor: jest.fn(),
+  deleteObjects: jest.fn(),
   isHealthDataAvailableAsync: jest.fn(),
+  queryWorkoutSamples: jest.fn(),
   requestAuthorization: jest.fn(),
   saveQuantitySample: jest.fn(),
   saveWorkoutSample: jest.fn(),
@@ -31,6 +34,7 @@ beforeEach(() => {
   jest.resetAllMocks();
   HealthKit.isHealthDataAvailableAsync.mockResolvedValue(true);
   HealthKit.authorizationStatusFor.mockReturnValue(sharingAuthorized);
+  HealthKit.queryWorkoutSamples.mockResolvedValue([]);
   HealthKit.saveWorkoutSample.mockResolvedValue({ saveWorkoutRoute });
 });
 
@@ -80,8 +84,9 @@ describe('exportRun', () => {
   test('saves a running workout with a sync identifier', async () => {
     await deviceHealthExporter.exportRun(RUN, null);
 
+    const metadata = { ...createMetadata('run-1/workout'), HKIndoorWorkout: false };
     expect(HealthKit.saveWorkoutSample.mock.calls).toEqual([
-      [37, [], START_DATE, END_DATE, { distance: 5000 }, createMetadata('run-1/workout')],
+      [37, [], START_DATE, END_DATE, { distance: 5000 }, metadata],
     ]);
   });
 
@@ -116,15 +121,24 @@ describe('exportRun', () => {
     ]);
   });
 
-  test.each([
-    ['a run with no samples', { ...RUN, distanceM: 0, samples: [] }, sharingAuthorized],
-    ['a runner who allows nothing else', RUN, sharingDenied],
-  ])('saves only the workout for %s', async (_, run, otherAuthorization) => {
+  test('marks an indoor run', async () => {
+    await deviceHealthExporter.exportRun({ ...RUN, isIndoor: true, samples: [] }, null);
+
+    expect(HealthKit.saveWorkoutSample.mock.lastCall.at(-1).HKIndoorWorkout).toBe(true);
+  });
+
+  test('saves no route for a run with no samples', async () => {
+    await deviceHealthExporter.exportRun({ ...RUN, samples: [] }, null);
+
+    expect(saveWorkoutRoute).not.toHaveBeenCalled();
+  });
+
+  test('saves only the workout for a runner who allows nothing else', async () => {
     HealthKit.authorizationStatusFor.mockImplementation((type) =>
-      type === WORKOUT_TYPE ? sharingAuthorized : otherAuthorization,
+      type === WORKOUT_TYPE ? sharingAuthorized : sharingDenied,
     );
 
-    await deviceHealthExporter.exportRun(run, null);
+    await deviceHealthExporter.exportRun(RUN, null);
 
     expect(HealthKit.saveWorkoutSample).toHaveBeenCalledTimes(1);
     expect(HealthKit.saveQuantitySample).not.toHaveBeenCalled();
@@ -151,5 +165,53 @@ describe('exportRun', () => {
     saveWorkoutRoute.mockRejectedValue(new Error('finishRoute failed'));
 
     await expect(deviceHealthExporter.exportRun(RUN, null)).rejects.toThrow('finishRoute failed');
+  });
+});
+
+describe('replacing an export', () => {
+  const earlierWorkout = { uuid: 'earlier-workout' };
+
+  beforeEach(() => HealthKit.queryWorkoutSamples.mockResolvedValue([earlierWorkout]));
+
+  /** Returns the filter of each deletion by its sample type. */
+  async function exportRun(sampleCount) {
+    await deviceHealthExporter.exportRun({ ...RUN, samples: createSamples(sampleCount) }, null);
+    return Object.fromEntries(HealthKit.deleteObjects.mock.calls);
+  }
+
+  test("queries only earlier versions of the run's workout", async () => {
+    await exportRun(2);
+
+    expect(HealthKit.queryWorkoutSamples.mock.lastCall[0].filter.AND).toEqual([
+      { metadata: { withMetadataKey: 'HKMetadataKeySyncIdentifier', value: 'run-1/workout' } },
+      {
+        metadata: {
+          withMetadataKey: 'HKMetadataKeySyncVersion',
+          operatorType: 0,
+          value: START_TIME_MS,
+        },
+      },
+    ]);
+  });
+
+  test('deletes nothing when there is no earlier version', async () => {
+    HealthKit.queryWorkoutSamples.mockResolvedValue([]);
+
+    expect(await exportRun(2)).toEqual({});
+  });
+
+  test('deletes only the earlier route when every heart rate is replaced', async () => {
+    expect(await exportRun(300)).toEqual({
+      HKWorkoutRouteTypeIdentifier: { workout: earlierWorkout },
+    });
+  });
+
+  test('deletes the heart rates that a shorter run does not replace', async () => {
+    const filters = await exportRun(298);
+
+    expect(filters[HEART_RATE_TYPE].OR.map(({ metadata }) => metadata.value)).toEqual([
+      'run-1/heartRate/298',
+      'run-1/heartRate/299',
+    ]);
   });
 });
