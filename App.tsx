@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { TileMapContext } from './src/components/map/TileMapContext';
 import { EquipmentContext } from './src/components/sprites/EquipmentContext';
 import { RuntimeContext } from './src/hooks/useRuntime';
+import ErrorBoundary from './src/navigation/ErrorBoundary';
 import RootNavigator from './src/navigation/RootNavigator';
 import ToastHost from './src/navigation/ToastHost';
 import type { Runtime } from './src/runtime/createRuntime';
@@ -42,8 +43,10 @@ export default function App({ runtime, tileMap }: AppProps): ReactElement | null
         <EquipmentContext value={equippedItemId}>
           <SafeAreaProvider>
             <StatusBar style="light" />
-            {launchStatus === 'ready' ? <RootNavigator /> : <LaunchErrorScreen />}
-            <ToastHost />
+            <ErrorBoundary>
+              {launchStatus === 'ready' ? <RootNavigator /> : <LaunchErrorScreen />}
+              <ToastHost />
+            </ErrorBoundary>
           </SafeAreaProvider>
         </EquipmentContext>
       </TileMapContext>

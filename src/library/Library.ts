@@ -1,6 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { deriveHistory, type History } from '../engine/history/history';
 import type { LibraryContext, LibraryDependencies } from './LibraryContext';
+import {
+  confirmCommittedRoutes,
+  listCommittedRoutes,
+  removeUncommittedRoutes,
+} from './provisionalRoutes';
 import { createRaceOperations, type RaceOperations } from './raceOperations';
 import { createRecognitionOperations, type RecognitionOperations } from './recognitionOperations';
 import { createRecordingOperations, type RecordingOperations } from './recordingOperations';
@@ -28,6 +33,8 @@ export interface Library
   publishContents: () => void;
   /** Removes what an interrupted write left in storage. */
   cleanStorage: () => Promise<void>;
+  /** Call it only at launch. */
+  removeUncommittedRoutes: () => Promise<void>;
   deleteAllRecords: () => Promise<void>;
 }
 
@@ -39,7 +46,7 @@ export function createLibrary(dependencies: LibraryDependencies): Library {
   let publishedAtMs = -Infinity;
 
   function publishContents(): void {
-    contents = deriveHistory(database.runs.getRecords(), database.routes.getRecords());
+    contents = deriveHistory(database.runs.getRecords(), listCommittedRoutes(database));
     for (const listener of listeners) listener(contents);
     publishedAtMs = clock.now();
   }
@@ -48,10 +55,15 @@ export function createLibrary(dependencies: LibraryDependencies): Library {
     if (Math.abs(clock.now() - publishedAtMs) >= BULK_PUBLISH_INTERVAL_MS) publishContents();
   }
 
+  function runChange<Result>(change: () => Promise<Result>): Promise<Result> {
+    return mutex.runExclusive(() => confirmCommittedRoutes(database).then(change));
+  }
+
   const context: LibraryContext = {
     ...dependencies,
-    applyChange: (change) => mutex.runExclusive(change).finally(publishContents),
-    applyBulkChange: (change) => mutex.runExclusive(change).finally(publishContentsIfDue),
+    getContents: () => contents,
+    applyChange: (change) => runChange(change).finally(publishContents),
+    applyBulkChange: (change) => runChange(change).finally(publishContentsIfDue),
     removeUnusedValues: () => database.removeUnusedValues().catch(logError),
   };
   const runOperations = createRunOperations(context);
@@ -63,12 +75,13 @@ export function createLibrary(dependencies: LibraryDependencies): Library {
     ...createRaceOperations(context),
     ...createRecognitionOperations(context),
     ...createRestoreOperations(context),
-    getContents: () => contents,
+    getContents: context.getContents,
     addContentsListener: (listener) => {
       listeners.push(listener);
     },
     publishContents,
     cleanStorage: () => mutex.runExclusive(context.removeUnusedValues),
+    removeUncommittedRoutes: () => mutex.runExclusive(() => removeUncommittedRoutes(database)),
     deleteAllRecords: () => context.applyChange(() => database.deleteAllRecords(clock.now())),
   };
 }

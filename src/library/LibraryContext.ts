@@ -1,3 +1,4 @@
+import type { History } from '../engine/history/history';
 import type { Clock } from '../services/clock/Clock';
 import type { Database } from '../storage/Database';
 
@@ -5,11 +6,13 @@ export interface LibraryDependencies {
   database: Database;
   clock: Clock;
   createId: () => string;
+  yieldToEventLoop: () => Promise<void>;
   logError: (error: unknown) => void;
 }
 
 /** What the library shares with its groups of operations. */
 export interface LibraryContext extends LibraryDependencies {
+  getContents: () => History;
   /** Runs change after all earlier changes, then publishes the contents. */
   applyChange: <Result>(change: () => Promise<Result>) => Promise<Result>;
   /**

@@ -15,7 +15,10 @@ interface RouteSource {
 
 /** A name must satisfy isValidName. */
 export interface RouteOperations {
-  /** Simplifies and stores a route. Resolves to null when it is too short. */
+  /**
+   * Simplifies and stores a route. Resolves to null when it is too short. A route with a
+   * sourceRunId appears once that run is stored with the route's id.
+   */
   createRoute: (source: RouteSource) => Promise<RouteRecord | null>;
   /** Creates a route whose first attempt is the saved run. Resolves to null when it is too short. */
   createRouteFromRun: (runId: string, name: string) => Promise<RouteRecord | null>;
@@ -40,23 +43,16 @@ export function createRouteOperations(
   }: RouteSource): Promise<RouteRecord | null> {
     const geometry = createRouteGeometry(points);
     if (!geometry) return null;
-    // A retry, or a save after a crash, replaces the route that the first try left.
-    const earlierRoute = routes
-      .getRecords()
-      .find((route) => sourceRunId !== null && route.sourceRunId === sourceRunId);
     const createdAt = createTimestamp(clock.now());
-    const route = routes.renewUpdatedAt(
-      {
-        id: earlierRoute?.id ?? createId(),
-        name: normalizeName(name),
-        ...geometry,
-        createdAt,
-        sourceRunId,
-        updatedAt: createdAt,
-      },
-      clock.now(),
-    );
-    await routes.put(route);
+    const route = {
+      id: createId(),
+      name: normalizeName(name),
+      ...geometry,
+      createdAt,
+      sourceRunId,
+      updatedAt: createdAt,
+    };
+    await routes.put({ ...route, isProvisional: sourceRunId !== null });
     return route;
   }
 
@@ -64,6 +60,8 @@ export function createRouteOperations(
     createRoute: (source) => applyChange(() => createRoute(source)),
     createRouteFromRun: async (runId, name) => {
       const run = await runOperations.loadRun(runId);
+      const linkedRoute = routes.findRecord(run.routeId ?? '');
+      if (linkedRoute?.sourceRunId === runId) return linkedRoute;
       const source = { name, points: run.samples, sourceRunId: runId };
       const route = await applyChange(() => createRoute(source));
       if (route) await runOperations.updateRun(runId, createSourceAttempt(run, route));

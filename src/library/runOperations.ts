@@ -10,6 +10,8 @@ export interface RunOperations {
   isRunDeleted: (runId: string) => boolean;
   /** Stores a run from an activity file, as a bulk change. */
   importRun: (run: Run) => Promise<void>;
+  /** Stores other samples and totals under the id of a saved run, in one atomic step. */
+  replaceRun: (run: Run) => Promise<void>;
   /** Does nothing when the run has been deleted. */
   updateRun: (runId: string, changes: Partial<RunSummary>) => Promise<void>;
   deleteRun: (runId: string) => Promise<void>;
@@ -30,6 +32,11 @@ export function createRunOperations(context: LibraryContext): RunOperations {
     loadEncodedRun: async (runId) => unlinkDeletedRoute(await runs.readEncodedRun(runId)),
     isRunDeleted: (runId) => runs.isDeleted(runId),
     importRun: (run) => applyBulkChange(() => runs.putRun(runs.renewUpdatedAt(run, clock.now()))),
+    replaceRun: (run) =>
+      applyChange(async () => {
+        await runs.putRun(runs.renewUpdatedAt(run, clock.now()));
+        await removeUnusedValues();
+      }),
     updateRun: (runId, changes) =>
       applyChange(async () => {
         const stored = runs.findRecord(runId);

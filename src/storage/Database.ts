@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import type { KeyValueStore } from '../services/keyValueStore/KeyValueStore';
-import type { Draft } from '../types/liveRun';
 import type { Profile } from '../types/profile';
 import type { RouteRecord } from '../types/route';
 import type { FoundRoute, HiddenSuggestion, RunAnalysis } from '../types/runAnalysis';
-import { DraftRepository, listDraftRunIds } from './DraftRepository';
+import { DraftRepository, listDraftRunIds, type RecoveredDraft } from './DraftRepository';
 import { foundRouteSchema, hiddenSuggestionSchema, runAnalysisSchema } from './ghostSchemas';
 import { JsonStore } from './JsonStore';
 import { RecordTable } from './RecordTable';
@@ -13,9 +12,14 @@ import { SampleRepository } from './SampleRepository';
 import { profileSchema, routeRecordSchema } from './schemas';
 import { TombstoneTable } from './TombstoneTable';
 
+export interface StoredRoute extends RouteRecord {
+  /** See library/provisionalRoutes.ts. */
+  isProvisional?: boolean;
+}
+
 interface LoadResult {
   /** Runs that were interrupted before they were saved or discarded. */
-  drafts: Draft[];
+  drafts: RecoveredDraft[];
   /** One error per unreadable value. Such a value stays in storage. */
   readErrors: unknown[];
 }
@@ -24,7 +28,7 @@ interface LoadResult {
 export class Database {
   readonly store: JsonStore;
   readonly runs: RunRepository;
-  readonly routes: TombstoneTable<RouteRecord>;
+  readonly routes: TombstoneTable<StoredRoute>;
   readonly profiles: RecordTable<{ id: string; profile: Profile }>;
   readonly hiddenSuggestions: RecordTable<HiddenSuggestion>;
   readonly runAnalyses: RecordTable<RunAnalysis>;
@@ -41,7 +45,7 @@ export class Database {
     this.routes = new TombstoneTable(this.store, {
       name: 'routes',
       recordKind: 'route',
-      rowSchema: routeRecordSchema,
+      rowSchema: routeRecordSchema.extend({ isProvisional: z.boolean().optional() }),
       rowsPerPage: 1,
     });
     this.profiles = new RecordTable(this.store, {
@@ -71,13 +75,14 @@ export class Database {
   /** Reads everything except the samples of saved runs, and writes nothing. */
   async load(): Promise<LoadResult> {
     const allKeys = await this.store.getAllKeys();
-    const tables = [this.runs, this.routes, this.profiles, this.hiddenSuggestions];
     // An unreadable row of these is computed again.
     const derivedTables = [this.runAnalyses, this.foundRoutes];
-    await Promise.all([...tables, ...derivedTables].map((table) => table.load(allKeys)));
+    await Promise.all(
+      [...this.getPrimaryTables(), ...derivedTables].map((table) => table.load(allKeys)),
+    );
 
-    const drafts: Draft[] = [];
-    const readErrors = tables.flatMap((table) => table.loadErrors);
+    const drafts: RecoveredDraft[] = [];
+    const readErrors = this.getPageErrors();
     for (const runId of listDraftRunIds(allKeys)) {
       try {
         if (!this.isDraftObsolete(runId)) drafts.push(await this.drafts.readDraft(runId));
@@ -86,6 +91,11 @@ export class Database {
       }
     }
     return { drafts, readErrors };
+  }
+
+  /** Returns one error per unreadable page of the runner's data. */
+  getPageErrors(): unknown[] {
+    return this.getPrimaryTables().flatMap((table) => table.loadErrors);
   }
 
   /**
@@ -98,8 +108,9 @@ export class Database {
     await this.drafts.removeDrafts(draftRunIds.filter((runId) => this.isDraftObsolete(runId)));
 
     const hasUnreadableSummaries = this.runs.loadErrors.length > 0;
-    await this.samples.removeRecordings(allKeys, ({ id, sampleSource }) => {
-      if (this.runs.findRecord(id)?.sampleSource === sampleSource) return false;
+    await this.samples.removeRecordings(allKeys, ({ id, sampleSource, sampleRevision }) => {
+      const run = this.runs.findRecord(id);
+      if (run?.sampleSource === sampleSource && run.sampleRevision === sampleRevision) return false;
       if (draftRunIds.includes(id) && !this.isDraftObsolete(id)) return false;
       // An unknown id can belong to a summary on an unreadable page.
       return this.runs.get(id) !== undefined || !hasUnreadableSummaries;
@@ -115,6 +126,10 @@ export class Database {
       await table.replacePages(() => []);
     }
     await this.removeUnusedValues();
+  }
+
+  private getPrimaryTables(): Pick<RecordTable<never>, 'load' | 'loadErrors'>[] {
+    return [this.runs, this.routes, this.profiles, this.hiddenSuggestions];
   }
 
   /** A Draft outlives its run's save or deletion when the app stops between the two writes. */

@@ -2,10 +2,11 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import type { Draft } from '../types/liveRun';
 import { DEVICES, RUN_MODES } from '../types/run';
-import type { JsonStore } from './JsonStore';
+import { createDraftFromSamples, joinChunks } from './damagedDrafts';
+import { InvalidValueError, type JsonStore, mapInvalidValueToNull } from './JsonStore';
 import { upgradeRecord } from './migrations';
 import { decodeChunk, sampleChunkSchema, SAMPLES_PER_CHUNK } from './sampleChunks';
-import type { RecordingId, SampleRepository } from './SampleRepository';
+import { countStoredChunks, type RecordingId, type SampleRepository } from './SampleRepository';
 import { commandsSchema, idSchema, raceReferenceSchema, timestampSchema } from './schemas';
 
 const KEY_PREFIX = 'drafts/';
@@ -25,8 +26,13 @@ const storedDraftSchema = z.object({
   lastChunk: sampleChunkSchema.nullable(),
 });
 
+export interface RecoveredDraft extends Draft {
+  /** Part of the stored Draft was invalid, and is left out. */
+  isDamaged: boolean;
+}
+
 function getRecordingId(runId: string): RecordingId {
-  return { id: runId, sampleSource: 'phone' };
+  return { id: runId, sampleSource: 'phone', sampleRevision: 0 };
 }
 
 export function listDraftRunIds(allKeys: readonly string[]): string[] {
@@ -47,15 +53,22 @@ export class DraftRepository {
     private readonly samples: SampleRepository,
   ) {}
 
-  async readDraft(runId: string): Promise<Draft> {
-    const storedDraft = await this.store.read(
-      KEY_PREFIX + runId,
-      storedDraftSchema,
-      (data, version) => upgradeRecord('draft', data, version),
-    );
+  /** Returns what is intact. Rejects when a read fails, or when nothing of the Draft is valid. */
+  async readDraft(runId: string): Promise<RecoveredDraft> {
+    const storedDraft = await this.store
+      .read(KEY_PREFIX + runId, storedDraftSchema, (data, version) =>
+        upgradeRecord('draft', data, version),
+      )
+      .catch(mapInvalidValueToNull);
+    if (!storedDraft) return this.readWithoutHeader(runId);
+
     const { fullChunkCount, lastChunk, ...header } = storedDraft;
-    const samples = await this.samples.reopenRecording(getRecordingId(runId), fullChunkCount);
-    return { ...header, samples: lastChunk ? samples.concat(decodeChunk(lastChunk)) : samples };
+    const chunks = await this.samples.reopenRecording(getRecordingId(runId), fullChunkCount);
+    return {
+      ...header,
+      samples: joinChunks([...chunks, lastChunk ? decodeChunk(lastChunk) : []]),
+      isDamaged: chunks.some((chunk) => chunk.length === 0),
+    };
   }
 
   writeDraft({ samples, ...header }: Draft): Promise<void> {
@@ -74,5 +87,13 @@ export class DraftRepository {
     return this.writeMutex.runExclusive(() =>
       this.store.remove(runIds.map((runId) => KEY_PREFIX + runId)),
     );
+  }
+
+  private async readWithoutHeader(runId: string): Promise<RecoveredDraft> {
+    const recordingId = getRecordingId(runId);
+    const chunkCount = countStoredChunks(recordingId, await this.store.getAllKeys());
+    const samples = joinChunks(await this.samples.reopenRecording(recordingId, chunkCount));
+    if (samples.length === 0) throw new InvalidValueError(KEY_PREFIX + runId, 'No chunk is valid');
+    return { ...createDraftFromSamples(runId, samples), isDamaged: true };
   }
 }

@@ -17,6 +17,12 @@ export class InvalidValueError extends Error {
   }
 }
 
+/** A rejection handler for a caller that can do without the value. It rethrows a failed read. */
+export function mapInvalidValueToNull(error: unknown): null {
+  if (error instanceof InvalidValueError) return null;
+  throw error;
+}
+
 /**
  * Stores JSON values that each carry their format version. An older value is upgraded as it is
  * read, so a migration has no write that could be interrupted.

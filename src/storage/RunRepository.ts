@@ -10,6 +10,7 @@ const RUNS_PER_PAGE = 50;
 
 interface StoredRun extends RunSummary {
   chunkCount: number;
+  sampleRevision: number;
 }
 
 /** A run with its samples as they are stored, which a backup copies without decoding them. */
@@ -26,14 +27,18 @@ export class RunRepository extends TombstoneTable<StoredRun> {
     super(store, {
       name: 'runs',
       recordKind: 'run',
-      rowSchema: runSummarySchema.extend({ chunkCount: z.int().nonnegative() }),
+      rowSchema: runSummarySchema.extend({
+        chunkCount: z.int().nonnegative(),
+        sampleRevision: z.int().nonnegative(),
+      }),
       rowsPerPage: RUNS_PER_PAGE,
     });
   }
 
   async readEncodedRun(runId: string): Promise<EncodedRun> {
-    const { chunkCount, ...summary } = this.getRecord(runId);
-    return { ...summary, chunks: await this.samples.readChunks(summary, chunkCount) };
+    const { chunkCount, sampleRevision, ...summary } = this.getRecord(runId);
+    const chunks = await this.samples.readChunks({ ...summary, sampleRevision }, chunkCount);
+    return { ...summary, chunks };
   }
 
   async readRun(runId: string): Promise<Run> {
@@ -41,15 +46,27 @@ export class RunRepository extends TombstoneTable<StoredRun> {
     return { ...summary, samples: chunks.flatMap(decodeChunk) };
   }
 
-  /** Writes the summary last, so that a run is never listed without its samples. */
+  /** Writes the summary last, so that the table always refers to a whole recording. */
   async putRun({ samples, ...summary }: Run): Promise<void> {
-    await this.samples.finishRecording(summary, samples);
-    await this.put({ ...summary, chunkCount: countChunks(samples.length) });
+    const row = this.createRow(summary, countChunks(samples.length));
+    await this.samples.finishRecording(row, samples);
+    await this.put(row);
   }
 
   /** Writes in the same order as putRun. */
   async putEncodedRun({ chunks, ...summary }: EncodedRun): Promise<void> {
-    await this.samples.copyChunks(summary, chunks);
-    await this.put({ ...summary, chunkCount: chunks.length });
+    const row = this.createRow(summary, chunks.length);
+    await this.samples.copyChunks(row, chunks);
+    await this.put(row);
+  }
+
+  private createRow(summary: RunSummary, chunkCount: number): StoredRun {
+    const stored = this.findRecord(summary.id);
+    const hasSameSource = stored?.sampleSource === summary.sampleSource;
+    return {
+      ...summary,
+      chunkCount,
+      sampleRevision: hasSameSource ? stored.sampleRevision + 1 : 0,
+    };
   }
 }

@@ -1,5 +1,5 @@
 import type { Sample } from '../types/sample';
-import type { JsonStore } from './JsonStore';
+import { type JsonStore, mapInvalidValueToNull } from './JsonStore';
 import {
   countChunks,
   decodeChunk,
@@ -16,15 +16,23 @@ const KEY_PREFIX = 'samples/';
 export interface RecordingId {
   id: string;
   sampleSource: string;
+  /** Increases when a recording replaces one from the same source, so that it gets new keys. */
+  sampleRevision: number;
 }
 
-function getRecordingPrefix({ id, sampleSource }: RecordingId): string {
-  return `${KEY_PREFIX}${id}/${sampleSource}/`;
+function getRecordingPrefix({ id, sampleSource, sampleRevision }: RecordingId): string {
+  return `${KEY_PREFIX}${id}/${sampleSource}${sampleRevision > 0 ? `.${sampleRevision}` : ''}/`;
 }
 
 function parseChunkKey(key: string): RecordingId {
-  const [, id, sampleSource] = key.split('/');
-  return { id, sampleSource };
+  const [, id, recording] = key.split('/');
+  const [sampleSource, sampleRevision = 0] = recording.split('.');
+  return { id, sampleSource, sampleRevision: Number(sampleRevision) };
+}
+
+export function countStoredChunks(recordingId: RecordingId, allKeys: readonly string[]): number {
+  const prefix = getRecordingPrefix(recordingId);
+  return allKeys.filter((key) => key.startsWith(prefix)).length;
 }
 
 export class SampleRepository {
@@ -51,11 +59,25 @@ export class SampleRepository {
     }
   }
 
-  /** Reads the full chunks of an interrupted recording, which later writes then skip. */
-  async reopenRecording(recordingId: RecordingId, chunkCount: number): Promise<Sample[]> {
-    const chunks = await this.readChunks(recordingId, chunkCount);
-    this.storedChunkCounts.set(getRecordingPrefix(recordingId), chunkCount);
-    return chunks.flatMap(decodeChunk);
+  /**
+   * Reads the samples of an interrupted recording by chunk, with none for an invalid chunk. Later
+   * writes skip the leading chunks that are full and in order.
+   */
+  async reopenRecording(recordingId: RecordingId, chunkCount: number): Promise<Sample[][]> {
+    const prefix = getRecordingPrefix(recordingId);
+    const chunks = await Promise.all(
+      Array.from({ length: chunkCount }, (_, chunkIndex) =>
+        this.store.read(`${prefix}${chunkIndex}`, sampleChunkSchema).catch(mapInvalidValueToNull),
+      ),
+    );
+    const decodedChunks = chunks.map((chunk) => (chunk ? decodeChunk(chunk) : []));
+    const rewriteIndex = decodedChunks.findIndex(
+      (samples, index) =>
+        samples.length < SAMPLES_PER_CHUNK ||
+        (index > 0 && samples[0].t <= decodedChunks[index - 1][SAMPLES_PER_CHUNK - 1].t),
+    );
+    this.storedChunkCounts.set(prefix, rewriteIndex === -1 ? chunkCount : rewriteIndex);
+    return decodedChunks;
   }
 
   /** Encodes only the samples that were appended to the chunk since the last call. */
@@ -83,8 +105,12 @@ export class SampleRepository {
 
   /** Writes the remaining chunks of a finished recording. */
   async finishRecording(recordingId: RecordingId, samples: readonly Sample[]): Promise<void> {
-    await this.writeChunks(recordingId, samples, countChunks(samples.length));
-    this.storedChunkCounts.delete(getRecordingPrefix(recordingId));
+    try {
+      await this.writeChunks(recordingId, samples, countChunks(samples.length));
+    } finally {
+      // After a failure, the next attempt can bring different samples.
+      this.storedChunkCounts.delete(getRecordingPrefix(recordingId));
+    }
   }
 
   async removeRecordings(

@@ -30,6 +30,7 @@ const FROM_VERSION_1: Migration = {
     original: null,
     unlinkedRace: null,
     commands: [],
+    sampleRevision: 0,
     altitudeDatum: run.sampleSource === 'phone' ? 'ellipsoid' : 'seaLevel',
   }),
   profile: (row) => {

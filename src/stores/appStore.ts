@@ -2,15 +2,20 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Library } from '../library/Library';
 import type { RunRecorder } from '../recorder/RunRecorder';
 import type { Database } from '../storage/Database';
+import { InvalidValueError } from '../storage/JsonStore';
 import type { ProfileStore } from './profileStore';
 import type { RecoveryStore } from './recoveryStore';
 
 export interface AppState {
   launchStatus: 'loading' | 'ready' | 'failed';
+  /** True once a retry of the launch has also failed to read some values. */
+  canOpenAnyway: boolean;
   /** The number of stored values that failed to load. They are kept as they are. */
   unreadableValueCount: number;
   /** Never rejects: a failure sets launchStatus, and the call can be repeated. */
   launchApp: () => Promise<void>;
+  /** Continues a failed launch without the values that could not be read. */
+  openAnyway: () => Promise<void>;
   /** Also drops a run in progress. Rejects when a write fails, and can then be repeated. */
   deleteAllData: () => Promise<void>;
 }
@@ -37,26 +42,39 @@ interface AppDependencies {
 export function createAppStore(dependencies: AppDependencies): AppStore {
   const { database, recorder, library, profileStore, recoveryStore, logError } = dependencies;
 
-  return createStore((set) => ({
+  async function openApp(): Promise<void> {
+    profileStore.getState().refreshProfile();
+    library.publishContents();
+    store.setState({ launchStatus: 'ready' });
+    const tasks = [
+      library.cleanStorage,
+      library.removeUncommittedRoutes,
+      ...dependencies.launchTasks,
+    ];
+    await Promise.all(tasks.map((task) => task().catch(logError)));
+  }
+
+  const store: AppStore = createStore<AppState>((set, get) => ({
     launchStatus: 'loading',
+    canOpenAnyway: false,
     unreadableValueCount: 0,
 
     launchApp: async () => {
       try {
         const { drafts, readErrors } = await database.load();
         for (const error of readErrors) logError(error);
-        profileStore.getState().refreshProfile();
-        library.publishContents();
         recoveryStore.getState().setDrafts(drafts);
-        set({ launchStatus: 'ready', unreadableValueCount: readErrors.length });
+        set({ unreadableValueCount: readErrors.length });
+        // The value of a failed read still exists, and the app must not act as if it did not.
+        if (readErrors.every((error) => error instanceof InvalidValueError)) await openApp();
+        else set({ launchStatus: 'failed', canOpenAnyway: get().launchStatus === 'failed' });
       } catch (error) {
         logError(error);
-        set({ launchStatus: 'failed' });
-        return;
+        set({ launchStatus: 'failed', canOpenAnyway: false });
       }
-      const tasks = [library.cleanStorage, ...dependencies.launchTasks];
-      await Promise.all(tasks.map((task) => task().catch(logError)));
     },
+
+    openAnyway: openApp,
 
     deleteAllData: async () => {
       await dependencies.stopWriters();
@@ -68,4 +86,5 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
       set({ unreadableValueCount: 0 });
     },
   }));
+  return store;
 }

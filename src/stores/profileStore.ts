@@ -60,6 +60,10 @@ function createDefaultProfile(locale: DeviceLocale): Profile {
 export function createProfileStore({ database, clock, locale }: ProfileDependencies): ProfileStore {
   const mutex = new Mutex();
 
+  function isProfileUnreadable(): boolean {
+    return database.profiles.loadErrors.length > 0 && !database.profiles.get(PROFILE_ID);
+  }
+
   return createStore((set, get) => {
     async function writeProfile(changes: Partial<Profile>): Promise<void> {
       const profile = { ...get().profile, ...changes };
@@ -80,13 +84,16 @@ export function createProfileStore({ database, clock, locale }: ProfileDependenc
       levelUp: null,
       getProfile: () => get().profile,
       refreshProfile: () => {
-        set({ profile: database.profiles.get(PROFILE_ID)?.profile ?? get().profile });
+        // Map tiles contact Google, which the unreadable profile may have forbidden.
+        const fallback = { ...get().profile, mapTiles: !isProfileUnreadable() };
+        set({ profile: database.profiles.get(PROFILE_ID)?.profile ?? fallback });
       },
       updateProfile: (changes) => mutex.runExclusive(() => updateProfile(changes)),
       raiseHighestLevel: (level) =>
         mutex.runExclusive(async () => {
           const { highestLevel } = get().profile;
-          if (level <= highestLevel) return;
+          // Only a change by the runner may replace an unreadable profile with the defaults.
+          if (level <= highestLevel || isProfileUnreadable()) return;
           await writeProfile({ highestLevel: level });
           set({ levelUp: { previousLevel: get().levelUp?.previousLevel ?? highestLevel, level } });
         }),

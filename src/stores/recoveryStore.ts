@@ -2,13 +2,14 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Library } from '../library/Library';
 import type { RunRecorder } from '../recorder/RunRecorder';
+import type { RecoveredDraft } from '../storage/DraftRepository';
 import type { Draft, RunPlan } from '../types/liveRun';
 
 /** An action rejects, and keeps the Draft, when it fails. */
 interface RecoveryState {
   /** The Drafts found at launch that the runner has not dealt with. */
-  drafts: readonly Draft[];
-  setDrafts: (drafts: readonly Draft[]) => void;
+  drafts: readonly RecoveredDraft[];
+  setDrafts: (drafts: readonly RecoveredDraft[]) => void;
   resumeDraft: (draft: Draft) => Promise<void>;
   /** Ends the run at its last flush, which makes it the finish store's finishedRun. */
   finishDraft: (draft: Draft) => Promise<void>;
@@ -36,7 +37,7 @@ export function createRecoveryStore({ recorder, library }: RecoveryDependencies)
     /** Only the first of several quick choices for one Draft takes effect. */
     function resolveDraft(draft: Draft, action: () => Promise<void>): Promise<void> {
       return mutex.runExclusive(async () => {
-        if (!get().drafts.includes(draft)) return;
+        if (!get().drafts.some(({ runId }) => runId === draft.runId)) return;
         await action();
         set({ drafts: get().drafts.filter((otherDraft) => otherDraft !== draft) });
       });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDraftRecovery } from '../../hooks/useDraftRecovery';
-import type { Draft } from '../../types/liveRun';
+import type { RecoveredDraft } from '../../storage/DraftRepository';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import Dialog from '../common/Dialog';
@@ -9,7 +9,7 @@ import DraftSummary from './DraftSummary';
 import LocationExplainer from './LocationExplainer';
 
 interface DraftDialogProps {
-  draft: Draft;
+  draft: RecoveredDraft;
 }
 
 /**
@@ -41,6 +41,9 @@ export default function DraftDialog({ draft }: DraftDialogProps): ReactElement {
       onDismiss={closeConfirmation}
     >
       <DraftSummary draft={draft} />
+      {draft.isDamaged && !isConfirming && (
+        <Banner variant="accent" icon="warning" message={t('app.recovery.damaged')} />
+      )}
       {failure?.kind === 'access' && !isConfirming && <LocationExplainer access={failure.access} />}
       {failure?.kind === 'error' && (
         <Banner variant="accent" icon="warning" message={failure.message} />

@@ -15,8 +15,12 @@ function createDraft(samples) {
     utcOffsetMinutes: 120,
     originDevice: 'phone',
     autoPause: true,
-    routeId: 'route-1',
-    ghost: { kind: 'target', runId: null, raceMs: 1_500_000 },
+    race: {
+      kind: 'route',
+      routeId: 'route-1',
+      ghost: { kind: 'target', runId: null, raceMs: 1_500_000 },
+    },
+    commands: [],
     samples,
     movingMs: samples.length * 1000,
     lastFlushAt: createTimestamp(START_TIME_MS + samples.length * 1000),
@@ -50,6 +54,20 @@ describe('runs', () => {
     expect(await database.runs.readRun(run.id)).toEqual(run);
   });
 
+  test('a replacement that fails part-way leaves the earlier samples whole', async () => {
+    const run = createRun({ sampleSource: 'import', samples: createSamples(500) });
+    await database.runs.putRun(run);
+    keyValueStore.onWrite = (key) => {
+      if (key === 'runs/0') throw new Error('Disk full');
+    };
+
+    await expect(
+      database.runs.putRun({ ...run, samples: createSamples(900).slice(7) }),
+    ).rejects.toThrow();
+
+    expect(await database.runs.readRun(run.id)).toEqual(run);
+  });
+
   test('loading reads no samples', async () => {
     await database.runs.putRun(createRun());
     keyValueStore.onRead = jest.fn();
@@ -75,7 +93,10 @@ describe('Drafts', () => {
 
       await database.drafts.writeDraft(draft);
 
-      expect(await reopenDatabase()).toEqual({ drafts: [draft], readErrors: [] });
+      expect(await reopenDatabase()).toEqual({
+        drafts: [{ ...draft, isDamaged: false }],
+        readErrors: [],
+      });
     },
   );
 
@@ -130,6 +151,15 @@ describe('removeUnusedValues', () => {
     await database.removeUnusedValues();
 
     expect(keyValueStore.getSnapshot()).toEqual({});
+  });
+
+  test('removes the samples that a run of the same source replaced', async () => {
+    await database.runs.putRun(createRun({ sampleSource: 'import' }));
+    await database.runs.putRun(createRun({ sampleSource: 'import' }));
+
+    await database.removeUnusedValues();
+
+    expect(await keyValueStore.getAllKeys()).toEqual(['runs/0', 'samples/run-1/import.1/0']);
   });
 
   test.each([

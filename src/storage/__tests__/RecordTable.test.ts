@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { MemoryKeyValueStore } from '../../../dev/fakes/MemoryKeyValueStore';
 import { JsonStore } from '../JsonStore';
+import { FORMAT_VERSION } from '../migrations';
 import { RecordTable } from '../RecordTable';
 
-const createPage = (rows, version = 1) => JSON.stringify({ version, data: rows });
+const createPage = (rows, version = FORMAT_VERSION) => JSON.stringify({ version, data: rows });
 const createRow = (id, value = 0) => ({ id, value });
 
 async function openTable(keyValueStore) {
@@ -42,6 +43,25 @@ test('replaces a row in the page that holds it', async () => {
   });
 });
 
+test('putAll writes each changed page once', async () => {
+  const keyValueStore = new MemoryKeyValueStore();
+  keyValueStore.onWrite = jest.fn();
+
+  await (await openTable(keyValueStore)).putAll(['a', 'b', 'c'].map((id) => createRow(id)));
+
+  expect(keyValueStore.onWrite.mock.calls.map(([key]) => key)).toEqual(['rows/0', 'rows/1']);
+});
+
+test('a removed row is gone after reopening', async () => {
+  const keyValueStore = new MemoryKeyValueStore({
+    'rows/0': createPage([createRow('a'), createRow('b')]),
+  });
+
+  await (await openTable(keyValueStore)).remove(['a']);
+
+  expect((await openTable(keyValueStore)).getAll()).toEqual([createRow('b')]);
+});
+
 test('keeps the previous row in memory when a write fails', async () => {
   const keyValueStore = new MemoryKeyValueStore({ 'rows/0': createPage([createRow('a')]) });
   const table = await openTable(keyValueStore);
@@ -64,7 +84,7 @@ test('refuses a row that it could not read back', async () => {
 describe.each([
   ['truncated JSON', '{"version":1,"data":[{"id"'],
   ['an invalid row', createPage([{ id: 'b' }])],
-  ['a newer format version', createPage([createRow('b')], 2)],
+  ['a newer format version', createPage([createRow('b')], FORMAT_VERSION + 1)],
 ])('with a page of %s', (_, unreadablePage) => {
   const createKeyValueStore = () =>
     new MemoryKeyValueStore({ 'rows/0': createPage([createRow('a')]), 'rows/1': unreadablePage });
