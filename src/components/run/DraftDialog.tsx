@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDiscardMessage } from '../../hooks/useDiscardMessage';
 import { useDraftRecovery } from '../../hooks/useDraftRecovery';
 import type { RecoveredDraft } from '../../storage/DraftRepository';
 import Banner from '../common/Banner';
@@ -19,6 +20,7 @@ interface DraftDialogProps {
 export default function DraftDialog({ draft }: DraftDialogProps): ReactElement {
   const { t } = useTranslation();
   const { failure, resumeDraft, saveDraft, discardDraft } = useDraftRecovery(draft);
+  const discardMessage = useDiscardMessage(draft.runId);
   const [isConfirming, setIsConfirming] = useState(false);
   const closeConfirmation = (): void => setIsConfirming(false);
 
@@ -37,7 +39,7 @@ export default function DraftDialog({ draft }: DraftDialogProps): ReactElement {
     <Dialog
       visible
       title={t(isConfirming ? 'finish.discard.title' : 'app.recovery.title')}
-      message={isConfirming ? t('finish.discard.message') : undefined}
+      message={isConfirming ? discardMessage : undefined}
       onDismiss={closeConfirmation}
     >
       <DraftSummary draft={draft} />
