@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createAttemptPlot } from '../../engine/history/attemptPlot';
-import { isCompleteAttempt } from '../../engine/history/attempts';
+import { isRankedAttempt } from '../../engine/history/attempts';
 import { useCalendar } from '../../hooks/useCalendar';
 import type { RunSummary } from '../../types/run';
 import { formatDuration } from '../../utils/format';
@@ -14,16 +14,16 @@ interface AttemptsChartProps {
   attempts: readonly RunSummary[];
 }
 
-/** Plots race times by date. Renders nothing until two attempts are complete. */
+/** Plots race times by date. Renders nothing until two attempts are ranked. */
 export default function AttemptsChart({ attempts }: AttemptsChartProps): ReactElement | null {
   const { t } = useTranslation();
   const { nowMs } = useCalendar();
-  const completeAttempts = attempts.filter(isCompleteAttempt).reverse();
-  if (completeAttempts.length < 2) return null;
-  const first = completeAttempts[0];
-  const last = completeAttempts[completeAttempts.length - 1];
+  const rankedAttempts = attempts.filter(isRankedAttempt).reverse();
+  if (rankedAttempts.length < 2) return null;
+  const first = rankedAttempts[0];
+  const last = rankedAttempts[rankedAttempts.length - 1];
   const { line, dots } = createAttemptPlot(
-    completeAttempts.map((run) => ({ x: Date.parse(run.startedAt), y: run.raceMs })),
+    rankedAttempts.map((run) => ({ x: Date.parse(run.startedAt), y: run.raceMs })),
   );
 
   return (
@@ -36,7 +36,7 @@ export default function AttemptsChart({ attempts }: AttemptsChartProps): ReactEl
         axisKind="inverted"
         hasMarkers={dots.length === 0}
         accessibilityLabel={t('routes.attempts.chartSummary', {
-          count: completeAttempts.length,
+          count: rankedAttempts.length,
           first: formatDuration(first.raceMs),
           last: formatDuration(last.raceMs),
         })}
