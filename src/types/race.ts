@@ -109,3 +109,16 @@ export interface DistanceRaceResult {
   raceMs: number | null;
   ghost: GhostReference;
 }
+
+export interface DistanceRange {
+  fromM: number;
+  toM: number;
+}
+
+/** What the gap chart of a finished race compares. */
+export interface RaceTimelines {
+  runner: GhostTimeline;
+  ghost: GhostTimeline;
+  /** The parts of an ANY PATH race that had no ghost. */
+  newGround: DistanceRange[];
+}

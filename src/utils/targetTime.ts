@@ -1,6 +1,5 @@
 import { millisecondsInSecond, secondsInHour, secondsInMinute } from 'date-fns/constants';
-import { MAX_SPEED_MPS } from '../engine/recording/fixValidation';
-import { STOP_SPEED_MPS } from '../engine/recording/StandstillDetector';
+import { MAX_SPEED_MPS, STOP_SPEED_MPS } from '../engine/samples/speed';
 import { t } from '../i18n';
 import { formatDuration } from './format';
 

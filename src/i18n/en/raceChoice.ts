@@ -1,1 +1,36 @@
-export const raceChoice = {} as const;
+export const raceChoice = {
+  anyPath: {
+    title: 'ANY PATH',
+    hint: 'RACE YOUR LAST RUN WHEREVER YOU GO',
+  },
+  distance: {
+    title: 'DISTANCE',
+    raceTitle: '{{distance}} RACE',
+    raceLabel: 'Race {{distance}}',
+    more: 'MORE',
+    moreValue: '...',
+    moreLabel: 'More distances',
+    field: 'OTHER DISTANCE IN {{unit}}',
+    outOfRange: 'ENTER A DISTANCE FROM {{min}} TO {{max}}',
+    confirm: 'RACE',
+  },
+  routes: {
+    title: 'YOUR ROUTES',
+    nearestFirst: 'NEAREST FIRST',
+  },
+  importHint: 'RUNS FROM ANOTHER APP BECOME GHOSTS, RECORDS AND ROUTES',
+  import: 'IMPORT',
+  found: {
+    title: 'FOUND IN YOUR HISTORY',
+    runCount: 'RUN {{count}} TIMES',
+    fastest: 'FASTEST {{time}}',
+    map: 'Map of a {{length}} path that you ran {{count}} times',
+    makeRoute: 'MAKE ROUTE',
+    makeRouteLabel: 'Make a route of the {{length}} path',
+    routeMade: 'ROUTE MADE WITH {{count}} ATTEMPTS',
+    more: '{{count}} MORE',
+    hide: 'HIDE',
+    hideLabel: 'Hide the {{length}} path for good',
+    hideFailed: 'IT COULD NOT BE HIDDEN – TRY AGAIN',
+  },
+} as const;

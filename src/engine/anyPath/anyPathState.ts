@@ -1,0 +1,74 @@
+import type { GhostTrack } from '../../types/anyPath';
+import { findGhost, hasSimilarPace } from './findGhost';
+import { followTrack, type TrackMatch } from './followTrack';
+import type { RunnerStep } from './runnerSteps';
+
+/** While a ghost is being followed, the newer runs are searched once in this many steps. */
+const NEWER_SEARCH_STEP_COUNT = 10;
+/** A shorter distance with no advance is a corner or GPS noise, and no reason to change ghosts. */
+const MIN_STALLED_M = 25;
+/** Beyond this difference in length, a detour or a shortcut makes two stretches incomparable. */
+const MAX_LENGTH_ERROR_M = 20;
+const MAX_LENGTH_ERROR_FRACTION = 0.2;
+
+/** The state of an ANY PATH race after one step. */
+export interface AnyPathState {
+  /** The last advance along the ghost's track. Null on new ground. */
+  match: TrackMatch | null;
+  /** The runner's offset up to which the race is scored, so that no stretch counts twice. */
+  scoredOffsetM: number;
+  racedM: number;
+  gapMs: number;
+}
+
+/** Returns the ghost's time minus the runner's between two matches, or 0 if they took different ways. */
+function computeGainMs(from: TrackMatch, to: TrackMatch): number {
+  const movedM = to.step.offsetM - from.step.offsetM;
+  const lengthErrorM = Math.abs(to.offsetM - from.offsetM - movedM);
+  const isComparable =
+    from.track === to.track &&
+    from.isAligned &&
+    from.step.sample.segmentIndex === to.step.sample.segmentIndex &&
+    lengthErrorM <= MAX_LENGTH_ERROR_M + MAX_LENGTH_ERROR_FRACTION * movedM;
+  const runnerMs = to.step.sample.movingMs - from.step.sample.movingMs;
+  return isComparable ? to.movingMs - from.movingMs - runnerMs : 0;
+}
+
+function applyMatch(state: AnyPathState, match: TrackMatch): AnyPathState {
+  if (match.step.offsetM < state.scoredOffsetM) return state;
+  const previous = state.match ?? match;
+  return {
+    match,
+    scoredOffsetM: match.step.offsetM,
+    racedM: state.racedM + match.step.sample.distM - previous.step.sample.distM,
+    gapMs: state.gapMs + computeGainMs(previous, match),
+  };
+}
+
+function selectSearchedTracks(
+  match: TrackMatch | null,
+  steps: readonly RunnerStep[],
+  tracks: readonly GhostTrack[],
+): readonly GhostTrack[] {
+  if (!match || steps[steps.length - 1].offsetM - match.step.offsetM >= MIN_STALLED_M)
+    return tracks;
+  if (steps.length % NEWER_SEARCH_STEP_COUNT !== 0) return [];
+  const rank = tracks.indexOf(match.track);
+  return rank === -1 ? tracks : tracks.slice(0, rank);
+}
+
+/** Returns the state after the last of steps. tracks are ordered newest first. */
+export function reduceAnyPathState(
+  state: AnyPathState,
+  steps: readonly RunnerStep[],
+  tracks: readonly GhostTrack[],
+): AnyPathState {
+  const step = steps[steps.length - 1];
+  const match =
+    state.match && hasSimilarPace(state.match.track, step) ? followTrack(state.match, step) : null;
+  const followedState = match ? applyMatch(state, match) : { ...state, match };
+  return findGhost(selectSearchedTracks(match, steps, tracks), steps).reduce(
+    applyMatch,
+    followedState,
+  );
+}

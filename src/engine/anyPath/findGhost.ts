@@ -1,0 +1,92 @@
+import type { GhostTrack, TrackPoint } from '../../types/anyPath';
+import { createProjection } from '../geo/projection';
+import { followTrack, matchStep, type TrackMatch } from './followTrack';
+import { findPassIndices } from './ghostTrack';
+import { STEP_LENGTH_M, type RunnerStep } from './runnerSteps';
+
+/** A track is found once it has stayed within SEARCH_RADIUS_M for the runner's last WINDOW_M. */
+const WINDOW_M = 50;
+const SEARCH_RADIUS_M = 30;
+/** The part of the window that must be an advance along the track. */
+const MIN_ADVANCE_FRACTION = 0.7;
+/** A walk is no ghost for a run, and a run is none for a walk. */
+const MAX_PACE_RATIO = 1.6;
+
+/** Returns the steps up to lastIndex that span WINDOW_M, or none when the run is shorter. */
+export function getSearchWindow(steps: readonly RunnerStep[], lastIndex: number): RunnerStep[] {
+  const startOffsetM = steps[lastIndex].offsetM - WINDOW_M;
+  if (startOffsetM < 0) return [];
+  let firstIndex = lastIndex;
+  while (steps[firstIndex].offsetM > startOffsetM) firstIndex -= 1;
+  // The direction in which the runner arrived at the window is not part of it.
+  const firstStep = { ...steps[firstIndex], heading: steps[firstIndex + 1].heading };
+  return [firstStep, ...steps.slice(firstIndex + 1, lastIndex + 1)];
+}
+
+/** Follows the pass that begins at index through the window. Returns null when it departs. */
+function followPass(
+  track: GhostTrack,
+  index: number,
+  window: readonly RunnerStep[],
+): TrackMatch[] | null {
+  const first = matchStep(track, window[0], index, track.points[index].offsetM + STEP_LENGTH_M);
+  if (!first || first.lateralM > SEARCH_RADIUS_M) return null;
+  const matches = [first];
+  let last = first;
+  for (const step of window.slice(1)) {
+    const match = followTrack(last, step);
+    if (!match || match.lateralM > SEARCH_RADIUS_M) return null;
+    if (match !== last) matches.push(match);
+    last = match;
+  }
+  const minAdvanceM = MIN_ADVANCE_FRACTION * (last.step.offsetM - first.step.offsetM);
+  return last.step === window.at(-1) && last.offsetM - first.offsetM >= minAdvanceM
+    ? matches
+    : null;
+}
+
+/**
+ * Returns the matches of the window on track, or null when the track does not cover it. Of several
+ * passes it takes the one whose offset is nearest the runner's, so that lap 2 races lap 2.
+ */
+export function matchWindow(track: GhostTrack, window: readonly RunnerStep[]): TrackMatch[] | null {
+  if (window.length === 0) return null;
+  const { sample, heading, offsetM } = window[0];
+  const point = createProjection(track.origin).toPlanar(sample);
+  const getOffsetErrorM = (index: number): number =>
+    Math.abs(track.points[index].offsetM - offsetM);
+  const passIndices = findPassIndices(track, point, heading, SEARCH_RADIUS_M + STEP_LENGTH_M);
+  passIndices.sort((left, right) => getOffsetErrorM(left) - getOffsetErrorM(right));
+  for (const index of passIndices) {
+    const matches = followPass(track, index, window);
+    if (matches) return matches;
+  }
+  return null;
+}
+
+/** Compares the average paces from the start of each run. */
+function isPaceSimilar(
+  ghost: Pick<TrackPoint, 'offsetM' | 'movingMs'>,
+  runner: RunnerStep,
+): boolean {
+  const ratio = ghost.movingMs / ghost.offsetM / (runner.sample.movingMs / runner.offsetM);
+  return ratio <= MAX_PACE_RATIO && ratio >= 1 / MAX_PACE_RATIO;
+}
+
+export function hasSimilarPace({ points }: GhostTrack, step: RunnerStep): boolean {
+  return isPaceSimilar(points[points.length - 1], step);
+}
+
+/** Returns the matches of the runner's last steps on the first of tracks that covers them. */
+export function findGhost(
+  tracks: readonly GhostTrack[],
+  steps: readonly RunnerStep[],
+): TrackMatch[] {
+  if (tracks.length === 0) return [];
+  const window = getSearchWindow(steps, steps.length - 1);
+  for (const track of tracks) {
+    const matches = hasSimilarPace(track, steps[steps.length - 1]) && matchWindow(track, window);
+    if (matches) return matches;
+  }
+  return [];
+}

@@ -1,0 +1,40 @@
+import type { Coordinate } from '../../types/geo';
+import type { RunSummary } from '../../types/run';
+import { computeDistanceM } from '../geo/distance';
+import { getOutlineShape } from '../geo/PathShape';
+
+const MAX_RUN_COUNT = 50;
+const NEARBY_RADIUS_M = 1000;
+/** Half the radius, which leaves minutes to load a run before the runner can reach its path. */
+const SELECTION_INTERVAL_M = 500;
+/** A shorter run has too few steps to be matched. */
+const MIN_DISTANCE_M = 100;
+
+export function isGhostNearby(run: RunSummary, position: Coordinate): boolean {
+  if (!run.isCounted || run.distanceM < MIN_DISTANCE_M) return false;
+  return getOutlineShape(run.outline)?.isNear(position, NEARBY_RADIUS_M) ?? false;
+}
+
+/** Selects the earlier runs that can become a ghost, again each time the runner has moved on. */
+export class GhostRunSelector {
+  private selection: { position: Coordinate; runs: RunSummary[] } | null = null;
+
+  /** runs are ordered newest first. */
+  constructor(private readonly runs: readonly RunSummary[]) {}
+
+  /** Returns the newest runs near position. The array keeps its identity until the next selection. */
+  selectRuns(position: Coordinate): readonly RunSummary[] {
+    if (
+      this.selection &&
+      computeDistanceM(this.selection.position, position) < SELECTION_INTERVAL_M
+    ) {
+      return this.selection.runs;
+    }
+    const runs: RunSummary[] = [];
+    for (let index = 0; index < this.runs.length && runs.length < MAX_RUN_COUNT; index += 1) {
+      if (isGhostNearby(this.runs[index], position)) runs.push(this.runs[index]);
+    }
+    this.selection = { position, runs };
+    return runs;
+  }
+}

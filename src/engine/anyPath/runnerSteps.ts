@@ -1,0 +1,45 @@
+import type { Sample } from '../../types/sample';
+import { createProjection, type PlanarPoint } from '../geo/projection';
+import { hasPosition } from '../samples/intervals';
+
+/** Runs are matched in steps of at least this length, which is enough to give a direction. */
+export const STEP_LENGTH_M = 10;
+
+/** A sample that is at least STEP_LENGTH_M from the previous step's. */
+export interface RunnerStep {
+  sample: Sample;
+  /** The sum of the connected steps. Unlike distM, it does not grow with GPS jitter. */
+  offsetM: number;
+  /** A unit vector, or the zero vector for the first step. */
+  heading: PlanarPoint;
+  /** False across a pause, and across a ride or a position error, which move without distance. */
+  isConnected: boolean;
+}
+
+/** Returns the step that follows previous, or null while sample is too close to it. */
+export function createStep(previous: RunnerStep | undefined, sample: Sample): RunnerStep | null {
+  if (!hasPosition(sample)) return null;
+  if (!previous) return { sample, offsetM: 0, heading: { x: 0, y: 0 }, isConnected: false };
+  const distanceM = sample.distM - previous.sample.distM;
+  if (distanceM < STEP_LENGTH_M) return null;
+  const { x, y } = createProjection(previous.sample).toPlanar(sample);
+  const lengthM = Math.hypot(x, y);
+  if (lengthM < STEP_LENGTH_M) return null;
+  const isConnected =
+    sample.segmentIndex === previous.sample.segmentIndex && lengthM <= 2 * distanceM;
+  return {
+    sample,
+    offsetM: previous.offsetM + (isConnected ? lengthM : 0),
+    heading: { x: x / lengthM, y: y / lengthM },
+    isConnected,
+  };
+}
+
+export function createSteps(samples: readonly Sample[]): RunnerStep[] {
+  const steps: RunnerStep[] = [];
+  for (const sample of samples) {
+    const step = createStep(steps.at(-1), sample);
+    if (step) steps.push(step);
+  }
+  return steps;
+}

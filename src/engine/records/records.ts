@@ -1,0 +1,85 @@
+import type { RunSummary } from '../../types/run';
+import type { Sample } from '../../types/sample';
+import type { YieldControl } from '../forEachInSlices';
+import { roundToSecond } from '../recording/rounding';
+import { createDistanceProfile, findFastestEffort } from './efforts';
+
+/** Shortest first. Stored efforts depend on this order. */
+export const RECORD_DISTANCES = [
+  { id: '1k', distanceM: 1000 },
+  { id: 'mile', distanceM: 1609.344 },
+  { id: '5k', distanceM: 5000 },
+  { id: '10k', distanceM: 10_000 },
+  { id: 'half', distanceM: 21_097.5 },
+  { id: 'marathon', distanceM: 42_195 },
+] as const;
+
+export interface DistanceRecord {
+  distanceM: number;
+  /** Elapsed time, rounded to whole seconds. */
+  durationMs: number;
+  runId: string;
+}
+
+export interface NewRecord extends DistanceRecord {
+  /** Null for the first run that covers the distance. */
+  previousMs: number | null;
+}
+
+function canSetRecord(run: RunSummary): boolean {
+  return run.isCounted && !run.isIndoor;
+}
+
+/** Returns the fastest time for each of RECORD_DISTANCES that the samples cover. */
+export async function findEffortsMs(
+  samples: readonly Sample[],
+  yieldControl: YieldControl,
+): Promise<number[]> {
+  const profile = createDistanceProfile(samples);
+  const effortsMs: number[] = [];
+  for (const { distanceM } of RECORD_DISTANCES) {
+    await yieldControl();
+    const effort = findFastestEffort(profile, distanceM);
+    if (!effort) break;
+    effortsMs.push(roundToSecond(effort.durationMs));
+  }
+  return effortsMs;
+}
+
+/**
+ * Returns one record for each of RECORD_DISTANCES that a run covers. Expects runs newest first. A
+ * tie keeps the older run.
+ */
+export function selectRecords(
+  runs: readonly RunSummary[],
+  getEffortsMs: (run: RunSummary) => readonly number[],
+): DistanceRecord[] {
+  const records: DistanceRecord[] = [];
+  for (const run of runs.filter(canSetRecord)) {
+    getEffortsMs(run).forEach((durationMs, index) => {
+      if (durationMs > (records.at(index)?.durationMs ?? Infinity)) return;
+      records[index] = { distanceM: RECORD_DISTANCES[index].distanceM, durationMs, runId: run.id };
+    });
+  }
+  return records;
+}
+
+export function findRecord(
+  records: readonly DistanceRecord[],
+  distanceM: number,
+): DistanceRecord | undefined {
+  return records.find((record) => record.distanceM === distanceM);
+}
+
+/** Returns those of efforts that are faster than the record for their distance. */
+export function listNewRecords(
+  efforts: readonly DistanceRecord[],
+  records: readonly DistanceRecord[],
+): NewRecord[] {
+  return efforts
+    .map((effort) => ({
+      ...effort,
+      previousMs: findRecord(records, effort.distanceM)?.durationMs ?? null,
+    }))
+    .filter(({ durationMs, previousMs }) => previousMs === null || durationMs < previousMs);
+}
