@@ -1,7 +1,13 @@
 import { RunScript } from '../../../dev/synthetic/RunScript';
 import { ScriptedHealthExporter } from '../../../test/fakes/ScriptedHealthExporter';
-import { createEncodedRun, createRun } from '../../../test/support/factories';
+import {
+  createEncodedRun,
+  createRun,
+  createSamples,
+  START_TIME_MS,
+} from '../../../test/support/factories';
 import { flushPromises, launchPhone, restartPhone } from '../../../test/support/launchPhone';
+import { createTimestamp } from '../../utils/timestamps';
 
 const RUN_ID = createRun().id;
 
@@ -65,8 +71,14 @@ describe('automatic export', () => {
   });
 
   test("replaces the workout when the watch's copy replaces the phone's", async () => {
-    await storeRun();
-    await storeRun('mergeRun', { sampleSource: 'watch', movingMs: 3_000_000 });
+    await storeRun('saveRun', { startedAt: createTimestamp(START_TIME_MS), distanceM: 297 });
+    await storeRun('mergeRun', {
+      sampleSource: 'watch',
+      samples: createSamples(300),
+      distanceM: 897,
+      endedAt: createTimestamp(START_TIME_MS + 300_000),
+      movingMs: 3_000_000,
+    });
 
     expect(healthExporter.runsById.get(RUN_ID).sampleSource).toBe('watch');
   });
