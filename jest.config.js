@@ -3,11 +3,22 @@ process.env.TZ = 'UTC';
 
 const PLATFORMS = ['ios', 'android'];
 
+/** The name prefixes of the packages that ship only ES modules, which Jest must transform. */
+const ES_MODULE_PREFIXES = [
+  '@?expo',
+  '@?react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'saxen',
+];
+const transformIgnorePatterns = [`/node_modules/(?!${ES_MODULE_PREFIXES.join('|')})`];
+
 /** Logic with no React Native import runs on plain Node. */
 const nodeProject = {
   displayName: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/services/', '<rootDir>/test/interop/'],
+  transformIgnorePatterns,
 };
 
 /** These tests need the watch's compiled Swift core. .ci/test-watch builds it and sets the path. */
@@ -23,6 +34,7 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts'],
     testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.test\\.tsx?$`],
+    transformIgnorePatterns,
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   };
 }
