@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { deriveHistory, type History } from '../engine/history/history';
+import { type AnalysisOperations, createAnalysisOperations } from './analysisOperations';
 import type { LibraryContext, LibraryDependencies } from './LibraryContext';
 import {
   confirmCommittedRoutes,
@@ -12,6 +13,7 @@ import { createRecordingOperations, type RecordingOperations } from './recording
 import { createRestoreOperations, type RestoreOperations } from './restoreOperations';
 import { createRouteOperations, type RouteOperations } from './routeOperations';
 import { createRunOperations, type RunOperations } from './runOperations';
+import { createSuggestionOperations, type SuggestionOperations } from './suggestionOperations';
 
 const BULK_PUBLISH_INTERVAL_MS = 1000;
 
@@ -25,6 +27,8 @@ export interface Library
     RouteOperations,
     RaceOperations,
     RecognitionOperations,
+    AnalysisOperations,
+    SuggestionOperations,
     RestoreOperations {
   /** Returns the contents as they were last published. */
   getContents: () => History;
@@ -74,6 +78,8 @@ export function createLibrary(dependencies: LibraryDependencies): Library {
     ...createRouteOperations(context, runOperations),
     ...createRaceOperations(context),
     ...createRecognitionOperations(context),
+    ...createAnalysisOperations(context),
+    ...createSuggestionOperations(context),
     ...createRestoreOperations(context),
     getContents: context.getContents,
     addContentsListener: (listener) => {

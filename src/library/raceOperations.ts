@@ -1,54 +1,84 @@
+import { createAnyPathTimelines } from '../engine/anyPath/anyPathTimelines';
+import {
+  createDistanceRaceTimeline,
+  createRecordTimeline,
+} from '../engine/distanceRace/distanceTimelines';
 import { listAttempts, findBestAttempt } from '../engine/history/attempts';
 import { createEvenPaceTimeline, createGhostTimeline } from '../engine/race/ghostTimeline';
+import { selectKeptSamples } from '../engine/samples/keptSamples';
 import type {
+  Ghost,
   GhostReference,
   GhostTimeline,
   RacePlan,
   RaceReference,
+  RaceTimelines,
   RouteRacePlan,
 } from '../types/race';
 import type { RouteRecord } from '../types/route';
-import type { RunSummary } from '../types/run';
+import type { Run } from '../types/run';
 import type { LibraryContext } from './LibraryContext';
+import { PathGhostLoader } from './PathGhostLoader';
 
 export interface RaceOperations {
+  /** Resolves to null when the route has been deleted. It reads no sample for ANY PATH. */
   loadRacePlan: (reference: RaceReference) => Promise<RacePlan | null>;
-  /** Resolves to null when the route has been deleted. */
+  /** Like loadRacePlan, for callers that handle only routes. */
   loadRouteRacePlan: (
     routeId: string,
     ghost: GhostReference | null,
   ) => Promise<RouteRacePlan | null>;
+  /** run has its stored samples. Resolves to null unless it finished a race against a ghost. */
+  loadRaceTimelines: (run: Run) => Promise<RaceTimelines | null>;
 }
 
-export function createRaceOperations({ database, logError }: LibraryContext): RaceOperations {
+/** A route or a distance, on which a run can be timed. */
+interface RaceCourse {
+  cacheKey: string;
+  lengthM: number;
+  createTimeline: (run: Run, raceMs: number) => GhostTimeline;
+}
+
+function createRouteCourse(route: RouteRecord): RaceCourse {
+  return {
+    cacheKey: [route.id, route.updatedAt].join(),
+    lengthM: route.lengthM,
+    createTimeline: (run, raceMs) => createGhostTimeline(route, selectKeptSamples(run), raceMs),
+  };
+}
+
+function createDistanceCourse(distanceM: number): RaceCourse {
+  return {
+    cacheKey: String(distanceM),
+    lengthM: distanceM,
+    createTimeline: (run, raceMs) =>
+      createRecordTimeline(selectKeptSamples({ ...run, areRidesKept: false }), distanceM, raceMs),
+  };
+}
+
+export function createRaceOperations(context: LibraryContext): RaceOperations {
+  const { database, logError, getContents } = context;
   const { runs, routes } = database;
   /** START, Finish and Run detail need the same ghost, and matching a marathon is slow. */
   let lastTimeline: { key: string; timeline: GhostTimeline } | null = null;
 
   async function readTimeline(
-    route: RouteRecord,
-    run: RunSummary,
-    raceMs: number,
-  ): Promise<GhostTimeline> {
-    const key = [route.id, route.updatedAt, run.id, run.updatedAt, raceMs].join();
-    if (lastTimeline?.key !== key) {
-      const { samples } = await runs.readRun(run.id);
-      lastTimeline = { key, timeline: createGhostTimeline(route, samples, raceMs) };
-    }
-    return lastTimeline.timeline;
+    course: RaceCourse,
+    { runId, raceMs }: GhostReference,
+  ): Promise<GhostTimeline | null> {
+    const run = runId === null ? undefined : runs.findRecord(runId);
+    if (!run) return null;
+    const key = [course.cacheKey, run.id, run.updatedAt, raceMs].join();
+    if (lastTimeline?.key === key) return lastTimeline.timeline;
+    const timeline = course.createTimeline(await runs.readRun(run.id), raceMs);
+    lastTimeline = { key, timeline };
+    return timeline;
   }
 
   /** A ghost whose run is deleted or unreadable still runs its time, at an even pace. */
-  async function loadTimeline(route: RouteRecord, ghost: GhostReference): Promise<GhostTimeline> {
-    const run = ghost.runId === null ? undefined : runs.findRecord(ghost.runId);
-    if (run) {
-      try {
-        return await readTimeline(route, run, ghost.raceMs);
-      } catch (error) {
-        logError(error);
-      }
-    }
-    return createEvenPaceTimeline(route.lengthM, ghost.raceMs);
+  async function loadGhost(course: RaceCourse, ghost: GhostReference): Promise<Ghost> {
+    const timeline = await readTimeline(course, ghost).catch(logError);
+    return { ...ghost, timeline: timeline ?? createEvenPaceTimeline(course.lengthM, ghost.raceMs) };
   }
 
   async function loadRouteRacePlan(
@@ -60,14 +90,45 @@ export function createRaceOperations({ database, logError }: LibraryContext): Ra
     return {
       kind: 'route',
       route,
-      ghost: ghost && { ...ghost, timeline: await loadTimeline(route, ghost) },
+      ghost: ghost && (await loadGhost(createRouteCourse(route), ghost)),
       bestMs: findBestAttempt(listAttempts(runs.getRecords(), routeId))?.raceMs ?? null,
     };
   }
 
-  return {
-    loadRouteRacePlan,
-    loadRacePlan: async (reference) =>
-      reference.kind === 'route' ? loadRouteRacePlan(reference.routeId, reference.ghost) : null,
-  };
+  async function loadRacePlan(reference: RaceReference): Promise<RacePlan | null> {
+    switch (reference.kind) {
+      case 'route':
+        return loadRouteRacePlan(reference.routeId, reference.ghost);
+      case 'distance':
+        return {
+          ...reference,
+          ghost: await loadGhost(createDistanceCourse(reference.distanceM), reference.ghost),
+        };
+      case 'anyPath':
+        return { ...reference, ghostSource: new PathGhostLoader(getContents().runs, context) };
+    }
+  }
+
+  async function loadRaceTimelines(run: Run): Promise<RaceTimelines | null> {
+    const { anyPathRace, distanceRace, routeId, raceMs, ghostKind, ghostRunId, ghostMs } = run;
+    if (anyPathRace) return createAnyPathTimelines(anyPathRace, selectKeptSamples(run));
+    if (distanceRace) {
+      const { distanceM } = distanceRace;
+      if (distanceRace.raceMs === null) return null;
+      const ghost = await loadGhost(createDistanceCourse(distanceM), distanceRace.ghost);
+      const runner = createDistanceRaceTimeline(
+        selectKeptSamples(run),
+        distanceM,
+        distanceRace.raceMs,
+      );
+      return { runner, ghost: ghost.timeline, newGround: [] };
+    }
+    const route = routeId === null ? undefined : routes.findRecord(routeId);
+    if (!route || raceMs === null || ghostKind === null || ghostMs === null) return null;
+    const course = createRouteCourse(route);
+    const ghost = await loadGhost(course, { kind: ghostKind, runId: ghostRunId, raceMs: ghostMs });
+    return { runner: course.createTimeline(run, raceMs), ghost: ghost.timeline, newGround: [] };
+  }
+
+  return { loadRacePlan, loadRouteRacePlan, loadRaceTimelines };
 }

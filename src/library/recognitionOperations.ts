@@ -1,14 +1,14 @@
 import { Mutex } from 'async-mutex';
 import { createCountedAttempt, type AttemptOffer } from '../engine/history/attemptOffers';
-import { evaluateAttempt } from '../engine/race/evaluateAttempt';
 import { mayCompleteRoute } from '../engine/race/routeRecognition';
 import type { RouteRecord } from '../types/route';
-import type { Run, RunSummary } from '../types/run';
-import { createUpdatedAt } from '../utils/timestamps';
+import type { RunSummary } from '../types/run';
+import type { Sample } from '../types/sample';
 import type { LibraryContext } from './LibraryContext';
-
-/** Half a frame at 60 Hz. */
-const TIME_SLICE_MS = 8;
+import { readSamplesOnFoot } from './readSamplesOnFoot';
+import { getRecordingKey } from './runAnalyses';
+import { timeAttempt } from './timeAttempt';
+import { createYieldControl } from './timeSlices';
 
 interface OfferSearch {
   runs: readonly RunSummary[];
@@ -19,21 +19,37 @@ interface OfferSearch {
 
 export interface RecognitionOperations {
   /**
-   * Reports, for each run without a route, the longest route that it completes. It reads one run's
-   * samples at a time and yields to the event loop in between. An unreadable run is skipped.
+   * Reports, for each run without a route, the longest route that it completes, unless that offer
+   * is hidden. It reads one run's samples at a time, in time slices. An unreadable run is skipped.
    */
   findAttemptOffers: (search: OfferSearch) => Promise<void>;
-  /** Skips a run that has been deleted or linked to a route since its offer. */
   acceptAttemptOffers: (offers: readonly AttemptOffer[]) => Promise<void>;
+  hideAttemptOffers: (offers: readonly AttemptOffer[]) => Promise<void>;
 }
 
-function createOffer(run: Run, route: RouteRecord): AttemptOffer | null {
-  const { raceMs, courseProgress } = evaluateAttempt(route, run.samples);
-  return raceMs === null ? null : { runId: run.id, routeId: route.id, raceMs, courseProgress };
+function getOfferId({ runId, routeId }: AttemptOffer): string {
+  return `${runId}/${routeId}`;
+}
+
+/** Only for use inside applyChange. Skips a run that was deleted or linked since its offer. */
+export function countAttempts(
+  { database, clock }: LibraryContext,
+  offers: readonly AttemptOffer[],
+): Promise<void> {
+  const { runs, routes } = database;
+  return runs.putAll(
+    offers.flatMap((offer) => {
+      const run = runs.findRecord(offer.runId);
+      if (!run || (run.routeId !== null && routes.findRecord(run.routeId))) return [];
+      return runs.renewUpdatedAt({ ...run, ...createCountedAttempt(offer) }, clock.now());
+    }),
+  );
 }
 
 export function createRecognitionOperations(context: LibraryContext): RecognitionOperations {
-  const { database, clock, logError, applyChange } = context;
+  const { database, logError, applyChange } = context;
+  const { hiddenSuggestions } = database;
+  const yieldControl = createYieldControl(context);
   const searchMutex = new Mutex();
   /** By route geometry and recording, so that a repeated search reads no samples. */
   const offerCaches = new WeakMap<RouteRecord['points'], Map<string, AttemptOffer | null>>();
@@ -45,34 +61,29 @@ export function createRecognitionOperations(context: LibraryContext): Recognitio
   }
 
   async function findFirstOffer(
-    summary: RunSummary,
+    run: RunSummary,
     routes: readonly RouteRecord[],
   ): Promise<AttemptOffer | null> {
-    const recordingKey = `${summary.id}/${summary.sampleSource}`;
-    let run: Run | undefined;
+    const cacheKey = `${run.id}/${getRecordingKey(run)}`;
+    let samples: readonly Sample[] | undefined;
     for (const route of routes) {
-      // A new route is stored just before its source run is linked to it.
-      if (route.sourceRunId === summary.id) continue;
       const cache = getOfferCache(route);
-      let offer = cache.get(recordingKey);
-      if (offer === undefined && mayCompleteRoute(summary, route)) {
-        run ??= await database.runs.readRun(summary.id);
-        offer = createOffer(run, route);
+      let offer = cache.get(cacheKey);
+      if (offer === undefined && mayCompleteRoute(run, route)) {
+        samples ??= await readSamplesOnFoot(database, run.id, yieldControl);
+        const attempt = await timeAttempt(route, samples, yieldControl);
+        offer = attempt && { runId: run.id, routeId: route.id, ...attempt };
       }
-      cache.set(recordingKey, offer ?? null);
-      if (offer) return offer;
+      cache.set(cacheKey, offer ?? null);
+      if (offer) return hiddenSuggestions.get(getOfferId(offer)) ? null : offer;
     }
     return null;
   }
 
   async function findAttemptOffers({ runs, routes, signal, onOffer }: OfferSearch): Promise<void> {
     const routesLongestFirst = [...routes].sort((left, right) => right.lengthM - left.lengthM);
-    let sliceStartMs = clock.now();
-    for (const run of runs.filter(({ routeId }) => routeId === null)) {
-      if (clock.now() - sliceStartMs >= TIME_SLICE_MS) {
-        await new Promise<void>((resolve) => clock.setTimer(resolve, 0));
-        sliceStartMs = clock.now();
-      }
+    for (const run of runs.filter(({ routeId, isCounted }) => routeId === null && isCounted)) {
+      await yieldControl();
       if (signal.aborted) return;
       const offer = await searchMutex
         .runExclusive(() => findFirstOffer(run, routesLongestFirst))
@@ -81,18 +92,14 @@ export function createRecognitionOperations(context: LibraryContext): Recognitio
     }
   }
 
-  async function acceptOffer(offer: AttemptOffer): Promise<void> {
-    const run = database.runs.findRecord(offer.runId);
-    if (!run || (run.routeId !== null && database.routes.findRecord(run.routeId))) return;
-    const updatedAt = createUpdatedAt(clock.now(), run.updatedAt);
-    await database.runs.put({ ...run, ...createCountedAttempt(offer), updatedAt });
-  }
-
   return {
     findAttemptOffers,
-    acceptAttemptOffers: (offers) =>
-      applyChange(async () => {
-        for (const offer of offers) await acceptOffer(offer);
-      }),
+    acceptAttemptOffers: (offers) => applyChange(() => countAttempts(context, offers)),
+    hideAttemptOffers: (offers) =>
+      applyChange(() =>
+        hiddenSuggestions.putAll(
+          offers.map((offer) => ({ kind: 'attemptOffer', id: getOfferId(offer) })),
+        ),
+      ),
   };
 }

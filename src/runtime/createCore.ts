@@ -5,6 +5,7 @@ import { SensorCache } from '../recorder/SensorCache';
 import type { HapticIntent } from '../services/haptics/Haptics';
 import type { Services } from '../services/Services';
 import { Database } from '../storage/Database';
+import { type AnalysisStore, createAnalysisStore } from '../stores/analysisStore';
 import { createFinishStore, type FinishStore } from '../stores/finishStore';
 import { createLibraryStore, type LibraryStore } from '../stores/libraryStore';
 import { createLiveRunStore, type LiveRunStore } from '../stores/liveRunStore';
@@ -22,6 +23,7 @@ export interface Core extends Services {
   toastStore: ToastStore;
   profileStore: ProfileStore;
   libraryStore: LibraryStore;
+  analysisStore: AnalysisStore;
   liveRunStore: LiveRunStore;
   finishStore: FinishStore;
   recoveryStore: RecoveryStore;
@@ -55,6 +57,7 @@ export function createCore(services: Services): Core {
 
   return {
     ...dependencies,
+    analysisStore: createAnalysisStore(dependencies),
     finishStore: createFinishStore(dependencies),
     liveRunStore: createLiveRunStore(dependencies),
     recoveryStore: createRecoveryStore(dependencies),

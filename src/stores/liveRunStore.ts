@@ -4,12 +4,14 @@ import type { Library } from '../library/Library';
 import type { RunRecorder } from '../recorder/RunRecorder';
 import type { Clock } from '../services/clock/Clock';
 import type { LiveRun, RunCommand } from '../types/liveRun';
-import type { GhostChoice, RacePlan } from '../types/race';
+import type { GhostChoice, RacePlan, RaceReference } from '../types/race';
 import { createTimestamp, getUtcOffsetMinutes } from '../utils/timestamps';
 import type { ProfileStore } from './profileStore';
 
 export type RunRequest =
-  { mode: 'free' | 'build' } | { mode: 'ghost'; routeId: string; ghostChoice: GhostChoice };
+  | { mode: 'free' | 'build' }
+  | { mode: 'ghost'; routeId: string; ghostChoice: GhostChoice }
+  | { mode: 'ghost'; race: Exclude<RaceReference, { kind: 'route' }> };
 
 interface LiveRunState {
   /** Changes with every fix, so only Live run may select the whole value. */
@@ -36,6 +38,7 @@ export function createLiveRunStore(dependencies: LiveRunDependencies): LiveRunSt
 
   async function loadRace(request: RunRequest): Promise<RacePlan | null> {
     if (request.mode !== 'ghost') return null;
+    if ('race' in request) return library.loadRacePlan(request.race);
     const { runs } = library.getContents();
     const ghost = selectGhost(listAttempts(runs, request.routeId), request.ghostChoice);
     return library.loadRouteRacePlan(request.routeId, ghost);

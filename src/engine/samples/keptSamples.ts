@@ -39,7 +39,10 @@ function includeRides(storedSamples: readonly Sample[]): readonly Sample[] {
   });
 }
 
-function trimSamples(samples: readonly Sample[], { startMs, endMs }: TimeRange): readonly Sample[] {
+export function trimSamples(
+  samples: readonly Sample[],
+  { startMs, endMs }: TimeRange,
+): readonly Sample[] {
   const firstIndex = findSampleIndex(samples, 't', startMs);
   const keptSamples = samples.slice(firstIndex, findSampleIndex(samples, 't', endMs + 1));
   // The time between START and the first sample stays with that sample.

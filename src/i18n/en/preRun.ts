@@ -11,11 +11,13 @@ export const preRun = {
   startFailed: 'THE RUN COULD NOT START – CHECK LOCATION AND TRY AGAIN',
   timeToBeat: 'TIME TO BEAT',
   ghostChoice: 'Ghost to race',
-  routeChoice: {
-    title: 'CHOOSE A ROUTE',
-    newestFirst: 'NEWEST FIRST',
-    nearestFirst: 'NEAREST START FIRST',
+  ghosts: { best: 'BEST', last: 'LAST', record: 'RECORD', target: 'TARGET' },
+  anyPath: {
+    hint: 'RUN ANYWHERE. WHERE YOU HAVE RUN BEFORE, YOUR LAST RUN THERE IS THE GHOST',
+    noGhost: 'NO EARLIER RUN NEARBY. THIS RUN LEAVES THE FIRST GHOST',
+    lastRun: 'LAST RUN NEARBY {{date}}',
   },
+  distanceHint: 'RUN ANYWHERE. THE CLOCK STARTS WHEN YOU SET OFF, AND RESTS COUNT',
   target: {
     title: 'TARGET TIME',
     fields: { hours: 'HOURS', minutes: 'MIN', seconds: 'SEC' },

@@ -1,21 +1,16 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Banner from '../../components/common/Banner';
-import Screen from '../../components/common/Screen';
-import CoursePreview from '../../components/run/CoursePreview';
-import GhostPicker from '../../components/run/GhostPicker';
-import GpsCard from '../../components/run/GpsCard';
-import LocationExplainer from '../../components/run/LocationExplainer';
-import ModeCard from '../../components/run/ModeCard';
-import StartControls from '../../components/run/StartControls';
-import { classifyAccuracy } from '../../engine/recording/gpsState';
+import AnyPathHint from '../../components/preRun/AnyPathHint';
+import DistanceRaceSetup from '../../components/preRun/DistanceRaceSetup';
+import HintCard from '../../components/preRun/HintCard';
+import PreRunLayout from '../../components/preRun/PreRunLayout';
+import RouteRaceSetup from '../../components/preRun/RouteRaceSetup';
+import HareSprite from '../../components/sprites/HareSprite';
+import { MIN_ROUTE_LENGTH_M } from '../../engine/race/routeGeometry';
 import { useCurrentRunScreen } from '../../hooks/useCurrentRunScreen';
-import { useRecentFix } from '../../hooks/useForegroundFix';
-import { useLocationPermissions } from '../../hooks/useLocationPermissions';
-import { useSavedRoute } from '../../hooks/useSavedRoute';
-import { useLiveRunStore, useToastStore } from '../../hooks/useStores';
+import { useUnits } from '../../hooks/useProfile';
 import type { RootScreenProps } from '../../types/navigation';
-import type { GhostChoice } from '../../types/race';
+import { formatShortDistanceWithUnit } from '../../utils/format';
 import { createStackOverHome } from './stackOverHome';
 
 export default function PreRunScreen({
@@ -23,69 +18,38 @@ export default function PreRunScreen({
   route: { params },
 }: RootScreenProps<'PreRun'>): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
   const currentRunScreen = useCurrentRunScreen();
-  const startRun = useLiveRunStore((state) => state.startRun);
-  const showError = useToastStore((state) => state.showError);
-  const routeId =
-    params.mode === 'ghost' && params.race.kind === 'route' ? params.race.routeId : null;
-  const route = useSavedRoute(routeId);
-  const [ghostChoice, setGhostChoice] = useState<GhostChoice>({ kind: 'best' });
-  const { permissions, requestBackgroundPermission } = useLocationPermissions();
-  const isGranted = permissions?.foreground === 'granted';
-  const fix = useRecentFix(isGranted);
 
   // Follows the stores and not the button, because the watch can start a run too.
   useEffect(() => {
     if (currentRunScreen) navigation.reset(createStackOverHome({ name: currentRunScreen }));
   }, [currentRunScreen, navigation]);
 
-  const gpsState = fix ? classifyAccuracy(fix.accuracyM) : 'searching';
-  const isRouteMissing = params.mode === 'ghost' && !route;
-
-  async function handleStart(): Promise<void> {
-    try {
-      await startRun(
-        params.mode === 'ghost' ? { mode: 'ghost', routeId: routeId ?? '', ghostChoice } : params,
-      );
-    } catch (error) {
-      showError(t('preRun.startFailed'), error);
-    }
+  if (params.mode !== 'ghost') {
+    const distance = formatShortDistanceWithUnit(MIN_ROUTE_LENGTH_M, units);
+    const hint = t(`preRun.modeHints.${params.mode}`, { distance });
+    return (
+      <PreRunLayout title={t(`run.modes.${params.mode}`)} request={params}>
+        {() => <HintCard sprite={<HareSprite size="xl" />} hint={hint} />}
+      </PreRunLayout>
+    );
   }
 
-  return (
-    <Screen
-      title={t(`run.modes.${params.mode}`)}
-      onBack={() => navigation.goBack()}
-      footer={
-        <StartControls
-          isBlocked={!isGranted || isRouteMissing}
-          hasGoodSignal={gpsState === 'good'}
-          onStart={handleStart}
-        />
-      }
-    >
-      {permissions && permissions.foreground !== 'granted' ? (
-        <LocationExplainer access={permissions.foreground} />
-      ) : (
-        <GpsCard gpsState={gpsState} fix={fix} />
-      )}
-      {isGranted && !permissions.isBackgroundGranted && (
-        <Banner
-          variant="accent"
-          icon="warning"
-          message={t('location.access.backgroundWarning')}
-          detail={t('location.access.backgroundAction')}
-          onPress={requestBackgroundPermission}
-        />
-      )}
-      {params.mode !== 'ghost' && <ModeCard mode={params.mode} />}
-      {isRouteMissing && <Banner icon="warning" message={t('routes.detail.missing')} />}
-      {route && (
-        <>
-          <GhostPicker route={route} choice={ghostChoice} onChoiceChange={setGhostChoice} />
-          <CoursePreview route={route} position={fix} />
-        </>
-      )}
-    </Screen>
-  );
+  const { race } = params;
+  switch (race.kind) {
+    case 'route':
+      return <RouteRaceSetup routeId={race.routeId} attemptId={race.attemptId} />;
+    case 'distance':
+      return <DistanceRaceSetup distanceM={race.distanceM} />;
+    case 'anyPath':
+      return (
+        <PreRunLayout
+          title={t('raceChoice.anyPath.title')}
+          request={{ mode: 'ghost', race: { kind: 'anyPath', checkpoint: null } }}
+        >
+          {(position) => <AnyPathHint position={position} />}
+        </PreRunLayout>
+      );
+  }
 }

@@ -1,16 +1,20 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
-import EmptyListState from '../../components/common/EmptyListState';
+import { FlatList, StyleSheet, View } from 'react-native';
 import LabelRow from '../../components/common/LabelRow';
 import { LIST_PROPS } from '../../components/common/listProps';
 import Screen from '../../components/common/Screen';
+import AnyPathCard from '../../components/raceChoice/AnyPathCard';
+import DistanceChoice from '../../components/raceChoice/DistanceChoice';
+import FoundRoutes from '../../components/raceChoice/FoundRoutes';
+import NoRoutesCard from '../../components/raceChoice/NoRoutesCard';
 import RouteCard, { ROUTE_LIST_WINDOW_SIZE } from '../../components/routes/RouteCard';
 import { useFirstFix } from '../../hooks/useForegroundFix';
 import { useUnits } from '../../hooks/useProfile';
 import { useLibraryStore } from '../../hooks/useStores';
 import { SPACING } from '../../theme/spacing';
 import type { RootScreenProps } from '../../types/navigation';
+import type { RaceSelection } from '../../types/race';
 import { formatDistanceToStart } from '../../utils/formatRace';
 import { sortByStartDistance } from '../../utils/routeOrder';
 
@@ -24,49 +28,46 @@ export default function RaceChoiceScreen({
   const [isListTouched, setIsListTouched] = useState(false);
   const fix = useFirstFix(routes.length > 0 && !isListTouched);
   const entries = useMemo(() => sortByStartDistance(routes, fix), [routes, fix]);
-  const orderLabel = t(fix ? 'preRun.routeChoice.nearestFirst' : 'preRun.routeChoice.newestFirst');
+  const routeLabels: string[] = [t('raceChoice.routes.title')];
+  if (fix) routeLabels.push(t('raceChoice.routes.nearestFirst'));
+
+  function openPreRun(race: RaceSelection): void {
+    navigation.navigate('PreRun', { mode: 'ghost', race });
+  }
 
   return (
-    <Screen
-      title={t('preRun.routeChoice.title')}
-      onBack={() => navigation.goBack()}
-      scrollable={false}
-    >
+    <Screen title={t('run.modes.ghost')} onBack={() => navigation.goBack()} scrollable={false}>
       <FlatList
         {...LIST_PROPS}
         data={entries}
         windowSize={ROUTE_LIST_WINDOW_SIZE}
         keyExtractor={({ route }) => route.id}
+        // The list holds dialogs with fields, whose buttons must take the first tap.
+        keyboardShouldPersistTaps="handled"
         onTouchStart={() => setIsListTouched(true)}
-        ListHeaderComponent={routes.length > 0 ? <LabelRow labels={[orderLabel]} /> : null}
-        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <AnyPathCard onPress={() => openPreRun({ kind: 'anyPath' })} />
+            <DistanceChoice onSelect={(distanceM) => openPreRun({ kind: 'distance', distanceM })} />
+            <LabelRow labels={routeLabels} />
+          </View>
+        }
         renderItem={({ item: { route, startDistanceM } }) => (
           <RouteCard
             route={route}
             detail={fix ? formatDistanceToStart(startDistanceM, units) : undefined}
-            onPress={() =>
-              navigation.navigate('PreRun', {
-                mode: 'ghost',
-                race: { kind: 'route', routeId: route.id },
-              })
-            }
+            onPress={() => openPreRun({ kind: 'route', routeId: route.id })}
           />
         )}
-        ListEmptyComponent={
-          <EmptyListState
-            message={t('routes.empty')}
-            action={{
-              label: t('run.modes.build'),
-              accessibilityLabel: t('run.modes.build'),
-              onPress: () => navigation.navigate('PreRun', { mode: 'build' }),
-            }}
-          />
-        }
+        ListEmptyComponent={NoRoutesCard}
+        ListFooterComponent={FoundRoutes}
+        ListFooterComponentStyle={styles.footer}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: SPACING.sm },
+  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  footer: { paddingTop: SPACING.md },
 });

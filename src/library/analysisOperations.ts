@@ -1,0 +1,119 @@
+import {
+  findEffortsMs,
+  listNewRecords,
+  selectRecords,
+  type DistanceRecord,
+  type NewRecord,
+} from '../engine/records/records';
+import { selectKeptSamples } from '../engine/samples/keptSamples';
+import type { Run, RunSummary } from '../types/run';
+import type { RunAnalysis } from '../types/runAnalysis';
+import { FoundRouteIndex } from './FoundRouteIndex';
+import type { LibraryContext } from './LibraryContext';
+import { readSamplesOnFoot } from './readSamplesOnFoot';
+import { findAnalysis, getRecordingKey } from './runAnalyses';
+import { timeAttempt } from './timeAttempt';
+import { createYieldControl } from './timeSlices';
+
+/** The analyses of this many runs are stored together, and a restart repeats at most these. */
+const BATCH_RUN_COUNT = 20;
+
+interface AnalysisTask {
+  isCancelled: () => boolean;
+  /** Called before each batch of runs, with a value from 0 to 1. */
+  onProgress: (progress: number) => void;
+}
+
+export interface AnalysisOperations {
+  /**
+   * Searches each new or changed run for records and repeated paths, in short time slices. An
+   * unreadable run is skipped until the next launch. Calls must not overlap.
+   */
+  analyzeRuns: (task: AnalysisTask) => Promise<void>;
+  /** Returns the records of the runs that are analysed so far, shortest distance first. */
+  getDistanceRecords: () => DistanceRecord[];
+  /** Returns the records that run sets against the other runs that are analysed so far. */
+  findNewRecords: (run: Run) => Promise<NewRecord[]>;
+}
+
+export function createAnalysisOperations(context: LibraryContext): AnalysisOperations {
+  const { database, logError, getContents } = context;
+  const { runAnalyses, foundRoutes } = database;
+  const yieldControl = createYieldControl(context);
+  const foundRouteIndex = new FoundRouteIndex(context, yieldControl);
+  const unreadableRunIds = new Set<string>();
+
+  function listPendingRuns(): RunSummary[] {
+    const listedRouteIds = new Map(
+      foundRoutes.getAll().flatMap(({ id, runIds }) => runIds.map((runId) => [runId, id] as const)),
+    );
+    return getContents().runs.filter((run) => {
+      if (unreadableRunIds.has(run.id)) return false;
+      const analysis = findAnalysis(database, run);
+      if (!analysis) return true;
+      const { foundRouteId } = analysis;
+      const isRouteRemoved = foundRouteId !== null && !foundRoutes.get(foundRouteId);
+      return isRouteRemoved || (listedRouteIds.get(run.id) ?? foundRouteId) !== foundRouteId;
+    });
+  }
+
+  async function analyzeRun(run: RunSummary): Promise<RunAnalysis | null> {
+    const samples = await readSamplesOnFoot(database, run.id, yieldControl).catch(logError);
+    if (!samples) return null;
+    const effortsMs = await findEffortsMs(samples, yieldControl);
+    const route = await foundRouteIndex.resolveRoute(run);
+    return {
+      id: run.id,
+      recordingKey: getRecordingKey(run),
+      effortsMs,
+      foundRouteId: route?.id ?? null,
+      attempt: route && (await timeAttempt(route, samples, yieldControl)),
+    };
+  }
+
+  async function analyzeBatch(runs: readonly RunSummary[], task: AnalysisTask): Promise<void> {
+    const analyses: RunAnalysis[] = [];
+    for (const run of runs) {
+      if (task.isCancelled()) break;
+      const analysis = await analyzeRun(run);
+      if (analysis) analyses.push(analysis);
+      else unreadableRunIds.add(run.id);
+    }
+    await runAnalyses.putAll(analyses);
+  }
+
+  async function analyzePendingRuns(task: AnalysisTask): Promise<void> {
+    await foundRouteIndex.removeOutdatedRoutes();
+    for (let doneCount = 0; !task.isCancelled(); doneCount += BATCH_RUN_COUNT) {
+      await yieldControl();
+      const pendingRuns = listPendingRuns();
+      if (pendingRuns.length === 0) return;
+      task.onProgress(doneCount / (doneCount + pendingRuns.length));
+      await analyzeBatch(pendingRuns.slice(0, BATCH_RUN_COUNT), task);
+    }
+  }
+
+  function selectAnalyzedRecords(runs: readonly RunSummary[]): DistanceRecord[] {
+    return selectRecords(runs, (run) => findAnalysis(database, run)?.effortsMs ?? []);
+  }
+
+  return {
+    analyzeRuns: async (task) => {
+      const runIds = runAnalyses.getAll().map(({ id }) => id);
+      await runAnalyses.remove(runIds.filter((runId) => database.runs.isDeleted(runId)));
+      await analyzePendingRuns(task);
+      // The new runs can have outdated a found route.
+      await analyzePendingRuns(task);
+    },
+    getDistanceRecords: () => selectAnalyzedRecords(getContents().runs),
+    findNewRecords: async (run) => {
+      const samples = selectKeptSamples({ ...run, areRidesKept: false });
+      const effortsMs = await findEffortsMs(samples, yieldControl);
+      const otherRuns = getContents().runs.filter(({ id }) => id !== run.id);
+      return listNewRecords(
+        selectRecords([run], () => effortsMs),
+        selectAnalyzedRecords(otherRuns),
+      );
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import type { Database } from '../storage/Database';
+import type { RunSummary } from '../types/run';
+import type { RunAnalysis } from '../types/runAnalysis';
+
+/** Changes whenever a run's kept samples do: by a trim, a kept ride or a replaced recording. */
+export function getRecordingKey({ sampleSource, distanceM, movingMs, trim }: RunSummary): string {
+  return [sampleSource, distanceM, movingMs, trim?.startMs].join();
+}
+
+/** Returns the stored analysis of run, unless its kept samples have changed since. */
+export function findAnalysis(database: Database, run: RunSummary): RunAnalysis | null {
+  const analysis = database.runAnalyses.get(run.id);
+  return analysis?.recordingKey === getRecordingKey(run) ? analysis : null;
+}
