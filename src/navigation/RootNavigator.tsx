@@ -17,6 +17,7 @@ import PreRunScreen from '../screens/run/PreRunScreen';
 import RaceChoiceScreen from '../screens/run/RaceChoiceScreen';
 import WatchRunScreen from '../screens/run/WatchRunScreen';
 import ImportScreen from '../screens/settings/ImportScreen';
+import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import { COLORS } from '../theme/colors';
 import type { LiveRun } from '../types/liveRun';
 import type { RootStackParamList } from '../types/navigation';
@@ -50,6 +51,7 @@ export default function RootNavigator(): ReactElement {
         <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
         <Stack.Screen name="Level" component={LevelScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Group screenOptions={{ gestureEnabled: false }}>
           <Stack.Screen name="LiveRun" component={LiveRunScreen} />
           <Stack.Screen name="WatchRun" component={WatchRunScreen} />

@@ -2,6 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import TabBar from '../components/common/TabBar';
+import { usePrivacyLink } from '../hooks/usePrivacyLink';
 import HistoryScreen from '../screens/history/HistoryScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import RoutesScreen from '../screens/routes/RoutesScreen';
@@ -15,6 +16,7 @@ const TAB_ICONS = ['home', 'routes', 'history', 'settings'] as const;
 
 export default function TabNavigator(): ReactElement {
   const { t } = useTranslation();
+  usePrivacyLink();
 
   function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
     return (

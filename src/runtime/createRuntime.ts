@@ -24,7 +24,7 @@ export function createRuntime(services: Services): Runtime {
   const appStore = createAppStore({
     ...core,
     launchTasks: [
-      healthStore.getState().failInterruptedExports,
+      healthStore.getState().recoverExports,
       watchSync.connectWatch,
       importExport.resetImportExport,
     ],

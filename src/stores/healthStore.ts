@@ -18,7 +18,7 @@ interface HealthState {
   /** Exports on the runner's request, so it can prompt for permission. */
   exportRun: (runId: string) => Promise<void>;
   /** The launch task for the exports that the previous process did not finish. */
-  failInterruptedExports: () => Promise<void>;
+  recoverExports: () => Promise<void>;
 }
 
 export type HealthStore = StoreApi<HealthState>;
@@ -84,7 +84,7 @@ export function createHealthStore(dependencies: HealthDependencies): HealthStore
       }
     },
 
-    failInterruptedExports: () => queue.recoverExports(),
+    recoverExports: () => queue.recoverExports(),
   }));
 
   library.addRecordingListener((runId) => {
