@@ -12,6 +12,8 @@ export type BuildEnvironment = Record<
   string
 >;
 
+export type LinkingPlatform = 'android' | 'apple';
+
 /** A temporary copy of the repository with generated ios/ and android/ directories. */
 export interface NativeProject {
   directory: string;
@@ -52,7 +54,7 @@ export function queryProject<Result>(project: NativeProject, command: string[]):
 export function queryAutolinking<Result>(
   project: NativeProject,
   command: 'resolve' | 'react-native-config',
-  platform: 'android' | 'apple',
+  platform: LinkingPlatform,
 ): Result {
   return queryProject(project, ['expo-modules-autolinking', command, '--platform', platform]);
 }

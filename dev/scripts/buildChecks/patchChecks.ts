@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import {
-  assertSameMembers,
   queryAutolinking,
   readProjectFile,
+  type LinkingPlatform,
   type NativeChecks,
   type NativeProject,
 } from './nativeProject';
@@ -18,6 +18,8 @@ const PATCHED_PATHS = {
     'node_modules/expo-location/android/src/main/java/expo/modules/location/services/LocationTaskService.kt',
   speechModule:
     'node_modules/expo-speech/android/src/main/java/expo/modules/speech/SpeechModule.kt',
+  taskManagerModule:
+    'node_modules/expo-task-manager/android/src/main/java/expo/modules/taskManager/TaskManagerModule.kt',
   taskService: 'node_modules/expo-task-manager/ios/EXTaskManager/EXTaskService.m',
 };
 
@@ -54,13 +56,19 @@ function listPatchedPackages(project: NativeProject, sourceDirectory: string): s
   );
 }
 
-function assertPatchesAreCompiled(project: NativeProject, platform: 'android' | 'apple'): void {
-  const { source, precompiled } = PACKAGE_DIRECTORIES[platform];
-  const precompiledPackages = listPatchedPackages(project, source).filter((packageName) =>
-    existsSync(join(project.directory, 'node_modules', packageName, precompiled)),
+function listSourceBuiltPackages(project: NativeProject, platform: LinkingPlatform): string[] {
+  return (
+    queryAutolinking<Linking>(project, 'resolve', platform).configuration?.buildFromSource ?? []
   );
-  const { configuration } = queryAutolinking<Linking>(project, 'resolve', platform);
-  assertSameMembers(configuration?.buildFromSource ?? [], precompiledPackages);
+}
+
+function assertPatchesAreCompiled(project: NativeProject, platform: LinkingPlatform): void {
+  const { source, precompiled } = PACKAGE_DIRECTORIES[platform];
+  const sourceBuiltPackages = listSourceBuiltPackages(project, platform);
+  const precompiledPackages = listPatchedPackages(project, source)
+    .filter((name) => existsSync(join(project.directory, 'node_modules', name, precompiled)))
+    .filter((name) => !sourceBuiltPackages.includes(name));
+  assert.deepEqual(precompiledPackages, []);
 }
 
 export const patchChecks: NativeChecks = {
@@ -98,6 +106,14 @@ export const patchChecks: NativeChecks = {
 
   'Android keeps the speech engine after the activity is destroyed': (project) => {
     assert.doesNotMatch(readCode(project, 'speechModule'), /OnActivityDestroys/);
+  },
+
+  "Android compiles the Gradle project that expo-task-manager's source depends on": (project) => {
+    assert.ok(listSourceBuiltPackages(project, 'android').includes('unimodules-app-loader'));
+  },
+
+  'Android removes a finished task event on the main thread': (project) => {
+    assertCode(project, 'taskManagerModule', 'appScopeKey, response) }.runOnQueue(Queues.MAIN)');
   },
 
   'iOS removes a finished task event on the main thread': (project) => {
