@@ -40,7 +40,7 @@ export function computeEngineOutput({ plan, events, restoreIndex }: EngineScenar
   const expectedMetrics: ExpectedMetrics[] = [];
   events.forEach((event, eventIndex) => {
     if (eventIndex === restoreIndex) {
-      engine = RunEngine.restore(plan, createCheckpoint(engine, events[eventIndex - 1].t));
+      engine = new RunEngine(plan, createCheckpoint(engine, events[eventIndex - 1].t));
     }
     applyEvent(engine, event);
     const nowMs = event.t + METRICS_DELAY_MS;

@@ -1,8 +1,9 @@
+import { evaluateAttempt } from '../../src/engine/race/evaluateAttempt';
 import { createGhostTimeline } from '../../src/engine/race/ghostTimeline';
 import { createRouteGeometry } from '../../src/engine/race/routeGeometry';
-import { computeSourceRaceMs } from '../../src/engine/race/sourceRaceTime';
 import { applyEvent, type RunEvent } from '../../src/engine/replayEvents';
 import { RunEngine } from '../../src/engine/RunEngine';
+import { selectKeptSamples } from '../../src/engine/samples/keptSamples';
 import type { RunCheckpoint, RunPlan } from '../../src/types/liveRun';
 import type { RouteRacePlan } from '../../src/types/race';
 import type { RouteRecord } from '../../src/types/route';
@@ -38,7 +39,8 @@ export function recordRun(plan: RunPlan, events: readonly RunEvent[]): Run {
 
 /** Makes a route from sourceRun, with that run as its best and its ghost. */
 export function createRacePlan(sourceRun: Run): RouteRacePlan {
-  const { id, samples, endedAt } = sourceRun;
+  const { id, endedAt } = sourceRun;
+  const samples = selectKeptSamples(sourceRun);
   const geometry = createRouteGeometry(samples);
   if (geometry === null) {
     throw new RangeError(
@@ -53,7 +55,8 @@ export function createRacePlan(sourceRun: Run): RouteRacePlan {
     sourceRunId: id,
     updatedAt: endedAt,
   };
-  const raceMs = computeSourceRaceMs(sourceRun, route);
+  const { raceMs } = evaluateAttempt(route, samples);
+  if (raceMs === null) return { kind: 'route', route, ghost: null, bestMs: null };
   const timeline = createGhostTimeline(route, samples, raceMs);
   return {
     kind: 'route',
@@ -73,7 +76,7 @@ export function createCourseRacePlan(course: CoursePath): RouteRacePlan {
 export function createCheckpoint(engine: RunEngine, timeMs: number): RunCheckpoint {
   const { movingMs } = engine.getMetrics(timeMs);
   return {
-    commands: [],
+    commands: engine.commands,
     samples: engine.samples,
     movingMs,
     lastFlushAt: new Date(timeMs).toISOString(),

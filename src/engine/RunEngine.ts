@@ -1,170 +1,169 @@
-import type { GeoPoint } from '../types/geo';
-import type { GpsState, RunCheckpoint, RunCommand, RunMetrics, RunPlan } from '../types/liveRun';
+import type {
+  CommandEvent,
+  RunCheckpoint,
+  RunCommand,
+  RunMetrics,
+  RunPlan,
+} from '../types/liveRun';
+import type { RaceReference } from '../types/race';
 import type { Run, SampleSource } from '../types/run';
 import type { Sample, SensorReadings } from '../types/sample';
 import { createRun } from './createRun';
-import { computeRaceMetrics } from './race/raceMetrics';
-import { RaceTracker } from './race/RaceTracker';
-import {
-  extendSequence,
-  isFixInRange,
-  isPlausibleStep,
-  needsConfirmation,
-} from './recording/fixValidation';
-import { classifyAccuracy, SIGNAL_GAP_MS } from './recording/gpsState';
-import { LiveTrail } from './recording/LiveTrail';
+import { clamp } from './interpolation';
+import { KeptSampleStream } from './KeptSampleStream';
+import { FixPipeline } from './recording/FixPipeline';
 import { Recording } from './recording/Recording';
-import { roundFix } from './recording/rounding';
 import { RunClock } from './recording/RunClock';
-import { computePaceSPerKm, PaceWindow } from './stats/pace';
+import type { InputFix } from './recording/RunFix';
+import type { GapEvidence } from './recording/SignalGap';
+import { computePaceSPerKm } from './stats/pace';
 
-/** This many outliers that agree with each other overrule an unconfirmed position. */
-const RELOCATION_FIX_COUNT = 3;
-/** Up to this many first samples can be a cached position. As many outliers replace them. */
-const MAX_CACHED_SAMPLE_COUNT = 15;
-
-function createTracker(plan: RunPlan): RaceTracker | null {
-  return plan.race?.kind === 'route' ? new RaceTracker(plan.race.route) : null;
-}
-
-/** One run, from plan.startedAt. It has no I/O and no clock: time arrives with each call. */
+/**
+ * One run, from plan.startedAt: FixPipeline → Recording → KeptSampleStream. It has no I/O and no
+ * clock, so the system's time arrives with each call.
+ */
 export class RunEngine {
-  readonly samples: readonly Sample[];
+  /** The commands that applied. */
+  commands: readonly CommandEvent[] = [];
   private readonly recording: Recording;
-  private clock: RunClock;
-  private tracker: RaceTracker | null;
-  private trail = new LiveTrail();
-  private paceWindow = new PaceWindow();
-  /** The last accepted fix. During a manual pause it is not a sample. */
-  private lastFix: GeoPoint | null = null;
-  private outliers: GeoPoint[] = [];
-  /** It is accepted only if the next fix agrees with it. */
-  private unconfirmedFix: GeoPoint | null = null;
-  private signalState: Exclude<GpsState, 'lost'> = 'searching';
+  private readonly clock: RunClock;
+  private readonly pipeline: FixPipeline;
+  private stream: KeptSampleStream;
+  /** Null unless the status is `finishing`. */
+  private finishedAtMs: number | null = null;
 
-  constructor(readonly plan: RunPlan) {
+  /** With a checkpoint, the engine is manually paused at its lastFlushAt. */
+  constructor(
+    readonly plan: RunPlan,
+    checkpoint?: RunCheckpoint,
+  ) {
     const startedAtMs = Date.parse(plan.startedAt);
-    this.recording = new Recording(startedAtMs, plan.autoPause);
-    this.samples = this.recording.samples;
-    this.clock = new RunClock(startedAtMs, null);
-    this.tracker = createTracker(plan);
+    this.recording = new Recording(plan, checkpoint?.samples ?? []);
+    this.clock = new RunClock(startedAtMs, checkpoint ? null : startedAtMs - 1);
+    this.pipeline = new FixPipeline(this.clock, this.recording);
+    this.stream = new KeptSampleStream(this.recording.samples, plan.race);
+    if (checkpoint) this.restoreCheckpoint(checkpoint);
   }
 
-  /** Returns an engine that is manually paused at checkpoint.lastFlushAt. */
-  static restore(plan: RunPlan, { samples, movingMs, lastFlushAt }: RunCheckpoint): RunEngine {
-    const engine = new RunEngine(plan);
-    const lastSample = samples.length > 0 ? samples[samples.length - 1] : null;
-    const timeMs = Math.max(Date.parse(lastFlushAt), lastSample?.t ?? Date.parse(plan.startedAt));
-    engine.recording.restoreSamples(samples, movingMs, timeMs);
-    engine.clock = new RunClock(timeMs, lastSample?.t ?? timeMs);
-    engine.lastFix = lastSample;
-    for (const sample of samples) engine.trackSample(sample);
-    return engine;
+  /** What a Draft and the saved run store, rides included. */
+  get samples(): readonly Sample[] {
+    return this.recording.samples;
   }
 
-  addFix(fix: GeoPoint, sensors: SensorReadings): void {
-    if (this.recording.status === 'finishing' || !isFixInRange(fix)) return;
-    this.signalState = classifyAccuracy(fix.accuracyM);
-    if (this.signalState === 'weak') return;
-    for (const newFix of this.clock.convertFix(roundFix(fix), this.samples)) {
-      const { unconfirmedFix } = this;
-      this.unconfirmedFix = null;
-      if (unconfirmedFix !== null && isPlausibleStep(unconfirmedFix, newFix)) {
-        this.acceptFix(unconfirmedFix, sensors);
-        this.acceptFix(newFix, sensors);
-      } else if (this.lastFix !== null && !isPlausibleStep(this.lastFix, newFix)) {
-        this.addOutlier(newFix, sensors);
-      } else if (this.lastFix !== null && needsConfirmation(this.lastFix, newFix)) {
-        this.unconfirmedFix = newFix;
-      } else {
-        this.acceptFix(newFix, sensors);
-      }
-    }
+  get keptSamples(): readonly Sample[] {
+    return this.stream.rideFilter.keptSamples;
   }
 
-  /** Ignores a command that does not apply in the current status. */
-  applyCommand(command: RunCommand, timeMs: number): void {
-    const runTimeMs = this.clock.convertSystemTime(timeMs);
-    if (this.recording.applyCommand(command, runTimeMs)) this.clock.recordCommand(runTimeMs);
+  addFix(fix: InputFix, sensors: SensorReadings, receivedAtMs = fix.t): void {
+    this.pipeline.addFix(fix, sensors, receivedAtMs);
+    this.updateStream();
   }
 
-  /** Changes no state. While recording, movingMs advances to nowMs. */
+  /** Reports the cadence between fixes, which shows whether the runner moves in a signal gap. */
+  addCadence(cadence: number | null, nowMs: number): void {
+    this.pipeline.addCadence(cadence, this.clock.convertSystemTime(nowMs));
+  }
+
+  /** Ignores a command that does not apply in the current status. RESUME also undoes FINISH. */
+  applyCommand(command: RunCommand, nowMs: number): void {
+    const t = this.clock.convertSystemTime(nowMs);
+    if (this.executeCommand(command, t)) this.commands = [...this.commands, { t, command }];
+  }
+
+  /** Ends a restored run at its checkpoint. The runner did not press FINISH, so no command is kept. */
+  finishAtCheckpoint(): void {
+    this.executeCommand('finish', this.clock.lastEventMs);
+  }
+
+  /** Changes no state. The totals can fall again when a stop or a ride is recognized. */
   getMetrics(nowMs: number): RunMetrics {
-    const { recording, lastFix, tracker, plan } = this;
-    const { status } = recording;
-    const timeMs = this.clock.convertSystemTime(nowMs);
-    const movingMs = recording.getMovingMs(timeMs);
-    const distanceM = recording.getLastSample()?.distM ?? 0;
-    const gpsState = this.getGpsState(timeMs);
-    const position = lastFix === null ? null : { lat: lastFix.lat, lon: lastFix.lon };
-    const hasCurrentPace = status === 'recording' && gpsState !== 'lost';
-    const runner = { movingMs, position, hasFinishedRun: status === 'finishing' };
+    const { recording, pipeline, stream } = this;
+    const timeMs = this.finishedAtMs ?? this.clock.convertSystemTime(nowMs);
+    const gap = pipeline.getGapEvidence(timeMs);
+    const standstillStartMs = recording.getStandstillStartMs(gap);
+    const isAutoPaused = this.plan.autoPause && standstillStartMs !== null;
+    const status = isAutoPaused ? 'autoPaused' : recording.status;
+    const { isRiding, lastRide } = stream.rideFilter;
+    const movingMs = this.getMovingMs(timeMs, gap);
+    const distanceM = stream.rideFilter.getDistanceM();
+    const gpsState = pipeline.getGpsState(timeMs);
+    const { lastFix } = pipeline;
+    const position = lastFix && { lat: lastFix.lat, lon: lastFix.lon };
+    const hasCurrentPace = status === 'recording' && gpsState !== 'lost' && !isRiding;
     return {
       status,
       movingMs,
       distanceM,
-      currentPaceSPerKm: hasCurrentPace ? this.paceWindow.getPaceSPerKm() : null,
+      currentPaceSPerKm: hasCurrentPace ? stream.paceWindow.getPaceSPerKm() : null,
       averagePaceSPerKm: computePaceSPerKm(movingMs, distanceM),
+      isRiding,
+      standstillMs: standstillStartMs === null ? 0 : timeMs - standstillStartMs,
       gpsState,
       position,
-      trail: this.trail.segments,
+      trail: stream.trail.segments,
       race:
-        tracker && plan.race?.kind === 'route'
-          ? computeRaceMetrics(tracker, plan.race, runner)
-          : null,
+        stream.race &&
+        stream.race.getMetrics({
+          timeMs,
+          movingMs,
+          position,
+          lastRide,
+          isSignalLost: gpsState === 'lost' && recording.status === 'recording',
+          hasFinishedRun: status === 'finishing',
+        }),
     };
   }
 
-  /** The run ends at the last event, which is FINISH once that has been applied. */
+  getRaceReference(): RaceReference | null {
+    return this.stream.race?.getReference() ?? null;
+  }
+
+  /** The run ends at FINISH, or else at the last event. */
   buildRun(sampleSource: SampleSource): Run {
-    const endedAtMs = this.clock.lastEventMs;
-    return createRun(this.plan, {
+    const endedAtMs = this.finishedAtMs ?? this.clock.lastEventMs;
+    const run = createRun(this.plan, {
       samples: this.samples.slice(),
+      keptSamples: this.keptSamples,
       sampleSource,
-      movingMs: this.recording.getMovingMs(endedAtMs),
+      commands: this.commands,
+      movingMs: this.getMovingMs(endedAtMs, this.pipeline.getGapEvidence(endedAtMs)),
       endedAtMs,
-      attempt: this.tracker?.getResult() ?? null,
     });
+    return { ...run, ...this.stream.race?.getResult() };
   }
 
-  private getGpsState(timeMs: number): GpsState {
-    if (this.signalState === 'searching' || this.lastFix === null) return this.signalState;
-    return timeMs - this.lastFix.t >= SIGNAL_GAP_MS ? 'lost' : this.signalState;
+  private restoreCheckpoint({ samples, commands, movingMs, lastFlushAt }: RunCheckpoint): void {
+    const { t, movingMs: storedMs } = samples.at(-1) ?? { t: this.clock.lastEventMs, movingMs: 0 };
+    const lastCommand = commands.at(-1);
+    const endMs = lastCommand?.command === 'finish' ? lastCommand.t : Date.parse(lastFlushAt);
+    const timeMs = Math.max(t, endMs);
+    this.commands = commands;
+    this.clock.recordCommand(timeMs);
+    this.stream.readNewSamples(true);
+    const afterLastSampleMs = movingMs - this.stream.rideFilter.getMovingMs(storedMs);
+    const wasPaused = lastCommand !== undefined && lastCommand.command !== 'resume';
+    this.recording.pauseAfterCrash(storedMs + clamp(afterLastSampleMs, 0, timeMs - t), wasPaused);
   }
 
-  private acceptFix(fix: GeoPoint, sensors: SensorReadings): void {
-    this.lastFix = fix;
-    this.outliers = [];
-    this.clock.recordFix(fix.t);
-    const sample = this.recording.addFix(fix, sensors);
-    if (sample !== null) this.trackSample(sample);
+  private executeCommand(command: RunCommand, timeMs: number): boolean {
+    if (!this.recording.applyCommand(command, timeMs)) return false;
+    this.clock.recordCommand(timeMs);
+    this.finishedAtMs = command === 'finish' ? timeMs : null;
+    this.updateStream();
+    return true;
   }
 
-  /** The last fix is the wrong one if it was cached before START, or a pause included a ride. */
-  private addOutlier(fix: GeoPoint, sensors: SensorReadings): void {
-    const hasOpenSegment = this.recording.hasOpenSegment();
-    const mayBeCached =
-      this.samples.length <= MAX_CACHED_SAMPLE_COUNT &&
-      this.recording.getLastSample()?.segmentIndex === 0;
-    if (hasOpenSegment && !mayBeCached) return;
-    const outliers = extendSequence(this.outliers, fix);
-    this.outliers = outliers;
-    if (outliers.length < RELOCATION_FIX_COUNT) return;
-    if (hasOpenSegment && outliers.length < this.samples.length) return;
-    if (hasOpenSegment) this.discardSamples();
-    for (const outlier of outliers) this.acceptFix(outlier, sensors);
+  private updateStream(): void {
+    const hasEnded = this.finishedAtMs !== null;
+    if (hasEnded) this.pipeline.flushFixes();
+    const { samples } = this.recording;
+    if (samples !== this.stream.storedSamples) {
+      this.stream = new KeptSampleStream(samples, this.plan.race);
+    }
+    this.stream.readNewSamples(hasEnded);
   }
 
-  private discardSamples(): void {
-    this.recording.discardSamples();
-    this.tracker = createTracker(this.plan);
-    this.trail = new LiveTrail();
-    this.paceWindow = new PaceWindow();
-  }
-
-  private trackSample(sample: Sample): void {
-    this.tracker?.addSample(sample);
-    this.trail.addSample(sample);
-    this.paceWindow.addSample(sample);
+  private getMovingMs(timeMs: number, gap: GapEvidence | null): number {
+    return this.stream.rideFilter.getMovingMs(this.recording.getMovingMs(timeMs, gap));
   }
 }

@@ -1,57 +1,42 @@
 import type { RunPlan } from '../types/liveRun';
-import { NEW_RUN_DEFAULTS, type Run, type SampleSource } from '../types/run';
-import { SAMPLE_SCALES, type Sample } from '../types/sample';
-import { createOutline } from './geo/outline';
-import { getRouteRace } from './getRouteRace';
-import { determineRaceResult } from './race/raceResult';
-import type { AttemptResult } from './race/RaceTracker';
-import { roundToScale } from './recording/rounding';
-import { computeElevationGainM } from './stats/elevation';
-import { computeSensorAverage, findMaxHeartRate } from './stats/sensorStats';
+import { NEW_RUN_DEFAULTS, type Run } from '../types/run';
+import type { Sample } from '../types/sample';
+import { hasPosition } from './samples/intervals';
+import { computeRunTotals } from './samples/runTotals';
 
-interface RecordedData {
-  samples: readonly Sample[];
-  sampleSource: SampleSource;
+interface RecordedData extends Pick<Run, 'samples' | 'sampleSource' | 'commands'> {
+  keptSamples: readonly Sample[];
+  /** It includes the moving time between the last sample and endedAtMs. */
   movingMs: number;
   endedAtMs: number;
-  /** Null unless the plan has a race. */
-  attempt: AttemptResult | null;
 }
 
+/** Returns the run without the result of its race. */
 export function createRun(
   plan: RunPlan,
-  { samples, sampleSource, movingMs, endedAtMs, attempt }: RecordedData,
+  { keptSamples, endedAtMs, ...recordedFields }: RecordedData,
 ): Run {
   const endedAt = new Date(endedAtMs).toISOString();
-  const race = getRouteRace(plan);
-  const previousBestMs = race?.bestMs ?? null;
-  const ghost = race?.ghost;
   return {
     ...NEW_RUN_DEFAULTS,
+    ...computeRunTotals(keptSamples),
+    ...recordedFields,
     id: plan.runId,
     mode: plan.mode,
-    routeId: race?.route.id ?? null,
     startedAt: plan.startedAt,
     endedAt,
     utcOffsetMinutes: plan.utcOffsetMinutes,
-    movingMs,
-    distanceM: samples.length > 0 ? samples[samples.length - 1].distM : 0,
-    elevGainM: roundToScale(computeElevationGainM(samples), SAMPLE_SCALES.altM),
-    avgHr: computeSensorAverage(samples, 'hr'),
-    maxHr: findMaxHeartRate(samples),
-    avgCadence: computeSensorAverage(samples, 'cadence'),
-    outline: createOutline(samples),
-    courseProgress: attempt?.courseProgress ?? null,
-    raceMs: attempt?.raceMs ?? null,
-    result: attempt === null ? null : determineRaceResult(attempt.raceMs, previousBestMs),
-    incompleteReason: attempt?.incompleteReason ?? null,
-    previousBestMs,
-    ghostKind: ghost?.kind ?? null,
-    ghostRunId: ghost?.runId ?? null,
-    ghostMs: ghost?.raceMs ?? null,
+    isIndoor: keptSamples.length > 0 && !keptSamples.some(hasPosition),
+    routeId: null,
+    courseProgress: null,
+    raceMs: null,
+    result: null,
+    incompleteReason: null,
+    previousBestMs: null,
+    ghostKind: null,
+    ghostRunId: null,
+    ghostMs: null,
     originDevice: plan.originDevice,
-    sampleSource,
     updatedAt: endedAt,
-    samples,
   };
 }

@@ -1,11 +1,17 @@
-import type { GeoPoint } from '../types/geo';
-import type { RunCommand } from '../types/liveRun';
+import type { CommandEvent } from '../types/liveRun';
 import type { SensorReadings } from '../types/sample';
+import type { InputFix } from './recording/RunFix';
 import type { RunEngine } from './RunEngine';
 
-export type RunEvent = (GeoPoint & Partial<SensorReadings>) | { t: number; command: RunCommand };
+export interface FixEvent extends InputFix, Partial<SensorReadings> {
+  /** The system's time at delivery. It defaults to `t`. */
+  receivedAtMs?: number;
+}
+
+export type RunEvent = FixEvent | CommandEvent;
 
 export function applyEvent(engine: RunEngine, event: RunEvent): void {
-  if ('command' in event) engine.applyCommand(event.command, event.t);
-  else engine.addFix(event, { hr: event.hr ?? null, cadence: event.cadence ?? null });
+  if ('command' in event) return engine.applyCommand(event.command, event.t);
+  const sensors = { hr: event.hr ?? null, cadence: event.cadence ?? null };
+  engine.addFix(event, sensors, event.receivedAtMs);
 }

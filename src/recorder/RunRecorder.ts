@@ -1,8 +1,16 @@
+import { CourseGuide } from '../engine/guidance/CourseGuide';
 import { RunEngine } from '../engine/RunEngine';
 import type { CancelTimer, Clock } from '../services/clock/Clock';
 import type { LocationSource } from '../services/location/LocationSource';
 import type { GeoPoint } from '../types/geo';
-import type { LiveRun, RunCheckpoint, RunCommand, RunOutcome, RunPlan } from '../types/liveRun';
+import type {
+  Draft,
+  LiveRun,
+  RunCheckpoint,
+  RunCommand,
+  RunOutcome,
+  RunPlan,
+} from '../types/liveRun';
 import type { Run } from '../types/run';
 import type { Sample } from '../types/sample';
 import type { SensorCache } from './SensorCache';
@@ -35,6 +43,7 @@ export function isRunActive(run: LiveRun | null): boolean {
 /** Feeds fixes and commands to the engine. It needs neither React nor a timer. */
 export class RunRecorder {
   private engine: RunEngine | null = null;
+  private guide: CourseGuide | null = null;
   private liveRun: LiveRun | null = null;
   private isTracking = false;
   private cancelTick: CancelTimer | null = null;
@@ -51,30 +60,41 @@ export class RunRecorder {
     this.listeners.push(listener);
   }
 
+  /** The kept samples that are final. They can lag behind the metrics. */
   getSamples(): readonly Sample[] {
-    return this.getEngine().samples;
+    return this.getEngine().keptSamples;
+  }
+
+  /** The parts of a Draft that a snapshot does not hold. */
+  getDraftContent(): Pick<Draft, 'samples' | 'commands' | 'race'> {
+    const engine = this.getEngine();
+    return { samples: engine.samples, commands: engine.commands, race: engine.getRaceReference() };
   }
 
   /** Rejects, and leaves no run, when location tracking cannot start. */
   startRun(plan: RunPlan): Promise<void> {
-    return this.startTracking(new RunEngine(plan));
+    return this.startRecording(new RunEngine(plan));
   }
 
   resumeInterruptedRun(plan: RunPlan, checkpoint: RunCheckpoint): Promise<void> {
-    const engine = RunEngine.restore(plan, checkpoint);
+    const engine = new RunEngine(plan, checkpoint);
     engine.applyCommand('resume', this.dependencies.clock.now());
-    return this.startTracking(engine);
+    return this.startRecording(engine);
   }
 
   async finishInterruptedRun(plan: RunPlan, checkpoint: RunCheckpoint): Promise<void> {
-    const engine = RunEngine.restore(plan, checkpoint);
-    engine.applyCommand('finish', Date.parse(checkpoint.lastFlushAt));
+    const engine = new RunEngine(plan, checkpoint);
+    engine.finishAtCheckpoint();
     this.setEngine(engine);
     await this.publishSnapshot();
   }
 
-  /** Does nothing when no run is active. */
+  /**
+   * Does nothing when the command does not apply. RESUME also continues a finished run, and rejects
+   * with the run still finished when location tracking cannot start.
+   */
   async applyCommand(command: RunCommand): Promise<void> {
+    if (command === 'resume' && this.engine && !this.isTracking) await this.startTracking();
     if (!this.isTracking) return;
     this.getEngine().applyCommand(command, this.dependencies.clock.now());
     await Promise.all([this.publishSnapshot(), command === 'finish' && this.stopTracking()]);
@@ -82,7 +102,10 @@ export class RunRecorder {
 
   /** Publishes the passage of time, which advances the timer and detects a lost signal. */
   async handleTick(): Promise<void> {
-    if (this.isTracking) await this.publishSnapshot();
+    if (!this.isTracking) return;
+    const { clock, sensorCache } = this.dependencies;
+    this.getEngine().addCadence(sensorCache.getReadings().cadence, clock.now());
+    await this.publishSnapshot();
   }
 
   buildRun(): Run {
@@ -96,28 +119,47 @@ export class RunRecorder {
   }
 
   private async handleFixes(fixes: readonly GeoPoint[]): Promise<void> {
-    // The system restarts the location task after a crash, when there is no run to receive it.
-    if (!this.isTracking) return this.stopTracking();
-
-    const engine = this.getEngine();
-    const sensors = this.dependencies.sensorCache.getReadings();
-    const sortedFixes = [...fixes].sort((left, right) => left.t - right.t);
-    for (const fix of sortedFixes) engine.addFix(fix, sensors);
-    await this.publishSnapshot();
+    if (this.isTracking) {
+      this.addFixes(fixes);
+      return this.publishSnapshot();
+    }
+    // A fix from before FINISH can still arrive. The system also restarts tracking after a crash.
+    const hasNewSamples = this.engine !== null && this.addFixes(fixes) > 0;
+    await Promise.all([hasNewSamples && this.publishSnapshot(), this.stopTracking()]);
   }
 
-  private async startTracking(engine: RunEngine): Promise<void> {
-    // Set first, because a fix can arrive before startTracking resolves.
+  /** Returns the number of samples that the fixes added. */
+  private addFixes(fixes: readonly GeoPoint[]): number {
+    const engine = this.getEngine();
+    const sampleCount = engine.samples.length;
+    const sensors = this.dependencies.sensorCache.getReadings();
+    const receivedAtMs = this.dependencies.clock.now();
+    const sortedFixes = [...fixes].sort((left, right) => left.t - right.t);
+    for (const fix of sortedFixes) engine.addFix(fix, sensors, receivedAtMs);
+    return engine.samples.length - sampleCount;
+  }
+
+  private async startRecording(engine: RunEngine): Promise<void> {
     this.setEngine(engine);
-    this.isTracking = true;
     try {
-      await this.dependencies.location.startTracking();
+      await this.startTracking();
     } catch (error) {
       await this.closeRun('discarded');
       throw error;
     }
-    this.scheduleTick();
     await this.publishSnapshot();
+  }
+
+  private async startTracking(): Promise<void> {
+    // Set first, because a fix can arrive before the location source resolves.
+    this.isTracking = true;
+    try {
+      await this.dependencies.location.startTracking();
+    } catch (error) {
+      this.isTracking = false;
+      throw error;
+    }
+    if (this.isTracking) this.scheduleTick();
   }
 
   /** A failure is only logged, because the next fix stops tracking again. */
@@ -135,13 +177,9 @@ export class RunRecorder {
   }
 
   private async publishSnapshot(outcome?: RunOutcome): Promise<void> {
-    const { clock, sensorCache, logError } = this.dependencies;
+    const { logError } = this.dependencies;
     const previousRun = this.liveRun;
-    const run = this.engine && {
-      plan: this.engine.plan,
-      metrics: this.engine.getMetrics(clock.now()),
-      sensors: sensorCache.getReadings(),
-    };
+    const run = this.engine && this.createSnapshot(this.engine);
     this.liveRun = run;
 
     const pendingResults: Promise<void>[] = [];
@@ -156,9 +194,18 @@ export class RunRecorder {
     if (pendingResults.length > 0) await Promise.all(pendingResults);
   }
 
+  private createSnapshot(engine: RunEngine): LiveRun {
+    const { clock, sensorCache } = this.dependencies;
+    const metrics = engine.getMetrics(clock.now());
+    const guidance = this.guide?.updateGuidance(metrics);
+    return { plan: engine.plan, metrics, sensors: sensorCache.getReadings(), guidance };
+  }
+
   private setEngine(engine: RunEngine): void {
     if (this.engine) throw new Error(`Run "${this.engine.plan.runId}" is still in progress`);
+    const { race } = engine.plan;
     this.engine = engine;
+    this.guide = race?.kind === 'route' ? new CourseGuide(race) : null;
   }
 
   private getEngine(): RunEngine {

@@ -1,8 +1,6 @@
-import { getRouteRace } from '../engine/getRouteRace';
 import type { Clock } from '../services/clock/Clock';
 import type { DraftRepository } from '../storage/DraftRepository';
 import type { Draft, LiveRun } from '../types/liveRun';
-import type { Sample } from '../types/sample';
 import { createTimestamp } from '../utils/timestamps';
 import { isRunActive, type RecorderListener, type RunRecorder } from './RunRecorder';
 
@@ -17,24 +15,10 @@ interface DraftWriterDependencies {
   onFlushFailed: (error: unknown) => void;
 }
 
-function createDraft({ plan, metrics }: LiveRun, samples: readonly Sample[], nowMs: number): Draft {
-  const { runId, mode, startedAt, utcOffsetMinutes, originDevice, autoPause } = plan;
-  const race = getRouteRace(plan);
-  const ghost = race?.ghost;
+function createDraft({ plan, metrics }: LiveRun, recorder: RunRecorder, nowMs: number): Draft {
   return {
-    runId,
-    mode,
-    startedAt,
-    utcOffsetMinutes,
-    originDevice,
-    autoPause,
-    commands: [],
-    race: race && {
-      kind: 'route',
-      routeId: race.route.id,
-      ghost: ghost ? { kind: ghost.kind, runId: ghost.runId, raceMs: ghost.raceMs } : null,
-    },
-    samples,
+    ...plan,
+    ...recorder.getDraftContent(),
     movingMs: metrics.movingMs,
     lastFlushAt: createTimestamp(nowMs),
   };
@@ -48,7 +32,7 @@ export function createDraftWriter(dependencies: DraftWriterDependencies): Record
   async function flushDraft(run: LiveRun): Promise<void> {
     lastFlushAtMs = clock.now();
     try {
-      await drafts.writeDraft(createDraft(run, recorder.getSamples(), lastFlushAtMs));
+      await drafts.writeDraft(createDraft(run, recorder, lastFlushAtMs));
       onFlushed();
     } catch (error) {
       lastFlushAtMs = -Infinity;

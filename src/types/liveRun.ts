@@ -1,4 +1,5 @@
 import type { Coordinate, Trail } from './geo';
+import type { Guidance } from './guidance';
 import type { RaceMetrics, RacePlan, RaceReference } from './race';
 import type { Device, RunMode } from './run';
 import type { Sample, SensorReadings } from './sample';
@@ -45,6 +46,10 @@ export interface RunMetrics {
   distanceM: number;
   currentPaceSPerKm: number | null;
   averagePaceSPerKm: number | null;
+  /** True from the recognition of a ride until the runner is on foot again. The totals hold. */
+  isRiding: boolean;
+  /** The clock time of the current stop, also with auto-pause off. 0 while moving or paused. */
+  standstillMs: number;
   gpsState: GpsState;
   position: Coordinate | null;
   /** Has a bounded number of points, and a new identity only when its points change. */
@@ -57,6 +62,8 @@ export interface LiveRun {
   plan: RunPlan;
   metrics: RunMetrics;
   sensors: SensorReadings;
+  /** Absent without a route. */
+  guidance?: Guidance;
 }
 
 /** The stored form of a run in progress. It refers to its route and ghost without copying them. */

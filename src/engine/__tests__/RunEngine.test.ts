@@ -43,7 +43,7 @@ describe('restore', () => {
   function restoreRace() {
     const engine = new RunEngine(createRunPlan({ race: createCourseRacePlan(createLine(1000)) }));
     replayEvents(generateFixes(new RunScript().moveTo(400, 0)), engine);
-    return RunEngine.restore(engine.plan, createCheckpoint(engine, DEFAULT_START_MS + 100_500));
+    return new RunEngine(engine.plan, createCheckpoint(engine, DEFAULT_START_MS + 100_500));
   }
 
   test('is paused with the same progress and gap', () => {

@@ -153,7 +153,7 @@ test('splits sum to the totals', () => {
 test('a restore from the samples reproduces the race', () => {
   assertForEveryRun(({ plan, engine, run }) => {
     const endedAtMs = Date.parse(run.endedAt);
-    const restored = RunEngine.restore(plan, createCheckpoint(engine, endedAtMs));
+    const restored = new RunEngine(plan, createCheckpoint(engine, endedAtMs));
     for (const instance of [engine, restored]) instance.applyCommand('finish', endedAtMs);
     const getRace = (instance) => ({
       ...instance.getMetrics(endedAtMs).race,

@@ -1,79 +1,106 @@
-import type { RacePhase } from '../../types/race';
-import { computePlanarDistanceM } from '../geo/planar';
-import { interpolateLinear } from '../interpolation';
+import type { Sample } from '../../types/sample';
+import { computeLineFraction, computePlanarDistanceM } from '../geo/planar';
+import { clamp, interpolateLinear } from '../interpolation';
 import { roundToSecond } from '../recording/rounding';
-import { STOP_SPEED_MPS } from '../recording/StandstillDetector';
+import { computeReachM, MAX_SUSTAINED_SPEED_MPS, STOP_SPEED_MPS } from '../samples/speed';
 import { MAX_LATERAL_M, type Course } from './Course';
 import { CourseMatcher } from './CourseMatcher';
-import { createRaceStep, type RacePosition } from './raceStep';
+import type { RaceStep } from './raceStep';
 import { RaceTimer } from './RaceTimer';
 import type { RaceStart } from './StartDetector';
 
 export const MIN_COMPLETE_FRACTION = 0.98;
-export const MAX_SKIPPED_FRACTION = 0.1;
 /** Progress this close to the route's length has reached the end. */
 const END_TOLERANCE_M = 0.1;
 /** After completion, this long without progress makes the race time final. */
 const FINISH_TIMEOUT_MS = 10_000;
+/** GPS error can put a runner who stands on the start or finish line this far from it. */
+const LINE_TOLERANCE_M = 15;
+/** With auto-pause off, a stop this close to the start is a wait for the race to begin. */
+const WAIT_ZONE_M = 30;
 
 /** A race from its start until its time is final. */
 export class Attempt {
   readonly matcher: CourseMatcher;
   readonly timer: RaceTimer;
-  phase: Exclude<RacePhase, 'toStart'> = 'racing';
+  phase: 'racing' | 'complete' | 'incomplete' = 'racing';
   isFinal = false;
-  /** The time of the sample at which the timer last recorded progress. */
-  private progressTimeMs = 0;
+  /** The sample at which the timer last recorded progress. */
+  progressSample: Sample;
 
   constructor(
     private readonly course: Course,
     start: RaceStart,
   ) {
-    this.matcher = new CourseMatcher(course, start.offsetM, start.point);
+    this.matcher = new CourseMatcher(course, start.offsetM, start.position.point);
     this.timer = new RaceTimer(start);
+    this.progressSample = start.position.sample;
   }
 
-  addMovement(from: RacePosition, to: RacePosition): void {
-    const { course, matcher, timer } = this;
-    const step = createRaceStep(from, to);
-    matcher.addStep(step);
-    timer.addStep(step);
-
-    const isAtEnd = course.lengthM - matcher.progressM <= END_TOLERANCE_M;
-    const isNearEnd =
-      matcher.progressM >= MIN_COMPLETE_FRACTION * course.lengthM &&
-      (isAtEnd || computePlanarDistanceM(to.point, course.endPoint) <= MAX_LATERAL_M);
-    const advanceM = matcher.progressM - timer.progressM;
-    if (advanceM > this.getMinAdvanceM(to.sample.t)) {
-      // The part of a step that lies beyond the finish line is not race time.
-      const courseFraction = isNearEnd ? Math.min(1, advanceM / step.straightM) : 1;
-      const movingMs = interpolateLinear(from.sample.movingMs, to.sample.movingMs, courseFraction);
-      timer.recordProgress(matcher.progressM, movingMs);
-      this.progressTimeMs = to.sample.t;
-    }
-
-    if (this.phase === 'racing' && isNearEnd) {
-      this.phase =
-        timer.skippedM > MAX_SKIPPED_FRACTION * course.lengthM ? 'incomplete' : 'complete';
-    }
-    this.isFinal = isAtEnd;
+  addStep(step: RaceStep): void {
+    this.timer.addStep(step);
+    // The drift at a stop is not progress.
+    if (step.kind !== 'stopped') this.matcher.addStep(step);
+    if (this.hasAdvanced(step)) this.recordProgress(step);
+    else if (this.phase === 'complete') this.isFinal = this.hasStoppedRacing(step);
+    if (this.phase === 'racing') this.updatePhase(step);
   }
 
-  /** A runner who stops just short of the end has finished, and may walk over the line later. */
-  finalizeAfterStop(timeMs: number): void {
-    if (this.phase !== 'racing' && timeMs - this.progressTimeMs >= FINISH_TIMEOUT_MS) {
-      this.isFinal = true;
-    }
+  /** Whether the runner is back at the start, or waits there, so that the race has yet to begin. */
+  isFalseStart({ kind, movingMs, to }: RaceStep): boolean {
+    const { matcher } = this;
+    const fromStartM = matcher.offsetM - this.timer.start.offsetM;
+    if (fromStartM > WAIT_ZONE_M || matcher.isOffCourse) return false;
+    if (kind !== 'moving') return movingMs > 0 && matcher.offsetM < this.course.maxSkippedM;
+    const backM = computePlanarDistanceM(matcher.progressPoint, to.point);
+    return fromStartM <= LINE_TOLERANCE_M && backM >= LINE_TOLERANCE_M;
   }
 
-  /** The time run plus the charge for the rest, which is the whole route at the average pace. */
+  /** The timed and the estimated distance together are the whole route at the average pace. */
   getFinishRaceMs(): number {
     // With whole seconds, a displayed gap is the difference of the two displayed times.
     return roundToSecond(this.timer.getPaceMsPerM() * this.course.lengthM);
   }
 
   /** After completion, GPS drift towards the end must not extend the race. */
-  private getMinAdvanceM(timeMs: number): number {
-    return this.phase === 'racing' ? 0 : (STOP_SPEED_MPS * (timeMs - this.progressTimeMs)) / 1000;
+  private hasAdvanced({ to }: RaceStep): boolean {
+    const advanceM = this.matcher.progressM - this.timer.progressM;
+    if (this.phase !== 'complete') return advanceM > 0;
+    const movingMs = to.sample.movingMs - this.progressSample.movingMs;
+    return advanceM > computeReachM(STOP_SPEED_MPS, movingMs);
+  }
+
+  private recordProgress({ from, to }: RaceStep): void {
+    const { course, matcher } = this;
+    this.isFinal = course.lengthM - matcher.progressM <= END_TOLERANCE_M;
+    let { movingMs } = to.sample;
+    if (this.isFinal) {
+      // The part of the step that lies beyond the finish line is not race time.
+      const fraction = clamp(computeLineFraction(course.endPoint, from.point, to.point), 0, 1);
+      movingMs = interpolateLinear(from.sample.movingMs, movingMs, fraction);
+    }
+    this.timer.recordProgress(matcher.progressM, movingMs);
+    this.progressSample = to.sample;
+  }
+
+  /** A runner who stops just short of the end has finished, and may walk over the line later. */
+  private hasStoppedRacing({ to: { sample } }: RaceStep): boolean {
+    const isAtLine = this.course.lengthM - this.timer.progressM <= LINE_TOLERANCE_M;
+    const field = isAtLine ? 't' : 'movingMs';
+    return sample[field] - this.progressSample[field] >= FINISH_TIMEOUT_MS;
+  }
+
+  private updatePhase({ to }: RaceStep): void {
+    const { course, timer } = this;
+    const isNearEnd =
+      timer.progressM >= MIN_COMPLETE_FRACTION * course.lengthM &&
+      (this.isFinal || computePlanarDistanceM(to.point, course.endPoint) <= MAX_LATERAL_M);
+    // The race's own speed is known only at its end.
+    const speedMps = isNearEnd ? 1000 / timer.getPaceMsPerM() : Infinity;
+    const { offsetM, leadInMs } = timer.start;
+    const leadInM = computeReachM(Math.min(speedMps, MAX_SUSTAINED_SPEED_MPS), leadInMs);
+    const skippedM = timer.skippedDistanceM + Math.max(0, offsetM - leadInM);
+    if (skippedM > course.maxSkippedM) this.phase = 'incomplete';
+    else if (isNearEnd) this.phase = 'complete';
   }
 }

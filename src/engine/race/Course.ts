@@ -13,6 +13,8 @@ import type { RouteGeometry } from './routeGeometry';
 
 /** A runner further than this from the route is off course. */
 export const MAX_LATERAL_M = 50;
+/** A race that skips more of its route is incomplete. */
+export const MAX_SKIPPED_FRACTION = 0.1;
 
 /** The point at which one pass of the route comes closest to the runner. */
 export interface CourseMatch {
@@ -27,7 +29,10 @@ export interface CourseMatch {
 /** A route of at least two points in planar coordinates, indexed for matching. */
 export class Course {
   readonly lengthM: number;
+  /** Rounded up, so that a start at exactly MAX_SKIPPED_FRACTION counts. */
+  readonly maxSkippedM: number;
   readonly projection: Projection;
+  readonly startPoint: PlanarPoint;
   readonly endPoint: PlanarPoint;
   private readonly path: PlanarPoint[];
   private readonly directions: PlanarPoint[];
@@ -36,8 +41,10 @@ export class Course {
 
   constructor({ points, lengthM }: RouteGeometry) {
     this.lengthM = lengthM;
+    this.maxSkippedM = Math.round(MAX_SKIPPED_FRACTION * lengthM) + 1;
     this.projection = createProjection(points[0]);
     this.path = points.map((point) => this.projection.toPlanar(point));
+    this.startPoint = this.path[0];
     this.endPoint = this.path[points.length - 1];
     this.directions = this.path.slice(1).map((to, index) => computeDirection(this.path[index], to));
     // The stored lengthM is rounded. Scaling makes the last offset equal to it.

@@ -1,4 +1,9 @@
-import { computeDirection, computePlanarDistanceM, computeSegmentDistanceM } from '../geo/planar';
+import {
+  computeDirection,
+  computeLineFraction,
+  computePlanarDistanceM,
+  computeSegmentDistanceM,
+} from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
 import { MAX_LATERAL_M, type Course, type CourseMatch } from './Course';
 import type { RaceStep } from './raceStep';
@@ -6,8 +11,8 @@ import type { RaceStep } from './raceStep';
 export const WINDOW_GROWTH_FACTOR = 1.5;
 const WINDOW_AHEAD_M = 100;
 const WINDOW_BEHIND_M = 30;
-/** Up to this progress the window includes the start, so that a return to it is matched. */
-const MAX_RESTART_PROGRESS_M = 150;
+/** For at least this distance the window includes the start, so that a return to it is matched. */
+const MIN_RETURN_DISTANCE_M = 150;
 
 export const OFFSET_COST_PER_M = 0.3;
 const HEADING_COST = 15;
@@ -20,7 +25,7 @@ const JUMP_THRESHOLD_M = 20;
 /** A jump counts once the runner is this far from the last progress and heads along the route. */
 const JUMP_CONFIRMATION_M = 20;
 /** Enough for a turn between sparse fixes. The estimate for a long gap needs confirmation. */
-const MAX_TRUSTED_UNOBSERVED_M = 60;
+const MAX_TRUSTED_EXTRA_M = 60;
 
 /**
  * Follows a runner along a course. Progress cannot come back from a later lap or a return leg,
@@ -31,14 +36,15 @@ export class CourseMatcher {
   /** The offset of the last match, which is behind progressM while the runner goes back. */
   offsetM: number;
   isOffCourse = false;
-  /** The runner's position when progress last increased. movedM and unobservedM count from it. */
-  private progressPoint: PlanarPoint;
-  private movedM = 0;
-  private unobservedM = 0;
+  /** The runner's position when progress last increased. pathM and expectedExtraM count from it. */
+  progressPoint: PlanarPoint;
+  private pathM = 0;
+  private expectedExtraM = 0;
   private windowEndM = 0;
   private heading: PlanarPoint = { x: 0, y: 0 };
   private headingWeight = 1;
   private headingOrigin: PlanarPoint;
+  private readonly maxReturnProgressM: number;
 
   constructor(
     private readonly course: Course,
@@ -49,32 +55,33 @@ export class CourseMatcher {
     this.offsetM = offsetM;
     this.progressPoint = point;
     this.headingOrigin = point;
+    this.maxReturnProgressM = offsetM + Math.max(MIN_RETURN_DISTANCE_M, course.maxSkippedM);
   }
 
   addStep(step: RaceStep): void {
-    this.movedM += step.movedM;
-    this.unobservedM += step.unobservedM;
-    const reachM = this.progressM + WINDOW_GROWTH_FACTOR * this.movedM + WINDOW_AHEAD_M;
+    this.pathM += step.pathM;
+    this.expectedExtraM += step.expectedExtraM;
+    const reachM = this.progressM + WINDOW_GROWTH_FACTOR * this.pathM + WINDOW_AHEAD_M;
     this.windowEndM = Math.max(this.windowEndM, reachM);
     this.updateHeading(step);
 
-    const offsetM = this.matchPoint(step.to) ?? this.matchFinishCrossing(step);
+    const offsetM = this.matchStep(step);
     this.isOffCourse = offsetM === null;
     if (offsetM === null) return;
     this.offsetM = offsetM;
     if (offsetM <= this.progressM) return;
     this.progressM = offsetM;
-    this.progressPoint = step.to;
-    this.movedM = 0;
-    this.unobservedM = 0;
+    this.progressPoint = step.to.point;
+    this.pathM = 0;
+    this.expectedExtraM = 0;
   }
 
-  private updateHeading({ to, straightM, unobservedM }: RaceStep): void {
+  private updateHeading({ to: { point }, straightM, expectedExtraM }: RaceStep): void {
     // A step that hides a turn says little about the direction at its end.
-    this.headingWeight = unobservedM > 0 ? (straightM / (straightM + unobservedM)) ** 2 : 1;
-    if (computePlanarDistanceM(this.headingOrigin, to) < HEADING_BASELINE_M) return;
-    this.heading = computeDirection(this.headingOrigin, to);
-    this.headingOrigin = to;
+    this.headingWeight = expectedExtraM > 0 ? (straightM / (straightM + expectedExtraM)) ** 2 : 1;
+    if (computePlanarDistanceM(this.headingOrigin, point) < HEADING_BASELINE_M) return;
+    this.heading = computeDirection(this.headingOrigin, point);
+    this.headingOrigin = point;
   }
 
   /** The cosine of the angle between the runner's heading and the route. */
@@ -83,32 +90,42 @@ export class CourseMatcher {
   }
 
   /** Returns the runner's offset: null off course, and progressM while a jump is unconfirmed. */
-  private matchPoint(point: PlanarPoint): number | null {
-    const displacementM = computePlanarDistanceM(this.progressPoint, point);
-    const expectedM = this.progressM + displacementM + this.unobservedM;
-    const fromM = this.progressM > MAX_RESTART_PROGRESS_M ? this.progressM - WINDOW_BEHIND_M : 0;
-    const match = this.course.findBestMatch(
+  private matchStep(step: RaceStep): number | null {
+    const displacementM = computePlanarDistanceM(this.progressPoint, step.to.point);
+    const match = this.findMatch(step.to.point, displacementM);
+    if (match === null) return this.matchFinish(step);
+
+    const explainedM = displacementM + Math.min(this.expectedExtraM, MAX_TRUSTED_EXTRA_M);
+    const isJump = match.offsetM - this.progressM > explainedM + JUMP_THRESHOLD_M;
+    if (isJump && displacementM < JUMP_CONFIRMATION_M) return this.progressM;
+    const isAtEnd = match.offsetM === this.course.lengthM;
+    if ((!isJump && !isAtEnd) || this.computeAlignment(match) >= MIN_ALIGNMENT)
+      return match.offsetM;
+    const isNearEnd = match.offsetM >= this.course.lengthM - MAX_LATERAL_M;
+    return (isNearEnd ? this.matchFinish(step) : null) ?? this.progressM;
+  }
+
+  private findMatch(point: PlanarPoint, displacementM: number): CourseMatch | null {
+    const expectedM = this.progressM + displacementM + this.expectedExtraM;
+    const fromM = this.progressM > this.maxReturnProgressM ? this.progressM - WINDOW_BEHIND_M : 0;
+    return this.course.findBestMatch(
       { point, fromM, toM: this.windowEndM },
       (candidate) =>
         candidate.lateralM +
         OFFSET_COST_PER_M * Math.abs(candidate.offsetM - expectedM) +
         HEADING_COST * this.headingWeight * (1 - this.computeAlignment(candidate)),
     );
-    if (match === null) return null;
-    const explainedM = displacementM + Math.min(this.unobservedM, MAX_TRUSTED_UNOBSERVED_M);
-    const isJump = match.offsetM - this.progressM > explainedM + JUMP_THRESHOLD_M;
-    const isConfirmed =
-      displacementM >= JUMP_CONFIRMATION_M && this.computeAlignment(match) >= MIN_ALIGNMENT;
-    return isJump && !isConfirmed ? this.progressM : match.offsetM;
   }
 
-  /** With sparse fixes, one step can lead from the course, over its end and out of range. */
-  private matchFinishCrossing(step: RaceStep): number | null {
-    const { endPoint, lengthM } = this.course;
-    const hasCrossed =
-      step.straightM > MAX_LATERAL_M &&
-      lengthM - this.progressM <= step.movedM &&
-      computeSegmentDistanceM(endPoint, step.from, step.to) <= MAX_LATERAL_M;
-    return hasCrossed ? lengthM : null;
+  /**
+   * The finish can be reached from any side, and between two fixes. Until the runner has passed it,
+   * what remains is their distance from it.
+   */
+  private matchFinish({ from, to }: RaceStep): number | null {
+    const { endPoint, lengthM, maxSkippedM } = this.course;
+    if (lengthM - this.progressM > this.pathM + maxSkippedM) return null;
+    const distanceM = computeSegmentDistanceM(endPoint, from.point, to.point);
+    if (distanceM > MAX_LATERAL_M) return null;
+    return computeLineFraction(endPoint, from.point, to.point) > 1 ? lengthM - distanceM : lengthM;
   }
 }

@@ -1,19 +1,11 @@
 import type { IncompleteReason } from '../../types/race';
 import type { Sample } from '../../types/sample';
-import { computePlanarDistanceM } from '../geo/planar';
-import type { PlanarPoint } from '../geo/projection';
+import { hasPosition } from '../samples/intervals';
 import { Attempt } from './Attempt';
 import { Course } from './Course';
-import { hasMoved, type RacePosition } from './raceStep';
+import { createRaceStep, type RacePosition, type RaceStep } from './raceStep';
 import type { RouteGeometry } from './routeGeometry';
-import { START_ZONE_M, StartDetector, type RaceStart } from './StartDetector';
-
-/** Coming back to an offset this close to the start restarts the race. */
-const RETURN_ZONE_M = 10;
-/** So does a stop this close, which allows for the GPS errors of both the route and the race. */
-const WAIT_ZONE_M = 30;
-/** GPS drift stays within this distance of a stop. */
-const STANDSTILL_RADIUS_M = 50;
+import { StartDetector } from './StartDetector';
 
 export interface AttemptResult {
   /** Null unless the attempt is complete. */
@@ -23,20 +15,18 @@ export interface AttemptResult {
   incompleteReason: IncompleteReason | null;
 }
 
-/** The state of a race as a function of the route and the samples alone. */
+/** The state of a race as a function of the route and the kept samples alone. */
 export class RaceTracker {
   readonly course: Course;
-  /** Null until the race starts. A restart replaces it. */
+  /** Null until the race starts, and again after a false start. */
   attempt: Attempt | null = null;
   /** The furthest progress of any attempt, so it never decreases. */
   progressM = 0;
-  /** The moving time of the last sample. */
+  /** The moving time of the last sample that has a position. */
   movingMs = 0;
   private readonly startDetector: StartDetector;
-  private minStartOffsetM = Infinity;
-  /** The last sample. Jitter at a standstill does not change its point. */
+  private firstSample: Sample | null = null;
   private position: RacePosition | null = null;
-  private isStationary = false;
 
   constructor(route: RouteGeometry) {
     this.course = new Course(route);
@@ -44,39 +34,17 @@ export class RaceTracker {
   }
 
   addSample(sample: Sample): void {
-    if (this.attempt?.isFinal) return;
-    const { position: previous, isStationary: wasStationary } = this;
-    const samplePoint = this.course.projection.toPlanar(sample);
-    const isStationary =
-      previous !== null &&
-      !hasMoved(previous.sample, sample) &&
-      computePlanarDistanceM(previous.point, samplePoint) <= this.getStandstillRadiusM();
-    this.position = isStationary
-      ? { sample, point: previous.point, pointMovingMs: previous.pointMovingMs }
-      : { sample, point: samplePoint, pointMovingMs: sample.movingMs };
-    const { point } = this.position;
-    this.isStationary = isStationary;
+    if (this.attempt?.isFinal || !hasPosition(sample)) return;
+    const from = this.position;
+    const to = { sample, point: this.course.projection.toPlanar(sample) };
+    this.position = to;
     this.movingMs = sample.movingMs;
+    this.firstSample ??= sample;
+    if (from === null) return;
 
-    this.attempt ??= this.detectAttempt(point);
-    if (this.attempt === null || previous === null) return;
-    const { matcher, timer } = this.attempt;
-    const previousProgressM = matcher.progressM;
-    if (!isStationary) this.attempt.addMovement(previous, this.position);
-    this.attempt.finalizeAfterStop(sample.t);
-    this.progressM = Math.max(this.progressM, matcher.progressM);
-
-    const { offsetM, isOffCourse } = matcher;
-    if (offsetM > START_ZONE_M || isOffCourse || this.attempt.phase !== 'racing') return;
-    const restartZoneM = isStationary ? WAIT_ZONE_M : RETURN_ZONE_M;
-    const isWaiting =
-      matcher.progressM === previousProgressM && offsetM <= this.minStartOffsetM + restartZoneM;
-    // The end of a standstill is detected late. As a late start, those metres are charged.
-    const isStandingStart =
-      wasStationary && !isStationary && previousProgressM === timer.start.offsetM;
-    if (isWaiting || isStandingStart) {
-      this.attempt = this.createAttempt({ offsetM, movingMs: sample.movingMs, point });
-    }
+    const step = createRaceStep(from, to, this.firstSample);
+    if (this.attempt === null) this.detectStart(step, this.firstSample);
+    else this.continueAttempt(this.attempt, step);
   }
 
   /** The result if the run ended now. */
@@ -91,18 +59,16 @@ export class RaceTracker {
     return { raceMs: null, courseProgress, incompleteReason };
   }
 
-  /** It shrinks towards the end, so that a walk too slow to end a standstill can finish. */
-  private getStandstillRadiusM(): number {
-    return Math.min(STANDSTILL_RADIUS_M, (this.course.lengthM - this.progressM) / 2);
+  private detectStart(step: RaceStep, firstSample: Sample): void {
+    const start = this.startDetector.detectStart(step, firstSample);
+    if (start === null) return;
+    const firstStep = createRaceStep(start.position, step.to, firstSample);
+    this.continueAttempt(new Attempt(this.course, start), firstStep);
   }
 
-  private detectAttempt(point: PlanarPoint): Attempt | null {
-    const start = this.startDetector.detectStart(point, this.movingMs);
-    return start === null ? null : this.createAttempt(start);
-  }
-
-  private createAttempt(start: RaceStart): Attempt {
-    this.minStartOffsetM = Math.min(this.minStartOffsetM, start.offsetM);
-    return new Attempt(this.course, start);
+  private continueAttempt(attempt: Attempt, step: RaceStep): void {
+    attempt.addStep(step);
+    this.progressM = Math.max(this.progressM, attempt.matcher.progressM);
+    this.attempt = attempt.isFalseStart(step) ? null : attempt;
   }
 }

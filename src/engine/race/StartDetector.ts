@@ -1,46 +1,76 @@
-import { computePlanarDistanceM } from '../geo/planar';
+import type { Sample } from '../../types/sample';
+import { computeDirection, computeLineFraction, computePlanarDistanceM } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
-import { interpolateLinear } from '../interpolation';
-import type { Course } from './Course';
+import { clamp, interpolateLinear } from '../interpolation';
+import { computeReachM, MAX_SUSTAINED_SPEED_MPS } from '../samples/speed';
+import type { Course, CourseMatch } from './Course';
 import { MIN_ALIGNMENT, OFFSET_COST_PER_M, WINDOW_GROWTH_FACTOR } from './CourseMatcher';
+import type { RacePosition, RaceStep } from './raceStep';
 
-/** A race can start anywhere on this first part of the route. */
-export const START_ZONE_M = 100;
 const MIN_START_STEP_M = 5;
+/** The time before the first fix explains a late start that comes this soon after that fix. */
+const MAX_FIRST_FIX_DISTANCE_M = 50;
+/** However long the first fix takes, this much of the route must remain to be timed. */
+const MIN_TIMED_FRACTION = 0.5;
 
-/** Where on the route, and at which moving time of the run, a race started. */
 export interface RaceStart {
+  /** Where the runner's first step along the route began. */
+  position: RacePosition;
   offsetM: number;
+  /** The run's moving time at offsetM. */
   movingMs: number;
-  point: PlanarPoint;
+  /** The time for which the runner can have been on the route before the first fix. */
+  leadInMs: number;
 }
 
-/** Waits for the first step along the start zone in the route's direction. */
+/** Waits for the first step along the beginning of the route, in its direction. */
 export class StartDetector {
-  private candidate: RaceStart | null = null;
+  /** The beginning of a movement that is still shorter than MIN_START_STEP_M. */
+  private origin: RacePosition | null = null;
 
   constructor(private readonly course: Course) {}
 
-  /** Returns the beginning of that step once `point` completes it. */
-  detectStart(point: PlanarPoint, movingMs: number): RaceStart | null {
-    const { candidate } = this;
-    const stepM = candidate === null ? 0 : computePlanarDistanceM(candidate.point, point);
-    const match = this.course.findBestMatch(
-      { point, fromM: 0, toM: START_ZONE_M + WINDOW_GROWTH_FACTOR * stepM },
-      ({ lateralM, offsetM }) => lateralM + OFFSET_COST_PER_M * offsetM,
-    );
-    const advanceM = match === null || candidate === null ? 0 : match.offsetM - candidate.offsetM;
-    if (candidate === null || advanceM <= MIN_ALIGNMENT * stepM) {
-      const isInZone = match !== null && match.offsetM <= START_ZONE_M;
-      this.candidate = isInZone ? { offsetM: match.offsetM, movingMs, point } : null;
-      return null;
-    }
-    if (advanceM < MIN_START_STEP_M) return null;
+  /** Returns the start once `step` completes MIN_START_STEP_M of uninterrupted movement. */
+  detectStart({ kind, from, to }: RaceStep, firstSample: Sample): RaceStart | null {
+    const origin = this.origin ?? from;
+    const isShort = computePlanarDistanceM(origin.point, to.point) < MIN_START_STEP_M;
+    this.origin = kind === 'moving' && isShort ? origin : null;
+    if (kind !== 'moving' || isShort) return null;
+
+    const isFirstStep = origin.sample.distM - firstSample.distM <= MAX_FIRST_FIX_DISTANCE_M;
+    const leadInMs = isFirstStep ? firstSample.movingMs : 0;
+    const offsetM = this.findStartOffsetM(origin.point, to.point, leadInMs);
+    if (offsetM === null) return null;
     // The part of the step that lies before the start line is not race time.
-    const courseFraction = Math.min(1, advanceM / stepM);
-    return {
-      ...candidate,
-      movingMs: interpolateLinear(movingMs, candidate.movingMs, courseFraction),
-    };
+    const lineFraction =
+      offsetM > 0 ? 0 : computeLineFraction(this.course.startPoint, origin.point, to.point);
+    const fraction = clamp(lineFraction, 0, 1);
+    const movingMs = interpolateLinear(origin.sample.movingMs, to.sample.movingMs, fraction);
+    return { position: origin, offsetM, movingMs, leadInMs };
+  }
+
+  /** The offset of `from`, if a race can start there and `to` is further along the route. */
+  private findStartOffsetM(from: PlanarPoint, to: PlanarPoint, leadInMs: number): number | null {
+    const { course } = this;
+    const stepM = computePlanarDistanceM(from, to);
+    const heading = computeDirection(from, to);
+    const maxOffsetM = Math.min(
+      course.maxSkippedM + computeReachM(MAX_SUSTAINED_SPEED_MPS, leadInMs),
+      course.lengthM * (1 - MIN_TIMED_FRACTION),
+    );
+    const isAligned = ({ direction }: CourseMatch): boolean =>
+      heading.x * direction.x + heading.y * direction.y >= MIN_ALIGNMENT;
+    const end = course.findBestMatch(
+      { point: to, fromM: 0, toM: maxOffsetM + WINDOW_GROWTH_FACTOR * stepM },
+      (match) => (isAligned(match) ? match.lateralM + OFFSET_COST_PER_M * match.offsetM : Infinity),
+    );
+    if (end === null) return null;
+    const beginning = course.findBestMatch(
+      { point: from, fromM: 0, toM: Math.min(maxOffsetM, end.offsetM) },
+      (match) => match.lateralM + OFFSET_COST_PER_M * Math.abs(end.offsetM - stepM - match.offsetM),
+    );
+    // With sparse fixes, the step over the start line can begin too far from it for a match.
+    const offsetM = beginning?.offsetM ?? Math.max(0, end.offsetM - stepM);
+    return offsetM < end.offsetM && offsetM <= maxOffsetM ? offsetM : null;
   }
 }

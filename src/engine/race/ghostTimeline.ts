@@ -1,8 +1,8 @@
 import type { GhostTimeline } from '../../types/race';
 import type { Sample } from '../../types/sample';
 import { simplifyPath } from '../geo/simplify';
-import { clamp, interpolateTable } from '../interpolation';
-import { roundToScale, roundToSecond } from '../recording/rounding';
+import { interpolateTable } from '../interpolation';
+import { roundToScale } from '../recording/rounding';
 import { RaceTracker } from './RaceTracker';
 import type { RouteGeometry } from './routeGeometry';
 
@@ -12,24 +12,23 @@ const PROGRESS_STEPS_PER_M = 10;
 
 interface ProgressRecord {
   progressM: number;
-  movingMs: number;
-  chargedM: number;
-  skippedM: number;
+  timedMs: number;
+  estimatedDistanceM: number;
 }
 
-/** Feeds the samples to the tracker and returns the progress since the last restart. */
+/** Feeds the samples to the tracker and returns the progress of its last attempt. */
 function trackProgress(tracker: RaceTracker, samples: readonly Sample[]): ProgressRecord[] {
-  let records: ProgressRecord[] = [];
+  const records: ProgressRecord[] = [];
   for (const sample of samples) {
-    const previousAttempt = tracker.attempt;
     tracker.addSample(sample);
     const { attempt } = tracker;
-    if (attempt === null) continue;
-    const { start, progressM, chargedM, skippedM } = attempt.timer;
-    if (attempt !== previousAttempt) {
-      records = [{ progressM: start.offsetM, movingMs: start.movingMs, chargedM: 0, skippedM: 0 }];
+    if (attempt === null) {
+      records.length = 0;
+      continue;
     }
-    records.push({ progressM, movingMs: sample.movingMs, chargedM, skippedM });
+    const { timer } = attempt;
+    const { progressM, estimatedDistanceM } = timer;
+    records.push({ progressM, timedMs: timer.getTimedMs(tracker.movingMs), estimatedDistanceM });
     if (attempt.isFinal) break;
   }
   return records;
@@ -48,35 +47,28 @@ function simplifyTimeline(
   };
 }
 
-/**
- * The timeline is on the clock that produced raceMs: the race's for an attempt, and that of
- * computeSourceRaceMs for the run that the route was made from.
- */
+/** The times are scaled to raceMs, which is rounded, and can come from an earlier release's rules. */
 export function createGhostTimeline(
   route: RouteGeometry,
-  samples: readonly Sample[],
+  keptSamples: readonly Sample[],
   raceMs: number,
 ): GhostTimeline {
+  const { lengthM } = route;
   const tracker = new RaceTracker(route);
-  const records = trackProgress(tracker, samples);
-  if (tracker.attempt === null || raceMs <= 0) return createEvenPaceTimeline(route.lengthM, raceMs);
+  const records = trackProgress(tracker, keptSamples);
+  const paceMsPerM = tracker.attempt?.timer.getPaceMsPerM() ?? 0;
+  if (paceMsPerM === 0 || raceMs <= 0) return createEvenPaceTimeline(lengthM, raceMs);
 
-  const { timer } = tracker.attempt;
-  const raceClockErrorMs = Math.abs(raceMs - (tracker.getResult().raceMs ?? Infinity));
-  const paceMsPerM = timer.getPaceMsPerM();
-  const sourceRaceMs = samples[samples.length - 1].movingMs + timer.getAutoPauseChargeMs();
-  const isRaceClock = raceClockErrorMs <= Math.abs(raceMs - roundToSecond(sourceRaceMs));
+  const scale = raceMs / (paceMsPerM * lengthM);
   const timeline: GhostTimeline = { progressM: [0], timeMs: [0] };
-  for (const { progressM, movingMs, chargedM, skippedM } of records) {
-    const timeMs = isRaceClock
-      ? timer.getRaceMs(movingMs, chargedM, paceMsPerM)
-      : Math.round(movingMs + (chargedM - skippedM) * paceMsPerM);
-    timeline.progressM.push(Math.min(route.lengthM, roundToScale(progressM, PROGRESS_STEPS_PER_M)));
-    timeline.timeMs.push(clamp(timeMs, 0, raceMs));
+  for (const { progressM, timedMs, estimatedDistanceM } of records) {
+    const timeMs = Math.round((timedMs + estimatedDistanceM * paceMsPerM) * scale);
+    timeline.progressM.push(Math.min(lengthM, roundToScale(progressM, PROGRESS_STEPS_PER_M)));
+    timeline.timeMs.push(Math.min(raceMs, timeMs));
   }
-  timeline.progressM.push(route.lengthM);
+  timeline.progressM.push(lengthM);
   timeline.timeMs.push(raceMs);
-  return simplifyTimeline(timeline, route.lengthM / raceMs);
+  return simplifyTimeline(timeline, lengthM / raceMs);
 }
 
 export function createEvenPaceTimeline(lengthM: number, raceMs: number): GhostTimeline {

@@ -1,77 +1,90 @@
 import type { Sample } from '../../types/sample';
 import { computePlanarDistanceM } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
-import { MAX_ACCURACY_M, SIGNAL_GAP_MS } from '../recording/gpsState';
-import { STOP_WINDOW_MS } from '../recording/StandstillDetector';
+import { SIGNAL_GAP_MS } from '../recording/gpsState';
+import { classifyInterval, isUnmeasuredPause } from '../samples/intervals';
+import { computeReachM, MAX_SPEED_MPS, MAX_SUSTAINED_SPEED_MPS } from '../samples/speed';
+import { MAX_LATERAL_M } from './Course';
 
 /** Between fixes this far apart, the path can be much longer than the straight line. */
 const SPARSE_INTERVAL_MS = 4000;
+/** With no fix, the runner may have covered this multiple of the estimated path. */
+export const GAP_SPEED_RATIO = 1.25;
 
-/** A sample with the runner's position in the course's projection. */
+/** A sample with its position in the course's projection. */
 export interface RacePosition {
   sample: Sample;
   point: PlanarPoint;
-  /** The moving time at which the runner reached `point`. */
-  pointMovingMs: number;
 }
+
+/**
+ * `skipped` is a manual pause, a ride or a position error. `unobserved` is a crash, or a signal gap
+ * that looks like a stop: only the course can show whether the runner ran on.
+ */
+export type StepKind = 'moving' | 'stopped' | 'skipped' | 'unobserved';
 
 /** The movement between two consecutive samples. */
 export interface RaceStep {
-  from: PlanarPoint;
-  to: PlanarPoint;
+  kind: StepKind;
+  from: RacePosition;
+  to: RacePosition;
+  durationMs: number;
+  movingMs: number;
   straightM: number;
-  /** The estimated length of the runner's path, paused or not. */
-  movedM: number;
-  /** The part of movedM that was covered in moving time. */
+  /** The estimated length of the runner's path, timed or not. */
+  pathM: number;
+  /** The longest course distance that movingMs accounts for. */
   timedM: number;
-  /** The part of movedM that was covered during an auto-pause, beyond a normal restart. */
-  autoPausedM: number;
   /** How much further than straightM the runner is expected to be along the course. */
-  unobservedM: number;
-  hasManualPause: boolean;
+  expectedExtraM: number;
 }
 
-export function hasMoved(from: Sample, to: Sample): boolean {
-  return to.distM > from.distM || to.segmentIndex !== from.segmentIndex;
+function classifyStep(from: Sample, to: Sample, straightM: number): StepKind {
+  const durationMs = to.t - from.t;
+  switch (classifyInterval(from, to)) {
+    case 'moving':
+      // Samples of format version 1 add the distance of an auto-pause after it, with no time.
+      if (to.movingMs === from.movingMs) return 'stopped';
+      // An imported run's distance is its device's, so its position can jump while it is moving.
+      return straightM > computeReachM(MAX_SPEED_MPS, durationMs) ? 'skipped' : 'moving';
+    case 'stopped':
+      return durationMs >= SIGNAL_GAP_MS ? 'unobserved' : 'stopped';
+    case 'paused': {
+      const isOnFoot = straightM <= computeReachM(MAX_SUSTAINED_SPEED_MPS, durationMs);
+      return isUnmeasuredPause(from, to) && isOnFoot ? 'unobserved' : 'skipped';
+    }
+    case 'positionError':
+      return 'skipped';
+  }
+}
+
+function computeAverageSpeedMps(first: Sample, last: Sample): number {
+  const movingMs = last.movingMs - first.movingMs;
+  return movingMs > 0 ? ((last.distM - first.distM) * 1000) / movingMs : 0;
 }
 
 export function createRaceStep(
-  { sample: previous, point: from, pointMovingMs }: RacePosition,
-  { sample, point: to }: RacePosition,
+  from: RacePosition,
+  to: RacePosition,
+  firstSample: Sample,
 ): RaceStep {
-  const straightM = computePlanarDistanceM(from, to);
-  const movingMs = sample.movingMs - previous.movingMs;
-  const averageSpeedMPerMs = previous.movingMs > 0 ? previous.distM / previous.movingMs : 0;
-  const atAveragePaceM = movingMs * averageSpeedMPerMs;
-  const intervalMs = sample.t - previous.t;
-  const isSignalGap = intervalMs >= SIGNAL_GAP_MS;
-  const hasManualPause = sample.segmentIndex !== previous.segmentIndex;
-  const step = {
-    from,
-    to,
-    straightM,
-    movedM: straightM,
-    timedM: straightM,
-    autoPausedM: 0,
-    unobservedM: 0,
-    hasManualPause,
-  };
-
-  if (hasManualPause) {
-    step.movedM = Math.max(straightM, sample.pausedDistM - previous.pausedDistM);
-    step.timedM = Math.min(step.movedM, atAveragePaceM);
-    step.unobservedM = step.movedM - straightM;
-  } else if (movingMs === 0) {
-    // The timer ran until the stop was detected, and that time covers the first metres after it.
-    const detectionMs = isSignalGap ? STOP_WINDOW_MS : Math.max(STOP_WINDOW_MS, intervalMs);
-    const isFromStop = pointMovingMs < sample.movingMs;
-    step.timedM = isFromStop ? Math.min(straightM, detectionMs * averageSpeedMPerMs) : 0;
-    step.autoPausedM = straightM - step.timedM;
-  } else if (movingMs >= SPARSE_INTERVAL_MS) {
-    step.movedM = Math.max(straightM, atAveragePaceM);
-    step.timedM = step.movedM;
-    const isLikelyStop = isSignalGap && straightM <= MAX_ACCURACY_M;
-    step.unobservedM = isLikelyStop ? 0 : step.movedM - straightM;
+  const speedMps = computeAverageSpeedMps(firstSample, from.sample);
+  const straightM = computePlanarDistanceM(from.point, to.point);
+  const kind = classifyStep(from.sample, to.sample, straightM);
+  const movingMs = to.sample.movingMs - from.sample.movingMs;
+  const durationMs = to.sample.t - from.sample.t;
+  const atAverageSpeedM = computeReachM(speedMps, movingMs);
+  let pathM = straightM;
+  let timedM = Math.min(straightM, atAverageSpeedM);
+  if (kind === 'moving') {
+    if (movingMs >= SPARSE_INTERVAL_MS) pathM = Math.max(straightM, atAverageSpeedM);
+    timedM = durationMs >= SIGNAL_GAP_MS ? pathM * GAP_SPEED_RATIO : pathM;
+  } else if (kind === 'skipped') {
+    pathM = Math.max(straightM, to.sample.pausedDistM - from.sample.pausedDistM);
+  } else if (kind === 'unobserved') {
+    pathM = Math.max(straightM, computeReachM(speedMps, durationMs));
   }
-  return step;
+  const isLikelyStop = kind === 'unobserved' && straightM <= MAX_LATERAL_M;
+  const expectedExtraM = isLikelyStop ? 0 : pathM - straightM;
+  return { kind, from, to, durationMs, movingMs, straightM, pathM, timedM, expectedExtraM };
 }

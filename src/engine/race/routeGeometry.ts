@@ -6,6 +6,7 @@ import { computeCumulativeDistancesM } from '../geo/distance';
 import { createProjection } from '../geo/projection';
 import { simplifyPath } from '../geo/simplify';
 import { roundFix, roundToScale } from '../recording/rounding';
+import { selectPathSamples } from '../samples/pathSamples';
 
 export const MIN_ROUTE_LENGTH_M = 200;
 const MIN_POINT_COUNT = 10;
@@ -16,40 +17,26 @@ const LENGTH_STEPS_PER_M = 10;
 
 export type RouteGeometry = Pick<RouteRecord, 'points' | 'lengthM'>;
 
-/** A point of a route file, or a sample. */
-type SourcePoint = GeoPoint & Partial<Pick<Sample, 'distM' | 'segmentIndex'>>;
-
-/** Samples that added no distance are drift at a standstill, which would lengthen the route. */
-function removeStandstills(points: readonly SourcePoint[]): SourcePoint[] {
-  return points.filter(
-    (point, index) =>
-      index === 0 ||
-      point.distM === undefined ||
-      point.distM !== points[index - 1].distM ||
-      point.segmentIndex !== points[index - 1].segmentIndex,
-  );
-}
-
 function computeLengthM(points: readonly GeoPoint[]): number {
   return roundToScale(computeCumulativeDistancesM(points)[points.length - 1], LENGTH_STEPS_PER_M);
 }
 
 /** Returns null when the route is too short. sourcePoints must not be empty. */
-export function simplifyRoute(sourcePoints: readonly SourcePoint[]): RouteGeometry | null {
-  const movingPoints = removeStandstills(sourcePoints);
-  const projection = createProjection(movingPoints[0]);
-  const path = movingPoints.map((point) => projection.toPlanar(point));
+export function simplifyRoute(sourcePoints: readonly GeoPoint[]): RouteGeometry | null {
+  const projection = createProjection(sourcePoints[0]);
+  const path = sourcePoints.map((point) => projection.toPlanar(point));
   const indices = simplifyPath(path, SIMPLIFICATION_TOLERANCE_M, MAX_POINT_COUNT);
-  const points = indices.map((index) => roundFix(movingPoints[index]));
+  const points = indices.map((index) => roundFix(sourcePoints[index]));
   const lengthM = computeLengthM(points);
   return lengthM >= MIN_ROUTE_LENGTH_M ? { points, lengthM } : null;
 }
 
 /** Returns null when a recording has too few points, or the route is too short. */
-export function createRouteGeometry(sourcePoints: readonly SourcePoint[]): RouteGeometry | null {
-  return sourcePoints.length < MIN_POINT_COUNT ? null : simplifyRoute(sourcePoints);
+export function createRouteGeometry(keptSamples: readonly Sample[]): RouteGeometry | null {
+  const points = selectPathSamples(keptSamples);
+  return points.length < MIN_POINT_COUNT ? null : simplifyRoute(points);
 }
 
 export function canMakeRoute(run: RunSummary): boolean {
-  return run.mode === 'free' && run.routeId === null && run.distanceM >= MIN_SOURCE_RUN_DISTANCE_M;
+  return run.routeId === null && !run.isIndoor && run.distanceM >= MIN_SOURCE_RUN_DISTANCE_M;
 }

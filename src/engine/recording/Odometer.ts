@@ -1,32 +1,57 @@
 import type { Coordinate } from '../../types/geo';
-import type { Sample } from '../../types/sample';
 import { computeDistanceM } from '../geo/distance';
+import { computeReachM, MAX_SPEED_MPS } from '../samples/speed';
+import { MAX_ACCURACY_M } from './gpsState';
+import type { RunFix } from './RunFix';
 
-/** Sums steps from the last counted position. A step below minStepM waits for a later position. */
+/** Sums the distance of a run, and separately the distance that is moved during its pauses. */
 export class Odometer {
-  distM: number;
-  pausedDistM: number;
-  private countedPosition: Coordinate | null;
+  /** Where pausedDistanceM was last measured. Null while nothing is known, as after a crash. */
+  private pausePosition: Coordinate | null = null;
+  private firstDeviceDistanceM: number | null = null;
 
-  constructor(lastSample: Sample | null) {
-    this.distM = lastSample?.distM ?? 0;
-    this.pausedDistM = lastSample?.pausedDistM ?? 0;
-    this.countedPosition = lastSample;
+  constructor(
+    public distanceM: number,
+    public pausedDistanceM: number,
+  ) {}
+
+  addMovement(from: RunFix, to: RunFix): void {
+    if (to.deviceDistanceM !== null) return this.readDeviceDistance(to.deviceDistanceM);
+    const distanceM = computeDistanceM(from, to);
+    if (distanceM <= computeReachM(MAX_SPEED_MPS, to.t - from.t)) this.distanceM += distanceM;
   }
 
-  addStep(position: Coordinate, minStepM: number): void {
-    this.distM += this.consumeStepM(position, minStepM);
+  beginPause(position: Coordinate): void {
+    this.pausePosition = position;
   }
 
-  addPausedStep(position: Coordinate, minStepM: number): void {
-    this.pausedDistM += this.consumeStepM(position, minStepM);
+  addPausedFix(fix: RunFix): void {
+    // Long steps keep the jitter of a long pause from adding up to a lap.
+    this.addPausedStep(fix, MAX_ACCURACY_M);
   }
 
-  private consumeStepM(position: Coordinate, minStepM: number): number {
-    this.countedPosition ??= position;
-    const stepM = computeDistanceM(this.countedPosition, position);
-    if (stepM < minStepM) return 0;
-    this.countedPosition = position;
-    return stepM;
+  beginSegment(fix: RunFix): void {
+    this.addPausedStep(fix, 0);
+    if (fix.deviceDistanceM !== null) this.readDeviceDistance(fix.deviceDistanceM);
+  }
+
+  /** A device's distance does not depend on the positions, so its next reading restores it. */
+  discardPositions(): void {
+    this.distanceM = 0;
+    this.pausedDistanceM = 0;
+    this.pausePosition = null;
+  }
+
+  private addPausedStep(position: Coordinate, minStepM: number): void {
+    if (this.pausePosition === null) return;
+    const stepM = computeDistanceM(this.pausePosition, position);
+    if (stepM < minStepM) return;
+    this.pausedDistanceM += stepM;
+    this.pausePosition = position;
+  }
+
+  private readDeviceDistance(deviceDistanceM: number): void {
+    this.firstDeviceDistanceM ??= deviceDistanceM;
+    this.distanceM = deviceDistanceM - this.firstDeviceDistanceM;
   }
 }

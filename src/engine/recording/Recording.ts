@@ -1,161 +1,176 @@
-import type { GeoPoint } from '../../types/geo';
-import type { RunCommand, RunStatus } from '../../types/liveRun';
-import { SAMPLE_SCALES, type Sample, type SensorReadings } from '../../types/sample';
-import { MAX_ACCURACY_M } from './gpsState';
+import type { RunCommand, RunPlan, RunStatus } from '../../types/liveRun';
+import { SAMPLE_SCALES, type Sample } from '../../types/sample';
 import { Odometer } from './Odometer';
-import { roundReading, roundToScale } from './rounding';
-import { StandstillDetector } from './StandstillDetector';
+import { roundToScale } from './rounding';
+import type { RunFix } from './RunFix';
+import type { GapEvidence } from './SignalGap';
+import { StopDetector, type ClassifiedFix } from './StopDetector';
 
-/** With auto-pause off, movement too slow to end a standstill counts in steps of this length. */
-const SLOW_STEP_M = 15;
+const WALKING_SPEED_MPS = 1.4;
+const STATUS_AFTER_COMMAND = { pause: 'paused', resume: 'recording', finish: 'finishing' } as const;
 
-/** A command, with the state before it. */
-interface AppliedCommand {
-  command: RunCommand;
-  timeMs: number;
-  status: RunStatus;
-  statusSinceMs: number;
-  settledMovingMs: number;
-  segmentIndex: number;
-  detector: StandstillDetector;
+/** From START or RESUME to PAUSE or FINISH. endMs is Infinity while it lasts. */
+interface ActivePeriod {
+  startMs: number;
+  endMs: number;
 }
 
-/** Turns accepted fixes and commands, both in run time, into the status, moving time and samples. */
+/** The fixes of one active period. lastFix is the one that became the last sample. */
+interface Segment {
+  index: number;
+  detector: StopDetector;
+  lastFix: RunFix;
+}
+
+/**
+ * Turns accepted fixes and commands, both in run time, into the stored samples. A command only
+ * bounds an active period, so a fix counts by when it was taken, however late it is delivered.
+ */
 export class Recording {
-  readonly samples: Sample[] = [];
-  status: RunStatus = 'recording';
-  /** The moving time at statusSinceMs. */
-  private settledMovingMs = 0;
-  private segmentIndex = 0;
-  private odometer = new Odometer(null);
-  private detector = new StandstillDetector();
-  private commandsSinceFix: AppliedCommand[] = [];
+  /** Append-only, until discardSamples replaces the array. */
+  samples: Sample[];
+  status: Exclude<RunStatus, 'autoPaused'> = 'recording';
+  /** The periods that no fix has passed yet. `segment` belongs to the first. */
+  private periods: ActivePeriod[];
+  private segment: Segment | null = null;
+  private movingMs = 0;
+  private readonly odometer: Odometer;
 
   constructor(
-    private statusSinceMs: number,
-    private readonly isAutoPauseEnabled: boolean,
-  ) {}
-
-  /** Loads stored samples into a new recording and pauses it at timeMs. */
-  restoreSamples(samples: readonly Sample[], movingMs: number, timeMs: number): void {
-    for (const sample of samples) this.samples.push(sample);
-    const lastSample = this.getLastSample();
-    this.executeCommand('pause', timeMs);
-    this.settledMovingMs = Math.max(movingMs, lastSample?.movingMs ?? 0);
-    this.odometer = new Odometer(lastSample);
+    private readonly plan: Pick<RunPlan, 'startedAt' | 'autoPause' | 'mode'>,
+    storedSamples: readonly Sample[],
+  ) {
+    const lastSample = storedSamples.at(-1);
+    this.samples = storedSamples.slice();
+    this.periods = [{ startMs: Date.parse(plan.startedAt), endMs: Infinity }];
+    this.odometer = new Odometer(lastSample?.distM ?? 0, lastSample?.pausedDistM ?? 0);
   }
 
+  /** Pauses a new recording where a crash left its stored samples. */
+  pauseAfterCrash(movingMs: number, wasPaused: boolean): void {
+    const lastSample = this.samples.at(-1);
+    this.status = 'paused';
+    this.periods = [];
+    this.movingMs = movingMs;
+    if (wasPaused && lastSample) this.odometer.beginPause(lastSample);
+  }
+
+  /** The time of the discarded samples becomes time before the first fix. */
   discardSamples(): void {
-    this.samples.length = 0;
-    this.odometer = new Odometer(null);
-    this.detector = new StandstillDetector();
-  }
-
-  getLastSample(): Sample | null {
-    return this.samples.length > 0 ? this.samples[this.samples.length - 1] : null;
-  }
-
-  /** False from START or a manual pause until the next sample. */
-  hasOpenSegment(): boolean {
-    return this.getLastSample()?.segmentIndex === this.segmentIndex;
-  }
-
-  getMovingMs(timeMs: number): number {
-    return this.settledMovingMs + (this.status === 'recording' ? timeMs - this.statusSinceMs : 0);
+    if (this.segment !== null) this.periods[0].startMs = this.segment.lastFix.t;
+    this.segment = null;
+    this.samples = [];
+    this.odometer.discardPositions();
   }
 
   /** Returns whether the command applies in the current status. */
   applyCommand(command: RunCommand, timeMs: number): boolean {
-    const { status, statusSinceMs, settledMovingMs, segmentIndex, detector } = this;
-    if (!this.executeCommand(command, timeMs)) return false;
-    const state = { status, statusSinceMs, settledMovingMs, segmentIndex, detector };
-    this.commandsSinceFix.push({ command, timeMs, ...state });
+    const status = STATUS_AFTER_COMMAND[command];
+    if (status === this.status || (status === 'paused' && this.status === 'finishing'))
+      return false;
+    if (status === 'recording') this.periods.push({ startMs: timeMs, endMs: Infinity });
+    else if (this.status === 'recording') this.periods[this.periods.length - 1].endMs = timeMs;
+    this.status = status;
     return true;
   }
 
-  /**
-   * Returns the new sample, or null for a fix that was taken during a manual pause. Fixes can be
-   * delivered late, so any later commands are undone for the fix and then applied again.
-   */
-  addFix(fix: GeoPoint, sensors: SensorReadings): Sample | null {
-    if (this.commandsSinceFix.length === 0) return this.recordFix(fix, sensors);
-    const laterCommands = this.commandsSinceFix.filter(({ timeMs }) => timeMs > fix.t);
-    this.commandsSinceFix = [];
-    if (laterCommands.length > 0) this.restoreStateBefore(laterCommands[0]);
-    const sample = this.recordFix(fix, sensors);
-    for (const { command, timeMs } of laterCommands) this.applyCommand(command, timeMs);
-    return sample;
+  addFix(fix: RunFix): void {
+    const { periods } = this;
+    while (periods.length > 0 && fix.t > periods[0].endMs) this.closePeriod(fix.gapMovingMs);
+    if (this.segment !== null) this.addIntervals(this.segment, this.segment.detector.addFix(fix));
+    else if (periods.length > 0 && fix.t >= periods[0].startMs) this.openSegment(fix);
+    else this.odometer.addPausedFix(fix);
   }
 
-  private restoreStateBefore(command: AppliedCommand): void {
-    this.status = command.status;
-    this.statusSinceMs = command.statusSinceMs;
-    this.settledMovingMs = command.settledMovingMs;
-    this.segmentIndex = command.segmentIndex;
-    this.detector = command.detector;
+  flushFixes(): void {
+    if (this.segment !== null) this.addIntervals(this.segment, this.segment.detector.flushFixes());
   }
 
-  private executeCommand(command: RunCommand, timeMs: number): boolean {
-    if (this.status === 'finishing') return false;
-    switch (command) {
-      case 'pause':
-        if (this.status === 'paused') return false;
-        this.setStatus('paused', timeMs);
-        this.segmentIndex = (this.getLastSample()?.segmentIndex ?? -1) + 1;
-        this.detector = new StandstillDetector();
-        return true;
-      case 'resume':
-        if (this.status !== 'paused') return false;
-        this.setStatus('recording', timeMs);
-        return true;
-      case 'finish':
-        this.setStatus('finishing', timeMs);
-        return true;
+  /** Includes the time since the last sample, which a later fix can still show to be a stop. */
+  getMovingMs(timeMs: number, gap: GapEvidence | null): number {
+    // A route ends at the last fix, and so does the time of its build.
+    if (this.status === 'finishing' && this.plan.mode === 'build' && this.samples.length > 0) {
+      return this.samples[this.samples.length - 1].movingMs;
+    }
+    let { movingMs } = this;
+    for (const period of this.periods) {
+      movingMs += this.estimateMovingMs(period, timeMs, gap && gap.movingMs);
+    }
+    return movingMs;
+  }
+
+  /** The beginning of the standstill that is displayed, or null when there is none. */
+  getStandstillStartMs(gap: GapEvidence | null): number | null {
+    if (this.status !== 'recording') return null;
+    const detector = this.periods.length === 1 ? this.segment?.detector : undefined;
+    const startMs = detector?.getTimerStartMs() === null ? detector.stoppedSinceMs : null;
+    if (gap === null) return startMs;
+    return gap.movingMs === 0 ? (startMs ?? gap.stoppedSinceMs) : gap.stoppedSinceMs;
+  }
+
+  getAverageSpeedMps(): number {
+    const speedMps = this.movingMs > 0 ? (this.odometer.distanceM * 1000) / this.movingMs : 0;
+    return Math.max(WALKING_SPEED_MPS, speedMps);
+  }
+
+  /** The moving time in `period`, up to timeMs, that no sample includes. */
+  private estimateMovingMs(
+    period: ActivePeriod,
+    timeMs: number,
+    gapMovingMs: number | null,
+  ): number {
+    const segment = period === this.periods[0] ? this.segment : null;
+    const endMs = Math.min(timeMs, period.endMs);
+    const durationMs = endMs - (segment === null ? period.startMs : segment.lastFix.t);
+    if (!this.plan.autoPause) return durationMs;
+    if (gapMovingMs !== null) return Math.min(durationMs, gapMovingMs);
+    if (segment === null || segment.detector.stoppedSinceMs === null) return durationMs;
+    const timerStartMs = period.endMs === Infinity ? segment.detector.getTimerStartMs() : null;
+    return timerStartMs === null ? 0 : endMs - timerStartMs;
+  }
+
+  private closePeriod(gapMovingMs: number | null): void {
+    this.flushFixes();
+    this.movingMs += this.estimateMovingMs(this.periods[0], Infinity, gapMovingMs);
+    if (this.segment !== null) this.odometer.beginPause(this.segment.lastFix);
+    this.segment = null;
+    this.periods.shift();
+  }
+
+  private openSegment(fix: RunFix): void {
+    const index = (this.samples.at(-1)?.segmentIndex ?? -1) + 1;
+    this.movingMs += this.estimateMovingMs(this.periods[0], fix.t, fix.gapMovingMs);
+    // A route begins at the first fix, and so does the time of its build.
+    if (this.plan.mode === 'build' && index === 0) this.movingMs = 0;
+    this.odometer.beginSegment(fix);
+    this.segment = { index, detector: new StopDetector(fix), lastFix: fix };
+    this.appendSample(fix, index);
+  }
+
+  private addIntervals(segment: Segment, classifiedFixes: readonly ClassifiedFix[]): void {
+    for (const { fix, isStopped } of classifiedFixes) {
+      const durationMs = fix.t - segment.lastFix.t;
+      if (!this.plan.autoPause) this.movingMs += durationMs;
+      else if (!isStopped) this.movingMs += Math.min(durationMs, fix.gapMovingMs ?? Infinity);
+      if (!isStopped) this.odometer.addMovement(segment.lastFix, fix);
+      segment.lastFix = fix;
+      this.appendSample(fix, segment.index);
     }
   }
 
-  private recordFix(fix: GeoPoint, sensors: SensorReadings): Sample | null {
-    if (this.status === 'paused') {
-      // Long steps keep the jitter of a long pause from adding up to a lap.
-      this.odometer.addPausedStep(fix, MAX_ACCURACY_M);
-      return null;
-    }
-    this.detector.addFix(fix);
-    if (this.isAutoPauseEnabled) {
-      this.setStatus(this.detector.isStandstill ? 'autoPaused' : 'recording', fix.t);
-    }
-    this.measureStep(fix);
-    const sample = this.createSample(fix, sensors);
-    this.samples.push(sample);
-    return sample;
-  }
-
-  private setStatus(status: RunStatus, timeMs: number): void {
-    if (status === this.status) return;
-    this.settledMovingMs = this.getMovingMs(timeMs);
-    this.statusSinceMs = timeMs;
-    this.status = status;
-  }
-
-  private measureStep(fix: GeoPoint): void {
-    if (!this.hasOpenSegment()) this.odometer.addPausedStep(fix, 0);
-    else if (!this.detector.isStandstill) this.odometer.addStep(fix, 0);
-    else if (!this.isAutoPauseEnabled) this.odometer.addStep(fix, SLOW_STEP_M);
-  }
-
-  private createSample(fix: GeoPoint, sensors: SensorReadings): Sample {
-    return {
+  private appendSample(fix: RunFix, segmentIndex: number): void {
+    this.samples.push({
       t: fix.t,
       lat: fix.lat,
       lon: fix.lon,
       altM: fix.altM,
       accuracyM: fix.accuracyM,
-      hr: roundReading(sensors.hr, SAMPLE_SCALES.hr),
-      cadence: roundReading(sensors.cadence, SAMPLE_SCALES.cadence),
-      distM: roundToScale(this.odometer.distM, SAMPLE_SCALES.distM),
-      movingMs: this.getMovingMs(fix.t),
-      segmentIndex: this.segmentIndex,
-      pausedDistM: roundToScale(this.odometer.pausedDistM, SAMPLE_SCALES.pausedDistM),
-    };
+      hr: fix.hr,
+      cadence: fix.cadence,
+      distM: roundToScale(this.odometer.distanceM, SAMPLE_SCALES.distM),
+      movingMs: this.movingMs,
+      segmentIndex,
+      pausedDistM: roundToScale(this.odometer.pausedDistanceM, SAMPLE_SCALES.pausedDistM),
+    });
   }
 }

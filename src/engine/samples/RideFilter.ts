@@ -18,6 +18,19 @@ export class RideFilter {
     return this.detector.isRiding;
   }
 
+  get lastRide(): Ride | null {
+    return this.rides.length === 0 ? null : this.rides[this.rides.length - 1];
+  }
+
+  /** The kept distance. Withheld samples count, unless they follow a ride. */
+  getDistanceM(): number {
+    return this.convertTotal('distM', this.lastSample?.distM ?? 0);
+  }
+
+  getMovingMs(storedMovingMs: number): number {
+    return this.convertTotal('movingMs', storedMovingMs);
+  }
+
   addSample(sample: Sample): void {
     if (this.lastSample === null) this.keptSamples.push(sample);
     else this.applyIntervals(this.detector.addInterval(this.lastSample, sample));
@@ -27,6 +40,12 @@ export class RideFilter {
   /** Decides the withheld samples, as at the end of a run. */
   flushSamples(): void {
     this.applyIntervals(this.detector.flushIntervals());
+  }
+
+  private convertTotal(field: 'distM' | 'movingMs', storedTotal: number): number {
+    if (this.offsets === null) return storedTotal;
+    if (this.isRiding) return this.keptSamples[this.keptSamples.length - 1][field];
+    return storedTotal + this.offsets[field];
   }
 
   private applyIntervals(intervals: readonly TravelInterval[]): void {

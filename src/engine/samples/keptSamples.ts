@@ -67,13 +67,31 @@ export function selectKeptSamples({
   return trim === null ? untrimmedSamples : trimSamples(untrimmedSamples, trim);
 }
 
+/** A ride with no kept distance before it moves the start, and one with none after it the end. */
+function findKeptRange(run: Run, keptSamples: readonly Sample[]): TimeRange {
+  const range = run.trim ?? { startMs: Date.parse(run.startedAt), endMs: Date.parse(run.endedAt) };
+  if (run.areRidesKept) return range;
+  const movedSamples = keptSamples.filter(
+    (sample, index) => index > 0 && sample.distM > keptSamples[index - 1].distM,
+  );
+  if (movedSamples.length === 0) return range;
+  let { startMs, endMs } = range;
+  for (const ride of findRides(run.samples)) {
+    if (ride.endMs < movedSamples[0].t) startMs = Math.max(startMs, ride.endMs);
+    if (ride.endMs > movedSamples[movedSamples.length - 1].t) endMs = Math.min(endMs, ride.startMs);
+  }
+  return { startMs, endMs };
+}
+
 /** The run as it is shown, exported and raced. Storing it would lose what was left out. */
-export function getKeptRun<StoredRun extends Run & SampleSelection>(run: StoredRun): StoredRun {
-  const { trim } = run;
+export function getKeptRun(run: Run): Run {
+  const keptSamples = selectKeptSamples(run);
+  if (keptSamples === run.samples) return run;
+  const { startMs, endMs } = findKeptRange(run, keptSamples);
   return {
     ...run,
-    samples: selectKeptSamples(run),
-    startedAt: trim === null ? run.startedAt : new Date(trim.startMs).toISOString(),
-    endedAt: trim === null ? run.endedAt : new Date(trim.endMs).toISOString(),
+    samples: keptSamples.filter(({ t }) => t >= startMs && t <= endMs),
+    startedAt: new Date(startMs).toISOString(),
+    endedAt: new Date(endMs).toISOString(),
   };
 }

@@ -1,15 +1,10 @@
-import type { RunSummary } from '../../types/run';
+import type { RunTotals } from '../../types/run';
 import { SAMPLE_SCALES, type Sample } from '../../types/sample';
 import { createOutline } from '../geo/outline';
 import { roundToScale } from '../recording/rounding';
 import { computeElevationGainM } from '../stats/elevation';
 import { computeSensorAverage, findMaxHeartRate } from '../stats/sensorStats';
 import { selectPathSamples } from './pathSamples';
-
-export type RunTotals = Pick<
-  RunSummary,
-  'movingMs' | 'distanceM' | 'elevGainM' | 'avgHr' | 'maxHr' | 'avgCadence' | 'outline'
->;
 
 export function computeRunTotals(keptSamples: readonly Sample[]): RunTotals {
   const lastSample = keptSamples.at(-1);

@@ -1,5 +1,5 @@
 import type { Sample } from '../../types/sample';
-import { STOP_SPEED_MPS } from '../recording/StandstillDetector';
+import { STOP_SPEED_MPS } from '../samples/speed';
 
 const CURRENT_PACE_WINDOW_MS = 30_000;
 /** Over a shorter distance, GPS error dominates the pace. */

@@ -71,7 +71,7 @@ describe('a clock that is set back costs at most 10 s', () => {
   test('between a crash and RESUME', () => {
     const { engine } = replayEvents(STEADY_RUN.slice(0, 501));
     const crashMs = STEADY_RUN[500].t;
-    const restored = RunEngine.restore(engine.plan, createCheckpoint(engine, crashMs));
+    const restored = new RunEngine(engine.plan, createCheckpoint(engine, crashMs));
     const { run } = replayEvents(
       shiftEvents([{ t: crashMs, command: 'resume' }, ...STEADY_RUN.slice(501)], -HOUR_MS),
       restored,

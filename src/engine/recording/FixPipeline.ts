@@ -1,0 +1,83 @@
+import type { GeoPoint } from '../../types/geo';
+import type { GpsState } from '../../types/liveRun';
+import type { SensorReadings } from '../../types/sample';
+import { hasPosition } from '../samples/intervals';
+import { FixFilter } from './FixFilter';
+import { classifyAccuracy, SIGNAL_GAP_MS } from './gpsState';
+import type { Recording } from './Recording';
+import type { RunClock } from './RunClock';
+import { createRunFix, isFixInRange, type InputFix, type RunFix } from './RunFix';
+import { SignalGap, type GapEvidence } from './SignalGap';
+
+/** A receiver with a signal delivers a fix within this time. */
+const MAX_FIX_INTERVAL_MS = 2000;
+
+/** Decides which fixes reach a recording. Those that are too weak are evidence about a signal gap. */
+export class FixPipeline {
+  private readonly filter: FixFilter;
+  private signalState: Exclude<GpsState, 'lost'> = 'searching';
+  /** The time of the last accurate fix. Null before the first one. */
+  private lastSignalMs: number | null = null;
+  /** Null while there is no evidence. */
+  private gap: SignalGap | null = null;
+
+  constructor(
+    private readonly clock: RunClock,
+    private readonly recording: Recording,
+  ) {
+    this.filter = new FixFilter(recording.samples.at(-1) ?? null);
+  }
+
+  /** The last accepted fix. During a manual pause it is not a sample. */
+  get lastFix(): GeoPoint | null {
+    return this.filter.lastFix;
+  }
+
+  addFix(fix: InputFix, sensors: SensorReadings, receivedAtMs: number): void {
+    if (!isFixInRange(fix)) return;
+    this.signalState = classifyAccuracy(fix.accuracyM);
+    if (this.signalState === 'good' || fix.deviceDistanceM !== undefined) {
+      const runFixes = this.clock.convertFix(createRunFix(fix, sensors), receivedAtMs);
+      for (const runFix of runFixes) this.addAccurateFix(runFix);
+      return;
+    }
+    const timeMs = this.clock.convertSystemTime(receivedAtMs);
+    if (hasPosition(fix)) this.getGap().addWeakFix(fix, timeMs);
+    this.addCadence(sensors.cadence, timeMs);
+  }
+
+  addCadence(cadence: number | null, timeMs: number): void {
+    const isFixOverdue = timeMs - (this.lastSignalMs ?? -Infinity) >= MAX_FIX_INTERVAL_MS;
+    if (cadence !== null && isFixOverdue) this.getGap().addCadence(cadence, timeMs);
+  }
+
+  getGapEvidence(timeMs: number): GapEvidence | null {
+    return this.gap === null ? null : this.gap.getEvidence(timeMs, null);
+  }
+
+  getGpsState(timeMs: number): GpsState {
+    const isLost = this.lastSignalMs !== null && timeMs - this.lastSignalMs >= SIGNAL_GAP_MS;
+    return isLost ? 'lost' : this.signalState;
+  }
+
+  private addAccurateFix(fix: RunFix): void {
+    fix.gapMovingMs = this.gap?.getEvidence(fix.t, fix)?.movingMs ?? null;
+    this.gap = null;
+    this.lastSignalMs = fix.t;
+    const { fixes, replacesEarlierFixes } = this.filter.addFix(fix);
+    if (replacesEarlierFixes) this.recording.discardSamples();
+    for (const acceptedFix of fixes) this.recording.addFix(acceptedFix);
+  }
+
+  /** Passes on every withheld fix that can be decided now. */
+  flushFixes(): void {
+    for (const fix of this.filter.flushFixes()) this.recording.addFix(fix);
+    this.recording.flushFixes();
+  }
+
+  private getGap(): SignalGap {
+    const startMs = this.lastSignalMs ?? this.clock.lastEventMs;
+    this.gap ??= new SignalGap(startMs, this.lastFix, this.recording.getAverageSpeedMps());
+    return this.gap;
+  }
+}

@@ -1,0 +1,54 @@
+import type { GeoPoint } from '../../types/geo';
+import { SAMPLE_SCALES, type SensorReadings } from '../../types/sample';
+import { computeDistanceM } from '../geo/distance';
+import { roundReading, roundToScale } from './rounding';
+
+/** The start of the year 9000. Later times do not fit an ISO date with a four-digit year. */
+const MAX_TIME_MS = Date.UTC(9000, 0);
+
+/** A fix of a receiver, or a point of an imported file. */
+export interface InputFix extends GeoPoint {
+  /** The cumulative distance that the recording device measured. It never decreases. */
+  deviceDistanceM?: number;
+}
+
+/** A fix on its way to becoming a sample, at the stored precision. */
+export interface RunFix extends GeoPoint, SensorReadings {
+  deviceDistanceM: number | null;
+  /** The moving time of the signal gap before this fix, where steps or weak fixes show it. */
+  gapMovingMs: number | null;
+}
+
+/** False for NaN, like every range check here. */
+export function isTimeInRange(timeMs: number): boolean {
+  return timeMs >= 0 && timeMs <= MAX_TIME_MS;
+}
+
+export function isFixInRange(fix: GeoPoint): boolean {
+  return Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180 && isTimeInRange(fix.t);
+}
+
+export function createRunFix(fix: InputFix, sensors: SensorReadings): RunFix {
+  return {
+    t: Math.round(fix.t),
+    lat: roundToScale(fix.lat, SAMPLE_SCALES.lat),
+    lon: roundToScale(fix.lon, SAMPLE_SCALES.lon),
+    altM: roundReading(fix.altM, SAMPLE_SCALES.altM),
+    accuracyM: roundToScale(fix.accuracyM, SAMPLE_SCALES.accuracyM),
+    hr: roundReading(sensors.hr, SAMPLE_SCALES.hr),
+    cadence: roundReading(sensors.cadence, SAMPLE_SCALES.cadence),
+    deviceDistanceM: fix.deviceDistanceM ?? null,
+    gapMovingMs: null,
+  };
+}
+
+/** The device's distance between two fixes where it has one, and otherwise the straight line. */
+export function measureDisplacementM(from: RunFix, to: RunFix): number {
+  return from.deviceDistanceM === null || to.deviceDistanceM === null
+    ? computeDistanceM(from, to)
+    : to.deviceDistanceM - from.deviceDistanceM;
+}
+
+export function measureSpeedMps(from: RunFix, to: RunFix): number {
+  return (measureDisplacementM(from, to) * 1000) / (to.t - from.t);
+}
