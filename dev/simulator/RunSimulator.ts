@@ -4,7 +4,7 @@ import { createProjection } from '../../src/engine/geo/projection';
 import { getRouteRace } from '../../src/engine/getRouteRace';
 import { clamp } from '../../src/engine/interpolation';
 import { Course } from '../../src/engine/race/Course';
-import { createRouteGeometry } from '../../src/engine/race/routeGeometry';
+import { simplifyRoute } from '../../src/engine/race/routeGeometry';
 import { isRunActive } from '../../src/recorder/RunRecorder';
 import type { Runtime } from '../../src/runtime/createRuntime';
 import type { GeoPoint } from '../../src/types/geo';
@@ -37,7 +37,7 @@ interface SimulatorSettings {
 
 function createSampleCourse(courseId: SampleCourseId): Course {
   const fixes = generateFixes(new RunScript().followPath(SAMPLE_COURSES[courseId].path));
-  const geometry = createRouteGeometry(fixes);
+  const geometry = simplifyRoute(fixes);
   if (!geometry) throw new RangeError(`The path of courseId "${courseId}" is too short`);
   return new Course(geometry);
 }

@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { simplifyRoute } from '../engine/race/routeGeometry';
-import { computeSpeedMps, MAX_SPEED_MPS } from '../engine/recording/fixValidation';
+import { computeSpeedMps, MAX_SPEED_MPS } from '../engine/samples/speed';
 import { t } from '../i18n';
 import type { RouteRecord } from '../types/route';
 import type { Run } from '../types/run';

@@ -1,7 +1,7 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { computeDistanceM } from '../engine/geo/distance';
 import { SIGNAL_GAP_MS } from '../engine/recording/gpsState';
-import { STOP_SPEED_MPS } from '../engine/recording/StandstillDetector';
+import { STOP_SPEED_MPS } from '../engine/samples/speed';
 import type { TimedPoint, TimerEvent } from './Track';
 
 /** The longest usual interval of smart recording. A segment that starts within it is a lap. */

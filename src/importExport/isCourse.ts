@@ -1,5 +1,5 @@
 import { millisecondsInSecond } from 'date-fns/constants';
-import { computeSpeedMps } from '../engine/recording/fixValidation';
+import { computeSpeedMps } from '../engine/samples/speed';
 import { SIGNAL_GAP_MS } from '../engine/recording/gpsState';
 import { hasTime, type Track } from './Track';
 import { listFixes, type TrackFix } from './trackFixes';

@@ -1,7 +1,7 @@
 import { createSourceAttempt } from '../engine/history/attempts';
 import { createRouteGeometry } from '../engine/race/routeGeometry';
-import type { GeoPoint } from '../types/geo';
 import type { RouteRecord } from '../types/route';
+import type { Sample } from '../types/sample';
 import { normalizeName } from '../utils/names';
 import { createTimestamp } from '../utils/timestamps';
 import type { LibraryContext } from './LibraryContext';
@@ -9,7 +9,7 @@ import type { RunOperations } from './runOperations';
 
 interface RouteSource {
   name: string;
-  points: readonly GeoPoint[];
+  points: readonly Sample[];
   sourceRunId: string | null;
 }
 

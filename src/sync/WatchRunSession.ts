@@ -51,6 +51,10 @@ export class WatchRunSession extends LiveSession {
     }
     this.acceptTick(tick);
     const race = this.plan.race && metrics.race && { ...metrics.race, pathGhost: null };
-    return { plan: this.plan, metrics: { ...metrics, race, trail: this.trail.segments }, sensors };
+    return {
+      plan: this.plan,
+      metrics: { ...metrics, race, trail: this.trail.segments, isRiding: false, standstillMs: 0 },
+      sensors,
+    };
   }
 }

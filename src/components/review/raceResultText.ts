@@ -1,4 +1,4 @@
-import { MAX_SKIPPED_FRACTION } from '../../engine/race/Attempt';
+import { MAX_SKIPPED_FRACTION } from '../../engine/race/Course';
 import { t } from '../../i18n';
 import type { RunSummary } from '../../types/run';
 import { formatDuration, formatPercent } from '../../utils/format';

@@ -1,8 +1,8 @@
 import type { Coordinate } from '../../types/geo';
 import type { RunSummary } from '../../types/run';
 import { getOutlineShape } from '../geo/PathShape';
-import { MAX_SKIPPED_FRACTION, MIN_COMPLETE_FRACTION } from './Attempt';
-import { Course, MAX_LATERAL_M } from './Course';
+import { MIN_COMPLETE_FRACTION } from './Attempt';
+import { Course, MAX_LATERAL_M, MAX_SKIPPED_FRACTION } from './Course';
 import type { RouteGeometry } from './routeGeometry';
 
 /** Cut corners, signal gaps and a noisy route all make a run shorter than the course it covers. */
