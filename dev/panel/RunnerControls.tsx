@@ -11,6 +11,7 @@ const COURSES = [
   ['LAKE', 'lake'],
   ['RIVER', 'river'],
   ['TRACK', 'track'],
+  ['MIX', 'mix'],
 ] as const;
 const PACES = [
   ['6:30', 390],
@@ -29,6 +30,7 @@ const MOVEMENTS = [
   ['RUN', 'running'],
   ['STAND', 'standing'],
   ['OFF COURSE', 'offCourse'],
+  ['BACKWARDS', 'backwards'],
 ] as const;
 const SIGNALS = [
   ['GOOD', 'good'],
@@ -81,6 +83,7 @@ export default function RunnerControls({ simulator, location }: RunnerControlsPr
       <ChoiceRow
         label="RUNNER"
         options={MOVEMENTS}
+        columnCount={2}
         value={settings.movement}
         onValueChange={(movement) => setState({ movement })}
       />

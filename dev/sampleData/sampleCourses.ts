@@ -27,13 +27,22 @@ function createWindingOutAndBack(lengthM: number): CoursePath {
   return [...outboundPath, ...[...outboundPath].reverse()];
 }
 
+const LAKE_PATH = createIrregularLoop(700, 2.2);
+const RIVER_PATH = createWindingOutAndBack(4200);
+/** For ANY PATH: the start of the river course, new ground, then most of the lake. */
+const MIXED_PATH = [...RIVER_PATH.slice(0, 18), ...LAKE_PATH.slice(25)];
+
 /** Invented courses that share one start. */
 export const SAMPLE_COURSES = {
   park: { name: 'Park Loop', path: createIrregularLoop(170, 0.6) },
-  lake: { name: 'Lake 5K', path: createIrregularLoop(700, 2.2) },
-  river: { name: 'Sunday River', path: createWindingOutAndBack(4200) },
+  lake: { name: 'Lake 5K', path: LAKE_PATH },
+  river: { name: 'Sunday River', path: RIVER_PATH },
   track: { name: 'Track', path: repeatLaps(createTrack(), 8) },
+  mix: { name: 'River and Lake', path: MIXED_PATH },
 } as const;
+
+/** The sample history repeats it without making it a route, so that it is found. */
+export const UNNAMED_PATH = [...createIrregularLoop(880, 4.1)].reverse();
 
 export type SampleCourseId = keyof typeof SAMPLE_COURSES;
 

@@ -9,7 +9,7 @@ import { generateEvents } from '../synthetic/generateEvents';
 import { createRandom } from '../synthetic/noise';
 import { createRunPlan, recordRun } from '../synthetic/plans';
 import { RunScript } from '../synthetic/RunScript';
-import { getSampleAltitudeM, SAMPLE_COURSES } from './sampleCourses';
+import { getSampleAltitudeM, SAMPLE_COURSES, UNNAMED_PATH } from './sampleCourses';
 
 interface Workout {
   /** A workout with a route name builds that route the first time and races it afterwards. */
@@ -98,9 +98,10 @@ export function loadSampleHistory(
   const random = createRandom(weekCount);
   const workouts = Array.from({ length: weekCount }, (_, weekIndex) => {
     const weekStart = setHours(subWeeks(runtime.clock.now(), weekCount - weekIndex), 7);
-    const courses = [weekIndex % 2 === 0 ? track : park, weekIndex % 4 === 1 ? lake : river, lake];
+    const longCourse = weekIndex % 3 === 1 ? { name: null, path: UNNAMED_PATH } : river;
+    const courses = [weekIndex % 2 === 0 ? track : park, longCourse, lake];
     return courses.map(({ name, path }, runIndex) => ({
-      routeName: runIndex === 1 && weekIndex % 3 === 1 ? null : name,
+      routeName: name,
       path,
       startMs: addDays(weekStart, 2 * runIndex + 2).getTime(),
       speedMps: 2.9 + 0.3 * (weekIndex / weekCount) + 0.2 * random(),

@@ -26,12 +26,12 @@ const OFF_COURSE_DISTANCE_M = 80;
 const ACCURACIES_M = { good: 5, weak: 60 } as const;
 
 interface SimulatorSettings {
-  /** The course of a free run or a build. In a race the runner follows the route. */
+  /** The course of every run but a route race, in which the runner follows the route. */
   courseId: SampleCourseId;
   paceSPerKm: number;
   /** Simulated seconds per real second during a run. */
   clockSpeed: number;
-  movement: 'running' | 'standing' | 'offCourse';
+  movement: 'running' | 'standing' | 'offCourse' | 'backwards';
   signal: 'good' | 'weak' | 'lost';
 }
 
@@ -118,7 +118,8 @@ export class RunSimulator {
     const targetLateralM = movement === 'offCourse' ? OFF_COURSE_DISTANCE_M : 0;
     const lateralStepM = clamp(targetLateralM - this.lateralM, -stepM, stepM);
     this.lateralM += lateralStepM;
-    this.offsetM = Math.min(this.course.lengthM, this.offsetM + stepM - Math.abs(lateralStepM));
+    const forwardStepM = (movement === 'backwards' ? -1 : 1) * (stepM - Math.abs(lateralStepM));
+    this.offsetM = clamp(this.offsetM + forwardStepM, 0, this.course.lengthM);
   }
 
   private createFix(accuracyM: number): GeoPoint {

@@ -16,23 +16,41 @@ async function openPreRun(permissions = {}) {
   return phone;
 }
 
+async function pressFailingStart() {
+  const phone = await openPreRun();
+  jest.spyOn(phone.services.location, 'startTracking').mockRejectedValueOnce(new Error('Busy'));
+  await pressStart(phone);
+}
+
 function getStartButton() {
   return screen.getByRole('button', { name: 'START' });
 }
 
 describe('location access', () => {
-  test.each([
+  describe.each([
     ['denied', 'LOCATION NEEDED'],
     ['approximate', 'PRECISE LOCATION NEEDED'],
     ['disabled', 'LOCATION IS OFF'],
-  ])('%s shows an explainer, links to settings and disables START', async (foreground, title) => {
-    const phone = await openPreRun({ foreground });
-    await pressControl('OPEN SETTINGS');
+  ])('when %s', (foreground, title) => {
+    test('shows an explainer', async () => {
+      await openPreRun({ foreground });
 
-    expect(screen.getByText(title)).toBeOnTheScreen();
-    expect(phone.services.location.openedSettings).toEqual([foreground]);
-    expect(getStartButton()).toBeDisabled();
-    expect(screen.queryByText('START ANYWAY')).toBeNull();
+      expect(screen.getByText(title)).toBeOnTheScreen();
+    });
+
+    test('links to the settings', async () => {
+      const phone = await openPreRun({ foreground });
+      await pressControl('OPEN SETTINGS');
+
+      expect(phone.services.location.openedSettings).toEqual([foreground]);
+    });
+
+    test('offers no way to start', async () => {
+      await openPreRun({ foreground });
+
+      expect(getStartButton()).toBeDisabled();
+      expect(screen.queryByText('START ANYWAY')).toBeNull();
+    });
   });
 
   test('is requested on first use', async () => {
@@ -52,11 +70,15 @@ describe('location access', () => {
     expect(getStartButton()).toBeEnabled();
   });
 
-  test('denied in the background shows a warning and still starts the run', async () => {
-    const phone = await openPreRun({ isBackgroundGranted: false });
-    expect(screen.getByText('TRACKING MAY STOP WHILE LOCKED')).toBeOnTheScreen();
+  test('denied in the background shows a warning', async () => {
+    await openPreRun({ isBackgroundGranted: false });
 
-    await pressStart(phone);
+    expect(screen.getByText('TRACKING MAY STOP WHILE LOCKED')).toBeOnTheScreen();
+  });
+
+  test('denied in the background still starts the run', async () => {
+    await pressStart(await openPreRun({ isBackgroundGranted: false }));
+
     expect(screen.getByText('PAUSE')).toBeOnTheScreen();
   });
 
@@ -69,19 +91,33 @@ describe('location access', () => {
 });
 
 describe('the GPS state', () => {
-  test('goes from searching to weak to good, and enables START at an accuracy of 30 m', async () => {
-    const phone = await openPreRun();
+  test('is searching before the first fix, and START is disabled', async () => {
+    await openPreRun();
+
     expect(screen.getByText('GPS SEARCHING')).toBeOnTheScreen();
     expect(getStartButton()).toBeDisabled();
+  });
 
-    await deliverFix(phone, { accuracyM: 31 });
+  test('is weak at an accuracy of 31 m, and START is disabled', async () => {
+    await deliverFix(await openPreRun(), { accuracyM: 31 });
+
     expect(screen.getByText('GPS WEAK')).toBeOnTheScreen();
-    expect(screen.getByText('ACCURACY 31 M')).toBeOnTheScreen();
     expect(getStartButton()).toBeDisabled();
+  });
 
-    await deliverFix(phone, { accuracyM: 30 });
+  test('is good at an accuracy of 30 m, and START is enabled', async () => {
+    await deliverFix(await openPreRun(), { accuracyM: 30 });
+
     expect(screen.getByText('GPS GOOD')).toBeOnTheScreen();
     expect(getStartButton()).toBeEnabled();
+  });
+
+  test('shows the accuracy of the latest fix', async () => {
+    const phone = await openPreRun();
+    await deliverFix(phone, { accuracyM: 60 });
+    await deliverFix(phone, { accuracyM: 31 });
+
+    expect(screen.getByText('ACCURACY 31 M')).toBeOnTheScreen();
   });
 
   test('returns to searching 15 s after the last fix', async () => {
@@ -114,14 +150,16 @@ describe('START', () => {
     expect(screen.getByText('GPS SEARCHING')).toBeOnTheScreen();
   });
 
-  test('shows a failure, and can be pressed again', async () => {
-    const phone = await openPreRun();
-    jest.spyOn(phone.services.location, 'startTracking').mockRejectedValueOnce(new Error('Busy'));
+  test('shows a failure', async () => {
+    await pressFailingStart();
 
-    await pressStart(phone);
     expect(screen.getByText(/THE RUN COULD NOT START/)).toBeOnTheScreen();
+  });
 
+  test('can be pressed again after a failure', async () => {
+    await pressFailingStart();
     await pressControl('START');
+
     expect(screen.getByText('PAUSE')).toBeOnTheScreen();
   });
 

@@ -9,6 +9,7 @@ import type { RunRequest } from '../../stores/liveRunStore';
 import type { Coordinate } from '../../types/geo';
 import Banner from '../common/Banner';
 import Screen from '../common/Screen';
+import BatteryWarning from '../run/BatteryWarning';
 import LocationExplainer from '../run/LocationExplainer';
 import GpsCard from './GpsCard';
 import StartControls from './StartControls';
@@ -70,6 +71,7 @@ export default function PreRunLayout({
           onPress={requestBackgroundPermission}
         />
       )}
+      {isGranted && <BatteryWarning />}
       {children(fix)}
     </Screen>
   );
