@@ -103,7 +103,7 @@ export class RunSimulator {
       ? new Course(route)
       : createSampleCourse(this.settingsStore.getState().courseId);
     // A recovered run continues where it was interrupted.
-    this.offsetM = run?.metrics.race?.progressM ?? run?.metrics.distanceM ?? 0;
+    this.offsetM = (route ? run?.metrics.race?.progressM : run?.metrics.distanceM) ?? 0;
     this.lateralM = 0;
   }
 

@@ -8,6 +8,7 @@ import type { FoundRoute } from '../types/runAnalysis';
 import type { LibraryDependencies } from './LibraryContext';
 import { readSamplesOnFoot } from './readSamplesOnFoot';
 import { getRecordingKey } from './runAnalyses';
+import { withLoggedError } from './withLoggedError';
 
 const MIN_RUN_DISTANCE_M = 500;
 /** Each of these runs is compared with each other one, so the time grows with its square. */
@@ -79,7 +80,10 @@ export class FoundRouteIndex {
     const { database, logError } = this.dependencies;
     const pathRuns: PathRun[] = [];
     for (const run of runs) {
-      const samples = await readSamplesOnFoot(database, run.id, this.yieldControl).catch(logError);
+      const samples = await withLoggedError(
+        readSamplesOnFoot(database, run.id, this.yieldControl),
+        logError,
+      );
       const steps = createSteps(samples ?? []);
       await this.yieldControl();
       const track = createGhostTrack(run, steps);

@@ -6,6 +6,7 @@ import type { Coordinate } from '../types/geo';
 import type { RunSummary } from '../types/run';
 import type { LibraryDependencies } from './LibraryContext';
 import { readSamplesOnFoot } from './readSamplesOnFoot';
+import { withLoggedError } from './withLoggedError';
 
 /** Tracks that are no longer near stay loaded up to this count, for the way back or the next lap. */
 const MAX_LOADED_TRACK_COUNT = 150;
@@ -65,11 +66,7 @@ export class PathGhostLoader implements PathGhostSource {
   private async loadTrack(run: RunSummary): Promise<GhostTrack | null> {
     const { database, logError } = this.dependencies;
     if (!database.runs.findRecord(run.id)) return null;
-    try {
-      return createGhostTrack(run, createSteps(await readSamplesOnFoot(database, run.id)));
-    } catch (error) {
-      logError(error);
-      return null;
-    }
+    const samples = await withLoggedError(readSamplesOnFoot(database, run.id), logError);
+    return samples && createGhostTrack(run, createSteps(samples));
   }
 }

@@ -14,6 +14,7 @@ import { readSamplesOnFoot } from './readSamplesOnFoot';
 import { findAnalysis, getRecordingKey } from './runAnalyses';
 import { timeAttempt } from './timeAttempt';
 import { createYieldControl } from './timeSlices';
+import { withLoggedError } from './withLoggedError';
 
 /** The analyses of this many runs are stored together, and a restart repeats at most these. */
 const BATCH_RUN_COUNT = 20;
@@ -58,7 +59,10 @@ export function createAnalysisOperations(context: LibraryContext): AnalysisOpera
   }
 
   async function analyzeRun(run: RunSummary): Promise<RunAnalysis | null> {
-    const samples = await readSamplesOnFoot(database, run.id, yieldControl).catch(logError);
+    const samples = await withLoggedError(
+      readSamplesOnFoot(database, run.id, yieldControl),
+      logError,
+    );
     if (!samples) return null;
     const effortsMs = await findEffortsMs(samples, yieldControl);
     const route = await foundRouteIndex.resolveRoute(run);

@@ -19,6 +19,7 @@ import type { RouteRecord } from '../types/route';
 import type { Run } from '../types/run';
 import type { LibraryContext } from './LibraryContext';
 import { PathGhostLoader } from './PathGhostLoader';
+import { withLoggedError } from './withLoggedError';
 
 export interface RaceOperations {
   /** Resolves to null when the route has been deleted. It reads no sample for ANY PATH. */
@@ -77,7 +78,7 @@ export function createRaceOperations(context: LibraryContext): RaceOperations {
 
   /** A ghost whose run is deleted or unreadable still runs its time, at an even pace. */
   async function loadGhost(course: RaceCourse, ghost: GhostReference): Promise<Ghost> {
-    const timeline = await readTimeline(course, ghost).catch(logError);
+    const timeline = await withLoggedError(readTimeline(course, ghost), logError);
     return { ...ghost, timeline: timeline ?? createEvenPaceTimeline(course.lengthM, ghost.raceMs) };
   }
 

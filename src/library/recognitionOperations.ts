@@ -9,6 +9,7 @@ import { readSamplesOnFoot } from './readSamplesOnFoot';
 import { getRecordingKey } from './runAnalyses';
 import { timeAttempt } from './timeAttempt';
 import { createYieldControl } from './timeSlices';
+import { withLoggedError } from './withLoggedError';
 
 interface OfferSearch {
   runs: readonly RunSummary[];
@@ -85,9 +86,10 @@ export function createRecognitionOperations(context: LibraryContext): Recognitio
     for (const run of runs.filter(({ routeId, isCounted }) => routeId === null && isCounted)) {
       await yieldControl();
       if (signal.aborted) return;
-      const offer = await searchMutex
-        .runExclusive(() => findFirstOffer(run, routesLongestFirst))
-        .catch(logError);
+      const offer = await withLoggedError(
+        searchMutex.runExclusive(() => findFirstOffer(run, routesLongestFirst)),
+        logError,
+      );
       if (offer && !signal.aborted) onOffer(offer);
     }
   }
