@@ -1,8 +1,10 @@
 import type {
   FileService,
+  OpenedFileListener,
   OutputFile,
   OutputFileKind,
   PickedFile,
+  TemporaryFile,
 } from '../../src/services/files/FileService';
 
 export interface MemoryFile {
@@ -28,7 +30,8 @@ export class FakeFileService implements FileService {
   singleSelection: MemoryFile | null = null;
   lastSharedFile: { name: string; content: string } | null = null;
   /** The names of the files that the real service would hold in the app's cache directory. */
-  readonly temporaryFileNames = new Map<MemoryFile | OutputFileKind, string>();
+  readonly temporaryFileNames = new Map<MemoryFile | TemporaryFile | OutputFileKind, string>();
+  private readonly openedFileListeners = new Set<OpenedFileListener>();
 
   async pickFiles(): Promise<PickedFile[]> {
     return this.multipleSelection.map((file) => this.copyFile(file));
@@ -49,6 +52,37 @@ export class FakeFileService implements FileService {
       },
       deleteFile: () => void this.temporaryFileNames.delete(kind),
     };
+  }
+
+  createTemporaryFile(): TemporaryFile {
+    let buffer = new Uint8Array();
+    const file = {
+      sizeBytes: 0,
+      readBytes: async (offset: number, length: number) =>
+        buffer.subarray(offset, Math.min(offset + length, file.sizeBytes)),
+      appendBytes: (bytes: Uint8Array) => {
+        const content = buffer.subarray(0, file.sizeBytes);
+        file.sizeBytes += bytes.length;
+        if (file.sizeBytes > buffer.length) {
+          buffer = new Uint8Array(2 * file.sizeBytes);
+          buffer.set(content);
+        }
+        buffer.set(bytes, content.length);
+      },
+      deleteFile: (): void => void this.temporaryFileNames.delete(file),
+    };
+    this.temporaryFileNames.set(file, 'content');
+    return file;
+  }
+
+  addOpenedFileListener(listener: OpenedFileListener): () => void {
+    this.openedFileListeners.add(listener);
+    return () => this.openedFileListeners.delete(listener);
+  }
+
+  /** Acts as another app that opens file in this one. */
+  openFile(file: MemoryFile): void {
+    for (const { onFile } of this.openedFileListeners) onFile(this.copyFile(file));
   }
 
   deleteTemporaryFiles(): void {

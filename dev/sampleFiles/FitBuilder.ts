@@ -4,11 +4,13 @@ import type { Sample } from '../../src/types/sample';
 
 /** Numbers and scales from the FIT profile. */
 const MESSAGES = { fileId: 0, session: 18, record: 20, event: 21, activity: 34 };
-const FILE_TYPES = { activity: 4, course: 6 };
+const FILE_TYPES = { activity: 4, course: 6, monitoring: 32 };
 const SPORTS = { generic: 0, running: 1, cycling: 2, swimming: 5, soccer: 7 };
+const SUB_SPORTS = { generic: 0, treadmill: 1 };
 const TIMER_EVENT = 0;
 const EVENT_TYPES = { start: 0, stopAll: 4 };
 const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
+const CENTIMETRES_PER_METRE = 100;
 const ALTITUDE = { scale: 5, offsetM: 500 };
 
 const ENUM = { size: 1, baseType: FitBaseType.Enum };
@@ -22,17 +24,27 @@ const FIELDS = {
   lon: { number: 1, ...SINT32 },
   heartRate: { number: 3, ...UINT8 },
   cadence: { number: 4, ...UINT8 },
+  distance: { number: 5, ...UINT32 },
   altitude: { number: 78, ...UINT32 },
   event: { number: 0, ...ENUM },
   eventType: { number: 1, ...ENUM },
   startTime: { number: 2, ...UINT32 },
   sport: { number: 5, ...ENUM },
+  subSport: { number: 6, ...ENUM },
+  totalTimerTime: { number: 8, ...UINT32 },
+  totalDistance: { number: 9, ...UINT32 },
   localTimestamp: { number: 5, ...UINT32 },
 };
 
 type FieldName = keyof typeof FIELDS;
 
-function toFitTime(timeMs: number): number {
+interface SessionOptions {
+  subSport?: keyof typeof SUB_SPORTS;
+  /** Without it, the session has no totals. */
+  distanceM?: number;
+}
+
+function convertToFitTime(timeMs: number): number {
   return FitEncoder.toFitTimestamp(new Date(timeMs));
 }
 
@@ -45,12 +57,13 @@ export class FitBuilder {
   }
 
   addRecords(samples: readonly Sample[]): this {
-    for (const { t, lat, lon, altM, hr, cadence } of samples) {
+    for (const { t, lat, lon, altM, hr, cadence, distM } of samples) {
       this.addMessage('record', {
-        timestamp: toFitTime(t),
+        timestamp: convertToFitTime(t),
         lat: lat * SEMICIRCLES_PER_DEGREE,
         lon: lon * SEMICIRCLES_PER_DEGREE,
         altitude: ((altM ?? 0) + ALTITUDE.offsetM) * ALTITUDE.scale,
+        distance: distM * CENTIMETRES_PER_METRE,
         heartRate: hr ?? 0,
         cadence: (cadence ?? 0) / 2,
       });
@@ -58,13 +71,25 @@ export class FitBuilder {
     return this;
   }
 
-  addSession(samples: readonly Sample[], sport: keyof typeof SPORTS = 'running'): this {
-    const fields = { startTime: toFitTime(samples[0].t), sport: SPORTS[sport] };
-    return this.addRecords(samples).addMessage('session', fields);
+  addSession(
+    samples: readonly Sample[],
+    sport: keyof typeof SPORTS = 'running',
+    { subSport = 'generic', distanceM }: SessionOptions = {},
+  ): this {
+    const totals = distanceM && {
+      totalDistance: distanceM * CENTIMETRES_PER_METRE,
+      totalTimerTime: samples[samples.length - 1].movingMs,
+    };
+    return this.addRecords(samples).addMessage('session', {
+      startTime: convertToFitTime(samples[0].t),
+      sport: SPORTS[sport],
+      subSport: SUB_SPORTS[subSport],
+      ...(totals || {}),
+    });
   }
 
   addTimerEvent(timeMs: number, type: keyof typeof EVENT_TYPES): this {
-    const timestamp = toFitTime(timeMs);
+    const timestamp = convertToFitTime(timeMs);
     return this.addMessage('event', {
       timestamp,
       event: TIMER_EVENT,
@@ -73,7 +98,7 @@ export class FitBuilder {
   }
 
   addActivity(timeMs: number, utcOffsetMinutes: number): this {
-    const timestamp = toFitTime(timeMs);
+    const timestamp = convertToFitTime(timeMs);
     const localTimestamp = timestamp + utcOffsetMinutes * secondsInMinute;
     return this.addMessage('activity', { timestamp, localTimestamp });
   }

@@ -7,6 +7,7 @@ import { type CoursePath, createFigureEight, createLoop } from '../synthetic/cou
 import { generateEvents, type SignalOptions } from '../synthetic/generateEvents';
 import { createRunPlan, recordRun } from '../synthetic/plans';
 import { RunScript } from '../synthetic/RunScript';
+import { createStravaExport } from './createZip';
 import { encodeCourseGpx, encodeRunGpx, encodeTcx } from './encodeXml';
 import { FitBuilder } from './FitBuilder';
 
@@ -23,7 +24,7 @@ export function recordActivity(
   return recordRun(createRunPlan({ startedAt: createTimestamp(options.startMs) }), events);
 }
 
-/** A selection with every kind of result: runs, a route, a duplicate and skipped files. */
+/** A selection with every kind of result. */
 export function createSampleFiles(nowMs: number): MemoryFile[] {
   function recordSamples(path: CoursePath, daysAgo: number, speedMps: number): Run['samples'] {
     const startMs = addHours(startOfDay(subDays(nowMs, daysAgo)), START_HOUR).getTime();
@@ -33,16 +34,22 @@ export function createSampleFiles(nowMs: number): MemoryFile[] {
 
   const parkRun = recordSamples(createLoop(700, 400), 9, 3.4);
   const lakeRun = recordSamples(createFigureEight(250), 5, 3.6);
+  const commute = recordSamples(createLoop(900, 300), 3, 5);
   const parkGpx = encodeRunGpx(parkRun, 'Morning Run');
+  const lakeFit = new FitBuilder().addSession(lakeRun).getBytes();
+  const stravaExport = createStravaExport([
+    { name: 'Morning Run', type: 'Run', extension: 'gpx', content: parkGpx },
+    { name: 'Lake Tempo', type: 'Run', extension: 'fit.gz', content: gzipSync(lakeFit) },
+    { name: 'Commute', type: 'Ride', extension: 'tcx', content: encodeTcx(commute) },
+  ]);
   return [
-    { name: 'Morning_Run.gpx', content: parkGpx },
-    { name: 'activity_4711.tcx', content: encodeTcx(parkRun) },
-    { name: '8812340.fit.gz', content: gzipSync(new FitBuilder().addSession(lakeRun).getBytes()) },
+    { name: 'Half_Downloaded.gpx', content: parkGpx.slice(0, parkGpx.length / 2) },
+    { name: 'export_4711.zip', content: stravaExport },
+    { name: 'activity_4711.tcx', content: encodeTcx(lakeRun) },
     { name: 'Two_Lakes.gpx', content: encodeCourseGpx(lakeRun, 'Two Lakes') },
     {
-      name: 'Commute.tcx',
-      content: encodeTcx(recordSamples(createLoop(900, 300), 3, 7), 'Biking'),
+      name: 'Track_17.tcx',
+      content: encodeTcx(recordSamples(createLoop(800, 500), 2, 5.8), 'Other'),
     },
-    { name: 'Half_Downloaded.gpx', content: parkGpx.slice(0, parkGpx.length / 2) },
   ];
 }

@@ -3,10 +3,13 @@ import type { GeoPoint } from '../../src/types/geo';
 import type { Sample } from '../../src/types/sample';
 import { createTimestamp } from '../../src/utils/timestamps';
 
+const OWN_EXTENSION_PATTERN = /<pg:.*<\/pg:\w+>/g;
+
+/** Encodes samples as another app would, without their totals. */
 export function encodeRunGpx(samples: readonly Sample[], name: string | null = null): string {
   const parts: string[] = [];
   writeRunGpx({ name, samples }, (text) => parts.push(text));
-  return parts.join('');
+  return parts.join('').replace(OWN_EXTENSION_PATTERN, '');
 }
 
 export function encodeCourseGpx(points: readonly GeoPoint[], name: string): string {

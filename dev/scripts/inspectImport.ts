@@ -1,48 +1,42 @@
 import { randomUUID } from 'node:crypto';
-import { openAsBlob } from 'node:fs';
-import { basename } from 'node:path';
-import type { ImportItem } from '../../src/importExport/convertTrack';
+import { t } from '../../src/i18n';
+import type { ActivitySource } from '../../src/importExport/ActivitySource';
 import { describeErrorCode, getErrorCode, withErrorCode } from '../../src/importExport/FileError';
+import type { ImportItem } from '../../src/importExport/ImportItem';
 import { readImportItems } from '../../src/importExport/readImportItems';
-import type { PickedFile } from '../../src/services/files/FileService';
+import { visitSources } from '../../src/importExport/visitSources';
+import { FakeFileService } from '../fakes/FakeFileService';
+import { openDiskFile } from '../sampleFiles/openDiskFile';
 
 const USAGE = 'Usage: npm run --silent inspect-import -- FILE...';
 
-interface Inspection {
+interface ItemInspection {
   kind: ImportItem['kind'];
   name: string | null;
   startedAt: string | null;
   distanceM: number | null;
   movingMs: number | null;
+  elevGainM: number | null;
   avgHr: number | null;
   avgCadence: number | null;
   message: string | null;
 }
 
-async function openFile(path: string): Promise<PickedFile> {
-  const blob = await openAsBlob(path);
-  return {
-    name: basename(path),
-    sizeBytes: blob.size,
-    readBytes: async (offset, length) =>
-      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
-    deleteCopy: () => undefined,
-  };
+interface ArchiveInspection {
+  kind: 'archive';
+  runCount: number;
+  routeCount: number;
+  skippedCount: number;
 }
 
-/** Of several activities in one file, returns the first that would be imported. */
-async function readMainItem(path: string): Promise<ImportItem> {
-  try {
-    const file = await withErrorCode('unreadable', () => openFile(path));
-    const options = { createId: randomUUID, nowMs: Date.now(), autoPause: true };
-    const items = await readImportItems(file, options, () => Promise.resolve());
-    return items.find(({ kind }) => kind !== 'rejected') ?? items[0];
-  } catch (error) {
-    return { kind: 'rejected', errorCode: getErrorCode(error) };
-  }
+const ignoreProgress = (): Promise<void> => Promise.resolve();
+
+function getMessage(item: ImportItem): string | null {
+  if (item.kind === 'rejected') return describeErrorCode(item.errorCode);
+  return item.isPartial ? t('importExport.import.groups.partial') : null;
 }
 
-function describeItem(item: ImportItem): Inspection {
+function describeItem(item: ImportItem): ItemInspection {
   const run = item.kind === 'run' ? item.run : null;
   const route = item.kind === 'route' ? item.route : null;
   return {
@@ -51,9 +45,45 @@ function describeItem(item: ImportItem): Inspection {
     startedAt: run?.startedAt ?? null,
     distanceM: run?.distanceM ?? route?.lengthM ?? null,
     movingMs: run?.movingMs ?? null,
+    elevGainM: run?.elevGainM ?? null,
     avgHr: run?.avgHr ?? null,
     avgCadence: run?.avgCadence ?? null,
-    message: item.kind === 'rejected' ? describeErrorCode(item.errorCode) : null,
+    message: getMessage(item),
+  };
+}
+
+function describeError(error: unknown): ItemInspection {
+  return describeItem({ kind: 'rejected', errorCode: getErrorCode(error) });
+}
+
+async function inspectSource(source: ActivitySource): Promise<ItemInspection[]> {
+  const options = { createId: randomUUID, nowMs: Date.now(), autoPause: true, isForced: false };
+  try {
+    return (await readImportItems(source, options, ignoreProgress)).map(describeItem);
+  } catch (error) {
+    return [describeError(error)];
+  }
+}
+
+/** Of several activities in a file that is no zip, describes the first that would be imported. */
+async function inspectFile(path: string): Promise<ItemInspection | ArchiveInspection> {
+  const file = await withErrorCode('unreadable', () => openDiskFile(path));
+  const items: ItemInspection[] = [];
+  const visitor = {
+    createTemporaryFile: () => new FakeFileService().createTemporaryFile(),
+    visitSource: async (source: ActivitySource) =>
+      void items.push(...(await inspectSource(source))),
+  };
+  if ((await visitSources(file, visitor, ignoreProgress)) === 'file') {
+    return items.find(({ kind }) => kind !== 'rejected') ?? items[0];
+  }
+  const countItems = (kind: ImportItem['kind']): number =>
+    items.filter((item) => item.kind === kind).length;
+  return {
+    kind: 'archive',
+    runCount: countItems('run'),
+    routeCount: countItems('route'),
+    skippedCount: countItems('rejected'),
   };
 }
 
@@ -62,7 +92,8 @@ async function printInspections(paths: readonly string[]): Promise<void> {
     console.error(USAGE);
     process.exitCode = 1;
   }
-  for (const path of paths) console.log(JSON.stringify(describeItem(await readMainItem(path))));
+  for (const path of paths)
+    console.log(JSON.stringify(await inspectFile(path).catch(describeError)));
 }
 
 void printInspections(process.argv.slice(2));

@@ -1,20 +1,16 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { computeDistanceM } from '../engine/geo/distance';
 import { Course } from '../engine/race/Course';
+import type { Library } from '../library/Library';
 import type { RouteRecord } from '../types/route';
-import type { RunSummary } from '../types/run';
+import type { Run, RunSummary } from '../types/run';
+import { computeOverlap, getTimeRange, isSameRun } from './compareRuns';
 import { type Interval, IntervalIndex } from './IntervalIndex';
 
 const LENGTH_BUCKET_M = 200;
 const LENGTH_TOLERANCE = 0.01;
 const PROBE_COUNT = 32;
 const MAX_PROBE_DISTANCE_M = 25;
-
-type RunTimes = Interval & { id: string };
-
-function getRunTimes({ id, startedAt, endedAt }: RunSummary): RunTimes {
-  return { id, start: Date.parse(startedAt), end: Date.parse(endedAt) };
-}
 
 function getLengthRange({ lengthM }: RouteRecord): Interval {
   return { start: lengthM * (1 - LENGTH_TOLERANCE), end: lengthM * (1 + LENGTH_TOLERANCE) };
@@ -33,36 +29,50 @@ function isSamePath(left: RouteRecord, right: RouteRecord): boolean {
 
 /** Recognizes a run or a route that is already stored, whatever its name, format or device. */
 export class DuplicateIndex {
-  private readonly runs = new IntervalIndex<RunTimes>(millisecondsInDay, (times) => times);
+  /** Without their samples. */
+  private readonly runs = new IntervalIndex<Run>(millisecondsInDay, getTimeRange);
   private readonly routes = new IntervalIndex(LENGTH_BUCKET_M, getLengthRange);
 
-  constructor(runs: readonly RunSummary[], routes: readonly RouteRecord[]) {
+  constructor(
+    private readonly library: Library,
+    private readonly logError: (error: unknown) => void,
+  ) {
+    const { runs, routes } = library.getContents();
     for (const run of runs) this.addRun(run);
     for (const route of routes) this.addRoute(route);
   }
 
   addRun(run: RunSummary): void {
-    this.runs.addItem(getRunTimes(run));
+    this.runs.addItem({ ...run, samples: [] });
   }
 
   addRoute(route: RouteRecord): void {
     this.routes.addItem(route);
   }
 
-  /**
-   * A runner does one run at a time, so a stored run that covers most of run is the same one.
-   * A short false start does not keep the full recording of another device out.
-   */
-  findRunId(run: RunSummary): string | undefined {
-    const times = getRunTimes(run);
-    return this.runs.listCandidates(times).find(({ start, end }) => {
-      const overlapMs = Math.min(end, times.end) - Math.max(start, times.start);
-      return overlapMs > run.movingMs / 2;
-    })?.id;
+  /** Reads the samples of only those stored runs whose times overlap run's. */
+  async findSameRuns(run: Run): Promise<RunSummary[]> {
+    const range = getTimeRange(run);
+    const candidates = [...new Set(this.runs.listCandidates(run))].filter(
+      (stored) =>
+        computeOverlap(getTimeRange(stored), range) > 0 && !this.library.isRunDeleted(stored.id),
+    );
+    const storedRuns = await Promise.all(candidates.map((stored) => this.loadSamples(stored)));
+    return storedRuns.filter((stored) => isSameRun(stored, run));
   }
 
   /** The reverse direction is a different route. */
   findRouteId(route: RouteRecord): string | undefined {
     return this.routes.listCandidates(route).find((stored) => isSamePath(stored, route))?.id;
+  }
+
+  /** A run whose samples are unreadable is compared by its start and end. */
+  private async loadSamples(run: Run): Promise<Run> {
+    try {
+      return await this.library.loadRun(run.id);
+    } catch (error) {
+      this.logError(error);
+      return run;
+    }
   }
 }

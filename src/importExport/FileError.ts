@@ -2,11 +2,16 @@ import { MIN_ROUTE_LENGTH_M } from '../engine/race/routeGeometry';
 import { t } from '../i18n';
 import type { importExport } from '../i18n/en/importExport';
 import {
+  BYTES_PER_GB,
   BYTES_PER_MB,
+  MAX_ARCHIVE_BYTES,
   MAX_BACKUP_BYTES,
+  MAX_ENTRY_COUNT,
   MAX_FIT_BYTES,
   MAX_IMPORT_BYTES,
   MAX_POINT_COUNT,
+  MAX_XML_DEPTH,
+  MAX_ZIP_DEPTH,
   MIN_RUN_DISTANCE_M,
 } from './limits';
 
@@ -49,6 +54,10 @@ export function describeErrorCode(code: FileErrorCode): string {
     maxFitMb: MAX_FIT_BYTES / BYTES_PER_MB,
     maxBackupMb: MAX_BACKUP_BYTES / BYTES_PER_MB,
     maxPointCount: MAX_POINT_COUNT,
+    maxXmlDepth: MAX_XML_DEPTH,
+    maxArchiveGb: MAX_ARCHIVE_BYTES / BYTES_PER_GB,
+    maxEntryCount: MAX_ENTRY_COUNT,
+    maxZipDepth: MAX_ZIP_DEPTH,
     minRunM: MIN_RUN_DISTANCE_M,
     minRouteM: MIN_ROUTE_LENGTH_M,
   });

@@ -1,85 +1,117 @@
 import type { Library } from '../library/Library';
-import type { PickedFile } from '../services/files/FileService';
-import type { RouteRecord } from '../types/route';
-import type { Run } from '../types/run';
-import type { ConversionOptions, ImportItem } from './convertTrack';
-import { DuplicateIndex } from './DuplicateIndex';
-import { type FileErrorCode, getErrorCode, isSystemFailure } from './FileError';
-import { type ProgressReporter, TaskCancelledError } from './progress';
+import type { PickedFile, TemporaryFile } from '../services/files/FileService';
+import type { Services } from '../services/Services';
+import type { Profile } from '../types/profile';
+import type { ActivitySource } from './ActivitySource';
+import { getErrorCode, isSystemFailure } from './FileError';
+import type { ImportItem } from './ImportItem';
+import { canOverride, type ImportResult } from './ImportResult';
+import { ItemWriter } from './ItemWriter';
+import { createStepReporter, type ProgressReporter, TaskCancelledError } from './progress';
 import { readImportItems } from './readImportItems';
+import { ResumableTask } from './ResumableTask';
+import { visitSources } from './visitSources';
 
-interface StoredResult {
-  status: 'imported' | 'duplicate';
-  /** The id of a run or a route. For a duplicate, it is the one that was already there. */
-  id: string;
+export interface ImporterDependencies extends Pick<
+  Services,
+  'clock' | 'createId' | 'logError' | 'files'
+> {
+  library: Library;
+  getProfile: () => Profile;
 }
 
-interface SkippedResult {
-  status: 'skipped';
-  errorCode: FileErrorCode;
-}
-
-export type ImportResult = (StoredResult | SkippedResult) & { fileName: string };
-
-/** Imports the files of one selection into library. */
+/** Imports the files of one selection into the library. */
 export class FileImporter {
-  /** One entry per activity or course, or per file that could not be read. */
   readonly results: ImportResult[] = [];
-  private readonly duplicates: DuplicateIndex;
+  private readonly task = new ResumableTask((reportProgress) =>
+    this.importSelection(reportProgress),
+  );
+  private readonly temporaryFiles: TemporaryFile[] = [];
+  private writer: ItemWriter;
 
   constructor(
-    private readonly library: Library,
-    private readonly options: ConversionOptions,
-    private readonly logError: (error: unknown) => void,
+    private readonly selection: readonly PickedFile[],
+    private readonly dependencies: ImporterDependencies,
+    private readonly onResult: (resultCount: number) => void,
   ) {
-    const { runs, routes } = library.getContents();
-    this.duplicates = new DuplicateIndex(runs, routes);
+    this.writer = this.createWriter();
   }
 
-  /** Rejects only with TaskCancelledError. Any other failure becomes a skipped result. */
-  async importFile(file: PickedFile, reportProgress: ProgressReporter): Promise<void> {
-    for (const item of await this.readItems(file, reportProgress)) {
-      this.results.push({ ...(await this.storeItem(item)), fileName: file.name });
+  /** Starts the import, or continues it where reportProgress rejected. */
+  continueImport(reportProgress: ProgressReporter): Promise<void> {
+    // The library can change while the import is suspended.
+    this.writer = this.createWriter();
+    return this.task.run(reportProgress);
+  }
+
+  /** Imports a skipped activity anyway, or replaces stored runs with a fuller recording. */
+  async overrideResult(result: ImportResult, reportProgress: ProgressReporter): Promise<void> {
+    const { index, source, itemIndex } = result;
+    const items = await this.readItems(source, { isForced: true }, reportProgress);
+    const item = items.at(itemIndex) ?? items[0];
+    const shouldReplace = result.status === 'fuller';
+    const outcome = await this.createWriter().writeItem(item, { shouldReplace });
+    this.results[index] = { ...outcome, index, source, itemIndex };
+  }
+
+  /** After this, the import can be neither continued nor overridden. */
+  deleteFiles(): void {
+    for (const file of this.selection) file.deleteCopy();
+    for (const file of this.temporaryFiles) file.deleteFile();
+  }
+
+  private createWriter(): ItemWriter {
+    return new ItemWriter(this.dependencies.library, this.dependencies.logError);
+  }
+
+  private createTemporaryFile(): TemporaryFile {
+    const file = this.dependencies.files.createTemporaryFile();
+    this.temporaryFiles.push(file);
+    return file;
+  }
+
+  private async importSelection(reportProgress: ProgressReporter): Promise<void> {
+    const { selection } = this;
+    const visitor = {
+      createTemporaryFile: () => this.createTemporaryFile(),
+      visitSource: this.importSource.bind(this),
+    };
+    for (const [index, file] of selection.entries()) {
+      await visitSources(
+        file,
+        visitor,
+        createStepReporter(reportProgress, index, selection.length),
+      );
+    }
+    if (!this.results.some(canOverride)) this.deleteFiles();
+  }
+
+  private async importSource(
+    source: ActivitySource,
+    reportProgress: ProgressReporter,
+  ): Promise<void> {
+    const items = await this.readItems(source, { isForced: false }, reportProgress);
+    for (const [itemIndex, item] of items.entries()) {
+      await reportProgress(1);
+      const outcome = await this.writer.writeItem(item);
+      this.results.push({ ...outcome, index: this.results.length, source, itemIndex });
+      this.onResult(this.results.length);
     }
   }
 
   private async readItems(
-    file: PickedFile,
+    source: ActivitySource,
+    { isForced }: { isForced: boolean },
     reportProgress: ProgressReporter,
   ): Promise<ImportItem[]> {
+    const { clock, createId, getProfile, logError } = this.dependencies;
+    const options = { createId, nowMs: clock.now(), autoPause: getProfile().autoPause, isForced };
     try {
-      return await readImportItems(file, this.options, reportProgress);
+      return await readImportItems(source, options, reportProgress);
     } catch (error) {
       if (error instanceof TaskCancelledError) throw error;
-      if (isSystemFailure(error)) this.logError(error);
+      if (isSystemFailure(error)) logError(error);
       return [{ kind: 'rejected', errorCode: getErrorCode(error) }];
     }
-  }
-
-  private async storeItem(item: ImportItem): Promise<StoredResult | SkippedResult> {
-    if (item.kind === 'rejected') return { status: 'skipped', errorCode: item.errorCode };
-    try {
-      return await (item.kind === 'run' ? this.storeRun(item.run) : this.storeRoute(item.route));
-    } catch (error) {
-      this.logError(error);
-      await this.library.cleanStorage();
-      return { status: 'skipped', errorCode: 'storageFull' };
-    }
-  }
-
-  private async storeRun(run: Run): Promise<StoredResult> {
-    const storedId = this.duplicates.findRunId(run);
-    if (storedId) return { status: 'duplicate', id: storedId };
-    await this.library.importRun(run);
-    this.duplicates.addRun(run);
-    return { status: 'imported', id: run.id };
-  }
-
-  private async storeRoute(route: RouteRecord): Promise<StoredResult> {
-    const storedId = this.duplicates.findRouteId(route);
-    if (storedId) return { status: 'duplicate', id: storedId };
-    await this.library.importRoute(route);
-    this.duplicates.addRoute(route);
-    return { status: 'imported', id: route.id };
   }
 }

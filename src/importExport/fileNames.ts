@@ -7,3 +7,7 @@ export function createFileName(title: string, extension: string): string {
 export function removeExtension(fileName: string): string {
   return fileName.replace(/(\.(gpx|tcx|fit|xml|gz))+$/i, '');
 }
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}

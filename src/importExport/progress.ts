@@ -10,11 +10,20 @@ export class TaskCancelledError extends Error {
   }
 }
 
+/** Returns a reporter for a step that takes the task's progress from start to end. */
+export function createRangeReporter(
+  reportProgress: ProgressReporter,
+  start: number,
+  end: number,
+): ProgressReporter {
+  return (progress) => reportProgress(start + (end - start) * progress);
+}
+
 /** Returns a reporter for the step at stepIndex, out of stepCount steps of equal weight. */
 export function createStepReporter(
   reportProgress: ProgressReporter,
   stepIndex: number,
   stepCount: number,
 ): ProgressReporter {
-  return (progress) => reportProgress((stepIndex + progress) / stepCount);
+  return createRangeReporter(reportProgress, stepIndex / stepCount, (stepIndex + 1) / stepCount);
 }

@@ -1,19 +1,44 @@
+import { convertPointToSeaLevel, convertRunToSeaLevel } from '../engine/geo/geoid';
+import { getWallTime } from '../engine/history/wallTime';
+import { hasPosition } from '../engine/samples/intervals';
+import { getKeptRun } from '../engine/samples/keptSamples';
 import type { FileService } from '../services/files/FileService';
 import type { RouteRecord } from '../types/route';
-import type { Run } from '../types/run';
-import { formatRunDate } from '../utils/formatDate';
+import type { Run, RunSummary } from '../types/run';
+import type { Sample } from '../types/sample';
 import { createFileName } from './fileNames';
 import { writeRouteGpx, writeRunGpx } from './formats/writeGpx';
 
-export async function shareRunGpx(files: FileService, run: Run): Promise<void> {
-  const title = `${run.name ?? ''} ${formatRunDate(run)}`;
-  const file = files.createOutputFile('gpx', createFileName(title, 'gpx'));
-  writeRunGpx(run, (text) => file.appendText(text));
+/**
+ * GPX has no point without a position. When a run goes on after its last one, that position is
+ * repeated at the end with the run's totals.
+ */
+function listLocatedSamples({ samples, distanceM, movingMs }: Run): Sample[] {
+  const locatedSamples = samples.filter(hasPosition);
+  const last = locatedSamples.at(-1);
+  if (!last || last.movingMs >= movingMs) return locatedSamples;
+  const t = last.t + movingMs - last.movingMs;
+  return [...locatedSamples, { ...last, t, distM: distanceM, movingMs, hr: null, cadence: null }];
+}
+
+/** Shares the kept part of storedRun under name. */
+export async function shareRunGpx(files: FileService, storedRun: Run, name: string): Promise<void> {
+  const run = convertRunToSeaLevel(getKeptRun(storedRun));
+  const [date, time] = getWallTime(run).toISOString().split(/[T.]/);
+  const fileName = createFileName(`${name} ${date} ${time.replaceAll(':', '')}`, 'gpx');
+  const file = files.createOutputFile('gpx', fileName);
+  writeRunGpx({ name, samples: listLocatedSamples(run) }, (text) => file.appendText(text));
   await file.openShareSheet();
 }
 
-export async function shareRouteGpx(files: FileService, route: RouteRecord): Promise<void> {
+export async function shareRouteGpx(
+  files: FileService,
+  route: RouteRecord,
+  sourceRun?: RunSummary,
+): Promise<void> {
   const file = files.createOutputFile('gpx', createFileName(route.name, 'gpx'));
-  writeRouteGpx(route, (text) => file.appendText(text));
+  const isEllipsoidal = sourceRun?.altitudeDatum === 'ellipsoid';
+  const points = isEllipsoidal ? route.points.map(convertPointToSeaLevel) : route.points;
+  writeRouteGpx({ ...route, points }, (text) => file.appendText(text));
   await file.openShareSheet();
 }

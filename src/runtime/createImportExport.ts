@@ -21,7 +21,7 @@ export function createImportExport(core: Core): ImportExport {
     backupStore,
     resetImportExport: async () => {
       await fileTaskStore.getState().cancelTask();
-      importStore.setState(importStore.getInitialState());
+      importStore.getState().clearImport();
       backupStore.setState(backupStore.getInitialState());
       core.files.deleteTemporaryFiles();
     },

@@ -1,84 +1,103 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { t } from '../i18n';
-import { FileImporter, type ImportResult } from '../importExport/FileImporter';
-import {
-  createStepReporter,
-  type ProgressReporter,
-  TaskCancelledError,
-} from '../importExport/progress';
-import type { Library } from '../library/Library';
-import type { Clock } from '../services/clock/Clock';
-import type { FileService, PickedFile } from '../services/files/FileService';
+import { describeErrorCode } from '../importExport/FileError';
+import { FileImporter, type ImporterDependencies } from '../importExport/FileImporter';
+import type { ImportResult } from '../importExport/ImportResult';
+import { type ProgressReporter, TaskCancelledError } from '../importExport/progress';
+import type { PickedFile } from '../services/files/FileService';
 import type { FileTaskStore } from './fileTaskStore';
-import type { ProfileStore } from './profileStore';
 import type { ToastStore } from './toastStore';
 
-/** The current import, or the last one. */
+/** The current import, or the last one. No action rejects. */
 interface ImportState {
-  fileCount: number;
-  /** Stays below fileCount when the import is cancelled. */
-  finishedFileCount: number;
-  /** Null until the import has ended. */
-  results: readonly ImportResult[] | null;
-  /** Opens the file picker and imports the selection. Never rejects. */
+  status: 'idle' | 'running' | 'cancelled' | 'finished';
+  /** Grows while the import runs. */
+  resultCount: number;
+  /** Empty while the import runs. */
+  results: readonly ImportResult[];
+  /** Opens the file picker and imports the selection. */
   importFiles: () => Promise<void>;
+  importSelection: (selection: readonly PickedFile[]) => Promise<void>;
+  /** Continues a cancelled import where it stopped. */
+  continueImport: () => Promise<void>;
+  /** IMPORT ANYWAY for a skipped result, and REPLACE for a fuller recording. */
+  overrideResult: (result: ImportResult) => Promise<void>;
+  /** Forgets the last import, which must not be running. */
+  clearImport: () => void;
 }
 
 export type ImportStore = StoreApi<ImportState>;
 
-interface ImportDependencies {
-  clock: Clock;
-  createId: () => string;
-  logError: (error: unknown) => void;
-  files: FileService;
+interface ImportDependencies extends ImporterDependencies {
   fileTaskStore: FileTaskStore;
-  library: Library;
-  profileStore: ProfileStore;
   toastStore: ToastStore;
 }
 
-export function createImportStore(dependencies: ImportDependencies): ImportStore {
-  const { clock, createId, logError, files } = dependencies;
-  const { fileTaskStore, library, profileStore, toastStore } = dependencies;
+const IDLE_STATE = { status: 'idle', resultCount: 0, results: [] } as const;
 
-  return createStore((set) => {
-    async function importSelection(
-      selection: readonly PickedFile[],
+export function createImportStore(dependencies: ImportDependencies): ImportStore {
+  const { files, fileTaskStore, toastStore } = dependencies;
+  const { showError, showToast } = toastStore.getState();
+  let importer: FileImporter | null = null;
+
+  function reportFailure(error: unknown): void {
+    if (!(error instanceof TaskCancelledError)) showError(t('importExport.import.failed'), error);
+  }
+
+  function runTask(task: (reportProgress: ProgressReporter) => Promise<void>): Promise<void> {
+    return fileTaskStore.getState().runTask('import', task).catch(reportFailure);
+  }
+
+  return createStore((set, get) => {
+    async function runImport(
+      current: FileImporter,
       reportProgress: ProgressReporter,
     ): Promise<void> {
-      const { autoPause } = profileStore.getState().profile;
-      const options = { createId, autoPause, nowMs: clock.now() };
-      const importer = new FileImporter(library, options, logError);
-      set({ fileCount: selection.length, finishedFileCount: 0, results: null });
+      set({ status: 'running', results: [] });
       try {
-        for (const [index, file] of selection.entries()) {
-          const reportFileProgress = createStepReporter(reportProgress, index, selection.length);
-          await reportFileProgress(0);
-          await importer.importFile(file, reportFileProgress);
-          set({ finishedFileCount: index + 1 });
-          // Frees space for the next file.
-          file.deleteCopy();
-        }
-      } finally {
-        set({ results: importer.results });
-        for (const file of selection) file.deleteCopy();
+        await current.continueImport(reportProgress);
+        set({ status: 'finished', results: [...current.results] });
+      } catch (error) {
+        const status = error instanceof TaskCancelledError ? 'cancelled' : 'finished';
+        set({ status, results: [...current.results] });
+        throw error;
       }
     }
 
     return {
-      fileCount: 0,
-      finishedFileCount: 0,
-      results: null,
-      importFiles: async () => {
-        const { runTask } = fileTaskStore.getState();
-        try {
-          const selection = await files.pickFiles();
-          if (selection.length === 0) return;
-          await runTask('import', (reportProgress) => importSelection(selection, reportProgress));
-        } catch (error) {
-          if (error instanceof TaskCancelledError) return;
-          toastStore.getState().showError(t('importExport.import.failed'), error);
-        }
+      ...IDLE_STATE,
+      importFiles: () => files.pickFiles().then(get().importSelection, reportFailure),
+      importSelection: async (selection) => {
+        if (selection.length === 0) return;
+        await runTask((reportProgress) => {
+          get().clearImport();
+          importer = new FileImporter(selection, dependencies, (resultCount) =>
+            set({ resultCount }),
+          );
+          return runImport(importer, reportProgress);
+        });
+      },
+      continueImport: () =>
+        runTask(async (reportProgress) => {
+          if (importer && get().status === 'cancelled') await runImport(importer, reportProgress);
+        }),
+      overrideResult: (result) =>
+        runTask(async (reportProgress) => {
+          if (!importer?.results.includes(result)) return;
+          await importer.overrideResult(result, reportProgress);
+          set({ results: [...importer.results] });
+          // The row moves to another group, which can be out of sight.
+          const outcome = importer.results[result.index];
+          showToast(
+            outcome.status === 'skipped'
+              ? describeErrorCode(outcome.errorCode)
+              : t(`importExport.import.groups.${outcome.status}`),
+          );
+        }),
+      clearImport: () => {
+        importer?.deleteFiles();
+        importer = null;
+        set(IDLE_STATE);
       },
     };
   });

@@ -1,77 +1,47 @@
-import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
-import type { ImportResult } from '../../importExport/FileImporter';
-import { SPACING } from '../../theme/spacing';
-import Banner from '../common/Banner';
+import { useMemo, useState, type ReactElement } from 'react';
+import { SectionList } from 'react-native';
+import type { ImportResult } from '../../importExport/ImportResult';
 import { LIST_PROPS } from '../common/listProps';
-import PixelText from '../common/PixelText';
-import StatGrid from '../common/StatGrid';
-import ImportOffers from './ImportOffers';
+import { groupResults } from './groupResults';
+import ImportGroupHeader from './ImportGroupHeader';
 import ImportResultRow from './ImportResultRow';
+import ImportSummary from './ImportSummary';
 
-/** Skipped files come first, so that hundreds of imported runs cannot hide them. */
-const STATUSES = ['skipped', 'imported', 'duplicate'] as const;
+/** With more results, every group starts collapsed, so that all causes fit on about one screen. */
+const MAX_EXPANDED_RESULT_COUNT = 10;
 
 interface ImportResultListProps {
   results: readonly ImportResult[];
-  fileCount: number;
-  /** Above 0 when the import was cancelled. */
-  remainingFileCount: number;
+  isCancelled: boolean;
 }
 
 export default function ImportResultList({
   results,
-  fileCount,
-  remainingFileCount,
+  isCancelled,
 }: ImportResultListProps): ReactElement {
-  const { t } = useTranslation();
-  const sections = useMemo(
-    () =>
-      STATUSES.map((status) => ({
-        key: status,
-        title: t(`importExport.import.statuses.${status}`),
-        data: results.filter((result) => result.status === status),
-      })),
-    [results, t],
-  );
-  const stats = [
-    { label: t('importExport.import.files'), value: String(fileCount) },
-    ...sections.map(({ title, data }) => ({ label: title, value: String(data.length) })),
-  ];
-
-  const header = (
-    <View style={styles.header}>
-      {remainingFileCount > 0 && (
-        <Banner
-          icon="warning"
-          message={t('importExport.import.cancelled')}
-          detail={t('importExport.import.remainingFiles', { count: remainingFileCount })}
-        />
-      )}
-      <StatGrid stats={stats} />
-      <ImportOffers results={results} />
-    </View>
-  );
+  const groups = useMemo(() => groupResults(results), [results]);
+  const [expandedByTitle, setExpandedByTitle] = useState<Partial<Record<string, boolean>>>({});
+  const sections = groups.map((group) => {
+    const isExpanded = expandedByTitle[group.title] ?? results.length <= MAX_EXPANDED_RESULT_COUNT;
+    return { key: group.title, group, isExpanded, data: isExpanded ? group.results : [] };
+  });
 
   return (
     <SectionList
       {...LIST_PROPS}
-      sections={sections.filter(({ data }) => data.length > 0)}
-      keyExtractor={(_, index) => String(index)}
+      sections={sections}
+      keyExtractor={({ index }) => String(index)}
+      keyboardShouldPersistTaps="handled"
       stickySectionHeadersEnabled={false}
-      ListHeaderComponent={header}
-      renderSectionHeader={({ section }) => (
-        <PixelText role="heading" style={styles.sectionTitle}>
-          {section.title}
-        </PixelText>
+      ListHeaderComponent={<ImportSummary results={results} isCancelled={isCancelled} />}
+      renderSectionHeader={({ section: { group, isExpanded } }) => (
+        <ImportGroupHeader
+          group={group}
+          isExpanded={isExpanded}
+          onPress={() => setExpandedByTitle({ ...expandedByTitle, [group.title]: !isExpanded })}
+        />
       )}
       renderItem={({ item }) => <ImportResultRow result={item} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
-  sectionTitle: { paddingTop: SPACING.xl, paddingBottom: SPACING.md },
-});

@@ -79,10 +79,7 @@ describe.each([
       await deletion;
 
       expect(await summarizeLibrary(phone)).toEqual({ sampleCounts: [], routes: [] });
-      expect([importStore.getState().results, backupStore.getState().outcome]).toEqual([
-        null,
-        null,
-      ]);
+      expect([importStore.getState().results, backupStore.getState().outcome]).toEqual([[], null]);
     }
   });
 });

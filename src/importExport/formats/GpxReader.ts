@@ -1,7 +1,11 @@
 import { FileError } from '../FileError';
 import type { Track } from '../Track';
 import { classifySport, classifyStravaSport } from './sports';
+import { GPX_CREATOR } from './writeGpx';
 import { parseNumber, type XmlAttributes, XmlTrackReader } from './XmlTrackReader';
+
+/** The empty element that XmlTokenizer puts in place of </trkseg>. */
+export const SEGMENT_END_NAME = 'trksegEnd';
 
 const STRAVA_CREATOR = /strava/i;
 /** These apps write no type, and generate the track's name from its sport. */
@@ -11,15 +15,21 @@ export class GpxReader extends XmlTrackReader {
   private creator = '';
   private documentName = '';
   private hasWaypoints = false;
+  private isSegmentOpen = false;
 
-  openElement(name: string, attributes: XmlAttributes): void {
+  openElement(name: string, getAttributes: () => XmlAttributes): void {
     switch (name) {
       case 'trkpt':
+        if (!this.isSegmentOpen) this.markPartial();
+        this.startPoint(getAttributes());
+        break;
       case 'rtept':
-        this.pointFields = { lat: parseNumber(attributes.lat), lon: parseNumber(attributes.lon) };
+        this.startPoint(getAttributes());
         break;
       case 'trkseg':
-        this.segmentIndex += 1;
+      case SEGMENT_END_NAME:
+        this.isSegmentOpen = name === 'trkseg';
+        this.startSegment();
         break;
       case 'trk':
         this.startTrack('undeclared');
@@ -31,7 +41,7 @@ export class GpxReader extends XmlTrackReader {
         this.hasWaypoints = true;
         break;
       case 'gpx':
-        this.creator = attributes.creator ?? '';
+        this.creator = getAttributes().creator ?? '';
     }
   }
 
@@ -55,6 +65,12 @@ export class GpxReader extends XmlTrackReader {
       case 'cadence':
         this.pointFields.cadence = parseNumber(text);
         break;
+      case 'distance':
+        this.pointFields.distanceM = parseNumber(text);
+        break;
+      case 'movingMs':
+        if (this.creator === GPX_CREATOR) this.pointFields.movingMs = parseNumber(text);
+        break;
       case 'name':
         if (parentName === 'trk' || parentName === 'rte') this.setTrackName(text);
         if (parentName === 'metadata' || parentName === 'gpx') this.documentName = text;
@@ -71,6 +87,10 @@ export class GpxReader extends XmlTrackReader {
     const trkTracks = allTracks.filter((track) => track.kind === 'undeclared');
     const tracks = trkTracks.length > 0 ? trkTracks : allTracks;
     return tracks.map((track) => ({ ...track, name: track.name || this.documentName }));
+  }
+
+  private startPoint({ lat, lon }: XmlAttributes): void {
+    this.pointFields = { lat: parseNumber(lat), lon: parseNumber(lon) };
   }
 
   private setTrackName(name: string): void {

@@ -1,18 +1,27 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+import { parseTime } from './parseTime';
 import { classifySport } from './sports';
 import { parseNumber, type XmlAttributes, XmlTrackReader } from './XmlTrackReader';
 
 export class TcxReader extends XmlTrackReader {
-  openElement(name: string, attributes: XmlAttributes): void {
+  openElement(name: string, getAttributes: () => XmlAttributes): void {
     switch (name) {
       case 'Trackpoint':
         this.pointFields = {};
         break;
       case 'Track':
-        this.segmentIndex += 1;
+        this.startSegment();
+        break;
+      case 'Lap':
+        this.track.totals ??= {
+          startMs: parseTime(getAttributes().StartTime ?? '').timeMs,
+          durationMs: 0,
+          distanceM: 0,
+        };
         break;
       case 'Activity':
         this.startTrack('activity');
-        this.track.sport = classifySport(attributes.Sport ?? '');
+        this.track.sport = classifySport(getAttributes().Sport ?? '');
         break;
       case 'Transition':
         this.startTrack('activity');
@@ -40,6 +49,13 @@ export class TcxReader extends XmlTrackReader {
       case 'AltitudeMeters':
         this.pointFields.altM = parseNumber(text);
         break;
+      case 'DistanceMeters':
+        if (parentName === 'Trackpoint') this.pointFields.distanceM = parseNumber(text);
+        if (parentName === 'Lap') this.addToTotal('distanceM', parseNumber(text));
+        break;
+      case 'TotalTimeSeconds':
+        this.addToTotal('durationMs', Math.round(parseNumber(text) * millisecondsInSecond));
+        break;
       case 'Value':
         if (parentName === 'HeartRateBpm') this.pointFields.hr = parseNumber(text);
         break;
@@ -53,5 +69,9 @@ export class TcxReader extends XmlTrackReader {
       case 'Notes':
         if (parentName === 'Activity') this.track.name = text;
     }
+  }
+
+  private addToTotal(field: 'distanceM' | 'durationMs', lapValue: number): void {
+    if (this.track.totals && lapValue > 0) this.track.totals[field] += lapValue;
   }
 }

@@ -1,10 +1,7 @@
-import { minutesInHour } from 'date-fns/constants';
-import { parseISO } from 'date-fns/parseISO';
 import { FileError } from '../FileError';
 import { MAX_POINT_COUNT } from '../limits';
 import { createTrack, createTrackPoint, type PointFields, type Track } from '../Track';
-
-const TIME_ZONE_PATTERN = /:[\d.,]+(?:Z|([+-])(\d\d):?(\d\d)?)$/;
+import { parseTime } from './parseTime';
 
 export type XmlAttributes = Partial<Record<string, string>>;
 
@@ -17,14 +14,23 @@ export function parseNumber(text: string | undefined): number {
 export abstract class XmlTrackReader {
   protected track = createTrack('activity');
   protected pointFields: PointFields = {};
-  protected segmentIndex = 0;
+  private segmentIndex = 0;
   private readonly tracks: Track[] = [];
   private pointCount = 0;
   private invalidTimeCount = 0;
 
-  abstract openElement(name: string, attributes: XmlAttributes): void;
+  abstract openElement(name: string, getAttributes: () => XmlAttributes): void;
 
   abstract closeElement(name: string, text: string, parentName: string | undefined): void;
+
+  hasPoints(): boolean {
+    return this.pointCount > 0;
+  }
+
+  /** Marks the track that is being read. */
+  markPartial(): void {
+    this.track.isPartial = true;
+  }
 
   getTracks(): Track[] {
     // Without its times, an activity would silently become a route.
@@ -37,21 +43,21 @@ export abstract class XmlTrackReader {
     this.tracks.push(this.track);
   }
 
+  protected startSegment(): void {
+    this.segmentIndex = (this.track.points.at(-1)?.segmentIndex ?? -1) + 1;
+  }
+
   protected addPoint(): void {
     this.pointCount += 1;
     if (this.pointCount > MAX_POINT_COUNT) throw new FileError('tooManyPoints');
     this.track.points.push(createTrackPoint(this.pointFields, this.segmentIndex));
   }
 
-  /** A time without a zone is in UTC. */
   protected setPointTime(text: string): void {
     if (text === '') return;
-    const zone = TIME_ZONE_PATTERN.exec(text);
-    this.pointFields.t = parseISO(zone ? text : `${text}Z`).getTime();
-    if (Number.isNaN(this.pointFields.t)) this.invalidTimeCount += 1;
-    if (zone?.[1]) {
-      const [, sign, hours, minutes = '0'] = zone;
-      this.track.utcOffsetMinutes ??= Number(sign + hours) * minutesInHour + Number(sign + minutes);
-    }
+    const { timeMs, offsetMinutes } = parseTime(text);
+    this.pointFields.t = timeMs;
+    if (Number.isNaN(timeMs)) this.invalidTimeCount += 1;
+    this.track.utcOffsetMinutes ||= offsetMinutes;
   }
 }

@@ -3,7 +3,7 @@ import { FileError, withErrorCode } from '../FileError';
 import { MAX_IMPORT_BYTES } from '../limits';
 
 /** Deflate expands by up to 1,032 times, so one slice gives at most 9 MB. */
-const SLICE_BYTES = 8 * 1024;
+export const DEFLATE_SLICE_BYTES = 8 * 1024;
 
 /**
  * After this much output, a file is refused early if both its trailer and its compression ratio so
@@ -18,7 +18,7 @@ function readDeclaredBytes(chunks: readonly Uint8Array[]): number {
   return lastBytes.slice(-SIZE_FIELD_BYTES).reduceRight((size, byte) => size * 256 + byte, 0);
 }
 
-/** Awaits yieldControl after each slice of the input. */
+/** Awaits yieldControl after each slice of the input. A truncated file gives its first part. */
 export async function decompressGzip(
   chunks: readonly Uint8Array[],
   yieldControl: () => Promise<void>,
@@ -37,14 +37,14 @@ export async function decompressGzip(
   });
 
   for (const chunk of chunks) {
-    for (let offset = 0; offset < chunk.length; offset += SLICE_BYTES) {
-      const slice = chunk.subarray(offset, offset + SLICE_BYTES);
+    for (let offset = 0; offset < chunk.length; offset += DEFLATE_SLICE_BYTES) {
+      const slice = chunk.subarray(offset, offset + DEFLATE_SLICE_BYTES);
       consumedBytes += slice.length;
       await withErrorCode('damaged', () => gunzip.push(slice));
       await yieldControl();
     }
   }
+  if (sizeBytes > 0) return outputChunks;
   await withErrorCode('truncated', () => gunzip.push(new Uint8Array(), true));
-  if (sizeBytes === 0) throw new FileError('empty');
-  return outputChunks;
+  throw new FileError('empty');
 }

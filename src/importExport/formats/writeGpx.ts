@@ -3,12 +3,14 @@ import type { RouteRecord } from '../../types/route';
 import type { Run } from '../../types/run';
 import type { Sample } from '../../types/sample';
 
+export const GPX_CREATOR = 'Pacegeist';
+
 const COORDINATE_DIGITS = 7;
 /** Bounds the length of one string, and the number of writes. */
 const POINTS_PER_WRITE = 1000;
 
 const DOCUMENT_START = `<?xml version="1.0" encoding="UTF-8"?>
-<gpx version="1.1" creator="Pacegeist" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v1">
+<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v1" xmlns:pg="urn:pacegeist:gpx:1">
 <trk>`;
 const DOCUMENT_END = '</trkseg></trk>\n</gpx>\n';
 
@@ -39,13 +41,19 @@ function formatReadings({ hr, cadence }: Sample): string {
     (hr === null ? '' : `<gpxtpx:hr>${hr}</gpxtpx:hr>`) +
     (cadence === null ? '' : `<gpxtpx:cad>${Math.round(cadence / 2)}</gpxtpx:cad>`);
   if (readings === '') return '';
-  return `<extensions><gpxtpx:TrackPointExtension>${readings}</gpxtpx:TrackPointExtension></extensions>`;
+  return `<gpxtpx:TrackPointExtension>${readings}</gpxtpx:TrackPointExtension>`;
+}
+
+/** Our own extension, with which the run comes back with the same distance and moving time. */
+function formatTotals({ distM, movingMs }: Sample): string {
+  return `<pg:distance>${distM}</pg:distance><pg:movingMs>${movingMs}</pg:movingMs>`;
 }
 
 function formatSample(sample: Sample, previous: Sample | undefined): string {
   const startsSegment = previous !== undefined && previous.segmentIndex !== sample.segmentIndex;
   const time = `<time>${new Date(sample.t).toISOString()}</time>`;
-  const point = formatPoint(sample, time + formatReadings(sample));
+  const extensions = `<extensions>${formatReadings(sample)}${formatTotals(sample)}</extensions>`;
+  const point = formatPoint(sample, time + extensions);
   return startsSegment ? `</trkseg><trkseg>\n${point}` : point;
 }
 

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
-import Card from '../../components/common/Card';
 import EmptyState from '../../components/common/EmptyState';
-import PixelText from '../../components/common/PixelText';
 import Screen from '../../components/common/Screen';
 import FileTaskProgress from '../../components/importExport/FileTaskProgress';
+import ImportHelp from '../../components/importExport/ImportHelp';
 import ImportResultList from '../../components/importExport/ImportResultList';
 import { useFileTaskStore, useImportStore } from '../../hooks/useStores';
 import type { RootScreenProps } from '../../types/navigation';
@@ -13,44 +12,43 @@ import type { RootScreenProps } from '../../types/navigation';
 export default function ImportScreen({ navigation }: RootScreenProps<'Import'>): ReactElement {
   const { t } = useTranslation();
   const activeKind = useFileTaskStore((state) => state.activeKind);
-  const { fileCount, finishedFileCount, results, importFiles } = useImportStore((state) => state);
-  const fileNumber = Math.min(finishedFileCount + 1, fileCount);
+  const { status, resultCount, results, importFiles, continueImport } = useImportStore(
+    (state) => state,
+  );
+  const isCancelled = status === 'cancelled';
+  const hasResults = isCancelled || status === 'finished';
   const chooseLabel = t('importExport.import.chooseFiles');
+  const continueLabel = t('importExport.import.continue');
 
-  const footer = activeKind ? (
-    <FileTaskProgress kind={activeKind} />
-  ) : (
-    <Button label={chooseLabel} accessibilityLabel={chooseLabel} onPress={importFiles} />
+  const buttons = (
+    <>
+      {isCancelled && (
+        <Button label={continueLabel} accessibilityLabel={continueLabel} onPress={continueImport} />
+      )}
+      <Button
+        variant={isCancelled ? 'secondary' : 'primary'}
+        label={chooseLabel}
+        accessibilityLabel={chooseLabel}
+        onPress={importFiles}
+      />
+    </>
   );
 
   return (
     <Screen
       title={t('importExport.import.title')}
       onBack={() => navigation.goBack()}
-      scrollable={results === null}
-      footer={footer}
+      scrollable={!hasResults}
+      footer={activeKind ? <FileTaskProgress kind={activeKind} /> : buttons}
     >
-      {fileCount === 0 && (
-        <>
-          <EmptyState message={t('importExport.import.intro')} />
-          <Card title={t('importExport.import.filesTitle')}>
-            <PixelText variant="label">{t('importExport.import.filesHelp')}</PixelText>
-          </Card>
-        </>
-      )}
-      {fileCount > 0 && results === null && (
+      {status === 'idle' && <ImportHelp />}
+      {status === 'running' && (
         <EmptyState
           variant="loading"
-          message={t('importExport.import.currentFile', { fileNumber, fileCount })}
+          message={t('importExport.import.readCount', { count: resultCount })}
         />
       )}
-      {results && (
-        <ImportResultList
-          results={results}
-          fileCount={fileCount}
-          remainingFileCount={fileCount - finishedFileCount}
-        />
-      )}
+      {hasResults && <ImportResultList results={results} isCancelled={isCancelled} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { FileService, OutputFileKind, PickedFile } from '../FileService';
 
 const ROOT_DIRECTORY_NAME = 'import-export';
@@ -11,6 +11,11 @@ const SHARING_OPTIONS: Record<OutputFileKind, SharingOptions> = {
   gpx: { mimeType: 'application/gpx+xml' },
   backup: { mimeType: 'application/octet-stream' },
 };
+/** On Android, any app could send a file:// URL that points at this app's own data. */
+const OPENED_FILE_PREFIX = Platform.OS === 'ios' ? 'file://' : 'content://';
+
+/** Linking repeats the launch URL for as long as the app runs. */
+let handledLaunchUrl: string | null = null;
 
 function getDirectory(...names: string[]): Directory {
   return new Directory(Paths.cache, ROOT_DIRECTORY_NAME, ...names);
@@ -31,10 +36,10 @@ function readRange(file: File, offset: number, length: number): Uint8Array {
 }
 
 /** On iOS, File.write appends with a call that raises an Objective-C exception on a full disk. */
-function appendText(file: File, text: string): void {
+function appendBytes(file: File, bytes: Uint8Array): void {
   const handle = file.open(FileMode.Append);
   try {
-    handle.writeBytes(new TextEncoder().encode(text));
+    handle.writeBytes(bytes);
   } finally {
     handle.close();
   }
@@ -42,18 +47,21 @@ function appendText(file: File, text: string): void {
 
 /**
  * iOS supplies a copy in a directory that the system empties, so it is moved at once. Android
- * supplies the runner's own document, which may not be seekable and whose URI lacks the file name.
- * It is copied at the first read, which gives the copy that name.
+ * supplies the runner's own document, whose URI lacks the file name. It is copied at the first read,
+ * which gives the copy that name. It cannot be read in place: it may not be seekable, and
+ * expo-file-system opens no handle on most content URIs and lets the rest close at any collection.
  */
 async function createPickedFile(source: File): Promise<PickedFile> {
   const directory = getDirectory(randomUUID());
-  const sizeBytes = source.size ?? 0;
+  let sizeBytes = source.size ?? 0;
   const isSourceCopy = Platform.OS === 'ios';
 
   async function createCopy(): Promise<File> {
     directory.create({ intermediates: true });
     await (isSourceCopy ? source.move(directory) : source.copy(directory));
-    return new File(directory.list()[0].uri);
+    const file = new File(directory.list()[0].uri);
+    sizeBytes = file.size;
+    return file;
   }
 
   let copy = isSourceCopy ? await createCopy() : null;
@@ -61,7 +69,9 @@ async function createPickedFile(source: File): Promise<PickedFile> {
     get name() {
       return (copy ?? source).name;
     },
-    sizeBytes,
+    get sizeBytes() {
+      return sizeBytes;
+    },
     async readBytes(offset, length) {
       copy ??= await createCopy();
       return readRange(copy, offset, length);
@@ -88,10 +98,44 @@ export const expoFileService: FileService = {
     const file = new File(directory, fileName);
     file.create({ intermediates: true });
     return {
-      appendText: (text) => appendText(file, text),
+      appendText: (text) => appendBytes(file, new TextEncoder().encode(text)),
       openShareSheet: () => shareAsync(file.uri, SHARING_OPTIONS[kind]),
       deleteFile: () => deleteDirectory(directory),
     };
+  },
+
+  createTemporaryFile() {
+    const directory = getDirectory(randomUUID());
+    const file = new File(directory, 'content');
+    file.create({ intermediates: true });
+    return {
+      get sizeBytes() {
+        return file.size;
+      },
+      readBytes: (offset, length) => Promise.resolve(readRange(file, offset, length)),
+      appendBytes: (bytes) => appendBytes(file, bytes),
+      deleteFile: () => deleteDirectory(directory),
+    };
+  },
+
+  addOpenedFileListener({ onFile, onError }) {
+    async function openUrl(url: string | null): Promise<void> {
+      if (url?.startsWith(OPENED_FILE_PREFIX)) onFile(await createPickedFile(new File(url)));
+    }
+
+    async function openLaunchUrl(): Promise<void> {
+      const url = await Linking.getInitialURL();
+      if (url === handledLaunchUrl) return;
+      handledLaunchUrl = url;
+      await openUrl(url);
+    }
+
+    openLaunchUrl().catch(onError);
+    const subscription = Linking.addEventListener(
+      'url',
+      ({ url }) => void openUrl(url).catch(onError),
+    );
+    return () => subscription.remove();
   },
 
   deleteTemporaryFiles: () => deleteDirectory(getDirectory()),

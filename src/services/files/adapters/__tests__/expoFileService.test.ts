@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
+import { flushPromises } from '../../../../../test/support/launchPhone';
 import { expoFileService } from '../expoFileService';
 
 const ROOT_URI = 'file:///cache/import-export';
@@ -134,4 +135,41 @@ test('deleteTemporaryFiles deletes the root directory only while it exists', () 
   expoFileService.deleteTemporaryFiles();
   expoFileService.deleteTemporaryFiles();
   expect(mockCalls).toEqual([['delete', ROOT_URI]]);
+});
+
+test('a temporary file lives in a directory of its own, until it is deleted', () => {
+  const file = expoFileService.createTemporaryFile();
+  mockExistingUris.add(COPY_DIRECTORY_URI);
+  file.deleteFile();
+  expect(mockCalls).toEqual([
+    ['create', `${COPY_DIRECTORY_URI}/content`, { intermediates: true }],
+    ['delete', COPY_DIRECTORY_URI],
+  ]);
+});
+
+describe('files that another app opens', () => {
+  async function addListener(launchUrl) {
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(launchUrl);
+    jest.spyOn(Linking, 'addEventListener').mockReturnValue({ remove: jest.fn() });
+    const onFile = jest.fn();
+    expoFileService.addOpenedFileListener({ onFile, onError: jest.fn() });
+    await flushPromises();
+    return onFile;
+  }
+
+  test('the one that launched the app goes only to the first listener', async () => {
+    expect(await addListener(SOURCE_URI)).toHaveBeenCalledTimes(1);
+    expect(await addListener(SOURCE_URI)).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    [SOURCE_URI, 1],
+    ['pacegeist://privacy', 0],
+    ['file:///data/databases/RKStorage', IS_IOS ? 1 : 0],
+  ])('the URL %s gives %d files', async (url, expectedCount) => {
+    const onFile = await addListener(null);
+    Linking.addEventListener.mock.lastCall[1]({ url });
+    await flushPromises();
+    expect(onFile).toHaveBeenCalledTimes(expectedCount);
+  });
 });

@@ -1,0 +1,102 @@
+import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
+import { parse as parseDate } from 'date-fns/parse';
+import { parse as parseCsv } from 'papaparse';
+import { getUnitLengthM } from '../../utils/units';
+import type { Listing } from '../ActivitySource';
+import { classifyListedSport, classifySport } from '../formats/sports';
+
+/** Strava translates its header, but these columns are the same in every language. */
+const STRAVA_COLUMNS = { date: 1, name: 2, type: 3, duration: 5, distance: 6 };
+const STRAVA_FILE_PATTERN = /^activities\/\S+$/;
+/** The forms that need no month names but the English ones. */
+const STRAVA_DATE_FORMATS = [
+  'MMM d, yyyy, h:mm:ss a',
+  'd MMM yyyy, H:mm:ss',
+  'dd.MM.yyyy, H:mm:ss',
+  'yyyy-MM-dd H:mm:ss',
+  'yyyy/MM/dd H:mm:ss',
+];
+const RUNKEEPER_DATE_FORMAT = 'yyyy-MM-dd H:mm:ss';
+
+type Row = Partial<string[]>;
+
+function parseRows(text: string): Row[] {
+  return parseCsv<Row>(text, { skipEmptyLines: 'greedy' }).data;
+}
+
+function findColumn(header: Row, pattern: RegExp, defaultIndex = -1): number {
+  const index = header.findIndex((title = '') => pattern.test(title));
+  return index < 0 ? defaultIndex : index;
+}
+
+/** Strava's dates are in UTC. Returns NaN for an unknown form. */
+function parseStravaDate(text: string): number {
+  const zonedText = `${text.replace(/\s/g, ' ').replace('Sept ', 'Sep ')} Z`;
+  const timesMs = STRAVA_DATE_FORMATS.map((format) =>
+    parseDate(zonedText, `${format} X`, 0).getTime(),
+  );
+  return timesMs.find(Number.isFinite) ?? NaN;
+}
+
+/** Parses `40:00` or `1:05:30`. */
+function parseDurationMs(text: string): number {
+  const seconds = text
+    .split(':')
+    .reduce((total, part) => total * secondsInMinute + Number(part), 0);
+  return seconds * millisecondsInSecond;
+}
+
+/**
+ * Parses activities.csv. Only a row without a file has totals: Strava lists the distance of an
+ * activity as it was cropped, and exports the whole recording.
+ */
+export function parseStravaList(text: string): Listing[] {
+  const [header = [], ...rows] = parseRows(text);
+  const nameIndex = findColumn(header, /^Activity Name$/, STRAVA_COLUMNS.name);
+  const typeIndex = findColumn(header, /^Activity Type$/, STRAVA_COLUMNS.type);
+  // The distance comes twice, and in metres the second time.
+  const distanceIndex = header.lastIndexOf(header[STRAVA_COLUMNS.distance]);
+  return rows.map((row) => {
+    const filePath = row.find((cell = '') => STRAVA_FILE_PATTERN.test(cell)) ?? '';
+    return {
+      filePath,
+      name: row[nameIndex] ?? '',
+      sport: classifySport(row[typeIndex] ?? ''),
+      timerEvents: null,
+      totals: filePath
+        ? null
+        : {
+            startMs: parseStravaDate(row[STRAVA_COLUMNS.date] ?? ''),
+            durationMs: Number(row[STRAVA_COLUMNS.duration]) * millisecondsInSecond,
+            distanceM: Number(row[distanceIndex]),
+          },
+    };
+  });
+}
+
+/** Parses cardioActivities.csv, whose dates are local. Only a row without a file has totals. */
+export function parseRunkeeperList(text: string): Listing[] {
+  const [header = [], ...rows] = parseRows(text);
+  const unitLengthM = getUnitLengthM(header.includes('Distance (mi)') ? 'mi' : 'km');
+  const columnIndexes = [/^GPX File/, /^Type/, /^Date/, /^Duration/, /^Distance/].map((pattern) =>
+    findColumn(header, pattern),
+  );
+  return rows.map((row) => {
+    const [filePath, type, date, duration, distance] = columnIndexes.map(
+      (index) => row[index] ?? '',
+    );
+    return {
+      filePath,
+      name: '',
+      sport: classifyListedSport(type, ['', 'Other']),
+      timerEvents: null,
+      totals: filePath
+        ? null
+        : {
+            startMs: parseDate(date, RUNKEEPER_DATE_FORMAT, 0).getTime(),
+            durationMs: parseDurationMs(duration),
+            distanceM: Number(distance) * unitLengthM,
+          },
+    };
+  });
+}
