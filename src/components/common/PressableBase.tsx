@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/spacing';
 
@@ -24,10 +25,11 @@ export default function PressableBase({
   ...pressableProps
 }: PressableBaseProps): ReactElement {
   const runAction = useExclusiveAction(onPress);
+  const handlePress = useDoubleTapGuard(pressableProps.accessibilityLabel, runAction);
   return (
     <Pressable
       role="button"
-      onPress={() => void runAction()}
+      onPress={handlePress}
       style={({ pressed }) => [styles.target, style, pressed && [styles.pressed, pressedStyle]]}
       {...pressableProps}
     />

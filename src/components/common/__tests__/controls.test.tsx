@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../hooks/useDoubleTapGuard';
 import { MISSING_VALUE } from '../../../utils/format';
 import Button from '../Button';
 import ConfirmDialog from '../ConfirmDialog';
@@ -23,7 +24,10 @@ function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
-beforeEach(() => handler.mockReset());
+beforeEach(() => {
+  handler.mockReset();
+  jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS);
+});
 
 describe('Button', () => {
   const props = { label: 'SAVE', accessibilityLabel: 'Save', onPress: handler };
@@ -53,6 +57,32 @@ describe('Button', () => {
     pressButton('Save');
     expect(screen.getByRole('button')).toBeDisabled();
     expect(handler).not.toHaveBeenCalled();
+  });
+});
+
+describe('a second tap', () => {
+  function tapButton(label, key, pageX = 100) {
+    screen.rerender(
+      <View>
+        <Button key={key} label={label} accessibilityLabel={label} onPress={handler} />
+      </View>,
+    );
+    fireEvent.press(screen.getByRole('button'), { nativeEvent: { pageX, pageY: 700 } });
+  }
+
+  test.each([
+    ['on a control that replaced the first is ignored', 250, ['START', 'second'], 1],
+    ['on a control whose label has changed is ignored', 250, ['PAUSE', 'first'], 1],
+    ['on the same control is accepted', 250, ['START', 'first'], 2],
+    ['at another position is accepted', 250, ['PAUSE', 'second', 160], 2],
+    ['after 500 ms is accepted', 500, ['PAUSE', 'second'], 2],
+  ])('%s', (_, delayMs, secondTap, expectedCallCount) => {
+    render(<View />);
+    tapButton('START', 'first');
+    jest.advanceTimersByTime(delayMs);
+    tapButton(...secondTap);
+
+    expect(handler).toHaveBeenCalledTimes(expectedCallCount);
   });
 });
 
