@@ -5,6 +5,7 @@ import PixelText from '../../src/components/common/PixelText';
 import { useRuntime } from '../../src/hooks/useRuntime';
 import { useLiveRunStore, useProfileStore } from '../../src/hooks/useStores';
 import { createContent } from '../../src/recorder/liveDisplay/createContent';
+import { TrailPainter } from '../../src/recorder/liveDisplay/TrailPainter';
 import { isRunActive } from '../../src/recorder/RunRecorder';
 import { SPACING } from '../../src/theme/spacing';
 import { LIVE_STYLES } from '../../src/types/profile';
@@ -31,7 +32,14 @@ export default function LiveDisplayPreview({ speech }: LiveDisplayPreviewProps):
             <PixelText variant="label">
               {t(`liveDisplay.settings.styles.${liveStyle}.label`)}
             </PixelText>
-            <LiveDisplayCard content={createContent(run, { ...profile, liveStyle }, clock.now())} />
+            <LiveDisplayCard
+              content={createContent(
+                run,
+                { ...profile, liveStyle },
+                clock.now(),
+                new TrailPainter(),
+              )}
+            />
           </Fragment>
         ))
       ) : (

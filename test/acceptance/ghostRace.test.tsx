@@ -54,11 +54,11 @@ describe('against the best', () => {
 
   test('Live run shows both positions, the distance to go and the projected finish', async () => {
     await pressStart(phone);
-    await runCourse(0, 120, 4);
+    await runCourse(0, 121, 4);
 
     expect(screen.getByText('COURSE 40%')).toBeOnTheScreen();
     expect(screen.getByLabelText(/The ghost is at 20%/)).toBeOnTheScreen();
-    expect(screen.getByText('0.18 KM TO GO')).toBeOnTheScreen();
+    expect(screen.getByText('180 M TO GO')).toBeOnTheScreen();
     expect(screen.getByText(/PROJECTED 1:15/)).toBeOnTheScreen();
   });
 
@@ -102,30 +102,30 @@ describe('against the best', () => {
 
   test('80 m off course freezes progress but not distance, until the runner returns', async () => {
     await pressStart(phone);
-    await playScript(phone, new RunScript().moveTo(120, 0).moveTo(120, 80).moveTo(160, 80));
+    await playScript(phone, new RunScript().moveTo(121, 0).moveTo(121, 80).moveTo(160, 80));
     expect(screen.getByText('OFF COURSE')).toBeOnTheScreen();
     expect(screen.getByText('COURSE 40%')).toBeOnTheScreen();
     expect(screen.getByLabelText('DISTANCE KM 0.24')).toBeOnTheScreen();
 
-    await playScript(phone, new RunScript(160, 80).moveTo(160, 0).moveTo(240, 0));
+    await playScript(phone, new RunScript(160, 80).moveTo(160, 0).moveTo(241, 0));
     expect(screen.queryByText('OFF COURSE')).toBeNull();
     expect(screen.getByText('COURSE 80%')).toBeOnTheScreen();
   });
 
-  test('a race that skips too much shows INCOMPLETE at the end of the course', async () => {
+  test('a race that skips too much shows INCOMPLETE at once', async () => {
     await pressStart(phone);
     await runCourse(0, 100, 4);
     await pressControl('PAUSE');
     await runCourse(100, 200, 4);
     await pressControl('RESUME');
-    await runCourse(200, 300, 4);
+    await runCourse(200, 230, 4);
 
     expect(screen.getByText('INCOMPLETE')).toBeOnTheScreen();
   });
 
   test('RACE during a run returns to that run', async () => {
     await pressStart(phone);
-    await runCourse(0, 120, 4);
+    await runCourse(0, 121, 4);
     await pressControl('Back');
     await pressControl('ROUTES', 'tab');
     await pressControl(/Park Loop/);
@@ -143,7 +143,7 @@ describe('the ghost choice', () => {
     await pressStart(phone);
     await runCourse(0, 300, 300 / 180);
     expect(screen.getByText('FINISHED 3:00')).toBeOnTheScreen();
-    expect(screen.getByText('VS LAST · +0:20 AHEAD')).toBeOnTheScreen();
+    expect(screen.getByText('+0:20 VS LAST')).toBeOnTheScreen();
   });
 
   test('TARGET races an even pace, and losing to it can still be a new best', async () => {
@@ -154,7 +154,7 @@ describe('the ghost choice', () => {
     await pressStart(phone);
     await runCourse(0, 300, 4);
     expect(screen.getByText('NEW BEST 1:15')).toBeOnTheScreen();
-    expect(screen.getByText('VS TARGET · -0:15 BEHIND')).toBeOnTheScreen();
+    expect(screen.getByText('-0:15 VS TARGET')).toBeOnTheScreen();
   });
 
   test('an impossible target shows the valid range, and CANCEL keeps the previous ghost', async () => {

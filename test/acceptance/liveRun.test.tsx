@@ -22,10 +22,10 @@ describe('metrics', () => {
     for (const label of [
       'TIME 2:00',
       'DISTANCE KM 0.36',
-      'PACE 4:10 /KM',
-      'AVG PACE 5:33 /KM',
-      'HEART RATE 152 BPM',
-      'CADENCE 170 SPM',
+      'PACE /KM 4:10',
+      'AVG PACE /KM 5:33',
+      'HEART RATE 152',
+      'CADENCE 170',
     ]) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
     }

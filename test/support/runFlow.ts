@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
-import { restartPhone } from './launchPhone';
+import { launchPhone, restartPhone } from './launchPhone';
 import { performAction, pressControl, renderApp } from './renderApp';
 
 const HOLD_DURATION_MS = 1500;
@@ -68,4 +68,18 @@ export async function chooseRoute(routeName) {
 export async function finishAndSave() {
   await holdControl('FINISH');
   await pressControl('SAVE');
+}
+
+/** Starts a race against the best of route, without the screens. */
+export function startRace(phone, route) {
+  const request = { mode: 'ghost', routeId: route.id, ghostChoice: { kind: 'best' } };
+  return phone.runtime.liveRunStore.getState().startRun(request);
+}
+
+/** Opens Live run on a fresh install, racing the ghost that ghostScript builds. Resolves to the phone. */
+export async function openRace(ghostScript) {
+  const phone = await launchPhone();
+  await startRace(phone, await phone.buildRoute(ghostScript, 'Park Loop'));
+  await renderApp(phone);
+  return phone;
 }

@@ -10,14 +10,23 @@ function trackListeners(emitter, eventName) {
   return listeners;
 }
 
-/** Call this before renderApp. Returns functions that send the system's events to the screens. */
+/** Call this outside a test. Returns functions that send the system's events to the screens. */
 export function captureSystemEvents() {
   const backListeners = trackListeners(BackHandler, 'hardwareBackPress');
   const appStateListeners = trackListeners(AppState, 'change');
+  beforeEach(() => {
+    AppState.currentState = 'active';
+  });
+
+  function setAppState(appState) {
+    AppState.currentState = appState;
+    return performAction(() => [...appStateListeners].forEach((listener) => listener(appState)));
+  }
+
   return {
     pressSystemBack: () =>
       performAction(() => [...backListeners].reverse().some((listener) => listener())),
-    returnToForeground: () =>
-      performAction(() => appStateListeners.forEach((listener) => listener('active'))),
+    moveToBackground: () => setAppState('background'),
+    returnToForeground: () => setAppState('active'),
   };
 }

@@ -8,7 +8,7 @@ import { rasterizeTrail, type Viewport } from '../../utils/pixelTrail';
 import { TRAIL_METRICS, type MapVariant } from './trailMetrics';
 
 const BACKGROUND_DOT_SIZE = 2;
-const COURSE_DOT_GAP = 2;
+const COURSE_DOT_SIZE = 3;
 
 interface PixelTrailProps {
   size: LayoutSize;
@@ -53,7 +53,7 @@ export default memo(function PixelTrail({
     [size, dotSpacing],
   );
   const coursePath = useMemo(
-    () => createLinePath(course, viewport, cellSize, cellSize - COURSE_DOT_GAP),
+    () => createLinePath(course, viewport, cellSize, COURSE_DOT_SIZE),
     [course, viewport, cellSize],
   );
 

@@ -4,8 +4,8 @@ import type { Coordinate, Trail } from '../../types/geo';
 import { findCorners, type Viewport } from '../../utils/pixelTrail';
 import { fitMapViewport, type MapVariant } from './trailMetrics';
 
-/** About 130 m of latitude on each side of the runner fit inside the map's margin. */
-const FOLLOW_RADIUS_DEG = 0.0012;
+/** About 100 m of latitude on each side of the runner fit inside the map's margin. */
+const FOLLOW_RADIUS_DEG = 0.0009;
 /** The camera moves in steps of about 20 m, because each move rasterizes the lines again. */
 const FOLLOW_STEP_DEG = 0.0002;
 

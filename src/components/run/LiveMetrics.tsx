@@ -1,67 +1,53 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUnits } from '../../hooks/useProfile';
-import { SPACING } from '../../theme/spacing';
 import type { LiveRun } from '../../types/liveRun';
-import {
-  formatDistance,
-  formatDuration,
-  formatInteger,
-  formatPace,
-  getDistanceUnitLabel,
-} from '../../utils/format';
-import LargeMetric from './LargeMetric';
+import { formatDistance, formatDuration, formatInteger, formatPace } from '../../utils/format';
+import { type LiveLayout, SIDE_MARGIN } from './liveLayout';
 import LiveStatGrid from './LiveStatGrid';
+import MainMetrics from './MainMetrics';
 import RaceStrip from './RaceStrip';
 
 interface LiveMetricsProps {
   run: LiveRun;
-  isCompact: boolean;
+  layout: LiveLayout;
+  /** Totals are muted, and readings of the moment become dashes. */
+  isStale: boolean;
 }
 
-export default function LiveMetrics({ run, isCompact }: LiveMetricsProps): ReactElement {
-  const { t } = useTranslation();
+export default function LiveMetrics({ run, layout, isStale }: LiveMetricsProps): ReactElement {
   const units = useUnits();
   const { metrics, sensors } = run;
-  const variant = isCompact ? 'headline' : 'display';
+  const color = isStale ? 'muted' : 'default';
 
   return (
-    <View style={[styles.container, !isCompact && styles.spacious]}>
+    <View style={[styles.container, { paddingTop: layout.spacing, gap: layout.spacing }]}>
       {metrics.race && (
         <RaceStrip
-          courseProgress={metrics.race.courseProgress}
-          ghostProgress={metrics.race.ghostProgress}
-          remainingM={metrics.race.remainingM}
-          isMoving={metrics.status === 'recording'}
+          race={metrics.race}
+          distanceM={metrics.distanceM}
+          hasRoute={run.plan.race?.kind === 'route'}
+          layout={layout}
         />
       )}
-      <View style={styles.row}>
-        <LargeMetric
-          variant={variant}
-          align="left"
-          label={t('history.stats.time')}
-          value={formatDuration(metrics.movingMs)}
-        />
-        <LargeMetric
-          variant={variant}
-          align="right"
-          label={t('run.live.distance', { unit: getDistanceUnitLabel(units) })}
-          value={formatDistance(metrics.distanceM, units)}
-        />
-      </View>
+      <MainMetrics
+        time={formatDuration(metrics.movingMs)}
+        distance={formatDistance(metrics.distanceM, units)}
+        variant={layout.mainVariant}
+        color={color}
+      />
       <LiveStatGrid
-        pace={formatPace(metrics.currentPaceSPerKm, units)}
+        pace={formatPace(isStale ? null : metrics.currentPaceSPerKm, units)}
         averagePace={formatPace(metrics.averagePaceSPerKm, units)}
-        heartRate={formatInteger(sensors.hr)}
-        cadence={formatInteger(sensors.cadence)}
+        heartRate={formatInteger(isStale ? null : sensors.hr)}
+        cadence={formatInteger(isStale ? null : sensors.cadence)}
+        layout={layout}
+        color={color}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xxs },
-  spacious: { paddingTop: SPACING.md, gap: SPACING.xs },
-  row: { flexDirection: 'row', gap: SPACING.lg },
+  container: { paddingHorizontal: SIDE_MARGIN },
 });

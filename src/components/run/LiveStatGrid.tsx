@@ -1,37 +1,81 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useUnits } from '../../hooks/useProfile';
+import type { TextColor } from '../../theme/colors';
+import { SPACING } from '../../theme/spacing';
 import { getPaceUnitLabel } from '../../utils/format';
-import StatGrid from '../common/StatGrid';
+import FittedText from '../common/FittedText';
+import RuledGrid from '../common/RuledGrid';
+import type { LiveLayout } from './liveLayout';
+
+const COLUMN_COUNT = 2;
+
+interface AppearanceProps {
+  layout: LiveLayout;
+  color: TextColor;
+}
 
 /** The values are formatted, so that a fix that changes no digit renders nothing. */
-interface LiveStatGridProps {
+interface LiveStatGridProps extends AppearanceProps {
   pace: string;
   averagePace: string;
   heartRate: string;
   cadence: string;
 }
 
+interface LiveStatProps extends AppearanceProps {
+  label: string;
+  value: string;
+}
+
+const LiveStat = memo(function LiveStat({ label, value, layout, color }: LiveStatProps) {
+  return (
+    <View
+      accessible
+      accessibilityLabel={`${label} ${value}`}
+      style={layout.isCompact ? styles.compactCell : styles.cell}
+    >
+      <FittedText variant="caption" color="muted">
+        {label}
+      </FittedText>
+      <FittedText variant={layout.gridVariant} color={color}>
+        {value}
+      </FittedText>
+    </View>
+  );
+});
+
 export default memo(function LiveStatGrid({
   pace,
   averagePace,
   heartRate,
   cadence,
+  ...appearance
 }: LiveStatGridProps): ReactElement {
   const { t } = useTranslation();
-  const paceUnit = getPaceUnitLabel(useUnits());
+  const unit = getPaceUnitLabel(useUnits());
+  const averageKey = appearance.layout.isCompact ? 'shortAveragePace' : 'averagePace';
   return (
-    <StatGrid
-      stats={[
-        { label: t('run.live.pace'), value: pace, unit: paceUnit },
-        { label: t('history.stats.averagePace'), value: averagePace, unit: paceUnit },
-        {
-          label: t('run.live.heartRate'),
-          value: heartRate,
-          unit: t('history.stats.heartRateUnit'),
-        },
-        { label: t('history.stats.cadence'), value: cadence, unit: t('history.stats.cadenceUnit') },
-      ]}
-    />
+    <RuledGrid columnCount={COLUMN_COUNT}>
+      {[
+        [t('run.live.pace', { unit }), pace],
+        [t(`run.live.${averageKey}`, { unit }), averagePace],
+        [t('run.live.heartRate'), heartRate],
+        [t('run.live.cadence'), cadence],
+      ].map(([label, value]) => (
+        <LiveStat key={label} label={label} value={value} {...appearance} />
+      ))}
+    </RuledGrid>
   );
+});
+
+const styles = StyleSheet.create({
+  cell: {
+    paddingLeft: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+    gap: SPACING.xs,
+  },
+  compactCell: { paddingLeft: SPACING.sm, paddingTop: SPACING.xs },
 });

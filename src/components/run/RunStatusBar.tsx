@@ -14,7 +14,7 @@ const SIDE_WIDTH = 76;
 
 interface RunStatusBarProps {
   title: string;
-  gpsState: GpsState;
+  gpsState: GpsState | 'stale';
   isLocked: boolean;
   onLockChange: (isLocked: boolean) => void;
 }

@@ -1,84 +1,104 @@
-import { getRouteRace } from '../../engine/getRouteRace';
-import { roundToSecond } from '../../engine/recording/rounding';
 import { t } from '../../i18n';
-import type { LiveDisplayContent } from '../../services/liveDisplay/LiveDisplay';
-import type { LiveRun, RunMetrics } from '../../types/liveRun';
-import type { Profile, Units } from '../../types/profile';
+import type { EncodedBitmap, LiveDisplayContent } from '../../services/liveDisplay/LiveDisplay';
+import type { LiveRun } from '../../types/liveRun';
+import type { EquipmentId, Profile, Units } from '../../types/profile';
+import type { RaceMetrics } from '../../types/race';
 import { formatDistance, formatDuration, formatGap, formatPace } from '../../utils/format';
-import { formatGapWithDirection, formatRaceStatus } from '../../utils/formatRace';
+import { formatGapWithDirection } from '../../utils/formatRace';
+import { formatPathGhost, formatRaceStatus, formatRunTitle } from '../../utils/formatRaceStatus';
 import { type DisplayStatus, selectDisplayStatus } from './displayStatus';
-import { drawIcon, drawStrip, drawTrail } from './drawBitmaps';
-import { memoizeLast } from './memoizeLast';
+import { drawChaseStrip, drawCourseStrip, drawIcon } from './drawBitmaps';
+import type { TrailPainter } from './TrailPainter';
 
 // Constant text is translated once, because t is slow on an interpreter.
 const TEXT = t('liveDisplay.content', { returnObjects: true });
-const MODE_LABELS = t('run.modes', { returnObjects: true });
 const UNIT_LABELS = t('common.units', { returnObjects: true });
+/** A status that can last for the rest of the run has none, and leaves the number in view. */
+const COMPACT_STATUSES: Partial<Record<DisplayStatus, string>> = TEXT.compactStatuses;
 
 type DisplaySettings = Pick<Profile, 'liveStyle' | 'units' | 'equippedItemId'>;
+type MetricTexts = Pick<LiveDisplayContent, 'headline' | 'detail' | 'compactText'>;
 
-interface MetricText {
-  compact: string;
-  full: string;
+/** During a race, every style includes the gap. */
+function formatMetrics(run: LiveRun, { liveStyle, units }: DisplaySettings): MetricTexts {
+  const { race, currentPaceSPerKm, distanceM } = run.metrics;
+  const pace = formatPace(currentPaceSPerKm, units);
+  const distance = formatDistance(distanceM, units);
+  const paceText = pace + UNIT_LABELS[units].pace;
+  const distanceText = `${distance} ${UNIT_LABELS[units].distance}`;
+  const gapMs = race?.gapMs ?? null;
+
+  if (liveStyle === 'strip' && gapMs !== null) {
+    const detail = `${paceText} · ${distanceText}`;
+    return { headline: formatGapWithDirection(gapMs), detail, compactText: formatGap(gapMs) };
+  }
+  const gapPrefix = gapMs === null ? '' : `${formatGapWithDirection(gapMs)} · `;
+  return liveStyle === 'distance' || liveStyle === 'trail'
+    ? { headline: distanceText, detail: gapPrefix + paceText, compactText: distance }
+    : { headline: paceText, detail: gapPrefix + distanceText, compactText: pace };
 }
 
-const formatGapText = memoizeLast((roundedGapMs: number): MetricText => ({
-  compact: formatGap(roundedGapMs),
-  full: formatGapWithDirection(roundedGapMs),
-}));
-
-/** The first metric is the headline. During a race, every style includes the gap. */
-function listMetrics(metrics: RunMetrics, { liveStyle, units }: DisplaySettings): MetricText[] {
-  const labels = UNIT_LABELS[units];
-  const pace = formatPace(metrics.currentPaceSPerKm, units);
-  const distance = formatDistance(metrics.distanceM, units);
-  const texts = [
-    { compact: pace, full: pace + labels.pace },
-    { compact: distance, full: `${distance} ${labels.distance}` },
-  ];
-  if (liveStyle === 'distance' || liveStyle === 'trail') texts.reverse();
-
-  const gapMs = metrics.race?.gapMs ?? null;
-  if (gapMs !== null) {
-    const gap = formatGapText(roundToSecond(gapMs));
-    texts.splice(liveStyle === 'strip' ? 0 : 1, 0, gap);
+/** The ghost of ANY PATH, the next turn of a route with no ghost, or else the name of the run. */
+function formatTitle(run: LiveRun, units: Units): string {
+  const { race } = run.metrics;
+  if (race?.pathGhost) {
+    return formatPathGhost(race.pathGhost.startedAt, race.pathGhost.utcOffsetMinutes);
   }
-  return texts;
+  const isGuided = race?.phase === 'racing' && race.gapMs === null;
+  const raceStatus = isGuided ? formatRaceStatus(run, units) : null;
+  return raceStatus?.headline ?? formatRunTitle(run.plan, units).toUpperCase();
 }
 
-function formatStatus(status: DisplayStatus, run: LiveRun, units: Units): string | null {
-  if (status === 'toStart' || status === 'raceResult') {
-    const { plan, metrics } = run;
-    return metrics.race && plan.race && formatRaceStatus(metrics.race, plan.race, units).headline;
+function formatStatus(status: DisplayStatus, run: LiveRun, units: Units): string {
+  const formatHeadline = (): string => formatRaceStatus(run, units)?.headline ?? '';
+  switch (status) {
+    case 'paused':
+    case 'autoPaused':
+    case 'gpsLost':
+    case 'wrongWay':
+      return t(`run.live.${status}`);
+    case 'gpsSearching':
+      return t('run.gps.searching');
+    case 'incomplete':
+    case 'newGround':
+      return t(`run.race.${status}`);
+    case 'offCourse':
+      return `${t('run.live.offCourse')} ${formatHeadline()}`;
+    case 'toStart':
+    case 'raceResult':
+      return formatHeadline();
   }
-  return t(status === 'gpsSearching' ? 'run.gps.searching' : `run.live.${status}`);
+}
+
+function drawStrip(race: RaceMetrics, equipmentId: EquipmentId | null): EncodedBitmap | null {
+  if (race.pathGhost) return drawChaseStrip(race.pathGhost.gapM, equipmentId);
+  if (race.courseProgress === null) return null;
+  return drawCourseStrip(race.courseProgress, race.ghostProgress, equipmentId);
 }
 
 export function createContent(
   run: LiveRun,
   settings: DisplaySettings,
   nowMs: number,
+  trailPainter: TrailPainter,
 ): LiveDisplayContent {
-  const { plan, metrics } = run;
+  const { metrics } = run;
   const { race, movingMs } = metrics;
   const { liveStyle, units, equippedItemId } = settings;
-  const status = selectDisplayStatus(metrics);
-  const [headline, ...details] = listMetrics(metrics, settings);
+  const status = selectDisplayStatus(run);
+  const { headline, detail, compactText } = formatMetrics(run, settings);
   return {
-    title: getRouteRace(plan)?.route.name.toUpperCase() ?? MODE_LABELS[plan.mode],
+    title: formatTitle(run, units),
     status: status && formatStatus(status, run, units),
-    headline: headline.full,
-    detail: details.map(({ full }) => full).join(' · '),
-    compactText: status ? TEXT.compactStatuses[status] : headline.compact,
+    headline,
+    detail,
+    compactText: (status && COMPACT_STATUSES[status]) ?? compactText,
     timerStartMs: metrics.status === 'recording' ? nowMs - movingMs : null,
     timeText: formatDuration(movingMs),
     staleText: TEXT.stale,
     channelName: TEXT.channelName,
     icon: drawIcon(equippedItemId),
-    trail: liveStyle === 'trail' ? drawTrail(metrics.trail, metrics.position) : null,
-    strip:
-      liveStyle === 'strip' && race && race.courseProgress !== null && race.ghostProgress !== null
-        ? drawStrip(race.courseProgress, race.ghostProgress, equippedItemId)
-        : null,
+    trail: liveStyle === 'trail' ? trailPainter.drawTrail(metrics) : null,
+    strip: liveStyle === 'strip' && race ? drawStrip(race, equippedItemId) : null,
   };
 }

@@ -5,19 +5,13 @@ import { clamp } from '../../engine/interpolation';
 import type { EncodedBitmap } from '../../services/liveDisplay/LiveDisplay';
 import { TONES } from '../../theme/colors';
 import type { Cell } from '../../types/cell';
-import type { Coordinate, Trail } from '../../types/geo';
 import type { EquipmentId } from '../../types/profile';
-import { fitViewport, locateCell, rasterizeTrail } from '../../utils/pixelTrail';
-import { Bitmap } from './Bitmap';
-import { memoizeLast } from './memoizeLast';
+import { memoizeLast } from '../../utils/memoizeLast';
+import { Bitmap, listRectCells } from './Bitmap';
 
 // All lengths are in bitmap pixels.
 const SPRITE_SIZE = GHOST_GRID.length;
 const ICON_SIZE = { columnCount: SPRITE_SIZE, rowCount: SPRITE_SIZE };
-const TRAIL_SIZE = { columnCount: 48, rowCount: 48 };
-const TRAIL_MARGIN = 2;
-/** About one point per pixel of a loop that fills the bitmap. */
-const TRAIL_POINT_COUNT = 160;
 /** The hare runs above the track and the ghost below it, so neither hides the other. */
 const TRACK_HEIGHT = 5;
 const TRACK_LENGTH = 176;
@@ -26,15 +20,9 @@ const STRIP_SIZE = {
   rowCount: 2 * SPRITE_SIZE + TRACK_HEIGHT,
 };
 const SEGMENT_SPACING = 8;
+/** The ground that the track covers in a race with no end. */
+const CHASE_LENGTH_M = 500;
 
-function listRectCells(left: number, top: number, width: number, height: number): Cell[] {
-  return Array.from({ length: width * height }, (_, index) => ({
-    x: left + (index % width),
-    y: top + Math.floor(index / width),
-  }));
-}
-
-const POSITION_MARKER = listRectCells(-2, -2, 5, 5);
 const PASSED_SEGMENT = listRectCells(1, 1, 6, 3);
 const REMAINING_SEGMENT = listRectCells(2, 2, 4, 1);
 
@@ -59,26 +47,23 @@ function getTrackOffset(progress: number): number {
   return Math.round(clamp(progress, 0, 1) * TRACK_LENGTH);
 }
 
-/** Keeps every nth point, and the ends of each segment. */
-function downsampleTrail(trail: Trail): Trail {
-  const pointCount = trail.reduce((count, segment) => count + segment.length, 0);
-  const stride = Math.ceil(pointCount / TRAIL_POINT_COUNT);
-  return trail.map((segment) =>
-    segment.filter((_, index) => index % stride === 0 || index === segment.length - 1),
-  );
-}
-
-const drawStripAtOffsets = memoizeLast(
-  (hareOffset: number, ghostOffset: number, equipmentId: EquipmentId | null): EncodedBitmap => {
-    const bitmap = new Bitmap(STRIP_SIZE);
+/** The track is solid up to passedLength. */
+const drawStrip = memoizeLast(
+  (
+    passedLength: number,
+    hareOffset: number,
+    ghostOffset: number | null,
+    equipmentId: EquipmentId | null,
+  ): EncodedBitmap => {
+    const bitmap = new Bitmap(STRIP_SIZE).drawCells(getHareCells(equipmentId), hareOffset);
     for (let offset = 0; offset < TRACK_LENGTH; offset += SEGMENT_SPACING) {
-      const segment = offset + SEGMENT_SPACING <= hareOffset ? PASSED_SEGMENT : REMAINING_SEGMENT;
+      const segment = offset + SEGMENT_SPACING <= passedLength ? PASSED_SEGMENT : REMAINING_SEGMENT;
       bitmap.drawCells(segment, SPRITE_SIZE / 2 + offset, SPRITE_SIZE);
     }
-    return bitmap
-      .drawCells(getHareCells(equipmentId), hareOffset)
-      .drawCells(getDarkCells(GHOST_GRID), ghostOffset, SPRITE_SIZE + TRACK_HEIGHT)
-      .encode();
+    if (ghostOffset !== null) {
+      bitmap.drawCells(getDarkCells(GHOST_GRID), ghostOffset, SPRITE_SIZE + TRACK_HEIGHT);
+    }
+    return bitmap.encode();
   },
 );
 
@@ -86,28 +71,23 @@ export const drawIcon = memoizeLast((equipmentId: EquipmentId | null): EncodedBi
   new Bitmap(ICON_SIZE).drawCells(getHareCells(equipmentId)).encode(),
 );
 
-/** Returns null before the first fix. */
-export function drawTrail(trail: Trail, position: Coordinate | null): EncodedBitmap | null {
-  const segments = downsampleTrail(trail);
-  // During a manual pause, position moves away from trail.
-  const viewport = position && fitViewport([...segments, [position]], TRAIL_SIZE, TRAIL_MARGIN);
-  if (!viewport) return null;
-  const { x, y } = locateCell(position, viewport);
-  return new Bitmap(TRAIL_SIZE)
-    .drawCells(rasterizeTrail(segments, viewport))
-    .drawCells(POSITION_MARKER, x, y)
-    .encode();
-}
-
-/** Both progress values are from 0 to 1. */
-export function drawStrip(
+/** A race from its start to its finish. Both progress values are from 0 to 1. */
+export function drawCourseStrip(
   courseProgress: number,
-  ghostProgress: number,
+  ghostProgress: number | null,
   equipmentId: EquipmentId | null,
 ): EncodedBitmap {
-  return drawStripAtOffsets(
-    getTrackOffset(courseProgress),
-    getTrackOffset(ghostProgress),
+  const hareOffset = getTrackOffset(courseProgress);
+  const ghostOffset = ghostProgress === null ? null : getTrackOffset(ghostProgress);
+  return drawStrip(hareOffset, hareOffset, ghostOffset, equipmentId);
+}
+
+/** A race with no end: the hare is in the centre, and gapM ahead of the ghost. */
+export function drawChaseStrip(gapM: number, equipmentId: EquipmentId | null): EncodedBitmap {
+  return drawStrip(
+    0,
+    getTrackOffset(0.5),
+    getTrackOffset(0.5 - gapM / CHASE_LENGTH_M),
     equipmentId,
   );
 }

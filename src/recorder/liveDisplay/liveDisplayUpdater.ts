@@ -6,6 +6,7 @@ import type { Profile } from '../../types/profile';
 import { isRunActive, type RecorderListener } from '../RunRecorder';
 import { createContent } from './createContent';
 import { type DisplayStatus, selectDisplayStatus } from './displayStatus';
+import { TrailPainter } from './TrailPainter';
 
 const UPDATE_INTERVAL_MS = 5000;
 
@@ -23,6 +24,7 @@ export function createLiveDisplayUpdater(dependencies: LiveDisplayDependencies):
   let lastUpdateAtMs = -Infinity;
   let lastStatus: DisplayStatus | null = null;
   let isFailing = false;
+  let trailPainter = new TrailPainter();
 
   /** The recorder never waits for a call. Of consecutive failures, only the first is logged. */
   function enqueueCall(call: () => Promise<void>): void {
@@ -38,6 +40,7 @@ export function createLiveDisplayUpdater(dependencies: LiveDisplayDependencies):
   }
 
   function endDisplay(): void {
+    trailPainter = new TrailPainter();
     enqueueCall(() => liveDisplay.endDisplay());
   }
 
@@ -45,14 +48,14 @@ export function createLiveDisplayUpdater(dependencies: LiveDisplayDependencies):
     const nowMs = clock.now();
     // A periodic update is skipped while a call is pending, so a slow display builds no backlog.
     const isDue = Math.abs(nowMs - lastUpdateAtMs) >= UPDATE_INTERVAL_MS && !mutex.isLocked();
-    const status = selectDisplayStatus(run.metrics);
+    const status = selectDisplayStatus(run);
     // An auto-pause stops the timer even while another status is shown.
     const hasChanged = status !== lastStatus || run.metrics.status !== previousRun?.metrics.status;
     if (!isDue && !hasChanged) return;
     lastStatus = status;
     lastUpdateAtMs = nowMs;
-    const profile = getProfile();
-    enqueueCall(() => liveDisplay.showContent(createContent(run, profile, nowMs)));
+    const content = createContent(run, getProfile(), nowMs, trailPainter);
+    enqueueCall(() => liveDisplay.showContent(content));
   }
 
   // A crash leaves its display on the lock screen.

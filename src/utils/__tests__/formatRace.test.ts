@@ -1,4 +1,4 @@
-import { formatDistanceToStart, formatGapWithDirection } from '../formatRace';
+import { formatDistanceAhead, formatDistanceToStart, formatGapWithDirection } from '../formatRace';
 
 test.each([
   [12_000, '+0:12 AHEAD'],
@@ -16,4 +16,14 @@ test.each([
   [null, 'km', '– TO START'],
 ])('formats %p m to the start in %s as %s', (distanceM, units, expectedText) => {
   expect(formatDistanceToStart(distanceM, units)).toBe(expectedText);
+});
+
+test.each([
+  [153, 'km', '150 M'],
+  [996, 'km', '1.00 KM'],
+  [42_195, 'km', '42.2 KM'],
+  [150, 'mi', '490 FT'],
+  [1800, 'mi', '1.12 MI'],
+])('formats %p m ahead in %s as %s', (distanceM, units, expectedText) => {
+  expect(formatDistanceAhead(distanceM, units)).toBe(expectedText);
 });

@@ -1,13 +1,25 @@
-import { createLiveRace, createLiveRun } from '../../../../test/fakes/createLiveRun';
+import {
+  createAnyPathRace,
+  createDistanceRace,
+  createGuidedRace,
+  createLiveRace,
+  createLiveRun,
+} from '../../../../test/fakes/createLiveRun';
 import { START_TIME_MS } from '../../../../test/support/factories';
 import { LIVE_STYLES } from '../../../types/profile';
 import { MAX_NAME_LENGTH } from '../../../utils/names';
 import { createContent } from '../createContent';
+import { TrailPainter } from '../TrailPainter';
 
 const FINAL_RACE = { phase: 'complete', isRaceTimeFinal: true, raceMs: 1_548_000 };
 
 function createStyledContent(run, liveStyle = 'strip', units = 'km') {
-  return createContent(run, { liveStyle, units, equippedItemId: null }, START_TIME_MS);
+  return createContent(
+    run,
+    { liveStyle, units, equippedItemId: null },
+    START_TIME_MS,
+    new TrailPainter(),
+  );
 }
 
 describe('styles', () => {
@@ -30,11 +42,20 @@ describe('styles', () => {
     expect(content.strip !== null).toBe(liveStyle === 'strip');
   });
 
-  test.each([
-    ['a free run', createLiveRun()],
-    ['a race with no ghost', createLiveRace({ gapMs: null, ghostProgress: null })],
-  ])('strip equals pace in %s', (_, run) => {
+  test('strip equals pace in a free run', () => {
+    const run = createLiveRun();
+
     expect(createStyledContent(run, 'strip')).toEqual(createStyledContent(run, 'pace'));
+  });
+
+  test.each([
+    ['a distance race', createDistanceRace()],
+    ['ANY PATH', createAnyPathRace()],
+  ])('strip has the gap and a picture in %s', (_, run) => {
+    expect(createStyledContent(run)).toMatchObject({
+      headline: '+0:12 AHEAD',
+      strip: { base64: expect.any(String) },
+    });
   });
 
   test('uses miles when the runner does', () => {
@@ -46,20 +67,47 @@ describe('styles', () => {
   });
 });
 
+describe('title', () => {
+  const noGhost = { gapMs: null, ghostProgress: null };
+
+  test.each([
+    ['VS 3 MAR 2024', createAnyPathRace()],
+    [
+      '← LEFT IN 90 M',
+      createGuidedRace({ nextTurn: { direction: 'left', offsetM: 2500 } }, noGhost),
+    ],
+    ['2.41 KM TO GO', createGuidedRace({}, noGhost)],
+  ])('is %s', (expectedTitle, run) => {
+    expect(createStyledContent(run).title).toBe(expectedTitle);
+  });
+});
+
 describe('status', () => {
   test.each([
     ['PAUSED', { isOffCourse: true }, { status: 'paused', gpsState: 'lost' }],
     ['GPS LOST', { isOffCourse: true }, { status: 'autoPaused', gpsState: 'lost' }],
     ['AUTO-PAUSED', { isOffCourse: true }, { status: 'autoPaused' }],
-    ['OFF COURSE', { isOffCourse: true }, {}],
     ['GPS SEARCHING', { phase: 'toStart' }, { gpsState: 'searching', position: null }],
     ['120 M TO START', { phase: 'toStart', distanceToStartM: 120 }, {}],
     ['NEW BEST 25:48', FINAL_RACE, { status: 'autoPaused' }],
     ['FINISHED 26:30', { ...FINAL_RACE, raceMs: 1_590_000 }, {}],
-    ['INCOMPLETE', { ...FINAL_RACE, phase: 'incomplete' }, {}],
+    ['INCOMPLETE', { phase: 'incomplete' }, {}],
     [null, { ...FINAL_RACE, isRaceTimeFinal: false }, {}],
   ])('is %s for race %j and metrics %j', (expectedStatus, race, metrics) => {
     expect(createStyledContent(createLiveRace(race, metrics)).status).toBe(expectedStatus);
+  });
+
+  test.each([
+    ['OFF COURSE ← 80 M', createGuidedRace({ returnVector: { distanceM: 80, direction: 'left' } })],
+    ['WRONG WAY', createGuidedRace({ isWrongWay: true }, { phase: 'toStart' })],
+    ['NEW GROUND', createAnyPathRace(null)],
+    ['NEW RECORD 25:48', createDistanceRace(FINAL_RACE)],
+  ])('is %s', (expectedStatus, run) => {
+    expect(createStyledContent(run).status).toBe(expectedStatus);
+  });
+
+  test('NEW GROUND leaves the gap in the compact text', () => {
+    expect(createStyledContent(createAnyPathRace(null)).compactText).toBe('+0:12');
   });
 
   test('replaces the number in the compact text', () => {
