@@ -37,3 +37,13 @@ test.each([
   expect(phone.services.speech.spokenTexts).toEqual(expectedTexts);
   expect(phone.services.haptics.playedIntents).toEqual(expectedIntents);
 });
+
+test('choosing 1 MIN reports the totals every minute', async () => {
+  await pressControl('1 MIN', 'radio');
+  await performAction(() => phone.recordRun(new RunScript().moveTo(500, 0)));
+
+  expect(phone.services.speech.spokenTexts).toEqual([
+    '0.24 kilometres in 1 minute.',
+    '0.48 kilometres in 2 minutes.',
+  ]);
+});

@@ -1,18 +1,24 @@
 import type { HapticIntent } from '../../services/haptics/Haptics';
 import type { Speech } from '../../services/speech/Speech';
 import type { Profile } from '../../types/profile';
-import { getUnitLengthM } from '../../utils/units';
 import type { RecorderListener, RunRecorder } from '../RunRecorder';
 import type { Cue } from './Cue';
+import type { CueContext } from './CueRule';
+import { createCueSelector, type CueSelector } from './cueSelector';
 import { formatCue } from './formatCue';
-import { createCueState, type CueState, reduceCueState, selectCues } from './selectCues';
 
 const HAPTIC_INTENTS: Record<Cue['kind'], HapticIntent> = {
   raceStart: 'confirm',
   split: 'confirm',
+  progress: 'confirm',
+  toGo: 'confirm',
+  turn: 'confirm',
+  pathGhost: 'confirm',
+  newGround: 'confirm',
   leadTaken: 'success',
   leadLost: 'warning',
   offCourse: 'warning',
+  wrongWay: 'warning',
   backOnCourse: 'success',
   gpsLost: 'warning',
   gpsRestored: 'success',
@@ -20,8 +26,12 @@ const HAPTIC_INTENTS: Record<Cue['kind'], HapticIntent> = {
   autoPaused: 'confirm',
   resumed: 'confirm',
   newBest: 'success',
-  slower: 'confirm',
+  newRecord: 'success',
+  finished: 'confirm',
+  anyPathResult: 'confirm',
+  courseSkipped: 'warning',
   raceIncomplete: 'warning',
+  finishReminder: 'warning',
   runFinish: 'success',
 };
 
@@ -36,7 +46,8 @@ interface CueDependencies {
 /** Plays each cue by voice and by vibration, as the settings allow. The recorder never waits. */
 export function createCuePlayer(dependencies: CueDependencies): RecorderListener {
   const { recorder, speech, getProfile, playHaptic, logError } = dependencies;
-  let state: CueState | null = null;
+  const context: CueContext = { getProfile, getSamples: () => recorder.getSamples() };
+  let selectCues: CueSelector | null = null;
 
   function playCues(cues: readonly Cue[]): void {
     const { voiceCues, units } = getProfile();
@@ -48,15 +59,11 @@ export function createCuePlayer(dependencies: CueDependencies): RecorderListener
 
   return (run, previousRun) => {
     if (run === null || previousRun === null) {
-      state = null;
+      selectCues = null;
       return;
     }
-    state ??= createCueState(previousRun);
-    const splitLengthM = getUnitLengthM(getProfile().units);
-    const samples = recorder.getSamples();
-    const cues = selectCues({ run, previousRun, samples, splitLengthM }, state);
-    if (cues.length === 0) return;
-    for (const cue of cues) state = reduceCueState(state, cue, run.metrics.movingMs);
-    playCues(cues);
+    selectCues ??= createCueSelector(previousRun, context);
+    const cues = selectCues(run, previousRun);
+    if (cues.length > 0) playCues(cues);
   };
 }

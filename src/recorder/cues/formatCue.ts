@@ -1,34 +1,35 @@
-import { millisecondsInSecond, secondsInHour, secondsInMinute } from 'date-fns/constants';
+import { format } from 'date-fns/format';
 import { t } from '../../i18n';
 import type { Units } from '../../types/profile';
-import { formatDistance, formatGap } from '../../utils/format';
-import type { Cue, RaceResultCue, RunFinishCue, SplitCue } from './Cue';
+import { getRunDate } from '../../utils/formatDate';
+import { getStanding } from '../../utils/formatRace';
+import type { Cue, RaceResultCue, SplitCue, TotalsCue } from './Cue';
+import {
+  formatSpokenDistance,
+  formatSpokenDuration,
+  formatSpokenGap,
+  formatSpokenRoundDistance,
+} from './formatSpoken';
 
-/** Spells out the magnitude of durationMs, because a voice reads `5:08` as a time of day. */
-function formatSpokenDuration(durationMs: number): string {
-  const totalSeconds = Math.round(Math.abs(durationMs) / millisecondsInSecond);
-  if (totalSeconds === 0) return t('cues.duration.subsecond');
-  const parts = [
-    ['hours', Math.floor(totalSeconds / secondsInHour)],
-    ['minutes', Math.floor((totalSeconds % secondsInHour) / secondsInMinute)],
-    ['seconds', totalSeconds % secondsInMinute],
-  ] as const;
-  return parts
-    .filter(([, count]) => count > 0)
-    .map(([unit, count]) => t(`cues.duration.${unit}`, { count }))
-    .join(' ');
-}
-
-function formatSpokenGap(gapMs: number): string {
-  if (formatGap(gapMs) === formatGap(0)) return t('cues.gap.even');
-  const duration = formatSpokenDuration(gapMs);
-  return t(gapMs > 0 ? 'cues.gap.ahead' : 'cues.gap.behind', { duration });
+function appendGap(text: string, gapMs: number | null): string {
+  return gapMs === null ? text : `${text} ${formatSpokenGap(gapMs)}`;
 }
 
 function formatSplit({ splitNumber, durationMs, gapMs }: SplitCue, units: Units): string {
   const duration = formatSpokenDuration(durationMs);
-  const split = t(`cues.split.${units}`, { number: splitNumber, duration });
-  return gapMs === null ? split : `${split} ${formatSpokenGap(gapMs)}`;
+  return appendGap(t(`cues.split.${units}`, { number: splitNumber, duration }), gapMs);
+}
+
+function formatTotals({ kind, distanceM, movingMs, gapMs }: TotalsCue, units: Units): string {
+  const distance = formatSpokenDistance(distanceM, units);
+  return appendGap(
+    t(`cues.${kind}`, { distance, duration: formatSpokenDuration(movingMs) }),
+    gapMs,
+  );
+}
+
+function formatGhostResult(gapMs: number): string {
+  return t(`cues.ghostResult.${getStanding(gapMs)}`, { duration: formatSpokenDuration(gapMs) });
 }
 
 function formatRaceResult({ kind, raceMs, bestMs, gapMs }: RaceResultCue): string {
@@ -36,26 +37,42 @@ function formatRaceResult({ kind, raceMs, bestMs, gapMs }: RaceResultCue): strin
     t(`cues.result.${kind}`, { duration: formatSpokenDuration(raceMs) }),
   ];
   if (bestMs !== null) {
-    const key = kind === 'newBest' ? 'fasterThanBest' : 'slowerThanBest';
-    sentences.push(t(`cues.result.${key}`, { duration: formatSpokenDuration(raceMs - bestMs) }));
+    const duration = formatSpokenDuration(bestMs - raceMs);
+    const standing = kind === 'finished' ? getStanding(bestMs - raceMs) : 'ahead';
+    sentences.push(t(`cues.bestResult.${standing}`, { duration }));
   }
-  // The last attempt or a target time can be beaten without a new best.
-  if (kind === 'slower' && gapMs !== null && gapMs > 0) {
-    sentences.push(t('cues.result.ghostBeaten', { duration: formatSpokenDuration(gapMs) }));
-  }
+  // When the ghost is the best, the previous sentence has given the gap.
+  if (gapMs !== null && raceMs + gapMs !== bestMs) sentences.push(formatGhostResult(gapMs));
   return sentences.join(' ');
-}
-
-function formatRunFinish({ distanceM, movingMs }: RunFinishCue, units: Units): string {
-  return t('cues.runFinish', {
-    distance: t(`cues.distance.${units}`, { count: Number(formatDistance(distanceM, units)) }),
-    duration: formatSpokenDuration(movingMs),
-  });
 }
 
 /** Returns the text that the voice speaks for cue. */
 export function formatCue(cue: Cue, units: Units): string {
   if (cue.kind === 'split') return formatSplit(cue, units);
-  if (cue.kind === 'runFinish') return formatRunFinish(cue, units);
-  return 'raceMs' in cue ? formatRaceResult(cue) : t(`cues.events.${cue.kind}`);
+  if ('movingMs' in cue) return formatTotals(cue, units);
+  if ('raceMs' in cue) return formatRaceResult(cue);
+  if (cue.kind === 'toGo') {
+    const distance = formatSpokenRoundDistance(cue.remainingM, units);
+    return appendGap(t('cues.toGo', { distance }), cue.gapMs);
+  }
+  if (cue.kind === 'offCourse') {
+    return t('cues.offCourse', {
+      distance: formatSpokenRoundDistance(cue.returnVector.distanceM, units),
+      direction: t(`cues.directions.${cue.returnVector.direction}`),
+    });
+  }
+  if (cue.kind === 'turn') {
+    const turn = t(`cues.turns.${cue.direction}`);
+    if (cue.distanceM === null) return t('cues.turnNow', { turn });
+    return t('cues.turnAhead', { turn, distance: formatSpokenRoundDistance(cue.distanceM, units) });
+  }
+  if (cue.kind === 'pathGhost') {
+    const date = format(getRunDate(cue.ghostRun), cue.isSameYear ? 'd MMMM' : 'd MMMM yyyy');
+    return t('cues.pathGhost', { date });
+  }
+  if (cue.kind === 'anyPathResult') {
+    const distance = formatSpokenDistance(cue.racedM, units);
+    return `${t('cues.raced', { distance })} ${formatGhostResult(cue.gapMs)}`;
+  }
+  return t(`cues.events.${cue.kind}`);
 }

@@ -1,0 +1,19 @@
+import type { LiveRun, RunMetrics } from '../../types/liveRun';
+import type { Profile } from '../../types/profile';
+import type { Sample } from '../../types/sample';
+import type { Cue } from './Cue';
+
+export interface CueContext {
+  getSamples: () => readonly Sample[];
+  getProfile: () => Pick<Profile, 'units' | 'cueInterval'>;
+}
+
+/** Called with each pair of consecutive snapshots. It remembers what it has announced. */
+export type CueRule = (run: LiveRun, previousRun: LiveRun) => Cue | null;
+
+/** Everything in firstRun counts as announced, so that a resumed Draft repeats nothing. */
+export type CueRuleFactory = (firstRun: LiveRun, context: CueContext) => CueRule;
+
+export function getRacingGapMs({ race }: RunMetrics): number | null {
+  return race?.phase === 'racing' && !race.isOffCourse ? race.gapMs : null;
+}

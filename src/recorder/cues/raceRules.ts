@@ -1,0 +1,84 @@
+import { isSameYear } from 'date-fns/isSameYear';
+import { classifyFinish, getBestMs } from '../../engine/race/liveRace';
+import type { RunMetrics } from '../../types/liveRun';
+import { getRunDate } from '../../utils/formatDate';
+import { type CueRule, type CueRuleFactory, getRacingGapMs } from './CueRule';
+
+/** A gap this close to zero does not change the lead. */
+const LEAD_DEAD_BAND_MS = 3000;
+/** The moving time between lead cues, and between the race start and the first one. */
+const LEAD_COOLDOWN_MS = 30_000;
+/** Limits the cues of a runner who crosses many earlier runs. */
+const PATH_GHOST_COOLDOWN_MS = 60_000;
+/** Ascending. */
+const TO_GO_DISTANCES_M = [200, 500];
+
+function getLead(metrics: RunMetrics): 'leadTaken' | 'leadLost' | null {
+  const gapMs = getRacingGapMs(metrics);
+  if (gapMs === null || Math.abs(gapMs) < LEAD_DEAD_BAND_MS) return null;
+  return gapMs > 0 ? 'leadTaken' : 'leadLost';
+}
+
+/** A change during the cooldown is announced after it, if it lasts. */
+export const createLeadRule: CueRuleFactory = (firstRun) => {
+  let announcedLead = getLead(firstRun.metrics);
+  let cooldownStartMs = firstRun.metrics.movingMs;
+  return ({ metrics }, previousRun) => {
+    if (previousRun.metrics.race?.phase === 'toStart') cooldownStartMs = metrics.movingMs;
+    const lead = getLead(metrics);
+    if (lead === null || lead === announcedLead) return null;
+    if (metrics.movingMs - cooldownStartMs < LEAD_COOLDOWN_MS) return null;
+    announcedLead = lead;
+    cooldownStartMs = metrics.movingMs;
+    return { kind: lead };
+  };
+};
+
+/** When one step passes both distances, only the shorter is announced. */
+export const createToGoRule: CueRuleFactory = (firstRun) => {
+  const firstRemainingM = firstRun.metrics.race?.remainingM ?? 0;
+  let pendingDistancesM = TO_GO_DISTANCES_M.filter((distanceM) => distanceM < firstRemainingM);
+  return ({ metrics }) => {
+    const { race } = metrics;
+    if (race?.phase !== 'racing' || race.remainingM === null) return null;
+    const { remainingM } = race;
+    const passedM = pendingDistancesM.find((distanceM) => remainingM <= distanceM);
+    if (passedM === undefined) return null;
+    pendingDistancesM = pendingDistancesM.filter((distanceM) => distanceM < passedM);
+    return { kind: 'toGo', remainingM: passedM, gapMs: getRacingGapMs(metrics) };
+  };
+};
+
+export const createPathGhostRule: CueRuleFactory = (firstRun) => {
+  let announcedRunId = firstRun.metrics.race?.pathGhost?.runId;
+  let cooldownStartMs = -Infinity;
+  return ({ plan, metrics }) => {
+    const ghostRun = metrics.race?.pathGhost;
+    if (ghostRun?.runId === announcedRunId) return null;
+    if (metrics.movingMs - cooldownStartMs < PATH_GHOST_COOLDOWN_MS) return null;
+    announcedRunId = ghostRun?.runId;
+    cooldownStartMs = metrics.movingMs;
+    if (!ghostRun) return { kind: 'newGround' };
+    return {
+      kind: 'pathGhost',
+      ghostRun,
+      isSameYear: isSameYear(getRunDate(ghostRun), getRunDate(plan)),
+    };
+  };
+};
+
+/** Once: when the race can no longer complete, when its time is final, or else at FINISH. */
+export const selectResultCue: CueRule = ({ plan, metrics: { race } }, previousRun) => {
+  const previousRace = previousRun.metrics.race;
+  if (!race || !previousRace || !plan.race) return null;
+  if (race.phase === 'incomplete') {
+    return previousRace.phase === 'incomplete' ? null : { kind: 'courseSkipped' };
+  }
+  if (!race.isRaceTimeFinal || previousRace.isRaceTimeFinal) return null;
+  const { raceMs, gapMs } = race;
+  if (plan.race.kind === 'anyPath') {
+    return gapMs === null ? null : { kind: 'anyPathResult', gapMs, racedM: race.progressM };
+  }
+  if (race.phase !== 'complete') return { kind: 'raceIncomplete' };
+  return { kind: classifyFinish(raceMs, plan.race), raceMs, bestMs: getBestMs(plan.race), gapMs };
+};
