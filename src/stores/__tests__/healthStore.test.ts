@@ -6,7 +6,7 @@ import {
   createSamples,
   START_TIME_MS,
 } from '../../../test/support/factories';
-import { flushPromises, launchPhone, restartPhone } from '../../../test/support/launchPhone';
+import { flushPromises, launchPhone } from '../../../test/support/launchPhone';
 import { createTimestamp } from '../../utils/timestamps';
 
 const RUN_ID = createRun().id;

@@ -59,12 +59,20 @@ describe('scanForDevices', () => {
 });
 
 describe('streamHeartRate', () => {
-  test('subscribes to measurements, and disconnects when signal aborts', async () => {
+  test('subscribes to the measurements of deviceId', async () => {
     const stream = streamHeartRate();
     await flushPromises();
+    controller.abort();
+    await stream;
+
     expect(BleManager.connect).toHaveBeenCalledWith(DEVICE_ID);
     expect(BleManager.retrieveServices).toHaveBeenCalledWith(DEVICE_ID, ['180d']);
     expect(BleManager.startNotification).toHaveBeenCalledWith(DEVICE_ID, '180d', '2a37');
+  });
+
+  test('disconnects only when signal aborts', async () => {
+    const stream = streamHeartRate();
+    await flushPromises();
     expect(BleManager.disconnect).not.toHaveBeenCalled();
 
     controller.abort();

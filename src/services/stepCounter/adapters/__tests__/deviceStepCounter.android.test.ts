@@ -20,10 +20,13 @@ beforeEach(async () => {
   await deviceStepCounter.startCounting();
 });
 
-test('starts and stops the native listener', async () => {
+test('starts the native listener', () => {
+  expect(stepCounterModule.startCounting).toHaveBeenCalledTimes(1);
+});
+
+test('stops the native listener', async () => {
   await deviceStepCounter.stopCounting();
 
-  expect(stepCounterModule.startCounting).toHaveBeenCalledTimes(1);
   expect(stepCounterModule.stopCounting).toHaveBeenCalledTimes(1);
 });
 
