@@ -2,6 +2,7 @@ import type { Sample } from '../../types/sample';
 import { computeLineFraction, computePlanarDistanceM } from '../geo/planar';
 import { clamp, interpolateLinear } from '../interpolation';
 import { roundToSecond } from '../recording/rounding';
+import { MIN_STOP_MS } from '../samples/intervals';
 import { computeReachM, MAX_SUSTAINED_SPEED_MPS, STOP_SPEED_MPS } from '../samples/speed';
 import { MAX_LATERAL_M, type Course } from './Course';
 import { CourseMatcher } from './CourseMatcher';
@@ -51,7 +52,10 @@ export class Attempt {
     const { matcher } = this;
     const fromStartM = matcher.offsetM - this.timer.start.offsetM;
     if (fromStartM > WAIT_ZONE_M || matcher.isOffCourse) return false;
-    if (kind !== 'moving') return movingMs > 0 && matcher.offsetM < this.course.maxSkippedM;
+    if (kind !== 'moving') {
+      const waitMs = to.sample.movingMs - this.progressSample.movingMs;
+      return waitMs >= MIN_STOP_MS && movingMs > 0 && matcher.offsetM < this.course.maxSkippedM;
+    }
     const backM = computePlanarDistanceM(matcher.progressPoint, to.point);
     return fromStartM <= LINE_TOLERANCE_M && backM >= LINE_TOLERANCE_M;
   }

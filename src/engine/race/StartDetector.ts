@@ -2,6 +2,7 @@ import type { Sample } from '../../types/sample';
 import { computeDirection, computeLineFraction, computePlanarDistanceM } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
 import { clamp, interpolateLinear } from '../interpolation';
+import { MIN_STOP_MS } from '../samples/intervals';
 import { computeReachM, MAX_SUSTAINED_SPEED_MPS } from '../samples/speed';
 import type { Course, CourseMatch } from './Course';
 import { MIN_ALIGNMENT, OFFSET_COST_PER_M, WINDOW_GROWTH_FACTOR } from './CourseMatcher';
@@ -27,14 +28,19 @@ export interface RaceStart {
 export class StartDetector {
   /** The beginning of a movement that is still shorter than MIN_START_STEP_M. */
   private origin: RacePosition | null = null;
+  /** The moving time at the end of the last step that was not stopped. */
+  private lastMovedMs = 0;
 
   constructor(private readonly course: Course) {}
 
-  /** Returns the start once `step` completes MIN_START_STEP_M of uninterrupted movement. */
+  /** Returns the start once `step` completes MIN_START_STEP_M of movement with no wait in it. */
   detectStart({ kind, from, to }: RaceStep, firstSample: Sample): RaceStart | null {
-    const origin = this.origin ?? from;
+    if (kind === 'stopped') return null;
+    const hasWaited = from.sample.movingMs - this.lastMovedMs >= MIN_STOP_MS;
+    const origin = hasWaited ? from : (this.origin ?? from);
     const isShort = computePlanarDistanceM(origin.point, to.point) < MIN_START_STEP_M;
     this.origin = kind === 'moving' && isShort ? origin : null;
+    this.lastMovedMs = to.sample.movingMs;
     if (kind !== 'moving' || isShort) return null;
 
     const isFirstStep = origin.sample.distM - firstSample.distM <= MAX_FIRST_FIX_DISTANCE_M;

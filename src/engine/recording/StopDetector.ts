@@ -3,7 +3,7 @@ import { measureDisplacementM, measureSpeedMps, type RunFix } from './RunFix';
 import {
   findSetOffIndex,
   findResumeFix,
-  isStopWindow,
+  findStopWindow,
   MAX_STOP_RADIUS_M,
   RESUME_WINDOW_MS,
   STOP_WINDOW_MS,
@@ -48,11 +48,11 @@ export class StopDetector {
   flushFixes(): ClassifiedFix[] {
     const { fixes, resumeFix } = this;
     if (fixes.length === 1) return [];
-    if (resumeFix !== null) return this.releaseMovement(fixes.indexOf(resumeFix));
+    if (resumeFix !== null) return this.endStop(fixes.indexOf(resumeFix));
     const hasMovedOn =
       this.stoppedSinceMs === null &&
       measureDisplacementM(fixes[0], fixes[fixes.length - 1]) >= MAX_STOP_RADIUS_M;
-    return hasMovedOn ? this.releaseMovement(0) : this.releaseStop();
+    return hasMovedOn ? this.releaseMovement() : this.releaseStop();
   }
 
   /** The time from which the displayed timer runs on. Null while a standstill is displayed. */
@@ -65,19 +65,25 @@ export class StopDetector {
 
   private addMeasuredGap(fix: RunFix): ClassifiedFix[] {
     this.fixes.push(fix);
-    return fix.gapMovingMs === 0 ? this.releaseStop() : this.releaseMovement(0);
+    return fix.gapMovingMs === 0 ? this.releaseStop() : this.releaseMovement();
   }
 
   private detectStop(fix: RunFix): ClassifiedFix[] {
-    if (this.continuesMovement(fix)) return this.releaseMovement(0);
-    const origin = this.fixes[0];
-    const hasDeparted = measureDisplacementM(origin, fix) >= DEPARTURE_M;
-    const isOverdue = computeReachM(MIN_MOVING_SPEED_MPS, fix.t - origin.t) >= DEPARTURE_M;
-    if (this.lastMovement === null || isStopWindow(this.fixes) || (isOverdue && !hasDeparted)) {
-      this.stoppedSinceMs = origin.t;
-      return this.detectDeparture(fix);
-    }
-    return hasDeparted ? this.releaseMovement(0) : [];
+    if (this.continuesMovement(fix)) return this.releaseMovement();
+    const { fixes } = this;
+    // A segment that does not begin with movement begins with a stop, however short.
+    const window = this.lastMovement === null ? fixes : findStopWindow(fixes);
+    if (window !== null) return this.beginStop(fixes.length - window.length);
+    if (measureDisplacementM(fixes[0], fix) >= DEPARTURE_M) return this.releaseMovement();
+    // Jitter can be too wide for any window, and still lead nowhere.
+    const isOverdue = computeReachM(MIN_MOVING_SPEED_MPS, fix.t - fixes[0].t) >= DEPARTURE_M;
+    return isOverdue ? this.beginStop(0) : [];
+  }
+
+  private beginStop(arrivalIndex: number): ClassifiedFix[] {
+    const movingFixes = this.releaseFixes(arrivalIndex, false);
+    this.stoppedSinceMs = this.fixes[0].t;
+    return [...movingFixes, ...this.detectDeparture(this.fixes[this.fixes.length - 1])];
   }
 
   /** Whether the runner has gone on in the same direction, at no less than half the speed. */
@@ -94,33 +100,37 @@ export class StopDetector {
     const { fixes } = this;
     const speedMps = measureSpeedMps(fixes[0], fix);
     if (speedMps < MIN_MOVING_SPEED_MPS) return this.releaseStop();
-    this.resumeFix = isStopWindow(fixes) ? null : (this.resumeFix ?? findResumeFix(fixes));
+    this.resumeFix = findStopWindow(fixes) ? null : (this.resumeFix ?? findResumeFix(fixes));
     const departureM = speedMps < STOP_SPEED_MPS ? SLOW_DEPARTURE_M : DEPARTURE_M;
     const hasDeparted =
       measureDisplacementM(fixes[0], fix) >= departureM && fix.t - fixes[0].t >= RESUME_WINDOW_MS;
-    return hasDeparted ? this.releaseMovement(findSetOffIndex(fixes)) : [];
+    return hasDeparted ? this.endStop(findSetOffIndex(fixes)) : [];
   }
 
   private releaseStop(): ClassifiedFix[] {
     this.stoppedSinceMs ??= this.fixes[0].t;
-    return this.releaseFixes(this.fixes.length - 1);
+    return this.releaseFixes(this.fixes.length - 1, true);
   }
 
-  private releaseMovement(setOffIndex: number): ClassifiedFix[] {
+  private endStop(setOffIndex: number): ClassifiedFix[] {
+    return [...this.releaseFixes(setOffIndex, true), ...this.releaseMovement()];
+  }
+
+  private releaseMovement(): ClassifiedFix[] {
     const { fixes } = this;
     const from = fixes[fixes.length - 2];
     this.lastMovement = { from, distanceM: measureDisplacementM(from, fixes[fixes.length - 1]) };
     this.stoppedSinceMs = null;
-    return this.releaseFixes(setOffIndex);
+    return this.releaseFixes(fixes.length - 1, false);
   }
 
-  private releaseFixes(lastStoppedIndex: number): ClassifiedFix[] {
-    const { fixes } = this;
+  /** Classifies the first fixCount withheld fixes. */
+  private releaseFixes(fixCount: number, isStopped: boolean): ClassifiedFix[] {
     const classifiedFixes: ClassifiedFix[] = [];
-    for (let index = 1; index < fixes.length; index += 1) {
-      classifiedFixes.push({ fix: fixes[index], isStopped: index <= lastStoppedIndex });
+    for (let index = 1; index <= fixCount; index += 1) {
+      classifiedFixes.push({ fix: this.fixes[index], isStopped });
     }
-    this.fixes = [fixes[fixes.length - 1]];
+    this.fixes = this.fixes.slice(fixCount);
     this.resumeFix = null;
     return classifiedFixes;
   }

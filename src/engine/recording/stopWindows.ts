@@ -16,15 +16,18 @@ function findWindow(fixes: readonly RunFix[], durationMs: number): RunFix[] | nu
   return null;
 }
 
-/** Uses displacement over a window, because consecutive fixes jitter faster than STOP_SPEED_MPS. */
-export function isStopWindow(fixes: readonly RunFix[]): boolean {
+/**
+ * The last STOP_WINDOW_MS of fixes if they are a stop, and otherwise null. It measures their
+ * displacement, because consecutive fixes jitter faster than STOP_SPEED_MPS.
+ */
+export function findStopWindow(fixes: readonly RunFix[]): RunFix[] | null {
   const window = findWindow(fixes, STOP_WINDOW_MS);
-  if (window === null) return false;
+  if (window === null) return null;
   const first = window[0];
   const last = window[window.length - 1];
   const isNearAnEnd = (fix: RunFix): boolean =>
     Math.min(measureDisplacementM(first, fix), measureDisplacementM(fix, last)) < MAX_STOP_RADIUS_M;
-  return measureSpeedMps(first, last) < STOP_SPEED_MPS && window.every(isNearAnEnd);
+  return measureSpeedMps(first, last) < STOP_SPEED_MPS && window.every(isNearAnEnd) ? window : null;
 }
 
 /** The first fix of the last window, if each step and the whole of it exceed RESUME_SPEED_MPS. */

@@ -5,6 +5,9 @@ import { computeSpeedMps, MAX_SUSTAINED_SPEED_MPS } from './speed';
 /** The accuracyM of an imported sample that has a distance but no position. */
 export const NO_POSITION_ACCURACY_M = -1;
 
+/** A receiver can repeat a position for less than this while the runner moves. */
+export const MIN_STOP_MS = 4000;
+
 /** `paused` is a manual pause, a crash or a ride that was left out. Only `moving` adds distance. */
 export type IntervalClass = 'moving' | 'stopped' | 'paused' | 'positionError';
 
@@ -29,13 +32,14 @@ export function isUnmeasuredPause(from: Sample, to: Sample): boolean {
 
 /** Counts the stops and pauses that have movement before and after them. */
 export function countStops(keptSamples: readonly Sample[]): number {
-  let movementCount = 0;
-  let isMoving = false;
+  let stopCount = 0;
+  let lastMovedMs = Infinity;
   for (let index = 1; index < keptSamples.length; index += 1) {
-    const intervalClass = classifyInterval(keptSamples[index - 1], keptSamples[index]);
-    if (intervalClass === 'positionError') continue;
-    if (intervalClass === 'moving' && !isMoving) movementCount += 1;
-    isMoving = intervalClass === 'moving';
+    const from = keptSamples[index - 1];
+    const intervalClass = classifyInterval(from, keptSamples[index]);
+    if (intervalClass === 'stopped' || intervalClass === 'paused') continue;
+    if (from.t - lastMovedMs >= MIN_STOP_MS) stopCount += 1;
+    lastMovedMs = keptSamples[index].t;
   }
-  return Math.max(0, movementCount - 1);
+  return stopCount;
 }
