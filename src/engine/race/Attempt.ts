@@ -17,6 +17,8 @@ const END_TOLERANCE_M = 0.1;
 const FINISH_TIMEOUT_MS = 10_000;
 /** GPS error can put a runner who stands on the start or finish line this far from it. */
 const LINE_TOLERANCE_M = 15;
+/** A position error this close to the end has no time to even out, so it gets no tolerance. */
+const FINAL_STRETCH_M = 200;
 /** With auto-pause off, a stop this close to the start is a wait for the race to begin. */
 const WAIT_ZONE_M = 30;
 
@@ -33,13 +35,15 @@ export class Attempt {
     private readonly course: Course,
     start: RaceStart,
   ) {
-    this.matcher = new CourseMatcher(course, start.offsetM, start.position.point);
+    this.matcher = new CourseMatcher(course, start.offsetM, start.step.from.point);
     this.timer = new RaceTimer(start);
-    this.progressSample = start.position.sample;
+    this.progressSample = start.step.from.sample;
   }
 
   addStep(step: RaceStep): void {
-    this.timer.addStep(step);
+    const isLateError =
+      step.kind === 'positionError' && this.course.lengthM - this.timer.progressM < FINAL_STRETCH_M;
+    this.timer.addStep(isLateError ? { ...step, kind: 'skipped' } : step);
     // The drift at a stop is not progress.
     if (step.kind !== 'stopped') this.matcher.addStep(step);
     if (this.hasAdvanced(step)) this.recordProgress(step);
@@ -51,7 +55,7 @@ export class Attempt {
   isFalseStart({ kind, movingMs, to }: RaceStep): boolean {
     const { matcher } = this;
     const fromStartM = matcher.offsetM - this.timer.start.offsetM;
-    if (fromStartM > WAIT_ZONE_M || matcher.isOffCourse) return false;
+    if (fromStartM > WAIT_ZONE_M || matcher.isOffCourse || matcher.isJump) return false;
     if (kind !== 'moving') {
       const waitMs = to.sample.movingMs - this.progressSample.movingMs;
       return waitMs >= MIN_STOP_MS && movingMs > 0 && matcher.offsetM < this.course.maxSkippedM;
@@ -66,10 +70,12 @@ export class Attempt {
     return roundToSecond(this.timer.getPaceMsPerM() * this.course.lengthM);
   }
 
-  /** After completion, GPS drift towards the end must not extend the race. */
-  private hasAdvanced({ to }: RaceStep): boolean {
+  private hasAdvanced({ kind, to }: RaceStep): boolean {
+    // Consecutive position errors are timed together, at the step after them.
+    if (kind === 'positionError') return false;
     const advanceM = this.matcher.progressM - this.timer.progressM;
     if (this.phase !== 'complete') return advanceM > 0;
+    // After completion, GPS drift towards the end must not extend the race.
     const movingMs = to.sample.movingMs - this.progressSample.movingMs;
     return advanceM > computeReachM(STOP_SPEED_MPS, movingMs);
   }

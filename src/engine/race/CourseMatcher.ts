@@ -36,6 +36,8 @@ export class CourseMatcher {
   /** The offset of the last match, which is behind progressM while the runner goes back. */
   offsetM: number;
   isOffCourse = false;
+  /** Whether the last match is further ahead than the runner's movement explains. */
+  isJump = false;
   /** The runner's position when progress last increased. pathM and expectedExtraM count from it. */
   progressPoint: PlanarPoint;
   private pathM = 0;
@@ -97,6 +99,7 @@ export class CourseMatcher {
 
     const explainedM = displacementM + Math.min(this.expectedExtraM, MAX_TRUSTED_EXTRA_M);
     const isJump = match.offsetM - this.progressM > explainedM + JUMP_THRESHOLD_M;
+    this.isJump = isJump;
     if (isJump && displacementM < JUMP_CONFIRMATION_M) return this.progressM;
     const isAtEnd = match.offsetM === this.course.lengthM;
     if ((!isJump && !isAtEnd) || this.computeAlignment(match) >= MIN_ALIGNMENT)

@@ -1,29 +1,27 @@
+import { SIGNAL_GAP_MS } from '../recording/gpsState';
 import { computeReachM, STOP_SPEED_MPS } from '../samples/speed';
-import { GAP_SPEED_RATIO, type RaceStep, type StepKind } from './raceStep';
+import type { RaceStep, StepKind } from './raceStep';
 import type { RaceStart } from './StartDetector';
 
 /** By the kind of step, the progress beyond the timed distance that needs no estimate. */
 const TOLERANCES_M: Record<StepKind, number> = {
-  // A corner that was cut, or that the route's own recording overshot.
+  // A cut corner, or the GPS error of the route or the race.
   moving: 50,
+  positionError: 50,
   // GPS drift.
   stopped: 15,
   unobserved: 15,
   skipped: 0,
 };
-/** A runner who advanced further than this in an unobserved step has run on. */
-const MIN_UNOBSERVED_ADVANCE_M = 50;
+/** With no fix, the runner may have covered this fraction more than the estimated path. */
+const GAP_TOLERANCE_FRACTION = 0.5;
+/** A gap can have taken the runner to any pass of the route, until progress shows otherwise. */
+const MIN_GAP_ADVANCE_M = 50;
 
-/** The sums of the steps since progress last increased. */
-interface StepTotals {
-  timedM: number;
-  stoppedM: number;
-  toleranceM: number;
-  unobservedSteps: RaceStep[];
-}
-
-function createStepTotals(): StepTotals {
-  return { timedM: 0, stoppedM: 0, toleranceM: TOLERANCES_M.moving, unobservedSteps: [] };
+/** A step with no fixes in it, and the progress before it. */
+interface Gap {
+  step: RaceStep;
+  progressM: number;
 }
 
 /** Measures race time. Course distance that was not run is estimated at the race's average pace. */
@@ -39,7 +37,11 @@ export class RaceTimer {
   private unobservedMs = 0;
   /** The furthest offset that the timed distance accounts for. A detour takes it past progressM. */
   private accountedM = 0;
-  private steps = createStepTotals();
+  /** These three describe the steps since progressM increased. */
+  private timedM = 0;
+  private stoppedM = 0;
+  private toleranceM = TOLERANCES_M.moving;
+  private openGaps: Gap[] = [];
 
   constructor(readonly start: RaceStart) {
     this.progressM = start.offsetM;
@@ -48,27 +50,34 @@ export class RaceTimer {
   }
 
   addStep(step: RaceStep): void {
-    const { steps } = this;
-    steps.timedM += step.timedM;
-    if (step.kind === 'moving') return;
-    steps.toleranceM = Math.min(steps.toleranceM, TOLERANCES_M[step.kind]);
-    if (step.kind === 'skipped') this.accountedM = 0;
-    else steps.stoppedM += Math.min(step.straightM, MIN_UNOBSERVED_ADVANCE_M);
-    if (step.kind === 'unobserved') steps.unobservedSteps.push(step);
+    const { kind } = step;
+    this.timedM += step.timedM;
+    if (TOLERANCES_M[kind] < this.toleranceM) this.toleranceM = TOLERANCES_M[kind];
+    if (kind === 'skipped') this.accountedM = 0;
+    if (kind === 'stopped' || kind === 'unobserved') {
+      this.stoppedM += Math.min(step.straightM, MIN_GAP_ADVANCE_M);
+    }
+    if (kind === 'unobserved' || (kind === 'moving' && step.durationMs >= SIGNAL_GAP_MS)) {
+      this.openGaps.push({ step, progressM: this.progressM });
+    }
   }
 
   recordProgress(progressM: number, movingMs: number): void {
-    const { steps } = this;
-    for (const step of steps.unobservedSteps) this.timeUnobservedStep(step, progressM);
-    const untimedM = progressM - Math.max(this.accountedM, this.progressM) - steps.timedM;
-    if (untimedM > steps.toleranceM) {
-      this.estimatedDistanceM += untimedM;
-      this.skippedDistanceM += Math.max(0, untimedM - steps.stoppedM);
+    while (this.openGaps.length > 0 && progressM - this.openGaps[0].progressM > MIN_GAP_ADVANCE_M) {
+      this.closeGap(this.openGaps[0].step, progressM);
+      this.openGaps.shift();
     }
-    this.accountedM = Math.max(this.accountedM, this.progressM + steps.timedM);
+    const untimedM = progressM - Math.max(this.accountedM, this.progressM) - this.timedM;
+    if (untimedM > this.toleranceM) {
+      this.estimatedDistanceM += untimedM;
+      this.skippedDistanceM += Math.max(0, untimedM - this.stoppedM);
+    }
+    this.accountedM = Math.max(this.accountedM, this.progressM + this.timedM);
     this.progressM = progressM;
     this.progressMovingMs = movingMs;
-    this.steps = createStepTotals();
+    this.timedM = 0;
+    this.stoppedM = 0;
+    this.toleranceM = TOLERANCES_M.moving;
   }
 
   /** The race time at the run's movingMs, without the time of estimatedDistanceM. */
@@ -86,14 +95,15 @@ export class RaceTimer {
     return distanceM > 0 ? this.getTimedMs(this.progressMovingMs) / distanceM : 0;
   }
 
-  private timeUnobservedStep({ durationMs, movingMs, pathM }: RaceStep, progressM: number): void {
-    const advanceM = progressM - this.progressM - this.steps.timedM;
-    const minAdvanceM = Math.max(
-      MIN_UNOBSERVED_ADVANCE_M,
-      computeReachM(STOP_SPEED_MPS, durationMs),
-    );
-    if (advanceM <= minAdvanceM) return;
-    this.unobservedMs += durationMs - movingMs;
-    this.steps.timedM += pathM * GAP_SPEED_RATIO;
+  /** An unobserved step in which the runner advanced is timed by the clock, like any other gap. */
+  private closeGap({ kind, durationMs, movingMs, pathM }: RaceStep, progressM: number): void {
+    if (kind === 'unobserved') {
+      const advanceM = progressM - this.progressM - this.timedM;
+      if (advanceM <= Math.max(MIN_GAP_ADVANCE_M, computeReachM(STOP_SPEED_MPS, durationMs)))
+        return;
+      this.unobservedMs += durationMs - movingMs;
+      this.timedM += pathM;
+    }
+    this.toleranceM += pathM * GAP_TOLERANCE_FRACTION;
   }
 }

@@ -61,9 +61,7 @@ export class RaceTracker {
 
   private detectStart(step: RaceStep, firstSample: Sample): void {
     const start = this.startDetector.detectStart(step, firstSample);
-    if (start === null) return;
-    const firstStep = createRaceStep(start.position, step.to, firstSample);
-    this.continueAttempt(new Attempt(this.course, start), firstStep);
+    if (start !== null) this.continueAttempt(new Attempt(this.course, start), start.step);
   }
 
   private continueAttempt(attempt: Attempt, step: RaceStep): void {

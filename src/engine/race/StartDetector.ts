@@ -2,11 +2,12 @@ import type { Sample } from '../../types/sample';
 import { computeDirection, computeLineFraction, computePlanarDistanceM } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
 import { clamp, interpolateLinear } from '../interpolation';
+import { SIGNAL_GAP_MS } from '../recording/gpsState';
 import { MIN_STOP_MS } from '../samples/intervals';
 import { computeReachM, MAX_SUSTAINED_SPEED_MPS } from '../samples/speed';
 import type { Course, CourseMatch } from './Course';
 import { MIN_ALIGNMENT, OFFSET_COST_PER_M, WINDOW_GROWTH_FACTOR } from './CourseMatcher';
-import type { RacePosition, RaceStep } from './raceStep';
+import { createRaceStep, type RacePosition, type RaceStep } from './raceStep';
 
 const MIN_START_STEP_M = 5;
 /** The time before the first fix explains a late start that comes this soon after that fix. */
@@ -15,8 +16,8 @@ const MAX_FIRST_FIX_DISTANCE_M = 50;
 const MIN_TIMED_FRACTION = 0.5;
 
 export interface RaceStart {
-  /** Where the runner's first step along the route began. */
-  position: RacePosition;
+  /** The runner's first movement along the route. It begins at offsetM, or before the route. */
+  step: RaceStep;
   offsetM: number;
   /** The run's moving time at offsetM. */
   movingMs: number;
@@ -45,38 +46,40 @@ export class StartDetector {
 
     const isFirstStep = origin.sample.distM - firstSample.distM <= MAX_FIRST_FIX_DISTANCE_M;
     const leadInMs = isFirstStep ? firstSample.movingMs : 0;
-    const offsetM = this.findStartOffsetM(origin.point, to.point, leadInMs);
+    const step = createRaceStep(origin, to, firstSample);
+    const offsetM = this.findStartOffsetM(step, leadInMs);
     if (offsetM === null) return null;
     // The part of the step that lies before the start line is not race time.
     const lineFraction =
       offsetM > 0 ? 0 : computeLineFraction(this.course.startPoint, origin.point, to.point);
     const fraction = clamp(lineFraction, 0, 1);
     const movingMs = interpolateLinear(origin.sample.movingMs, to.sample.movingMs, fraction);
-    return { position: origin, offsetM, movingMs, leadInMs };
+    return { step, offsetM, movingMs, leadInMs };
   }
 
-  /** The offset of `from`, if a race can start there and `to` is further along the route. */
-  private findStartOffsetM(from: PlanarPoint, to: PlanarPoint, leadInMs: number): number | null {
+  /** The offset at which `step` begins, if a race can start there and the step leads along the route. */
+  private findStartOffsetM(step: RaceStep, leadInMs: number): number | null {
     const { course } = this;
-    const stepM = computePlanarDistanceM(from, to);
-    const heading = computeDirection(from, to);
+    const { from, to, movingMs, pathM } = step;
     const maxOffsetM = Math.min(
       course.maxSkippedM + computeReachM(MAX_SUSTAINED_SPEED_MPS, leadInMs),
       course.lengthM * (1 - MIN_TIMED_FRACTION),
     );
+    // The straight line through a signal gap says nothing about the runner's heading.
+    const heading = movingMs < SIGNAL_GAP_MS ? computeDirection(from.point, to.point) : null;
     const isAligned = ({ direction }: CourseMatch): boolean =>
-      heading.x * direction.x + heading.y * direction.y >= MIN_ALIGNMENT;
+      heading === null || heading.x * direction.x + heading.y * direction.y >= MIN_ALIGNMENT;
     const end = course.findBestMatch(
-      { point: to, fromM: 0, toM: maxOffsetM + WINDOW_GROWTH_FACTOR * stepM },
+      { point: to.point, fromM: 0, toM: maxOffsetM + WINDOW_GROWTH_FACTOR * pathM },
       (match) => (isAligned(match) ? match.lateralM + OFFSET_COST_PER_M * match.offsetM : Infinity),
     );
     if (end === null) return null;
     const beginning = course.findBestMatch(
-      { point: from, fromM: 0, toM: Math.min(maxOffsetM, end.offsetM) },
-      (match) => match.lateralM + OFFSET_COST_PER_M * Math.abs(end.offsetM - stepM - match.offsetM),
+      { point: from.point, fromM: 0, toM: Math.min(maxOffsetM, end.offsetM) },
+      (match) => match.lateralM + OFFSET_COST_PER_M * Math.abs(end.offsetM - pathM - match.offsetM),
     );
     // With sparse fixes, the step over the start line can begin too far from it for a match.
-    const offsetM = beginning?.offsetM ?? Math.max(0, end.offsetM - stepM);
+    const offsetM = beginning?.offsetM ?? Math.max(0, end.offsetM - pathM);
     return offsetM < end.offsetM && offsetM <= maxOffsetM ? offsetM : null;
   }
 }

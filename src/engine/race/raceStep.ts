@@ -8,8 +8,9 @@ import { MAX_LATERAL_M } from './Course';
 
 /** Between fixes this far apart, the path can be much longer than the straight line. */
 const SPARSE_INTERVAL_MS = 4000;
-/** With no fix, the runner may have covered this multiple of the estimated path. */
-export const GAP_SPEED_RATIO = 1.25;
+/** The average speed begins as if the runner had already covered this distance in this time. */
+const PRIOR_DISTANCE_M = 30;
+const PRIOR_MS = 10_000;
 
 /** A sample with its position in the course's projection. */
 export interface RacePosition {
@@ -18,10 +19,10 @@ export interface RacePosition {
 }
 
 /**
- * `skipped` is a manual pause, a ride or a position error. `unobserved` is a crash, or a signal gap
- * that looks like a stop: only the course can show whether the runner ran on.
+ * `skipped` is a manual pause or a ride. `unobserved` is a crash, or a signal gap that looks like a
+ * stop: only the course can show whether the runner ran on.
  */
-export type StepKind = 'moving' | 'stopped' | 'skipped' | 'unobserved';
+export type StepKind = 'moving' | 'stopped' | 'positionError' | 'skipped' | 'unobserved';
 
 /** The movement between two consecutive samples. */
 export interface RaceStep {
@@ -46,7 +47,7 @@ function classifyStep(from: Sample, to: Sample, straightM: number): StepKind {
       // Samples of format version 1 add the distance of an auto-pause after it, with no time.
       if (to.movingMs === from.movingMs) return 'stopped';
       // An imported run's distance is its device's, so its position can jump while it is moving.
-      return straightM > computeReachM(MAX_SPEED_MPS, durationMs) ? 'skipped' : 'moving';
+      return straightM > computeReachM(MAX_SPEED_MPS, durationMs) ? 'positionError' : 'moving';
     case 'stopped':
       return durationMs >= SIGNAL_GAP_MS ? 'unobserved' : 'stopped';
     case 'paused': {
@@ -54,13 +55,13 @@ function classifyStep(from: Sample, to: Sample, straightM: number): StepKind {
       return isUnmeasuredPause(from, to) && isOnFoot ? 'unobserved' : 'skipped';
     }
     case 'positionError':
-      return 'skipped';
+      return 'positionError';
   }
 }
 
 function computeAverageSpeedMps(first: Sample, last: Sample): number {
-  const movingMs = last.movingMs - first.movingMs;
-  return movingMs > 0 ? ((last.distM - first.distM) * 1000) / movingMs : 0;
+  const distanceM = last.distM - first.distM + PRIOR_DISTANCE_M;
+  return (distanceM * 1000) / (last.movingMs - first.movingMs + PRIOR_MS);
 }
 
 export function createRaceStep(
@@ -78,7 +79,7 @@ export function createRaceStep(
   let timedM = Math.min(straightM, atAverageSpeedM);
   if (kind === 'moving') {
     if (movingMs >= SPARSE_INTERVAL_MS) pathM = Math.max(straightM, atAverageSpeedM);
-    timedM = durationMs >= SIGNAL_GAP_MS ? pathM * GAP_SPEED_RATIO : pathM;
+    timedM = pathM;
   } else if (kind === 'skipped') {
     pathM = Math.max(straightM, to.sample.pausedDistM - from.sample.pausedDistM);
   } else if (kind === 'unobserved') {

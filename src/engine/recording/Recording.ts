@@ -103,7 +103,7 @@ export class Recording {
   getStandstillStartMs(gap: GapEvidence | null): number | null {
     if (this.status !== 'recording') return null;
     const detector = this.periods.length === 1 ? this.segment?.detector : undefined;
-    const startMs = detector?.getTimerStartMs() === null ? detector.stoppedSinceMs : null;
+    const startMs = detector?.resumeFix === null ? detector.stoppedSinceMs : null;
     if (gap === null) return startMs;
     return gap.movingMs === 0 ? (startMs ?? gap.stoppedSinceMs) : gap.stoppedSinceMs;
   }
@@ -125,8 +125,8 @@ export class Recording {
     if (!this.plan.autoPause) return durationMs;
     if (gapMovingMs !== null) return Math.min(durationMs, gapMovingMs);
     if (segment === null || segment.detector.stoppedSinceMs === null) return durationMs;
-    const timerStartMs = period.endMs === Infinity ? segment.detector.getTimerStartMs() : null;
-    return timerStartMs === null ? 0 : endMs - timerStartMs;
+    const { resumeFix } = segment.detector;
+    return resumeFix === null ? 0 : endMs - resumeFix.t;
   }
 
   private closePeriod(gapMovingMs: number | null): void {

@@ -6,7 +6,6 @@ import {
   findStopWindow,
   MAX_STOP_RADIUS_M,
   RESUME_WINDOW_MS,
-  STOP_WINDOW_MS,
 } from './stopWindows';
 
 /** A slower advance is GPS drift, however far it leads. */
@@ -15,6 +14,10 @@ const MIN_MOVING_SPEED_MPS = 0.3;
 const DEPARTURE_M = 10;
 /** Below STOP_SPEED_MPS, it takes this distance. */
 const SLOW_DEPARTURE_M = 15;
+/** GPS noise holds back a slow walker by up to this distance, so a stop must cost more. */
+const NOISE_MARGIN_M = 2.5;
+/** GPS jitter is seldom this fast, so a segment whose first interval is has begun in motion. */
+const FLYING_START_SPEED_MPS = 2.5;
 
 /** The interval that ends at `fix`. */
 export interface ClassifiedFix {
@@ -26,12 +29,12 @@ export interface ClassifiedFix {
 export class StopDetector {
   /** Null while the runner is moving. */
   stoppedSinceMs: number | null = null;
+  /** During a stop, the fix from which the runner seems to move. Null at a standstill. */
+  resumeFix: RunFix | null = null;
   /** The last classified fix, followed by the withheld ones. */
   private fixes: RunFix[];
   /** The last moving interval ends at fixes[0]. Null before the first one. */
   private lastMovement: { from: RunFix; distanceM: number } | null = null;
-  /** Where the runner seems to have set off from the current stop. */
-  private resumeFix: RunFix | null = null;
 
   constructor(firstFix: RunFix) {
     this.fixes = [firstFix];
@@ -55,14 +58,6 @@ export class StopDetector {
     return hasMovedOn ? this.releaseMovement() : this.releaseStop();
   }
 
-  /** The time from which the displayed timer runs on. Null while a standstill is displayed. */
-  getTimerStartMs(): number | null {
-    const { fixes, stoppedSinceMs, resumeFix } = this;
-    if (stoppedSinceMs === null) return fixes[0].t;
-    if (resumeFix !== null) return resumeFix.t;
-    return fixes[fixes.length - 1].t - stoppedSinceMs < STOP_WINDOW_MS ? stoppedSinceMs : null;
-  }
-
   private addMeasuredGap(fix: RunFix): ClassifiedFix[] {
     this.fixes.push(fix);
     return fix.gapMovingMs === 0 ? this.releaseStop() : this.releaseMovement();
@@ -71,8 +66,13 @@ export class StopDetector {
   private detectStop(fix: RunFix): ClassifiedFix[] {
     if (this.continuesMovement(fix)) return this.releaseMovement();
     const { fixes } = this;
-    // A segment that does not begin with movement begins with a stop, however short.
-    const window = this.lastMovement === null ? fixes : findStopWindow(fixes);
+    if (this.lastMovement === null) {
+      // Any other segment begins with a stop, however short, which is not displayed yet.
+      this.stoppedSinceMs = fixes[0].t;
+      this.resumeFix = fixes[0];
+      return this.detectDeparture(fix);
+    }
+    const window = findStopWindow(fixes);
     if (window !== null) return this.beginStop(fixes.length - window.length);
     if (measureDisplacementM(fixes[0], fix) >= DEPARTURE_M) return this.releaseMovement();
     // Jitter can be too wide for any window, and still lead nowhere.
@@ -89,7 +89,7 @@ export class StopDetector {
   /** Whether the runner has gone on in the same direction, at no less than half the speed. */
   private continuesMovement(fix: RunFix): boolean {
     const origin = this.fixes[0];
-    if (this.lastMovement === null) return measureSpeedMps(origin, fix) >= STOP_SPEED_MPS;
+    if (this.lastMovement === null) return measureSpeedMps(origin, fix) >= FLYING_START_SPEED_MPS;
     const { from, distanceM } = this.lastMovement;
     const lastSpeedMps = (distanceM * 1000) / (origin.t - from.t);
     const speedMps = ((measureDisplacementM(from, fix) - distanceM) * 1000) / (fix.t - origin.t);
@@ -98,13 +98,17 @@ export class StopDetector {
 
   private detectDeparture(fix: RunFix): ClassifiedFix[] {
     const { fixes } = this;
-    const speedMps = measureSpeedMps(fixes[0], fix);
-    if (speedMps < MIN_MOVING_SPEED_MPS) return this.releaseStop();
+    const distanceM = measureDisplacementM(fixes[0], fix);
+    const durationMs = fix.t - fixes[0].t;
+    const marginM = fixes[0].t === this.stoppedSinceMs ? NOISE_MARGIN_M : 0;
+    if (distanceM + marginM < computeReachM(MIN_MOVING_SPEED_MPS, durationMs)) {
+      return this.releaseStop();
+    }
     this.resumeFix = findStopWindow(fixes) ? null : (this.resumeFix ?? findResumeFix(fixes));
-    const departureM = speedMps < STOP_SPEED_MPS ? SLOW_DEPARTURE_M : DEPARTURE_M;
+    const isSlow = distanceM < computeReachM(STOP_SPEED_MPS, durationMs);
     const hasDeparted =
-      measureDisplacementM(fixes[0], fix) >= departureM && fix.t - fixes[0].t >= RESUME_WINDOW_MS;
-    return hasDeparted ? this.endStop(findSetOffIndex(fixes)) : [];
+      distanceM >= (isSlow ? SLOW_DEPARTURE_M : DEPARTURE_M) && durationMs >= RESUME_WINDOW_MS;
+    return hasDeparted ? this.endStop(findSetOffIndex(fixes, marginM)) : [];
   }
 
   private releaseStop(): ClassifiedFix[] {

@@ -1,7 +1,7 @@
 import { computeReachM, STOP_SPEED_MPS } from '../samples/speed';
 import { measureDisplacementM, measureSpeedMps, type RunFix } from './RunFix';
 
-export const STOP_WINDOW_MS = 5000;
+const STOP_WINDOW_MS = 5000;
 /** A turnaround has no displacement either, but its apex is further away than this. */
 export const MAX_STOP_RADIUS_M = 4;
 export const RESUME_WINDOW_MS = 3000;
@@ -44,14 +44,16 @@ export function findResumeFix(fixes: readonly RunFix[]): RunFix | null {
 
 /**
  * The index of the fix at which a departure began: the one from which the last fix is furthest
- * ahead of someone who sets off at half the runner's current speed.
+ * ahead of someone who sets off at half the runner's current speed. It is 0 unless a later fix is
+ * better by more than marginM.
  */
-export function findSetOffIndex(fixes: readonly RunFix[]): number {
+export function findSetOffIndex(fixes: readonly RunFix[], marginM: number): number {
   const last = fixes[fixes.length - 1];
   const window = findWindow(fixes, STOP_WINDOW_MS) ?? fixes;
   const halfSpeedMps = measureSpeedMps(window[0], last) / 2;
   const leadsM = fixes.map(
     (fix) => measureDisplacementM(fix, last) - computeReachM(halfSpeedMps, last.t - fix.t),
   );
-  return leadsM.indexOf(Math.max(...leadsM));
+  const maxLeadM = Math.max(...leadsM);
+  return maxLeadM > leadsM[0] + marginM ? leadsM.indexOf(maxLeadM) : 0;
 }

@@ -5,14 +5,19 @@ import { hasPosition } from './intervals';
 /** The longest walk to or from a vehicle that is not drawn as a part of the run. */
 const MAX_STRAY_SEGMENT_M = 200;
 
-function splitSegments(samples: readonly Sample[]): Sample[][] {
+/** Each segment that has any distance, from where the runner set off in it. */
+function listMovingSegments(samples: readonly Sample[]): Sample[][] {
   const segments: Sample[][] = [];
-  let previous: Sample | null = null;
-  for (const sample of samples) {
-    if (!hasPosition(sample)) continue;
-    if (sample.segmentIndex !== previous?.segmentIndex) segments.push([sample]);
-    else if (sample.distM > previous.distM) segments[segments.length - 1].push(sample);
-    previous = sample;
+  let segment: Sample[] = [];
+  for (let index = 1; index < samples.length; index += 1) {
+    const from = samples[index - 1];
+    const to = samples[index];
+    if (to.distM === from.distM || to.segmentIndex !== from.segmentIndex) continue;
+    if (segment.length === 0 || segment[0].segmentIndex !== to.segmentIndex) {
+      segment = [from];
+      segments.push(segment);
+    }
+    segment.push(to);
   }
   return segments;
 }
@@ -29,7 +34,7 @@ function isStray(segment: Sample[], [before, after]: Sample[][]): boolean {
  * last segment, such as the steps to the door after a drive home.
  */
 export function selectPathSamples(keptSamples: readonly Sample[]): Sample[] {
-  const segments = splitSegments(keptSamples);
+  const segments = listMovingSegments(keptSamples.filter(hasPosition));
   while (segments.length > 1 && isStray(segments[segments.length - 1], segments.slice(-2))) {
     segments.pop();
   }
