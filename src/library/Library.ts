@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { deriveHistory, type History } from '../engine/history/history';
 import { type AnalysisOperations, createAnalysisOperations } from './analysisOperations';
+import { createEditOperations, type EditOperations } from './editOperations';
 import type { LibraryContext, LibraryDependencies } from './LibraryContext';
 import {
   confirmCommittedRoutes,
@@ -23,6 +24,7 @@ type ContentsListener = (contents: History) => void;
 export interface Library
   extends
     RunOperations,
+    EditOperations,
     RecordingOperations,
     RouteOperations,
     RaceOperations,
@@ -74,6 +76,7 @@ export function createLibrary(dependencies: LibraryDependencies): Library {
 
   return {
     ...runOperations,
+    ...createEditOperations(context),
     ...createRecordingOperations(context),
     ...createRouteOperations(context, runOperations),
     ...createRaceOperations(context),

@@ -1,7 +1,9 @@
 import { createSourceAttempt } from '../engine/history/attempts';
 import { createRouteGeometry } from '../engine/race/routeGeometry';
+import { selectKeptSamples } from '../engine/samples/keptSamples';
 import type { RouteRecord } from '../types/route';
 import type { Sample } from '../types/sample';
+import type { TimeRange } from '../types/sampleSelection';
 import { normalizeName } from '../utils/names';
 import { createTimestamp } from '../utils/timestamps';
 import type { LibraryContext } from './LibraryContext';
@@ -20,8 +22,15 @@ export interface RouteOperations {
    * sourceRunId appears once that run is stored with the route's id.
    */
   createRoute: (source: RouteSource) => Promise<RouteRecord | null>;
-  /** Creates a route whose first attempt is the saved run. Resolves to null when it is too short. */
-  createRouteFromRun: (runId: string, name: string) => Promise<RouteRecord | null>;
+  /**
+   * Creates a route from a saved run, or from a part of it, with that run as its first attempt.
+   * Resolves to null when it is too short.
+   */
+  createRouteFromRun: (
+    runId: string,
+    name: string,
+    part?: TimeRange,
+  ) => Promise<RouteRecord | null>;
   /** Stores a course from a file, as a bulk change. */
   importRoute: (route: RouteRecord) => Promise<void>;
   renameRoute: (routeId: string, name: string) => Promise<void>;
@@ -58,11 +67,12 @@ export function createRouteOperations(
 
   return {
     createRoute: (source) => applyChange(() => createRoute(source)),
-    createRouteFromRun: async (runId, name) => {
+    createRouteFromRun: async (runId, name, part) => {
       const run = await runOperations.loadRun(runId);
       const linkedRoute = routes.findRecord(run.routeId ?? '');
       if (linkedRoute?.sourceRunId === runId) return linkedRoute;
-      const source = { name, points: run.samples, sourceRunId: runId };
+      const points = selectKeptSamples({ ...run, trim: part ?? run.trim });
+      const source = { name, points, sourceRunId: runId };
       const route = await applyChange(() => createRoute(source));
       if (route) await runOperations.updateRun(runId, createSourceAttempt(run, route));
       return route;

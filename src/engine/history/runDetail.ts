@@ -1,13 +1,15 @@
 import type { Trail } from '../../types/geo';
 import type { Run, Split } from '../../types/run';
 import { LiveTrail } from '../recording/LiveTrail';
+import { getKeptRun } from '../samples/keptSamples';
+import { selectPathSamples } from '../samples/pathSamples';
 import { computeRunSeries, type RunSeries } from '../stats/series';
 import { computeSplits } from '../stats/splits';
 
 /** Allows for rounding in the length of a full split. */
 const FULL_SPLIT_TOLERANCE_M = 5;
 
-export interface RunDetail {
+interface RunDetail {
   /** Has a bounded number of points. */
   trail: Trail;
   splits: Split[];
@@ -25,11 +27,13 @@ function findFastestSplitIndex(splits: readonly Split[], splitLengthM: number): 
   ).index;
 }
 
-/** Derives everything that Run detail shows from a run's samples. */
-export function deriveRunDetail(run: Run, splitLengthM: number): RunDetail {
+/** Derives everything that Run detail shows from a run's kept samples. */
+export function deriveRunDetail(storedRun: Run, splitLengthM: number): RunDetail {
+  const run = getKeptRun(storedRun);
   const trail = new LiveTrail();
-  for (const sample of run.samples) trail.addSample(sample);
-  const splits = computeSplits(run, splitLengthM);
+  for (const sample of selectPathSamples(run.samples)) trail.addSample(sample);
+  // A run with a typed distance has no samples, and so no measured splits.
+  const splits = run.samples.length > 0 ? computeSplits(run, splitLengthM) : [];
   return {
     trail: trail.segments,
     splits,

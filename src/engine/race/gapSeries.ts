@@ -10,7 +10,7 @@ export interface SplitGain {
   /** Zero-based. */
   index: number;
   /** The length of the split along the course. */
-  distM: number;
+  distanceM: number;
   /** Positive when the runner gained time on the ghost. */
   gainMs: number;
 }
@@ -48,6 +48,6 @@ export function computeSplitGains(
   return computeSplitEndsM(getLengthM(runner), splitLengthM).map((endM, index, endsM) => {
     const startM = index === 0 ? 0 : endsM[index - 1];
     const gainMs = computeRoundedGapMs(endM) - computeRoundedGapMs(startM);
-    return { index, distM: endM - startM, gainMs };
+    return { index, distanceM: endM - startM, gainMs };
   });
 }
