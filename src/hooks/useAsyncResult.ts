@@ -9,7 +9,7 @@ interface Outcome<Value> {
   hasFailed: boolean;
 }
 
-interface AsyncResult<Value> extends Outcome<Value> {
+export interface AsyncResult<Value> extends Outcome<Value> {
   reload: () => void;
 }
 

@@ -16,6 +16,8 @@ interface OfferSearchState {
   /** Newest run first. An accepted offer stays listed, so that no other moves under a double tap. */
   items: OfferItem[];
   isSearching: boolean;
+  /** Hides offers for good. Rejects when the write fails. */
+  hideOffers: (offers: readonly AttemptOffer[]) => Promise<void>;
 }
 
 /** Searches again whenever the identity of runs or routes changes, and stops on unmount. */
@@ -23,7 +25,7 @@ export function useAttemptOffers(
   runs: readonly RunSummary[],
   routes: readonly RouteRecord[],
 ): OfferSearchState {
-  const { findAttemptOffers } = useRuntime().library;
+  const { findAttemptOffers, hideAttemptOffers } = useRuntime().library;
   const savedRuns = useLibraryStore((state) => state.runs);
   const search = useMemo(() => ({ runs, routes }), [runs, routes]);
   const [completedSearch, setCompletedSearch] = useState<typeof search>();
@@ -42,11 +44,17 @@ export function useAttemptOffers(
     return () => controller.abort();
   }, [findAttemptOffers, search]);
 
+  async function hideOffers(offers: readonly AttemptOffer[]): Promise<void> {
+    await hideAttemptOffers(offers);
+    const hiddenOffers = Object.fromEntries(offers.map(({ runId }) => [runId, undefined]));
+    setOffersByRunId((shownOffers) => ({ ...shownOffers, ...hiddenOffers }));
+  }
+
   const items = savedRuns.flatMap((run) => {
     const offer = offersByRunId[run.id];
     const route = offer && routes.find(({ id }) => id === offer.routeId);
     if (!route || (run.routeId !== null && run.routeId !== route.id)) return [];
     return { offer, run, routeName: route.name, isAccepted: run.routeId !== null };
   });
-  return { items, isSearching: completedSearch !== search };
+  return { items, isSearching: completedSearch !== search, hideOffers };
 }

@@ -8,7 +8,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useRuntime } from '../hooks/useRuntime';
 import { isRunActive } from '../recorder/RunRecorder';
+import RoutePartScreen from '../screens/history/RoutePartScreen';
 import RunDetailScreen from '../screens/history/RunDetailScreen';
+import TrimScreen from '../screens/history/TrimScreen';
 import LevelScreen from '../screens/level/LevelScreen';
 import RouteDetailScreen from '../screens/routes/RouteDetailScreen';
 import FinishScreen from '../screens/run/FinishScreen';
@@ -56,6 +58,8 @@ export default function RootNavigator(): ReactElement {
           <Stack.Screen name="LiveRun" component={LiveRunScreen} />
           <Stack.Screen name="WatchRun" component={WatchRunScreen} />
           <Stack.Screen name="Finish" component={FinishScreen} />
+          <Stack.Screen name="Trim" component={TrimScreen} />
+          <Stack.Screen name="RoutePart" component={RoutePartScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

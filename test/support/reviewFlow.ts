@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
 import { createRun } from './factories';
 import { pressControl, renderApp } from './renderApp';
+import { holdControl } from './runFlow';
 
 const DAY_MS = 86_400_000;
 
@@ -20,6 +21,13 @@ export async function saveRun(phone, script, request = { mode: 'free' }, options
 
 export function saveRace(phone, route, script, ghostChoice = { kind: 'best' }) {
   return saveRun(phone, script, { mode: 'ghost', routeId: route.id, ghostChoice });
+}
+
+/** Records script before the screens are mounted, which is faster, and then holds FINISH. */
+export async function openFinish(phone, script, request = { mode: 'free' }, options = {}) {
+  await phone.recordRun(script, request, options);
+  await renderApp(phone);
+  await holdControl('FINISH');
 }
 
 export async function openTab(phone, name) {

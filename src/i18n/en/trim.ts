@@ -1,1 +1,32 @@
-export const trim = {} as const;
+export const trim = {
+  action: 'TRIM',
+  title: 'TRIM RUN',
+  hint: 'YOU CAN UNDO THIS LATER',
+  routeHint: 'THE RUN ITSELF STAYS WHOLE',
+  loading: 'LOADING THE RUN',
+  choosePart: 'USE ONLY A PART',
+  choosePartHint: 'LEAVE OUT A WARM-UP OR COOL-DOWN',
+  next: 'NEXT',
+  map: 'Map of the run. The kept {{distance}} is a solid line',
+  speed: 'SPEED',
+  speedSummary: 'Speed over time. The part from {{start}} to {{end}} is kept',
+  ends: {
+    start: { label: 'START', earlier: 'Start earlier', later: 'Start later' },
+    end: { label: 'END', earlier: 'End earlier', later: 'End later' },
+  },
+  kept: 'KEPT',
+  leftOut: 'LEFT OUT',
+  trimmed: 'TRIMMED',
+  trimmedDetail: 'FIRST SAVED AS {{distance}} IN {{time}}',
+  undo: 'UNDO',
+  undoLabel: 'UNDO TRIM',
+  ride: {
+    leftOut_one: 'RIDE LEFT OUT',
+    leftOut_other: '{{count}} RIDES LEFT OUT',
+    kept_one: 'RIDE KEPT',
+    kept_other: '{{count}} RIDES KEPT',
+    detail: '{{distance}} WAS TOO FAST FOR A RUN',
+    keep: 'KEEP',
+    leaveOut: 'LEAVE OUT',
+  },
+} as const;
