@@ -10,7 +10,7 @@ import FittedText from './FittedText';
 import HeaderBar from './HeaderBar';
 import HeaderButton, { type HeaderButtonProps } from './HeaderButton';
 
-const HEADER_ACTION_WIDTH = 80;
+const HEADER_ACTION_WIDTH = 92;
 
 interface ScreenProps {
   title: string;

@@ -1,64 +1,31 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import Banner from '../../components/common/Banner';
-import Screen from '../../components/common/Screen';
-import GapCard from '../../components/review/GapCard';
-import RaceResultCard from '../../components/review/RaceResultCard';
-import RunStatGrid from '../../components/review/RunStatGrid';
-import SaveForm from '../../components/run/SaveForm';
-import TrailPreview from '../../components/run/TrailPreview';
-import { getRouteRace } from '../../engine/getRouteRace';
-import { createRouteGeometry, MIN_ROUTE_LENGTH_M } from '../../engine/race/routeGeometry';
-import { useUnits } from '../../hooks/useProfile';
+import { useEffect, useState, type ReactElement } from 'react';
+import FinishView from '../../components/finish/FinishView';
 import { useFinishStore, useLiveRunStore } from '../../hooks/useStores';
+import { isRunActive } from '../../recorder/RunRecorder';
 import type { RootScreenProps } from '../../types/navigation';
-import { formatShortDistanceWithUnit } from '../../utils/format';
 import { createStackOverHome } from './stackOverHome';
 
 export default function FinishScreen({
   navigation,
 }: RootScreenProps<'Finish'>): ReactElement | null {
-  const { t } = useTranslation();
-  const units = useUnits();
   const finishedRun = useFinishStore((state) => state.finishedRun);
   const savedRunId = useFinishStore((state) => state.savedRunId);
-  const routeName = useLiveRunStore((state) => getRouteRace(state.run?.plan)?.route.name);
+  const isResumed = useLiveRunStore((state) => isRunActive(state.run));
   // Outlives finishedRun, so that the screen does not go blank while it closes.
-  const [run] = useState(finishedRun);
-  const needsRouteName = useMemo(
-    () => run?.mode === 'build' && createRouteGeometry(run.samples) !== null,
-    [run],
-  );
+  const [run, setRun] = useState(finishedRun);
+  if (finishedRun && finishedRun !== run) setRun(finishedRun);
 
-  // Follows the store and not the buttons, because a failed save is retried without a press.
+  // Follows the stores and not the buttons: a failed save is retried, and the watch can resume.
   useEffect(() => {
     if (finishedRun) return;
-    if (savedRunId === null) {
+    if (isResumed) {
+      navigation.replace('LiveRun');
+    } else if (savedRunId === null) {
       navigation.popToTop();
     } else {
       navigation.reset(createStackOverHome({ name: 'RunDetail', params: { runId: savedRunId } }));
     }
-  }, [finishedRun, savedRunId, navigation]);
+  }, [finishedRun, isResumed, savedRunId, navigation]);
 
-  if (!run) return null;
-  return (
-    <Screen
-      title={routeName ?? t(`history.modes.${run.mode}`)}
-      footer={<SaveForm needsRouteName={needsRouteName} />}
-    >
-      {run.result === null ? <TrailPreview outline={run.outline} /> : <RaceResultCard run={run} />}
-      {run.mode === 'build' && !needsRouteName && (
-        <Banner
-          variant="accent"
-          icon="warning"
-          message={t('finish.tooShort')}
-          detail={t('finish.tooShortDetail', {
-            distance: formatShortDistanceWithUnit(MIN_ROUTE_LENGTH_M, units),
-          })}
-        />
-      )}
-      <RunStatGrid run={run} />
-      <GapCard run={run} />
-    </Screen>
-  );
+  return run && <FinishView run={run} />;
 }

@@ -1,8 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { isNearlyEmpty } from '../../engine/history/finishedRun';
 import { useBackGuard } from '../../hooks/useBackGuard';
+import { useDiscardMessage } from '../../hooks/useDiscardMessage';
+import { useUnits } from '../../hooks/useProfile';
 import { useFinishStore, useToastStore } from '../../hooks/useStores';
+import type { RunSummary } from '../../types/run';
+import { formatDistanceWithUnit, formatDuration } from '../../utils/format';
 import { isValidName } from '../../utils/names';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
@@ -11,30 +16,39 @@ import ConfirmDialog from '../common/ConfirmDialog';
 import RouteNameField from '../routes/RouteNameField';
 
 interface SaveFormProps {
+  run: RunSummary;
   needsRouteName: boolean;
 }
 
 /** Belongs in a Screen's footer, which keeps the name and SAVE above the keyboard. */
-export default function SaveForm({ needsRouteName }: SaveFormProps): ReactElement {
+export default function SaveForm({ run, needsRouteName }: SaveFormProps): ReactElement {
   const { t } = useTranslation();
+  const units = useUnits();
+  const discardMessage = useDiscardMessage(run.id);
   const hasSaveFailed = useFinishStore((state) => state.hasSaveFailed);
   const saveRun = useFinishStore((state) => state.saveRun);
   const discardRun = useFinishStore((state) => state.discardRun);
   const showError = useToastStore((state) => state.showError);
   const [routeName, setRouteName] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [question, setQuestion] = useState<'save' | 'discard' | null>(null);
   useBackGuard(routeName !== '', t('finish.saveFirst'));
 
   async function submitForm(): Promise<void> {
     setIsSubmitted(true);
     if (needsRouteName && !isValidName(routeName)) return;
     Keyboard.dismiss();
-    await saveRun(needsRouteName ? routeName : undefined);
+    if (isNearlyEmpty(run) && !hasSaveFailed) setQuestion('save');
+    else await saveRun(needsRouteName ? routeName : undefined);
+  }
+
+  async function confirmSave(): Promise<void> {
+    setQuestion(null);
+    await saveRun();
   }
 
   async function confirmDiscard(): Promise<void> {
-    setIsConfirmingDiscard(false);
+    setQuestion(null);
     await discardRun().catch((error: unknown) => showError(t('finish.discard.failed'), error));
   }
 
@@ -56,7 +70,7 @@ export default function SaveForm({ needsRouteName }: SaveFormProps): ReactElemen
           variant="secondary"
           label={t('finish.discard.action')}
           accessibilityLabel={t('finish.discard.action')}
-          onPress={() => setIsConfirmingDiscard(true)}
+          onPress={() => setQuestion('discard')}
         />
         <Button
           label={t('common.save')}
@@ -65,12 +79,23 @@ export default function SaveForm({ needsRouteName }: SaveFormProps): ReactElemen
         />
       </ButtonRow>
       <ConfirmDialog
-        visible={isConfirmingDiscard}
+        visible={question === 'save'}
+        title={t('finish.nearlyEmpty.title')}
+        message={t('finish.nearlyEmpty.message', {
+          distance: formatDistanceWithUnit(run.distanceM, units),
+          time: formatDuration(run.movingMs),
+        })}
+        confirmLabel={t('finish.nearlyEmpty.confirm')}
+        onConfirm={confirmSave}
+        onCancel={() => setQuestion(null)}
+      />
+      <ConfirmDialog
+        visible={question === 'discard'}
         title={t('finish.discard.title')}
-        message={t('finish.discard.message')}
+        message={discardMessage}
         confirmLabel={t('finish.discard.confirm')}
         onConfirm={confirmDiscard}
-        onCancel={() => setIsConfirmingDiscard(false)}
+        onCancel={() => setQuestion(null)}
       />
     </>
   );
