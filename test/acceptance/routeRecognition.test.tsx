@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
-import { getLibrary, launchPhone } from '../support/launchPhone';
+import { getLibrary, launchPhone, restartPhone } from '../support/launchPhone';
 import { performAction, pressControl } from '../support/renderApp';
 import { pressStart } from '../support/runFlow';
 import {
@@ -103,6 +103,27 @@ describe('with a saved route of 400 m in 1:40', () => {
     await pressControl(/^COUNT 1:30/);
 
     expect(screen.getByLabelText(/^1:30, BEST/)).toBeOnTheScreen();
+  });
+
+  test('HIDE removes an offer at once', async () => {
+    await saveMatchingRuns(80);
+    await openRunDetail(phone);
+
+    await pressControl('HIDE');
+
+    expect(getOffers()).toEqual([]);
+  });
+
+  test('a hidden offer stays hidden after a restart', async () => {
+    await saveMatchingRuns(80, 90);
+    await openRunDetail(phone, /, 1:20, /);
+    await pressControl('HIDE');
+
+    screen.unmount();
+    phone = await restartPhone(phone);
+    await openRouteOffers();
+
+    expect(getOffers()).toEqual(['COUNT 1:30']);
   });
 
   test('a run in the opposite direction is not offered', async () => {

@@ -1,7 +1,6 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { decodeOutline } from '../../engine/geo/outline';
 import { computePaceSPerKm } from '../../engine/stats/pace';
 import { useUnits } from '../../hooks/useProfile';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -14,9 +13,9 @@ import { formatCompactDate, formatRunTime, getRunDate } from '../../utils/format
 import LabelRow from '../common/LabelRow';
 import PixelText from '../common/PixelText';
 import PressableCard from '../common/PressableCard';
-import TrailThumbnail from '../map/TrailThumbnail';
 import PixelIcon from '../sprites/PixelIcon';
-import { getModeLabel, getRunTitle } from './runTitle';
+import RunThumbnail from './RunThumbnail';
+import { getRunTitle, listRunLabels } from './runTitle';
 
 interface RunRowProps {
   run: RunSummary;
@@ -28,18 +27,16 @@ export default memo(function RunRow({ run }: RunRowProps): ReactElement {
   const { clock } = useRuntime();
   const units = useUnits();
   const route = useSavedRoute(run.routeId);
-  const trail = useMemo(() => decodeOutline(run.outline), [run.outline]);
   const isBest = route?.bestRunId === run.id;
-  const title = getRunTitle(run, route);
-  const mode = getModeLabel(run);
-  const subtitle = title !== mode && mode;
+  const title = getRunTitle(run, route, units);
+  const labels = listRunLabels(run, title, units);
   const date = `${formatCompactDate(getRunDate(run), clock.now())} · ${formatRunTime(run)}`;
   const distance = formatDistanceWithUnit(run.distanceM, units);
   const time = formatDuration(run.movingMs);
   const pace = formatPaceWithUnit(computePaceSPerKm(run.movingMs, run.distanceM), units);
   const summaryParts = [
     title,
-    subtitle,
+    ...labels,
     date,
     distance,
     time,
@@ -51,7 +48,7 @@ export default memo(function RunRow({ run }: RunRowProps): ReactElement {
     <PressableCard
       accessibilityLabel={summaryParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('RunDetail', { runId: run.id })}
-      thumbnail={<TrailThumbnail trail={trail} />}
+      thumbnail={<RunThumbnail run={run} />}
     >
       <View style={styles.titleRow}>
         <PixelText numberOfLines={2} style={styles.title}>
@@ -59,7 +56,7 @@ export default memo(function RunRow({ run }: RunRowProps): ReactElement {
         </PixelText>
         {isBest && <PixelIcon name="star" />}
       </View>
-      {subtitle && <PixelText variant="label">{subtitle}</PixelText>}
+      {labels.length > 0 && <LabelRow labels={labels} color="default" />}
       <PixelText variant="label" color="muted">
         {date}
       </PixelText>

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { computeLevel, listUnlockedItems } from '../../engine/history/levels';
 import { useSetting } from '../../hooks/useProfile';
 import { useLibraryStore, useProfileStore } from '../../hooks/useStores';
+import LevelUpScene from '../animation/LevelUpScene';
 import Button from '../common/Button';
 import ButtonRow from '../common/ButtonRow';
 import Card from '../common/Card';
 import FittedText from '../common/FittedText';
 import PixelText from '../common/PixelText';
-import HareSprite from '../sprites/HareSprite';
 
 /**
  * Shown from a level-up until the runner dismisses it, or a deletion or trim takes the level away.
@@ -28,9 +27,7 @@ export default function LevelUpCard(): ReactElement | null {
 
   return (
     <Card variant="accent">
-      <View style={styles.sprite}>
-        <HareSprite size="xl" pose="victory" equipmentId={newestItemId} />
-      </View>
+      <LevelUpScene equipmentId={newestItemId} />
       <FittedText role="heading" variant="headline" align="center">
         {t('level.levelUp')}
       </FittedText>
@@ -58,7 +55,3 @@ export default function LevelUpCard(): ReactElement | null {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  sprite: { alignItems: 'center' },
-});

@@ -1,16 +1,15 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAsyncResult } from '../../hooks/useAsyncResult';
+import { compareWithGhost } from '../../engine/history/raceComparison';
 import { useUnits } from '../../hooks/useProfile';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useRaceTimelines } from '../../hooks/useRaceTimelines';
 import { useLibraryStore } from '../../hooks/useStores';
-import type { RouteRacePlan } from '../../types/race';
 import type { Run } from '../../types/run';
 import { formatGap } from '../../utils/format';
+import { getUnitLengthM } from '../../utils/units';
 import DistanceChart from '../charts/DistanceChart';
 import Card from '../common/Card';
 import PixelText from '../common/PixelText';
-import { compareWithGhost } from './raceComparison';
 import SplitGainTable from './SplitGainTable';
 
 interface GapCardProps {
@@ -18,37 +17,21 @@ interface GapCardProps {
   run: Run;
 }
 
-/** Loads the route and the ghost of a complete race. */
-function useRacePlan({
-  routeId,
-  raceMs,
-  ghostKind,
-  ghostRunId,
-  ghostMs,
-}: Run): RouteRacePlan | null {
-  const { loadRouteRacePlan } = useRuntime().library;
-  const loadPlan = useCallback(async () => {
-    if (routeId === null || raceMs === null || ghostKind === null || ghostMs === null) return null;
-    return loadRouteRacePlan(routeId, { kind: ghostKind, runId: ghostRunId, raceMs: ghostMs });
-  }, [loadRouteRacePlan, routeId, raceMs, ghostKind, ghostRunId, ghostMs]);
-  return useAsyncResult(loadPlan).value;
-}
-
-/** Shows where a race was won or lost. Renders nothing without a finish, a ghost and a route. */
+/** Shows where a race was won or lost. Renders nothing without a ghost or a result. */
 export default function GapCard({ run }: GapCardProps): ReactElement | null {
   const { t } = useTranslation();
   const units = useUnits();
-  const { samples, raceMs, ghostRunId } = run;
-  const plan = useRacePlan(run);
+  const timelines = useRaceTimelines(run);
+  const ghostRunId = run.distanceRace?.ghost.runId ?? run.ghostRunId;
   const isGhostDeleted = useLibraryStore(
     (state) => ghostRunId !== null && !state.runs.some(({ id }) => id === ghostRunId),
   );
   const comparison = useMemo(
-    () => plan && compareWithGhost({ samples, raceMs }, plan, units),
-    [samples, raceMs, plan, units],
+    () => timelines && compareWithGhost(timelines, getUnitLengthM(units)),
+    [timelines, units],
   );
 
-  if (!comparison) return null;
+  if (!timelines || !comparison) return null;
   const finishGap = formatGap(comparison.finishGapMs);
   return (
     <Card title={t('history.gap.title')} detail={finishGap}>
@@ -60,6 +43,11 @@ export default function GapCard({ run }: GapCardProps): ReactElement | null {
         formatValue={formatGap}
         accessibilityLabel={t('history.gap.summary', { gap: finishGap })}
       />
+      {timelines.newGround.length > 0 && (
+        <PixelText variant="label" color="muted">
+          {t('history.gap.newGround')}
+        </PixelText>
+      )}
       <SplitGainTable gains={comparison.splitGains} units={units} />
       {isGhostDeleted && (
         <PixelText variant="label" color="muted">

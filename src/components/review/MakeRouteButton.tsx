@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useToastStore } from '../../hooks/useStores';
-import { InvalidValueError } from '../../storage/JsonStore';
+import { useMakeRoute } from '../../hooks/useMakeRoute';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { RunSummary } from '../../types/run';
 import Button from '../common/Button';
 import RouteNameDialog from '../routes/RouteNameDialog';
@@ -13,22 +12,10 @@ interface MakeRouteButtonProps {
 
 export default function MakeRouteButton({ run }: MakeRouteButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { createRouteFromRun } = useRuntime().library;
-  const showToast = useToastStore((state) => state.showToast);
-  const showError = useToastStore((state) => state.showError);
+  const navigation = useRootNavigation();
+  const makeRoute = useMakeRoute(run.id);
   const [isNaming, setIsNaming] = useState(false);
   const label = t('history.detail.makeRoute');
-
-  async function makeRoute(name: string): Promise<void> {
-    try {
-      const route = await createRouteFromRun(run.id, name);
-      showToast(t(route ? 'history.detail.routeMade' : 'history.detail.routeTooShort'));
-    } catch (error) {
-      // The dialog shows a failed write itself, and stays open for a retry.
-      if (!(error instanceof InvalidValueError)) throw error;
-      showError(t('history.detail.unreadable'), error);
-    }
-  }
 
   return (
     <>
@@ -38,6 +25,10 @@ export default function MakeRouteButton({ run }: MakeRouteButtonProps): ReactEle
           title={label}
           initialName={run.name ?? ''}
           onSave={makeRoute}
+          onChoosePart={(name) => {
+            setIsNaming(false);
+            navigation.navigate('RoutePart', { runId: run.id, name });
+          }}
           onClose={() => setIsNaming(false)}
         />
       )}

@@ -1,62 +1,62 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { findPreviousBestMs } from '../../engine/history/attempts';
+import { useUnits } from '../../hooks/useProfile';
+import { useSavedRoute } from '../../hooks/useSavedRoute';
+import { useLibraryStore } from '../../hooks/useStores';
 import { SPACING } from '../../theme/spacing';
 import type { RunSummary } from '../../types/run';
-import { formatDuration } from '../../utils/format';
+import NewBestScene from '../animation/NewBestScene';
 import Card from '../common/Card';
 import FittedText from '../common/FittedText';
 import PixelText from '../common/PixelText';
 import GhostSprite from '../sprites/GhostSprite';
 import HareSprite from '../sprites/HareSprite';
-import { describeGhostResult, describeRaceResult } from './raceResultText';
+import { describeRaceResult } from './raceResultText';
 
 interface RaceResultCardProps {
+  /** Need not be saved. */
   run: RunSummary;
 }
 
 /** Renders nothing for a run that was not a race. */
 export default function RaceResultCard({ run }: RaceResultCardProps): ReactElement | null {
-  const { t } = useTranslation();
-  if (run.result === null) return null;
-  const isNewBest = run.result === 'newBest';
-  const { headline, explanation } = describeRaceResult(run);
-  const ghostResult = describeGhostResult(run);
+  const units = useUnits();
+  const previousBestMs = useLibraryStore((state) => findPreviousBestMs(run, state.runs));
+  const route = useSavedRoute(run.routeId);
+  const currentBestMs = route && route.bestRunId !== run.id ? route.bestMs : null;
+  const result = describeRaceResult(run, { previousBestMs, currentBestMs }, units);
+  if (!result) return null;
 
   return (
     <Card variant="accent">
-      <View style={[styles.sprites, !isNewBest && styles.ghostAhead]}>
-        <GhostSprite size={isNewBest ? 'md' : 'lg'} />
-        <HareSprite size={isNewBest ? 'xl' : 'lg'} pose={isNewBest ? 'victory' : 'idle'} />
-      </View>
+      {result.isWon ? (
+        <NewBestScene />
+      ) : (
+        <View style={styles.sprites}>
+          <HareSprite size="lg" />
+          <GhostSprite size="lg" />
+        </View>
+      )}
       <View>
         <FittedText role="heading" variant="headline" align="center">
-          {headline}
+          {result.headline}
         </FittedText>
-        {run.raceMs !== null && (
-          <FittedText align="center" unit={t('history.result.onCourse')}>
-            {formatDuration(run.raceMs)}
+        {result.time && (
+          <FittedText align="center" unit={result.time.unit}>
+            {result.time.value}
           </FittedText>
         )}
       </View>
-      <PixelText variant="label" align="center">
-        {explanation}
-      </PixelText>
-      {ghostResult !== null && (
-        <PixelText variant="label" align="center">
-          {ghostResult}
+      {result.lines.map((line) => (
+        <PixelText key={line} variant="label" align="center">
+          {line}
         </PixelText>
-      )}
+      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  sprites: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    gap: SPACING.xl,
-  },
-  ghostAhead: { flexDirection: 'row-reverse' },
+  sprites: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xl },
 });

@@ -1,14 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { removeCountedAttempt } from '../../engine/history/attemptOffers';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useLibraryStore, useToastStore } from '../../hooks/useStores';
-import { BORDER } from '../../theme/borders';
+import { useSaveErrorToast } from '../../hooks/useSaveErrorToast';
+import { useLibraryStore } from '../../hooks/useStores';
 import type { Route } from '../../types/route';
 import type { RunSummary } from '../../types/run';
 import Button from '../common/Button';
-import TextRow from '../common/TextRow';
+import LinkRow from '../common/LinkRow';
 import AttemptOffers from '../routes/AttemptOffers';
 import { describeAttempt } from '../routes/attemptText';
 
@@ -26,37 +26,31 @@ export default function RunRouteSection({ run, route }: RunRouteSectionProps): R
   const navigation = useRootNavigation();
   const runs = useLibraryStore((state) => state.runs);
   const { updateRun } = useRuntime().library;
-  const showError = useToastStore((state) => state.showError);
+  const showSaveError = useSaveErrorToast();
   const routes = useMemo(() => [route], [route]);
   const { time, comparison } = describeAttempt(run, route);
   const isSourceRun = route.sourceRunId === run.id;
-  const isCountedRun = !isSourceRun && run.result === null;
-
-  async function removeFromRoute(): Promise<void> {
-    try {
-      await updateRun(run.id, { routeId: null, raceMs: null, courseProgress: null });
-    } catch (error) {
-      showError(t('history.notSaved'), error);
-    }
-  }
+  const isRace = run.result !== null;
+  // A race's standing is stated once, on its result card.
+  const subtitle = isRace
+    ? t('routes.attemptCount', { count: route.attemptCount })
+    : `${time} · ${comparison}`;
 
   return (
     <>
-      <View style={BORDER}>
-        <TextRow
-          icon="routes"
-          label={t('history.detail.openRoute', { name: route.name })}
-          subtitle={`${time} · ${comparison}`}
-          onPress={() => navigation.navigate('RouteDetail', { routeId: route.id }, { pop: true })}
-        />
-      </View>
+      <LinkRow
+        icon="routes"
+        label={t('history.detail.openRoute', { name: route.name })}
+        subtitle={subtitle}
+        onPress={() => navigation.navigate('RouteDetail', { routeId: route.id }, { pop: true })}
+      />
       {isSourceRun && <AttemptOffers runs={runs} routes={routes} isInitiallyCollapsed />}
-      {isCountedRun && (
+      {!isSourceRun && !isRace && (
         <Button
           variant="secondary"
           label={t('routes.offers.undo')}
           accessibilityLabel={t('routes.offers.undo')}
-          onPress={removeFromRoute}
+          onPress={() => updateRun(run.id, removeCountedAttempt(run)).catch(showSaveError)}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Interruptions } from '../../engine/history/interruptions';
 import { computePaceSPerKm } from '../../engine/stats/pace';
 import { useUnits } from '../../hooks/useProfile';
 import type { RunSummary } from '../../types/run';
@@ -16,13 +17,22 @@ import {
 } from '../../utils/format';
 import StatGrid, { type Stat } from '../common/StatGrid';
 
+/** A shorter wait at either end of a run is not worth a figure. */
+const MIN_SHOWN_IDLE_MS = 30_000;
+
 interface RunStatGridProps {
   run: RunSummary;
+  /** Null until the run's samples are loaded. */
+  interruptions: Interruptions | null;
   /** False on a screen that shows the distance elsewhere. */
   hasDistance?: boolean;
 }
 
-export default function RunStatGrid({ run, hasDistance = true }: RunStatGridProps): ReactElement {
+export default function RunStatGrid({
+  run,
+  interruptions,
+  hasDistance = true,
+}: RunStatGridProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'history.stats' });
   const units = useUnits();
   const stats: (Stat | false)[] = [
@@ -32,6 +42,8 @@ export default function RunStatGrid({ run, hasDistance = true }: RunStatGridProp
       unit: getDistanceUnitLabel(units),
     },
     { label: t('time'), value: formatDuration(run.movingMs) },
+    run.mode === 'build' &&
+      run.raceMs !== null && { label: t('buildTime'), value: formatDuration(run.raceMs) },
     {
       label: t('averagePace'),
       value: formatPace(computePaceSPerKm(run.movingMs, run.distanceM), units),
@@ -47,5 +59,13 @@ export default function RunStatGrid({ run, hasDistance = true }: RunStatGridProp
     { label: t('maxHeartRate'), value: formatInteger(run.maxHr), unit: t('heartRateUnit') },
     { label: t('cadence'), value: formatInteger(run.avgCadence), unit: t('cadenceUnit') },
   ];
+  if (interruptions) {
+    const { elapsedMs, stopCount } = interruptions;
+    const hasIdleTime = stopCount > 0 || elapsedMs - run.movingMs >= MIN_SHOWN_IDLE_MS;
+    stats.push(
+      hasIdleTime && { label: t('elapsed'), value: formatDuration(elapsedMs) },
+      stopCount > 0 && { label: t('stops'), value: formatInteger(stopCount) },
+    );
+  }
   return <StatGrid stats={stats.filter((stat) => stat !== false)} />;
 }

@@ -39,7 +39,7 @@ export default function SplitGainTable({ gains, units }: SplitGainTableProps): R
   const renderGain = (gain: SplitGain): ReactElement => (
     <SplitRow
       key={gain.index}
-      label={formatSplitLabel(gain, units)}
+      label={formatSplitLabel(gain.index, gain.distanceM, units)}
       values={[formatGap(gain.gainMs)]}
       accessibilityLabel={t(`history.gap.${gain.gainMs < 0 ? 'splitLost' : 'splitGained'}`, {
         number: gain.index + 1,

@@ -59,7 +59,7 @@ export default memo(function SplitsCard({
     return (
       <SplitRow
         key={split.index}
-        label={formatSplitLabel(split, units)}
+        label={formatSplitLabel(split.index, split.distM, units)}
         values={hasHeartRate ? [pace, formatInteger(split.avgHr)] : [pace]}
         accessibilityLabel={summaryParts.filter(Boolean).join(', ')}
       >

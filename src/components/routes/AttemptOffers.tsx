@@ -1,17 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { AttemptOffer } from '../../engine/history/attemptOffers';
 import { useAttemptOffers } from '../../hooks/useAttemptOffers';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useToastStore } from '../../hooks/useStores';
-import { BORDER } from '../../theme/borders';
+import { useSaveErrorToast } from '../../hooks/useSaveErrorToast';
 import type { RouteRecord } from '../../types/route';
 import type { RunSummary } from '../../types/run';
 import Button from '../common/Button';
+import ButtonRow from '../common/ButtonRow';
 import Card from '../common/Card';
+import LinkRow from '../common/LinkRow';
 import PixelText from '../common/PixelText';
-import TextRow from '../common/TextRow';
 import AttemptOfferRow from './AttemptOfferRow';
 
 const PAGE_SIZE = 3;
@@ -31,30 +29,20 @@ export default function AttemptOffers({
   isInitiallyCollapsed = false,
 }: AttemptOffersProps): ReactElement | null {
   const { t } = useTranslation();
-  const { items, isSearching } = useAttemptOffers(runs, routes);
+  const { items, isSearching, hideOffers } = useAttemptOffers(runs, routes);
   const { acceptAttemptOffers } = useRuntime().library;
-  const showError = useToastStore((state) => state.showError);
+  const showSaveError = useSaveErrorToast();
   const [requestedPageIndex, setRequestedPageIndex] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(isInitiallyCollapsed);
-
-  async function acceptOffers(offers: readonly AttemptOffer[]): Promise<void> {
-    try {
-      await acceptAttemptOffers(offers);
-    } catch (error) {
-      showError(t('history.notSaved'), error);
-    }
-  }
 
   if (items.length === 0) return null;
   if (isCollapsed) {
     return (
-      <View style={BORDER}>
-        <TextRow
-          label={t('routes.offers.title')}
-          subtitle={t('routes.offers.summary', { count: items.length })}
-          onPress={() => setIsCollapsed(false)}
-        />
-      </View>
+      <LinkRow
+        label={t('routes.offers.title')}
+        subtitle={t('routes.offers.summary', { count: items.length })}
+        onPress={() => setIsCollapsed(false)}
+      />
     );
   }
 
@@ -72,7 +60,7 @@ export default function AttemptOffers({
         <AttemptOfferRow
           key={item.run.id}
           item={item}
-          onAccept={() => acceptOffers([item.offer])}
+          onAccept={() => acceptAttemptOffers([item.offer]).catch(showSaveError)}
         />
       ))}
       {pageCount > 1 && (
@@ -83,14 +71,23 @@ export default function AttemptOffers({
           onPress={() => setRequestedPageIndex((pageIndex + 1) % pageCount)}
         />
       )}
-      {items.length > 1 && (
+      <ButtonRow>
         <Button
-          label={t('routes.offers.countAll')}
-          accessibilityLabel={t('routes.offers.countAll')}
+          variant="secondary"
+          label={t('routes.offers.hide')}
+          accessibilityLabel={t('routes.offers.hide')}
           disabled={pendingOffers.length === 0}
-          onPress={() => acceptOffers(pendingOffers)}
+          onPress={() => hideOffers(pendingOffers).catch(showSaveError)}
         />
-      )}
+        {items.length > 1 && (
+          <Button
+            label={t('routes.offers.countAll')}
+            accessibilityLabel={t('routes.offers.countAll')}
+            disabled={pendingOffers.length === 0}
+            onPress={() => acceptAttemptOffers(pendingOffers).catch(showSaveError)}
+          />
+        )}
+      </ButtonRow>
     </Card>
   );
 }

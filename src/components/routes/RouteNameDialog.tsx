@@ -6,13 +6,16 @@ import { isValidName } from '../../utils/names';
 import Banner from '../common/Banner';
 import Dialog from '../common/Dialog';
 import FormButtons from '../common/FormButtons';
+import LinkRow from '../common/LinkRow';
 import RouteNameField from './RouteNameField';
 
 interface RouteNameDialogProps {
   title: string;
   initialName: string;
   /** Receives a valid name. When it rejects, the dialog stays open and shows the failure. */
-  onSave: (name: string) => Promise<void>;
+  onSave: (name: string) => Promise<unknown>;
+  /** Offers to make the route of a part of its run. Receives the text that is typed so far. */
+  onChoosePart?: (name: string) => void;
   onClose: () => void;
 }
 
@@ -21,6 +24,7 @@ export default function RouteNameDialog({
   title,
   initialName,
   onSave,
+  onChoosePart,
   onClose,
 }: RouteNameDialogProps): ReactElement {
   const { t } = useTranslation();
@@ -55,6 +59,13 @@ export default function RouteNameDialog({
         onSubmitEditing={() => void submitName()}
       />
       {hasSaveFailed && <Banner icon="warning" message={t('history.notSaved')} />}
+      {onChoosePart && (
+        <LinkRow
+          label={t('trim.choosePart')}
+          subtitle={t('trim.choosePartHint')}
+          onPress={() => onChoosePart(name)}
+        />
+      )}
       <FormButtons submitLabel={t('common.save')} onSubmit={submitName} onCancel={onClose} />
     </Dialog>
   );

@@ -1,23 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { computePaceSPerKm } from '../../engine/stats/pace';
+import { View } from 'react-native';
 import { useUnits } from '../../hooks/useProfile';
 import { BORDER } from '../../theme/borders';
-import { SPACING } from '../../theme/spacing';
 import type { Route } from '../../types/route';
-import {
-  formatDistance,
-  formatDuration,
-  formatInteger,
-  formatPaceWithUnit,
-  getDistanceUnitLabel,
-} from '../../utils/format';
-import Card from '../common/Card';
-import FittedText from '../common/FittedText';
+import { formatDistance, formatInteger, getDistanceUnitLabel } from '../../utils/format';
 import StatGrid from '../common/StatGrid';
 import RunMap from '../map/RunMap';
-import GhostSprite from '../sprites/GhostSprite';
+import BestTimeCard from './BestTimeCard';
 
 interface RouteOverviewProps {
   route: Route;
@@ -27,7 +17,7 @@ interface RouteOverviewProps {
 export default function RouteOverview({ route }: RouteOverviewProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const { name, points, lengthM, bestMs, attemptCount } = route;
+  const { name, points, lengthM, attemptCount } = route;
   const stats = [
     {
       label: t('routes.detail.length'),
@@ -42,29 +32,8 @@ export default function RouteOverview({ route }: RouteOverviewProps): ReactEleme
       <View style={BORDER}>
         <RunMap course={points} accessibilityLabel={t('routes.map', { name })} />
       </View>
-      {bestMs === null ? (
-        <Card title={t('routes.detail.bestTime')}>
-          <FittedText>{t('routes.noGhost')}</FittedText>
-        </Card>
-      ) : (
-        <Card
-          title={t('routes.detail.bestTime')}
-          detail={formatPaceWithUnit(computePaceSPerKm(bestMs, lengthM), units)}
-        >
-          <View style={styles.best}>
-            <FittedText variant="display" style={styles.bestTime}>
-              {formatDuration(bestMs)}
-            </FittedText>
-            <GhostSprite size="md" />
-          </View>
-        </Card>
-      )}
+      <BestTimeCard route={route} />
       <StatGrid stats={stats} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  best: { flexDirection: 'row', gap: SPACING.sm },
-  bestTime: { flex: 1 },
-});

@@ -10,13 +10,15 @@ interface AttemptText {
 
 /** Describes an attempt against the current best of its route. */
 export function describeAttempt(run: RunSummary, route: Route): AttemptText {
-  if (run.raceMs === null || route.bestMs === null) {
+  if (run.raceMs === null) {
     return {
       time: t('history.result.incomplete'),
       comparison: t('routes.attempts.progress', { progress: formatPercent(run.courseProgress) }),
     };
   }
   const time = formatDuration(run.raceMs);
+  if (!run.isCounted || route.bestMs === null)
+    return { time, comparison: t('history.result.notCounted') };
   if (run.id === route.bestRunId) return { time, comparison: t('routes.attempts.best') };
   const gapMs = route.bestMs - run.raceMs;
   if (gapMs === 0) return { time, comparison: t('routes.attempts.tied') };

@@ -10,6 +10,7 @@ import PaceTrendCard from '../../components/home/PaceTrendCard';
 import RunLauncher from '../../components/home/RunLauncher';
 import { formatLevelDistances } from '../../components/level/levelDistances';
 import LevelUpCard from '../../components/level/LevelUpCard';
+import RecordsCard from '../../components/records/RecordsCard';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useOpenPreRun } from '../../hooks/useOpenPreRun';
 import { useUnits } from '../../hooks/useProfile';
@@ -59,6 +60,7 @@ export default function HomeScreen({ navigation }: TabScreenProps<'Home'>): Reac
           { label: t('home.runs'), value: formatInteger(runs.length) },
         ]}
       />
+      <RecordsCard />
       <PaceTrendCard runs={runs} calendar={calendar} />
       <RecoveryDialog />
     </Screen>

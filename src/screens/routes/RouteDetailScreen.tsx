@@ -28,17 +28,7 @@ export default function RouteDetailScreen({
   const runs = useLibraryStore((state) => state.runs);
   const attempts = useMemo(() => listAttempts(runs, params.routeId), [runs, params.routeId]);
   const candidateRoutes = useMemo(() => (route ? [route] : []), [route]);
-  const goBack = (): void => navigation.goBack();
-
-  if (!route) {
-    return (
-      <DeletedRecordScreen
-        title={t('routes.detail.title')}
-        message={t('routes.detail.missing')}
-        onBack={goBack}
-      />
-    );
-  }
+  if (!route) return <DeletedRecordScreen kind="route" />;
 
   const header = (
     <View style={styles.header}>
@@ -61,7 +51,13 @@ export default function RouteDetailScreen({
   );
 
   return (
-    <Screen key={route.id} title={route.name} onBack={goBack} scrollable={false} footer={footer}>
+    <Screen
+      key={route.id}
+      title={route.name}
+      onBack={() => navigation.goBack()}
+      scrollable={false}
+      footer={footer}
+    >
       <FlatList
         {...LIST_PROPS}
         // Otherwise the list takes the first tap on the rename dialog to close the keyboard.
