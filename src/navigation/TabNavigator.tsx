@@ -2,6 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import TabBar from '../components/common/TabBar';
+import { useOpenedFiles } from '../hooks/useOpenedFiles';
 import { usePrivacyLink } from '../hooks/usePrivacyLink';
 import HistoryScreen from '../screens/history/HistoryScreen';
 import HomeScreen from '../screens/home/HomeScreen';
@@ -16,6 +17,7 @@ const TAB_ICONS = ['home', 'routes', 'history', 'settings'] as const;
 
 export default function TabNavigator(): ReactElement {
   const { t } = useTranslation();
+  useOpenedFiles();
   usePrivacyLink();
 
   function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {

@@ -9,12 +9,6 @@ export async function captureScreens(app: AppDriver, capture: Capture): Promise<
   await app.pressControl('DELETE ALL DATA');
   await capture('delete-all-data');
   await app.pressControl('CANCEL');
-  await app.pressControl('IMPORT');
-  await capture('import');
-  await app.pressControl('CHOOSE FILES');
-  await app.waitForText('SKIPPED');
-  await capture('import-result');
-  await app.pressControl('Back');
 
   await app.pressControl('HOME', 'tab');
   await app.pressSimulatorControl('START ON WATCH', 'button');
