@@ -46,7 +46,9 @@ export function createFakeServices(startTimeMs: number): FakeServices {
     clock: new ManualClock(startTimeMs),
     createId: createSequentialId,
     loggedErrors,
-    logError: (error) => loggedErrors.push(error),
+    logError: (error) => {
+      loggedErrors.push(error);
+    },
     yieldToEventLoop: () => Promise.resolve(),
     appLifecycle: new FakeAppLifecycle(),
     battery: new FakeBattery(),

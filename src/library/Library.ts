@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { deriveHistory, type History } from '../engine/history/history';
 import { type AnalysisOperations, createAnalysisOperations } from './analysisOperations';
+import { type BackupOperations, createBackupOperations } from './backupOperations';
 import { createEditOperations, type EditOperations } from './editOperations';
 import type { LibraryContext, LibraryDependencies } from './LibraryContext';
 import {
@@ -11,7 +12,6 @@ import {
 import { createRaceOperations, type RaceOperations } from './raceOperations';
 import { createRecognitionOperations, type RecognitionOperations } from './recognitionOperations';
 import { createRecordingOperations, type RecordingOperations } from './recordingOperations';
-import { createRestoreOperations, type RestoreOperations } from './restoreOperations';
 import { createRouteOperations, type RouteOperations } from './routeOperations';
 import { createRunOperations, type RunOperations } from './runOperations';
 import { createSuggestionOperations, type SuggestionOperations } from './suggestionOperations';
@@ -31,7 +31,7 @@ export interface Library
     RecognitionOperations,
     AnalysisOperations,
     SuggestionOperations,
-    RestoreOperations {
+    BackupOperations {
   /** Returns the contents as they were last published. */
   getContents: () => History;
   addContentsListener: (listener: ContentsListener) => void;
@@ -83,7 +83,7 @@ export function createLibrary(dependencies: LibraryDependencies): Library {
     ...createRecognitionOperations(context),
     ...createAnalysisOperations(context),
     ...createSuggestionOperations(context),
-    ...createRestoreOperations(context),
+    ...createBackupOperations(context),
     getContents: context.getContents,
     addContentsListener: (listener) => {
       listeners.push(listener);

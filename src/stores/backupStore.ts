@@ -19,7 +19,7 @@ import type { ProfileStore } from './profileStore';
 
 /** Each type starts with the FileTaskKind that it belongs to. */
 export type BackupOutcome =
-  | ({ type: 'backupCreated' } & BackupSummary)
+  | ({ type: 'backupCreated' | 'backupIncomplete' } & BackupSummary)
   | { type: 'backupFailed' }
   | ({ type: 'restoreFinished' } & RestoreSummary)
   | { type: 'restoreCancelled' }
@@ -62,7 +62,9 @@ export function createBackupStore(dependencies: BackupDependencies): BackupStore
           writeText,
           reportProgress,
         );
-        set({ outcome: { type: 'backupCreated', ...summary } });
+        set({
+          outcome: { type: summary.isComplete ? 'backupCreated' : 'backupIncomplete', ...summary },
+        });
         return file;
       } catch (error) {
         file.deleteFile();
@@ -73,7 +75,7 @@ export function createBackupStore(dependencies: BackupDependencies): BackupStore
     async function restoreFile(file: PickedFile, reportProgress: ProgressReporter): Promise<void> {
       try {
         const summary = await restoreBackup(
-          { library, getProfile, updateProfile },
+          { library, getProfile, updateProfile, logError },
           file,
           reportProgress,
         );

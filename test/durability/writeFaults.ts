@@ -6,37 +6,49 @@ export const WRITE_FAULTS = [
   ['is interrupted', (writeIndex, faultIndex) => writeIndex >= faultIndex],
 ];
 
-/**
- * Runs scenario once for each storage write that it makes, with the fault at that write.
- * The scenario calls injectFault(phone) at the point from which writes count.
- */
-export async function repeatForEachWrite(shouldFail, scenario) {
+async function repeatForEachCall(hookName, shouldFail, scenario) {
   let faultIndex = -1;
-  let writeCount = 0;
+  let callCount = 0;
 
-  function injectFault(phone) {
+  function injectFault({ services }) {
     const fault = { timeMs: null };
-    phone.services.keyValueStore.onWrite = (key) => {
-      writeCount += 1;
-      if (!shouldFail(writeCount - 1, faultIndex)) return;
-      fault.timeMs ??= phone.services.clock.now();
-      throw new Error(`Injected fault at write ${faultIndex}, key "${key}"`);
+    services.keyValueStore[hookName] = (key) => {
+      callCount += 1;
+      if (!shouldFail(callCount - 1, faultIndex)) return;
+      fault.timeMs ??= services.clock.now();
+      throw new Error(`Injected fault at ${hookName} call ${faultIndex}, key "${key}"`);
     };
     return fault;
   }
 
-  // The last iteration has its fault after the last write, so it is the run without a fault.
-  while (faultIndex < writeCount) {
+  // The last iteration has its fault after the last call, so it is the run without a fault.
+  while (faultIndex < callCount) {
     faultIndex += 1;
-    writeCount = 0;
+    callCount = 0;
     await scenario(injectFault);
     await flushPromises();
   }
   expect(faultIndex).toBeGreaterThan(0);
 }
 
+/**
+ * Runs scenario once for each storage write that it makes, with the fault at that write.
+ * The scenario calls injectFault(phone) at the point from which writes count.
+ */
+export function repeatForEachWrite(shouldFail, scenario) {
+  return repeatForEachCall('onWrite', shouldFail, scenario);
+}
+
+/** Like repeatForEachWrite, for reads. */
+export function repeatForEachRead(shouldFail, scenario) {
+  return repeatForEachCall('onRead', shouldFail, scenario);
+}
+
 function listOrphanedChunkKeys(phone, runs) {
-  const prefixes = runs.map((run) => `samples/${run.id}/${run.sampleSource}/`);
+  const prefixes = runs.map(
+    (run) =>
+      `samples/${run.id}/${[run.sampleSource, run.sampleRevision].filter(Boolean).join('.')}/`,
+  );
   return Object.keys(phone.services.keyValueStore.getSnapshot()).filter(
     (key) => key.startsWith('samples/') && !prefixes.some((prefix) => key.startsWith(prefix)),
   );

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { useProfileStore } from '../../hooks/useStores';
 import { t } from '../../i18n';
 import { describeErrorCode } from '../../importExport/FileError';
-import type { BackupOutcome } from '../../stores/backupStore';
-import Banner from '../common/Banner';
 import type { IconName } from '../../sprites/icons';
+import type { BackupOutcome } from '../../stores/backupStore';
+import type { Profile } from '../../types/profile';
+import Banner from '../common/Banner';
 
 interface BackupOutcomeBannerProps {
   outcome: BackupOutcome;
@@ -19,20 +21,24 @@ function formatCounts(counts: { runCount: number; routeCount: number }): string 
   return `${runs}, ${t('importExport.routeCount', { count: counts.routeCount })}.`;
 }
 
-function describeOutcome(outcome: BackupOutcome): OutcomeText {
+function describeOutcome(outcome: BackupOutcome, profile: Profile): OutcomeText {
   switch (outcome.type) {
-    case 'backupCreated': {
-      const count = outcome.unreadableRunCount;
-      const warning = count > 0 && t('backup.unreadableRuns', { count });
-      return {
-        icon: warning ? 'warning' : 'check',
-        sentences: [formatCounts(outcome), warning, t('backup.keepSafe')],
-      };
-    }
+    case 'backupCreated':
+      return { icon: 'check', sentences: [formatCounts(outcome), t('backup.keepSafe')] };
+    case 'backupIncomplete':
+      return { icon: 'warning', sentences: [formatCounts(outcome), t('backup.incompleteHelp')] };
     case 'restoreFinished': {
       const count = outcome.unchangedCount;
       const unchanged = count > 0 && t('backup.restore.unchanged', { count });
-      return { icon: 'check', sentences: [formatCounts(outcome), unchanged] };
+      return {
+        icon: 'check',
+        sentences: [
+          formatCounts(outcome),
+          unchanged,
+          !profile.healthExport && t('backup.restore.healthExportOff'),
+          !profile.heartRateDevice && t('backup.restore.noStrap'),
+        ],
+      };
     }
     case 'backupFailed':
       return { icon: 'warning', sentences: [t('backup.failedHelp')] };
@@ -44,7 +50,8 @@ function describeOutcome(outcome: BackupOutcome): OutcomeText {
 }
 
 export default function BackupOutcomeBanner({ outcome }: BackupOutcomeBannerProps): ReactElement {
-  const { icon, sentences } = describeOutcome(outcome);
+  const profile = useProfileStore((state) => state.profile);
+  const { icon, sentences } = describeOutcome(outcome, profile);
   return (
     <Banner
       icon={icon}

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hiddenSuggestionSchema } from '../../storage/ghostSchemas';
 import { FORMAT_VERSION, upgradeRecord } from '../../storage/migrations';
 import { sampleChunkSchema } from '../../storage/sampleChunks';
 import { profileSchema, routeRecordSchema, runSummarySchema } from '../../storage/schemas';
@@ -22,7 +23,9 @@ export const portableProfileSchema = profileSchema.omit({
   dataDeletedAt: true,
 });
 
-export const backupRecordSchema = z.discriminatedUnion('type', [
+export type PortableProfile = z.infer<typeof portableProfileSchema>;
+
+const backupRecordSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('profile'), profile: portableProfileSchema }),
   z.object({ type: z.literal('route'), route: routeRecordSchema }),
   z.object({
@@ -30,18 +33,31 @@ export const backupRecordSchema = z.discriminatedUnion('type', [
     summary: runSummarySchema,
     chunks: z.array(sampleChunkSchema),
   }),
+  z.object({ type: z.literal('hiddenSuggestion'), suggestion: hiddenSuggestionSchema }),
   // The last line. recordCount is the number of records before it.
   z.object({ type: z.literal('end'), recordCount: z.int() }),
 ]);
 
 export type BackupRecord = z.infer<typeof backupRecordSchema>;
 
+function upgradeLine(line: Record<string, unknown>, version: number): unknown {
+  switch (line.type) {
+    case 'profile':
+      return upgradeRecord('profile', line, version);
+    case 'route':
+      return { ...line, route: upgradeRecord('route', line.route, version) };
+    case 'run':
+      return { ...line, summary: upgradeRecord('run', line.summary, version) };
+    case 'hiddenSuggestion':
+      return { ...line, suggestion: upgradeRecord('hiddenSuggestion', line.suggestion, version) };
+    default:
+      return line;
+  }
+}
+
 /** Parses a line of a backup whose header has the given version. */
 export function parseBackupRecord(json: string, version: number): BackupRecord {
-  const record = z.looseObject({ type: z.string() }).parse(JSON.parse(json));
-  if (record.type === 'profile')
-    return backupRecordSchema.parse(upgradeRecord('profile', record, version));
-  if (record.type === 'route') record.route = upgradeRecord('route', record.route, version);
-  if (record.type === 'run') record.summary = upgradeRecord('run', record.summary, version);
-  return backupRecordSchema.parse(record);
+  return backupRecordSchema.parse(
+    upgradeLine(JSON.parse(json) as Record<string, unknown>, version),
+  );
 }

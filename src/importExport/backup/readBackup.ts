@@ -58,7 +58,7 @@ function parseLine<Value>(
 /** Passes each record of file to handleRecord. Rejects with FileError at the first defect. */
 export async function readBackup(
   file: PickedFile,
-  handleRecord: (record: BackupRecord) => Promise<void>,
+  handleRecord: (record: BackupRecord) => Promise<void> | void,
   reportProgress: ProgressReporter,
 ): Promise<void> {
   let header: { version: number } | undefined;

@@ -5,7 +5,9 @@ import type { RunSummary } from '../../types/run';
 import { withErrorCode } from '../FileError';
 import { createStepReporter, type ProgressReporter } from '../progress';
 import type { BackupRecord } from './backupFormat';
+import { mergeProfile } from './mergeProfile';
 import { readBackup } from './readBackup';
+import { RecordRestorer } from './RecordRestorer';
 
 /** The file is read once to validate it and once to store it. */
 const PASS_COUNT = 2;
@@ -21,6 +23,7 @@ interface RestoreTarget {
   library: Library;
   getProfile: () => Profile;
   updateProfile: (changes: Partial<Profile>) => Promise<void>;
+  logError: (error: unknown) => void;
 }
 
 /** An export that was in progress during the backup will never report its result. */
@@ -29,34 +32,47 @@ function settleHealthStatus(summary: RunSummary): RunSummary {
   return { ...summary, healthStatus: 'failed', healthFailureReason: 'interrupted' };
 }
 
-/** Merges a backup by id. It writes nothing unless the whole file is valid. */
+async function readRecordIds(
+  file: PickedFile,
+  reportProgress: ProgressReporter,
+): Promise<Set<string>> {
+  const ids = new Set<string>();
+  function addId(record: BackupRecord): void {
+    if (record.type === 'run') ids.add(record.summary.id);
+    else if (record.type === 'route') ids.add(record.route.id);
+  }
+  await readBackup(file, addId, reportProgress);
+  return ids;
+}
+
+/** Merges a backup into the library. It writes nothing unless the whole file is valid. */
 export async function restoreBackup(
-  { library, getProfile, updateProfile }: RestoreTarget,
+  { library, getProfile, updateProfile, logError }: RestoreTarget,
   file: PickedFile,
   reportProgress: ProgressReporter,
 ): Promise<RestoreSummary> {
-  const { restoreRun, restoreRoute } = library;
+  const backupIds = await readRecordIds(file, createStepReporter(reportProgress, 0, PASS_COUNT));
+  const restorer = new RecordRestorer(library, backupIds, logError);
   const summary = { runCount: 0, routeCount: 0, unchangedCount: 0 };
 
   async function storeRecord(record: BackupRecord): Promise<void> {
     if (record.type === 'profile') {
-      const highestLevel = Math.max(getProfile().highestLevel, record.profile.highestLevel);
-      await updateProfile({ ...record.profile, highestLevel });
+      await updateProfile(mergeProfile(getProfile(), record.profile));
     } else if (record.type === 'route') {
-      const wasStored = await restoreRoute(record.route);
+      const wasStored = await restorer.restoreRoute(record.route);
       summary[wasStored ? 'routeCount' : 'unchangedCount'] += 1;
     } else if (record.type === 'run') {
       const { chunks } = record;
-      const wasStored = await restoreRun({ ...settleHealthStatus(record.summary), chunks });
+      const wasStored = await restorer.restoreRun({
+        ...settleHealthStatus(record.summary),
+        chunks,
+      });
       summary[wasStored ? 'runCount' : 'unchangedCount'] += 1;
+    } else if (record.type === 'hiddenSuggestion') {
+      await library.restoreHiddenSuggestion(record.suggestion);
     }
   }
 
-  await readBackup(
-    file,
-    () => Promise.resolve(),
-    createStepReporter(reportProgress, 0, PASS_COUNT),
-  );
   await readBackup(
     file,
     (record) => withErrorCode('storageFull', () => storeRecord(record)),

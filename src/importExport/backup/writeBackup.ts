@@ -7,8 +7,8 @@ import { BACKUP_HEADER, type BackupRecord, portableProfileSchema } from './backu
 export interface BackupSummary {
   runCount: number;
   routeCount: number;
-  /** Runs that were left out, because their samples could not be read. */
-  unreadableRunCount: number;
+  /** False when a stored value could not be read, so that the file lacks its records. */
+  isComplete: boolean;
 }
 
 interface BackupSource {
@@ -24,7 +24,11 @@ export async function writeBackup(
   reportProgress: ProgressReporter,
 ): Promise<BackupSummary> {
   const { runs, routes } = library.getContents();
-  const summary = { runCount: 0, routeCount: routes.length, unreadableRunCount: 0 };
+  const summary = {
+    runCount: 0,
+    routeCount: routes.length,
+    isComplete: !library.hasUnreadablePages(),
+  };
   let recordCount = 0;
 
   function writeRecord(record: BackupRecord): void {
@@ -41,17 +45,18 @@ export async function writeBackup(
   for (const route of routes) writeRecord({ type: 'route', route: routeRecordSchema.parse(route) });
   for (const [index, { id }] of runs.entries()) {
     await reportProgress(index / runs.length);
-    const run = await library.loadEncodedRun(id).catch((error: unknown) => {
-      logError(error);
-      return null;
-    });
+    if (library.isRunDeleted(id)) continue;
+    const run = await library.loadEncodedRun(id).catch(logError);
     if (run) {
       const { chunks, ...runSummary } = run;
       writeRecord({ type: 'run', summary: runSummary, chunks });
       summary.runCount += 1;
     } else {
-      summary.unreadableRunCount += 1;
+      summary.isComplete = false;
     }
+  }
+  for (const suggestion of library.listHiddenSuggestions()) {
+    writeRecord({ type: 'hiddenSuggestion', suggestion });
   }
   writeRecord({ type: 'end', recordCount });
   await reportProgress(1);

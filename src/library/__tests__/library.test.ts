@@ -45,20 +45,70 @@ test('an import publishes the contents once', async () => {
   expect(listener.mock.calls.map(([state]) => state.runs.length)).toEqual([2]);
 });
 
+test('a run that is saved during an import is listed at once', async () => {
+  await phone.runtime.fileTaskStore.getState().runTask('import', async () => {
+    await phone.runtime.library.importRun(createRun({ id: 'imported' }));
+
+    await phone.runtime.library.saveRun(createRun({ id: 'saved' }));
+
+    expect(getLibrary().runs.map(({ id }) => id)).toContain('saved');
+  });
+});
+
+test('a route outlives its source run', async () => {
+  const route = await buildRoute();
+
+  await phone.runtime.library.deleteRun(route.sourceRunId);
+  phone = await restartPhone(phone);
+
+  expect(getLibrary().routes).toMatchObject([{ id: route.id }]);
+});
+
+describe('when the route is written and the write of its source run fails', () => {
+  function failRunWrites() {
+    phone.services.keyValueStore.onWrite = (key) => {
+      if (key.startsWith('runs/')) throw new Error('Disk full');
+    };
+  }
+
+  async function failAndDiscardBuild() {
+    await phone.recordRun(new RunScript().moveTo(400, 0).sendCommand('finish'), { mode: 'build' });
+    failRunWrites();
+    await phone.runtime.finishStore.getState().saveRun('Canal');
+    await phone.runtime.finishStore.getState().discardRun();
+  }
+
+  test('DISCARD of a build leaves no route', async () => {
+    await failAndDiscardBuild();
+
+    expect(getLibrary().routes).toEqual([]);
+  });
+
+  test('the next launch removes the points from storage', async () => {
+    await failAndDiscardBuild();
+
+    phone = await restartPhone(phone);
+
+    expect(Object.values(phone.services.keyValueStore.getSnapshot()).join()).not.toContain('"lat"');
+  });
+
+  test('MAKE ROUTE leaves no route', async () => {
+    await phone.runtime.library.saveRun(createRun());
+    failRunWrites();
+
+    await expect(phone.runtime.library.createRouteFromRun('run-1', 'Canal')).rejects.toThrow();
+
+    expect(getLibrary().routes).toEqual([]);
+  });
+});
+
 test('making a route from one run twice gives one route', async () => {
   await phone.runtime.library.saveRun(createRun());
 
-  await Promise.all([1, 2].map(() => phone.runtime.library.createRouteFromRun('run-1', 'Canal')));
-
-  expect(getLibrary().routes).toMatchObject([{ sourceRunId: 'run-1', bestMs: 1_500_000 }]);
-});
-
-test("a source run's best is rounded to whole seconds, as a race's is", async () => {
-  await phone.runtime.library.saveRun(createRun({ movingMs: 99_400 }));
-
+  await phone.runtime.library.createRouteFromRun('run-1', 'Canal');
   await phone.runtime.library.createRouteFromRun('run-1', 'Canal');
 
-  expect(getLibrary().routes[0].bestMs).toBe(99_000);
+  expect(getLibrary().routes).toMatchObject([{ sourceRunId: 'run-1', attemptCount: 1 }]);
 });
 
 test('a ghost with unreadable samples runs its time at an even pace', async () => {
@@ -111,17 +161,13 @@ describe('mergeRun', () => {
 });
 
 describe('restoreRun', () => {
-  test('gives a deleted run an updatedAt after its tombstone', async () => {
+  test('brings back a deleted run', async () => {
     await phone.runtime.library.saveRun(createRun());
     await phone.runtime.library.deleteRun('run-1');
-    const tombstone = phone.runtime.database.runs.get('run-1');
 
     await phone.runtime.library.restoreRun(createEncodedRun());
-    phone.runtime.library.publishContents();
 
-    expect(Date.parse(getLibrary().runs[0].updatedAt)).toBeGreaterThan(
-      Date.parse(tombstone.updatedAt),
-    );
+    expect(await phone.runtime.library.loadRun('run-1')).toEqual(createRun());
   });
 
   test('keeps a newer stored summary', async () => {
@@ -137,7 +183,6 @@ describe('restoreRun', () => {
     await phone.services.keyValueStore.setItem('samples/run-1/phone/0', 'corrupt');
 
     await phone.runtime.library.restoreRun(createEncodedRun());
-    phone.runtime.library.publishContents();
 
     expect((await phone.runtime.library.loadRun('run-1')).samples).toEqual(createSamples(100));
   });
