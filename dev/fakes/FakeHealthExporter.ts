@@ -1,6 +1,6 @@
 import type { HealthExporter } from '../../src/services/health/HealthExporter';
 import type { PermissionStatus } from '../../src/types/permission';
-import type { Run } from '../../src/types/run';
+import type { Run, RunSummary } from '../../src/types/run';
 import { FakePermission } from './FakePermission';
 
 /** Like the real stores, it keeps the latest version of each run. */
@@ -17,5 +17,9 @@ export class FakeHealthExporter extends FakePermission implements HealthExporter
     }
     const storedRun = this.runsById.get(run.id);
     if (!storedRun || run.updatedAt > storedRun.updatedAt) this.runsById.set(run.id, run);
+  }
+
+  async deleteWorkout(run: RunSummary): Promise<void> {
+    this.runsById.delete(run.id);
   }
 }

@@ -5,7 +5,7 @@ import type { Clock } from '../services/clock/Clock';
 import { TimeoutError, withTimeout } from '../services/clock/withTimeout';
 import type { HealthExporter } from '../services/health/HealthExporter';
 import type { PermissionStatus } from '../types/permission';
-import type { HealthFailureReason, HealthStatus } from '../types/run';
+import type { HealthFailureReason, HealthStatus, RunSummary } from '../types/run';
 import type { Library } from './Library';
 
 const EXPORT_TIMEOUT_MS = 30_000;
@@ -55,6 +55,15 @@ export class HealthExportQueue {
       this.pendingExports.delete(pendingExport);
       this.publishPendingRunIds();
     }
+  }
+
+  /** Deletes the run's workout after the exports that are already queued. */
+  queueDeletion(run: RunSummary): Promise<void> {
+    const { appLifecycle, healthExporter, clock } = this.dependencies;
+    return this.mutex.runExclusive(async () => {
+      await waitForForeground(appLifecycle);
+      await withTimeout(healthExporter.deleteWorkout(run), EXPORT_TIMEOUT_MS, clock);
+    });
   }
 
   /**

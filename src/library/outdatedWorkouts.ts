@@ -11,6 +11,13 @@ const WORKOUT_FIELDS = [
   'sampleSource',
 ] as const satisfies (keyof RunSummary)[];
 
+interface OutdatedWorkoutListener {
+  /** The run now differs from its workout. */
+  onChanged: (runId: string) => void;
+  /** The run was deleted, and the workout of another run now includes it. */
+  onReplaced: (run: RunSummary) => void;
+}
+
 function hasWorkout({ healthStatus }: RunSummary): boolean {
   return healthStatus === 'exported' || healthStatus === 'exporting';
 }
@@ -22,17 +29,36 @@ function isSameWorkout(left: RunSummary, right: RunSummary): boolean {
   );
 }
 
-/** Calls listener for each run that changes so that it differs from its exported workout. */
+/** A fuller recording can replace several runs. All but the first are then deleted. */
+function isReplacedBy(deletedRun: RunSummary, run: RunSummary): boolean {
+  return (
+    run.sampleSource === 'import' &&
+    run.startedAt < deletedRun.startedAt &&
+    deletedRun.startedAt < run.endedAt
+  );
+}
+
+/** Compares the exported runs with their previous summaries at each change of the library. */
 export function addOutdatedWorkoutListener(
   library: Library,
-  listener: (runId: string) => void,
+  listener: OutdatedWorkoutListener,
 ): void {
-  let exportedRuns = new Map<string, RunSummary>();
+  let previousRuns = new Map<string, RunSummary>();
   library.addContentsListener(({ runs }) => {
-    for (const run of runs) {
-      const exportedRun = exportedRuns.get(run.id);
-      if (exportedRun && !isSameWorkout(exportedRun, run)) listener(run.id);
+    const exportedRuns = runs.filter(hasWorkout);
+    for (const run of exportedRuns) {
+      const previousRun = previousRuns.get(run.id);
+      if (previousRun && !isSameWorkout(previousRun, run)) listener.onChanged(run.id);
+      previousRuns.delete(run.id);
     }
-    exportedRuns = new Map(runs.filter(hasWorkout).map((run) => [run.id, run]));
+    for (const previousRun of previousRuns.values()) {
+      if (
+        library.isRunDeleted(previousRun.id) &&
+        exportedRuns.some((run) => isReplacedBy(previousRun, run))
+      ) {
+        listener.onReplaced(previousRun);
+      }
+    }
+    previousRuns = new Map(exportedRuns.map((run) => [run.id, run]));
   });
 }

@@ -90,8 +90,9 @@ export function createHealthStore(dependencies: HealthDependencies): HealthStore
   library.addRecordingListener((runId) => {
     if (getProfile().healthExport) queue.queueExport(runId).catch(logError);
   });
-  addOutdatedWorkoutListener(library, (runId) => {
-    queue.queueExport(runId).catch(logError);
+  addOutdatedWorkoutListener(library, {
+    onChanged: (runId) => void queue.queueExport(runId).catch(logError),
+    onReplaced: (run) => void queue.queueDeletion(run).catch(logError),
   });
   return store;
 }

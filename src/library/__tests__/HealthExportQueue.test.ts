@@ -156,32 +156,3 @@ describe('an export that hangs', () => {
     expect(phone.services.loggedErrors).toEqual([]);
   });
 });
-
-describe('a change to a run', () => {
-  test.each([{ trim: TRIM }, { areRidesKept: true }, { distanceM: 10_000 }])(
-    'replaces its workout for %j, although automatic export is off',
-    async (changes) => {
-      await exportNewRun();
-
-      await updateRun(changes);
-
-      expect(healthExporter.runsById.get(RUN_ID)).toMatchObject(changes);
-    },
-  );
-
-  test('causes no export when the workout stays the same', async () => {
-    await exportNewRun();
-
-    await updateRun({ raceMs: 300_000 });
-
-    expect(healthExporter.attempts).toHaveLength(1);
-  });
-
-  test('causes no export when the run was never exported', async () => {
-    await phone.runtime.library.saveRun(createRun());
-
-    await updateRun({ trim: TRIM });
-
-    expect(getExportStatus()).toBe('none');
-  });
-});

@@ -1,6 +1,6 @@
 import type { PermissionStatus } from '../../types/permission';
 import type { Route } from '../../types/route';
-import type { Run } from '../../types/run';
+import type { Run, RunSummary } from '../../types/run';
 
 /** The status is that of the permission to write workouts. */
 export interface HealthExporter {
@@ -15,4 +15,6 @@ export interface HealthExporter {
    * It replaces an export of the same run with an earlier updatedAt, even an unfinished one.
    */
   exportRun(run: Run, route: Route | null): Promise<void>;
+  /** Deletes what exportRun wrote for the run. */
+  deleteWorkout(run: RunSummary): Promise<void>;
 }

@@ -63,6 +63,6 @@ export function createWorkout(storedRun: Run, limits: WorkoutLimits): Workout {
 }
 
 /** The id under which each export of the run replaces the record called `name`. */
-export function createRecordId(workout: Workout, name: string): string {
-  return `${workout.runId}/${name}`;
+export function createRecordId(runId: string, name: string): string {
+  return `${runId}/${name}`;
 }

@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 import {
   deleteRecordsByTimeRange,
+  deleteRecordsByUuids,
   getGrantedPermissions,
   getSdkStatus,
   initialize,
@@ -11,7 +12,7 @@ import {
 } from 'react-native-health-connect';
 import type { PermissionStatus } from '../../../types/permission';
 import type { Run } from '../../../types/run';
-import { createWorkout, type Workout, type WorkoutLimits } from '../createWorkout';
+import { createRecordId, createWorkout, type Workout, type WorkoutLimits } from '../createWorkout';
 import type { HealthExporter } from '../HealthExporter';
 import {
   createDistanceRecord,
@@ -85,5 +86,16 @@ export const deviceHealthExporter: HealthExporter = {
     // Also for 0 m, which replaces the distance of an earlier export.
     if (writableTypes.includes('Distance')) await insertRecords([createDistanceRecord(workout)]);
     if (writableTypes.includes('HeartRate')) await writeHeartRates(workout, run);
+  },
+
+  async deleteWorkout({ id, avgHr }) {
+    const writableTypes = await getWritableTypes();
+    await deleteRecordsByUuids('ExerciseSession', [], [createRecordId(id, 'workout')]);
+    if (writableTypes.includes('Distance')) {
+      await deleteRecordsByUuids('Distance', [], [createRecordId(id, 'distance')]);
+    }
+    if (avgHr !== null && writableTypes.includes('HeartRate')) {
+      await deleteRecordsByUuids('HeartRate', [], [createRecordId(id, 'heartRate')]);
+    }
   },
 };

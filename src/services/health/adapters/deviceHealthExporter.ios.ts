@@ -7,7 +7,9 @@ import {
 import { Linking } from 'react-native';
 import type { PermissionStatus } from '../../../types/permission';
 import type { HealthExporter } from '../HealthExporter';
-import { WORKOUT_TYPE, writeWorkout, WRITTEN_TYPES } from './healthKitWorkout';
+import { deleteWorkout } from './healthKitDeletion';
+import { WORKOUT_TYPE, WRITTEN_TYPES } from './healthKitTypes';
+import { writeWorkout } from './healthKitWorkout';
 
 const HEALTH_APP_URL = 'x-apple-health://';
 
@@ -36,4 +38,5 @@ export const deviceHealthExporter: HealthExporter = {
   },
 
   exportRun: writeWorkout,
+  deleteWorkout,
 };

@@ -21,7 +21,7 @@ function createCommonFields(workout: Workout, name: string): CommonFields {
     startTime: createTimestamp(workout.startMs),
     endTime: createTimestamp(workout.endMs),
     metadata: {
-      clientRecordId: createRecordId(workout, name),
+      clientRecordId: createRecordId(workout.runId, name),
       clientRecordVersion: workout.version,
       recordingMethod: RecordingMethod.RECORDING_METHOD_ACTIVELY_RECORDED,
     },

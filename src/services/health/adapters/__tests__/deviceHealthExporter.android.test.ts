@@ -6,6 +6,7 @@ import { deviceHealthExporter } from '../deviceHealthExporter';
 jest.mock('react-native-health-connect', () => ({
   ...jest.requireActual('react-native-health-connect'),
   deleteRecordsByTimeRange: jest.fn(),
+  deleteRecordsByUuids: jest.fn(),
   getGrantedPermissions: jest.fn(),
   getSdkStatus: jest.fn(),
   initialize: jest.fn(),
@@ -200,4 +201,14 @@ describe('exportRun', () => {
     expect(times.at(-1)).toBeLessThan(Date.parse(session.endTime));
     expect(heartRate.samples).toHaveLength(5000);
   });
+});
+
+test("deleteWorkout deletes each of the run's records by its client id", async () => {
+  await deviceHealthExporter.deleteWorkout({ ...RUN, avgHr: 140 });
+
+  expect(HealthConnect.deleteRecordsByUuids.mock.calls).toEqual([
+    ['ExerciseSession', [], ['run-1/workout']],
+    ['Distance', [], ['run-1/distance']],
+    ['HeartRate', [], ['run-1/heartRate']],
+  ]);
 });

@@ -215,3 +215,17 @@ describe('replacing an export', () => {
     ]);
   });
 });
+
+test("deleteWorkout deletes each of the run's samples", async () => {
+  const workout = { uuid: 'workout' };
+  HealthKit.queryWorkoutSamples.mockResolvedValue([workout]);
+
+  await deviceHealthExporter.deleteWorkout(RUN);
+
+  expect(HealthKit.deleteObjects.mock.calls).toMatchObject([
+    ['HKWorkoutRouteTypeIdentifier', { workout }],
+    [HEART_RATE_TYPE, { OR: { length: 300 } }],
+    [DISTANCE_TYPE, { metadata: { value: 'run-1/distance' } }],
+    [WORKOUT_TYPE, { metadata: { value: 'run-1/workout' } }],
+  ]);
+});
