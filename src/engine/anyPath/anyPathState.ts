@@ -3,10 +3,8 @@ import { findGhost, hasSimilarPace } from './findGhost';
 import { followTrack, type TrackMatch } from './followTrack';
 import type { RunnerStep } from './runnerSteps';
 
-/** While a ghost is being followed, the newer runs are searched once in this many steps. */
-const NEWER_SEARCH_STEP_COUNT = 10;
-/** A shorter distance with no advance is a corner or GPS noise, and no reason to change ghosts. */
-const MIN_STALLED_M = 25;
+/** While a ghost is being followed, a better one is searched for once in this many steps. */
+const SEARCH_INTERVAL_STEP_COUNT = 10;
 /** Beyond this difference in length, a detour or a shortcut makes two stretches incomparable. */
 const MAX_LENGTH_ERROR_M = 20;
 const MAX_LENGTH_ERROR_FRACTION = 0.2;
@@ -45,16 +43,21 @@ function applyMatch(state: AnyPathState, match: TrackMatch): AnyPathState {
   };
 }
 
-function selectSearchedTracks(
-  match: TrackMatch | null,
-  steps: readonly RunnerStep[],
+function getLapErrorM({ offsetM, step }: TrackMatch): number {
+  return Math.abs(offsetM - step.offsetM);
+}
+
+/** Looks for a newer run than that of match, or for a lap of it that is nearer the runner's. */
+function findBetterGhost(
+  match: TrackMatch,
   tracks: readonly GhostTrack[],
-): readonly GhostTrack[] {
-  if (!match || steps[steps.length - 1].offsetM - match.step.offsetM >= MIN_STALLED_M)
-    return tracks;
-  if (steps.length % NEWER_SEARCH_STEP_COUNT !== 0) return [];
+  steps: readonly RunnerStep[],
+): TrackMatch[] {
+  if (steps.length % SEARCH_INTERVAL_STEP_COUNT !== 0) return [];
   const rank = tracks.indexOf(match.track);
-  return rank === -1 ? tracks : tracks.slice(0, rank);
+  return findGhost(rank === -1 ? tracks : tracks.slice(0, rank + 1), steps).filter(
+    (found) => found.track !== match.track || getLapErrorM(found) < getLapErrorM(match),
+  );
 }
 
 /** Returns the state after the last of steps. tracks are ordered newest first. */
@@ -66,9 +69,8 @@ export function reduceAnyPathState(
   const step = steps[steps.length - 1];
   const match =
     state.match && hasSimilarPace(state.match.track, step) ? followTrack(state.match, step) : null;
-  const followedState = match ? applyMatch(state, match) : { ...state, match };
-  return findGhost(selectSearchedTracks(match, steps, tracks), steps).reduce(
-    applyMatch,
-    followedState,
-  );
+  const matches = match
+    ? [match, ...findBetterGhost(match, tracks, steps)]
+    : findGhost(tracks, steps);
+  return matches.length === 0 ? { ...state, match: null } : matches.reduce(applyMatch, state);
 }

@@ -18,7 +18,8 @@ export interface RunnerStep {
 
 /** Returns the step that follows previous, or null while sample is too close to it. */
 export function createStep(previous: RunnerStep | undefined, sample: Sample): RunnerStep | null {
-  if (!hasPosition(sample)) return null;
+  // The wait before setting off is no part of a race, even with auto-pause off.
+  if (!hasPosition(sample) || sample.distM === 0) return null;
   if (!previous) return { sample, offsetM: 0, heading: { x: 0, y: 0 }, isConnected: false };
   const distanceM = sample.distM - previous.sample.distM;
   if (distanceM < STEP_LENGTH_M) return null;
