@@ -1,4 +1,4 @@
-import { GhostRunSelector } from '../../src/engine/anyPath/ghostRuns';
+import { GhostRunSelector } from '../../src/engine/anyPath/GhostRunSelector';
 import { createGhostTrack } from '../../src/engine/anyPath/ghostTrack';
 import { createSteps } from '../../src/engine/anyPath/runnerSteps';
 import { selectKeptSamples } from '../../src/engine/samples/keptSamples';

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { SIGNAL_GAP_MS } from '../engine/recording/gpsState';
 import type { GeoPoint } from '../types/geo';
+import { runInForeground } from './runInForeground';
 import { useRuntime } from './useRuntime';
 
 /** An error is only logged, because the caller already shows that there is no fix. */
@@ -13,8 +14,10 @@ function useFixListener(isEnabled: boolean, onFix: (fix: GeoPoint) => void): voi
 
   useEffect(() => {
     if (!isEnabled) return undefined;
-    const subscription = location.watchFixes((fix) => handleFix(fix), logError).catch(logError);
-    return () => void subscription.then((stopWatching) => stopWatching?.());
+    return runInForeground(() => {
+      const subscription = location.watchFixes((fix) => handleFix(fix), logError).catch(logError);
+      return () => void subscription.then((stopWatching) => stopWatching?.());
+    });
   }, [isEnabled, location, logError]);
 }
 

@@ -1,4 +1,4 @@
-import { GhostRunSelector } from '../engine/anyPath/ghostRuns';
+import { GhostRunSelector } from '../engine/anyPath/GhostRunSelector';
 import { createGhostTrack } from '../engine/anyPath/ghostTrack';
 import { createSteps } from '../engine/anyPath/runnerSteps';
 import type { GhostTrack, PathGhostSource } from '../types/anyPath';

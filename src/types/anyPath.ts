@@ -21,7 +21,7 @@ export interface TrackPoint {
   /** The distance along the track. */
   offsetM: number;
   movingMs: number;
-  /** False where the run did not cover the way from the previous point on foot. */
+  /** False when the way from the previous point is unknown, or was not run. */
   isConnected: boolean;
 }
 
@@ -29,6 +29,8 @@ export interface TrackPoint {
 export interface GhostTrack {
   run: GhostRun;
   origin: Coordinate;
+  /** Projects a position onto the plane of points. */
+  toPlanar: (position: Coordinate) => Pick<TrackPoint, 'x' | 'y'>;
   points: readonly TrackPoint[];
   /** The ascending indices of the connected points, by grid cell and direction. */
   grid: ReadonlyMap<number, readonly number[]>;
@@ -55,4 +57,10 @@ export interface AnyPathResult {
   /** The distance that had a ghost. */
   racedM: number;
   gapLog: GapLog;
+}
+
+/** What a Draft holds of an ANY PATH race. Its gapLog can end before timeMs. */
+export interface AnyPathCheckpoint extends AnyPathResult {
+  /** The time of the last sample that gapMs and racedM include. */
+  timeMs: number;
 }

@@ -1,4 +1,4 @@
-import type { AnyPathResult, PathGhost, PathGhostSource } from './anyPath';
+import type { AnyPathCheckpoint, PathGhost, PathGhostSource } from './anyPath';
 import type { RouteRecord } from './route';
 
 export const RACE_RESULTS = ['newBest', 'slower', 'incomplete'] as const;
@@ -46,7 +46,7 @@ export type RaceSelection =
 export type RaceReference =
   | { kind: 'route'; routeId: string; ghost: GhostReference | null }
   | { kind: 'distance'; distanceM: number; ghost: GhostReference }
-  | { kind: 'anyPath'; checkpoint: AnyPathResult | null };
+  | { kind: 'anyPath'; checkpoint: AnyPathCheckpoint | null };
 
 export interface RouteRacePlan {
   kind: 'route';
@@ -67,7 +67,7 @@ export interface AnyPathRacePlan {
   kind: 'anyPath';
   ghostSource: PathGhostSource;
   /** The result so far, when an interrupted race continues. */
-  checkpoint: AnyPathResult | null;
+  checkpoint: AnyPathCheckpoint | null;
 }
 
 export type RacePlan = RouteRacePlan | DistanceRacePlan | AnyPathRacePlan;

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GhostRunSelector } from '../../engine/anyPath/ghostRuns';
+import { GhostRunSelector } from '../../engine/anyPath/GhostRunSelector';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useLibraryStore } from '../../hooks/useStores';
 import type { Coordinate } from '../../types/geo';

@@ -1,36 +1,39 @@
-import type { AnyPathResult } from '../../types/anyPath';
-import type { Coordinate } from '../../types/geo';
+import type { AnyPathResult, GapLog } from '../../types/anyPath';
 import type { AnyPathRacePlan, RaceMetrics, RaceReference } from '../../types/race';
 import type { Sample } from '../../types/sample';
-import { computeDistanceM } from '../geo/distance';
 import type { Race, RunnerState } from '../Race';
 import { reduceAnyPathState, type AnyPathState } from './anyPathState';
-import type { TrackMatch } from './followTrack';
+import { isNearMatch } from './followTrack';
 import { GapHistory } from './GapHistory';
 import { locateGhost } from './locateGhost';
 import { createStep, STEP_LENGTH_M, type RunnerStep } from './runnerSteps';
 
-/** A ride or a pause makes no steps, so the ghost leaves at this distance from the last one. */
-const MAX_STEP_DISTANCE_M = 50;
+/** Encoding the log costs as much as several fixes, and only the gap chart depends on it. */
+const DRAFT_LOG_INTERVAL_MS = 120_000;
 
 /** A race against whichever earlier run went the runner's way most recently. */
 export class AnyPathRace implements Race {
   private readonly steps: RunnerStep[] = [];
   private readonly history: GapHistory;
   private state: AnyPathState;
+  private draftLog: GapLog;
+  private lastSampleMs = 0;
 
   constructor(private readonly plan: AnyPathRacePlan) {
     const { checkpoint } = plan;
     const totals = { racedM: checkpoint?.racedM ?? 0, gapMs: checkpoint?.gapMs ?? 0 };
     this.state = { match: null, scoredOffsetM: 0, ...totals };
     this.history = checkpoint ? GapHistory.decode(checkpoint.gapLog) : new GapHistory();
+    if (checkpoint?.racedM) this.history.addEntry(checkpoint.timeMs, totals.racedM, totals.gapMs);
+    this.draftLog = this.history.encode();
   }
 
   addSample(sample: Sample): void {
     const { checkpoint, ghostSource } = this.plan;
+    this.lastSampleMs = sample.t;
     const step = createStep(this.steps.at(-1), sample);
     if (step) this.steps.push(step);
-    if (checkpoint && sample.t <= checkpoint.gapLog.endMs) {
+    if (checkpoint && sample.t <= checkpoint.timeMs) {
       if (step) this.state = { ...this.state, scoredOffsetM: step.offsetM + STEP_LENGTH_M };
       return;
     }
@@ -44,10 +47,11 @@ export class AnyPathRace implements Race {
   }
 
   getMetrics({ movingMs, position, hasFinishedRun }: RunnerState): RaceMetrics {
-    const match = position && this.getVisibleMatch(position);
+    const { match } = this.state;
+    const hasGhost = match !== null && position !== null && isNearMatch(match, position);
     const { racedM, gapMs } = this.history.getTotals();
     return {
-      phase: match ? 'racing' : 'newGround',
+      phase: hasGhost ? 'racing' : 'newGround',
       distanceToStartM: null,
       progressM: racedM,
       courseProgress: null,
@@ -58,7 +62,7 @@ export class AnyPathRace implements Race {
       gapMs,
       projectedRaceMs: null,
       ghostProgress: null,
-      pathGhost: match && locateGhost(match, this.state.gapMs, movingMs),
+      pathGhost: hasGhost ? locateGhost(match, this.state.gapMs, movingMs) : null,
     };
   }
 
@@ -67,13 +71,11 @@ export class AnyPathRace implements Race {
   }
 
   getReference(): RaceReference {
-    return { kind: 'anyPath', checkpoint: this.getResult().anyPathRace };
-  }
-
-  private getVisibleMatch(position: Coordinate): TrackMatch | null {
-    const { match } = this.state;
-    if (!match) return null;
-    const lastStep = this.steps[this.steps.length - 1];
-    return computeDistanceM(position, lastStep.sample) <= MAX_STEP_DISTANCE_M ? match : null;
+    const { history, lastSampleMs: timeMs } = this;
+    if (timeMs - this.draftLog.endMs >= DRAFT_LOG_INTERVAL_MS) this.draftLog = history.encode();
+    return {
+      kind: 'anyPath',
+      checkpoint: { ...history.getTotals(), gapLog: this.draftLog, timeMs },
+    };
   }
 }

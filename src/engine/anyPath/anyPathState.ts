@@ -3,8 +3,9 @@ import { findGhost, hasSimilarPace } from './findGhost';
 import { followTrack, type TrackMatch } from './followTrack';
 import type { RunnerStep } from './runnerSteps';
 
-/** While a ghost is being followed, a better one is searched for once in this many steps. */
-const SEARCH_INTERVAL_STEP_COUNT = 10;
+/** The distances between two searches of the tracks, which cost far more than following one. */
+const NEW_GROUND_SEARCH_INTERVAL_M = 20;
+const BETTER_GHOST_SEARCH_INTERVAL_M = 100;
 /** Beyond this difference in length, a detour or a shortcut makes two stretches incomparable. */
 const MAX_LENGTH_ERROR_M = 20;
 const MAX_LENGTH_ERROR_FRACTION = 0.2;
@@ -28,7 +29,7 @@ function computeGainMs(from: TrackMatch, to: TrackMatch): number {
     from.isAligned &&
     from.step.sample.segmentIndex === to.step.sample.segmentIndex &&
     lengthErrorM <= MAX_LENGTH_ERROR_M + MAX_LENGTH_ERROR_FRACTION * movedM;
-  const runnerMs = to.step.sample.movingMs - from.step.sample.movingMs;
+  const runnerMs = to.step.movingMs - from.step.movingMs;
   return isComparable ? to.movingMs - from.movingMs - runnerMs : 0;
 }
 
@@ -43,6 +44,12 @@ function applyMatch(state: AnyPathState, match: TrackMatch): AnyPathState {
   };
 }
 
+function isSearchDue(steps: readonly RunnerStep[], intervalM: number): boolean {
+  const countIntervals = (step?: RunnerStep): number =>
+    Math.floor((step?.offsetM ?? 0) / intervalM);
+  return countIntervals(steps.at(-1)) > countIntervals(steps.at(-2));
+}
+
 function getLapErrorM({ offsetM, step }: TrackMatch): number {
   return Math.abs(offsetM - step.offsetM);
 }
@@ -53,7 +60,7 @@ function findBetterGhost(
   tracks: readonly GhostTrack[],
   steps: readonly RunnerStep[],
 ): TrackMatch[] {
-  if (steps.length % SEARCH_INTERVAL_STEP_COUNT !== 0) return [];
+  if (!isSearchDue(steps, BETTER_GHOST_SEARCH_INTERVAL_M)) return [];
   const rank = tracks.indexOf(match.track);
   return findGhost(rank === -1 ? tracks : tracks.slice(0, rank + 1), steps).filter(
     (found) => found.track !== match.track || getLapErrorM(found) < getLapErrorM(match),
@@ -66,6 +73,7 @@ export function reduceAnyPathState(
   steps: readonly RunnerStep[],
   tracks: readonly GhostTrack[],
 ): AnyPathState {
+  if (!state.match && !isSearchDue(steps, NEW_GROUND_SEARCH_INTERVAL_M)) return state;
   const step = steps[steps.length - 1];
   const match =
     state.match && hasSimilarPace(state.match.track, step) ? followTrack(state.match, step) : null;

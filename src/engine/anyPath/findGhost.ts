@@ -1,11 +1,10 @@
-import type { GhostTrack, TrackPoint } from '../../types/anyPath';
-import { createProjection } from '../geo/projection';
+import type { GhostTrack } from '../../types/anyPath';
 import { followTrack, matchStep, type TrackMatch } from './followTrack';
 import { findPassIndices } from './ghostTrack';
 import { STEP_LENGTH_M, type RunnerStep } from './runnerSteps';
 
 /** A track is found once it has stayed within SEARCH_RADIUS_M for the runner's last WINDOW_M. */
-const WINDOW_M = 50;
+const WINDOW_M = 60;
 const SEARCH_RADIUS_M = 30;
 /** The part of the window that must be an advance along the track. */
 const MIN_ADVANCE_FRACTION = 0.7;
@@ -51,11 +50,12 @@ function followPass(
  */
 export function matchWindow(track: GhostTrack, window: readonly RunnerStep[]): TrackMatch[] | null {
   if (window.length === 0) return null;
-  const { sample, heading, offsetM } = window[0];
-  const point = createProjection(track.origin).toPlanar(sample);
+  const passIndices = findPassIndices(track, window[0]);
+  if (passIndices.length === 0) return null;
+  if (findPassIndices(track, window[window.length - 1]).length === 0) return null;
+  const { offsetM } = window[0];
   const getOffsetErrorM = (index: number): number =>
     Math.abs(track.points[index].offsetM - offsetM);
-  const passIndices = findPassIndices(track, point, heading, SEARCH_RADIUS_M + STEP_LENGTH_M);
   passIndices.sort((left, right) => getOffsetErrorM(left) - getOffsetErrorM(right));
   for (const index of passIndices) {
     const matches = followPass(track, index, window);
@@ -64,17 +64,11 @@ export function matchWindow(track: GhostTrack, window: readonly RunnerStep[]): T
   return null;
 }
 
-/** Compares the average paces from the start of each run. */
-function isPaceSimilar(
-  ghost: Pick<TrackPoint, 'offsetM' | 'movingMs'>,
-  runner: RunnerStep,
-): boolean {
-  const ratio = ghost.movingMs / ghost.offsetM / (runner.sample.movingMs / runner.offsetM);
-  return ratio <= MAX_PACE_RATIO && ratio >= 1 / MAX_PACE_RATIO;
-}
-
+/** Compares the average pace of the track with the runner's up to step. */
 export function hasSimilarPace({ points }: GhostTrack, step: RunnerStep): boolean {
-  return isPaceSimilar(points[points.length - 1], step);
+  const end = points[points.length - 1];
+  const ratio = end.movingMs / end.offsetM / (step.movingMs / step.offsetM);
+  return ratio <= MAX_PACE_RATIO && ratio >= 1 / MAX_PACE_RATIO;
 }
 
 /** Returns the matches of the runner's last steps on the first of tracks that covers them. */

@@ -1,8 +1,8 @@
 import type { GhostTrack } from '../../types/anyPath';
-import { computeLineFraction } from '../geo/planar';
-import { createProjection } from '../geo/projection';
+import type { Coordinate } from '../../types/geo';
+import { computeLineFraction, computePlanarDistanceM } from '../geo/planar';
 import { clamp, interpolateLinear } from '../interpolation';
-import type { RunnerStep } from './runnerSteps';
+import { STEP_LENGTH_M, type RunnerStep } from './runnerSteps';
 
 /** The runner advances along a track within this distance of it, as on a route. */
 const MAX_ADVANCE_LATERAL_M = 50;
@@ -12,7 +12,9 @@ const RELEASE_DISTANCE_M = 60;
 /** The cosine of 32°. At a wider angle the runner is turning off, which must not cost time. */
 const MIN_ALIGNMENT = 0.85;
 /** The search ends this far beyond the expected offset. */
-const SEARCH_AHEAD_M = 40;
+const SEARCH_AHEAD_M = 25;
+/** How far along the track a position is looked for when no step has reached it. */
+const MAX_UNMATCHED_POINT_COUNT = 40;
 const OFFSET_COST_PER_M = 0.3;
 const HEADING_COST = 15;
 
@@ -38,7 +40,7 @@ export function matchStep(
   expectedOffsetM: number,
 ): TrackMatch | null {
   const { points } = track;
-  const point = createProjection(track.origin).toPlanar(step.sample);
+  const point = track.toPlanar(step.sample);
   let best: TrackMatch | null = null;
   let minCost = Infinity;
   for (let index = firstIndex; index < points.length; index += 1) {
@@ -82,4 +84,17 @@ export function followTrack(previous: TrackMatch, step: RunnerStep): TrackMatch 
     match.isAligned && match.offsetM > previous.offsetM && match.lateralM <= MAX_ADVANCE_LATERAL_M;
   if (hasAdvanced) return match;
   return movedM <= RELEASE_DISTANCE_M ? previous : null;
+}
+
+/**
+ * Tells whether position is still beside the track after match. The position is ahead of the steps
+ * during a pause or a ride, and while the recorder withholds a sample.
+ */
+export function isNearMatch({ track, index }: TrackMatch, position: Coordinate): boolean {
+  const point = track.toPlanar(position);
+  return track.points
+    .slice(index, index + MAX_UNMATCHED_POINT_COUNT)
+    .some(
+      (trackPoint) => computePlanarDistanceM(trackPoint, point) <= MAX_LATERAL_M + STEP_LENGTH_M,
+    );
 }

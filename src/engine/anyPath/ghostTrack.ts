@@ -5,8 +5,11 @@ import { createProjection, type PlanarPoint } from '../geo/projection';
 import { interpolateLinear } from '../interpolation';
 import { STEP_LENGTH_M, type RunnerStep } from './runnerSteps';
 
-/** A search reads the 2 × 2 cells around a point, so its radius can be up to half of this. */
-const CELL_SIZE_M = 80;
+/** The straight line across a longer signal gap is not where the run went. */
+const MAX_STEP_LENGTH_M = 160;
+const PASS_RADIUS_M = 40;
+/** The 2 × 2 cells around a point contain everything within PASS_RADIUS_M of it. */
+const CELL_SIZE_M = 2 * PASS_RADIUS_M;
 /** Cell keys are unique within 160 km of the origin. A collision costs only a comparison. */
 const CELL_COLUMN_COUNT = 4096;
 const [EAST, WEST, NORTH, SOUTH, DIRECTION_COUNT] = [0, 1, 2, 3, 4];
@@ -62,13 +65,15 @@ export function createGhostTrack(
   const origin = { lat: steps[0].sample.lat, lon: steps[0].sample.lon };
   const projection = createProjection(origin);
   const points: TrackPoint[] = [];
-  for (const { sample, offsetM, isConnected } of steps) {
+  for (const { sample, offsetM, movingMs, isConnected } of steps) {
     const { x, y } = projection.toPlanar(sample);
-    const point = { x, y, offsetM, movingMs: sample.movingMs, isConnected };
-    if (isConnected) fillLongStep(points, point);
+    const isShort = offsetM - (points.at(-1)?.offsetM ?? 0) <= MAX_STEP_LENGTH_M;
+    const point = { x, y, offsetM, movingMs, isConnected: isConnected && isShort };
+    if (point.isConnected) fillLongStep(points, point);
     points.push(point);
   }
-  return { run, origin, points, grid: createGrid(points) };
+  const toPlanar: GhostTrack['toPlanar'] = (position) => projection.toPlanar(position);
+  return { run, origin, toPlanar, points, grid: createGrid(points) };
 }
 
 function getMainDirection({ x, y }: PlanarPoint): number {
@@ -76,28 +81,25 @@ function getMainDirection({ x, y }: PlanarPoint): number {
   return y > 0 ? NORTH : SOUTH;
 }
 
-/**
- * Returns one point index for each time that the track passes within radiusM of point, roughly
- * along heading. radiusM must be at most half of CELL_SIZE_M.
- */
+/** Returns the first point index of each pass of the track by step, roughly in its direction. */
 export function findPassIndices(
-  { points, grid }: GhostTrack,
-  point: PlanarPoint,
-  heading: PlanarPoint,
-  radiusM: number,
+  { points, grid, toPlanar }: GhostTrack,
+  step: RunnerStep,
 ): number[] {
-  const direction = getMainDirection(heading);
+  const point = toPlanar(step.sample);
+  const direction = getMainDirection(step.heading);
   const lastColumn = Math.round(point.x / CELL_SIZE_M);
   const lastRow = Math.round(point.y / CELL_SIZE_M);
   const indices: number[] = [];
   for (let row = lastRow - 1; row <= lastRow; row += 1) {
     for (let column = lastColumn - 1; column <= lastColumn; column += 1) {
-      grid.get(getCellKey(column, row, direction))?.forEach((index) => {
-        if (computePlanarDistanceM(points[index], point) <= radiusM) indices.push(index);
-      });
+      const cellIndices = grid.get(getCellKey(column, row, direction));
+      if (cellIndices) indices.push(...cellIndices);
     }
   }
+  if (indices.length === 0) return indices;
   return indices
+    .filter((index) => computePlanarDistanceM(points[index], point) <= PASS_RADIUS_M)
     .sort((left, right) => left - right)
-    .filter((index, rank) => rank === 0 || index > indices[rank - 1] + 1);
+    .filter((index, rank, sortedIndices) => rank === 0 || index > sortedIndices[rank - 1] + 1);
 }

@@ -10,6 +10,8 @@ export interface RunnerStep {
   sample: Sample;
   /** The sum of the connected steps. Unlike distM, it does not grow with GPS jitter. */
   offsetM: number;
+  /** The moving time since the first step. */
+  movingMs: number;
   /** A unit vector, or the zero vector for the first step. */
   heading: PlanarPoint;
   /** False across a pause, and across a ride or a position error, which move without distance. */
@@ -20,7 +22,8 @@ export interface RunnerStep {
 export function createStep(previous: RunnerStep | undefined, sample: Sample): RunnerStep | null {
   // The wait before setting off is no part of a race, even with auto-pause off.
   if (!hasPosition(sample) || sample.distM === 0) return null;
-  if (!previous) return { sample, offsetM: 0, heading: { x: 0, y: 0 }, isConnected: false };
+  if (!previous)
+    return { sample, offsetM: 0, movingMs: 0, heading: { x: 0, y: 0 }, isConnected: false };
   const distanceM = sample.distM - previous.sample.distM;
   if (distanceM < STEP_LENGTH_M) return null;
   const { x, y } = createProjection(previous.sample).toPlanar(sample);
@@ -31,6 +34,7 @@ export function createStep(previous: RunnerStep | undefined, sample: Sample): Ru
   return {
     sample,
     offsetM: previous.offsetM + (isConnected ? lengthM : 0),
+    movingMs: previous.movingMs + sample.movingMs - previous.sample.movingMs,
     heading: { x: x / lengthM, y: y / lengthM },
     isConnected,
   };

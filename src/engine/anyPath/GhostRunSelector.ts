@@ -4,13 +4,15 @@ import { computeDistanceM } from '../geo/distance';
 import { getOutlineShape } from '../geo/PathShape';
 
 const MAX_RUN_COUNT = 50;
+/** Where the runs of the first selection are fewer than this, older ones make up the count. */
+const MIN_RUN_COUNT = 20;
 const NEARBY_RADIUS_M = 1000;
 /** Half the radius, which leaves minutes to load a run before the runner can reach its path. */
 const SELECTION_INTERVAL_M = 500;
 /** A shorter run has too few steps to be matched. */
 const MIN_DISTANCE_M = 100;
 
-export function isGhostNearby(run: RunSummary, position: Coordinate): boolean {
+function isGhostNearby(run: RunSummary, position: Coordinate): boolean {
   if (!run.isCounted || run.distanceM < MIN_DISTANCE_M) return false;
   return getOutlineShape(run.outline)?.isNear(position, NEARBY_RADIUS_M) ?? false;
 }
@@ -18,22 +20,25 @@ export function isGhostNearby(run: RunSummary, position: Coordinate): boolean {
 /** Selects the earlier runs that can become a ghost, again each time the runner has moved on. */
 export class GhostRunSelector {
   private selection: { position: Coordinate; runs: RunSummary[] } | null = null;
+  /** The number of runs that the first selection examined. */
+  private recentRunCount = Infinity;
 
   /** runs are ordered newest first. */
   constructor(private readonly runs: readonly RunSummary[]) {}
 
   /** Returns the newest runs near position. The array keeps its identity until the next selection. */
   selectRuns(position: Coordinate): readonly RunSummary[] {
-    if (
-      this.selection &&
-      computeDistanceM(this.selection.position, position) < SELECTION_INTERVAL_M
-    ) {
-      return this.selection.runs;
+    const { selection } = this;
+    if (selection && computeDistanceM(selection.position, position) < SELECTION_INTERVAL_M) {
+      return selection.runs;
     }
     const runs: RunSummary[] = [];
-    for (let index = 0; index < this.runs.length && runs.length < MAX_RUN_COUNT; index += 1) {
+    let index = 0;
+    for (; index < this.runs.length; index += 1) {
+      if (runs.length >= (index < this.recentRunCount ? MAX_RUN_COUNT : MIN_RUN_COUNT)) break;
       if (isGhostNearby(this.runs[index], position)) runs.push(this.runs[index]);
     }
+    if (!selection) this.recentRunCount = index;
     this.selection = { position, runs };
     return runs;
   }
