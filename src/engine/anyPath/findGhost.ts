@@ -4,7 +4,7 @@ import { findPassIndices } from './ghostTrack';
 import { STEP_LENGTH_M, type RunnerStep } from './runnerSteps';
 
 /** A track is found once it has stayed within SEARCH_RADIUS_M for the runner's last WINDOW_M. */
-const WINDOW_M = 60;
+const WINDOW_M = 40;
 const SEARCH_RADIUS_M = 30;
 /** The part of the window that must be an advance along the track. */
 const MIN_ADVANCE_FRACTION = 0.7;
