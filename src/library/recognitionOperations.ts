@@ -42,7 +42,7 @@ export function countAttempts(
     offers.flatMap((offer) => {
       const run = runs.findRecord(offer.runId);
       if (!run || (run.routeId !== null && routes.findRecord(run.routeId))) return [];
-      return runs.renewUpdatedAt({ ...run, ...createCountedAttempt(offer) }, clock.now());
+      return runs.renewUpdatedAt({ ...run, ...createCountedAttempt(offer, run) }, clock.now());
     }),
   );
 }

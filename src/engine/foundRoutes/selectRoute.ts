@@ -10,8 +10,9 @@ import { createRouteGeometry, type RouteGeometry } from '../race/routeGeometry';
 export const MIN_REPEAT_COUNT = 3;
 /** A route keeps at least this part of the run that it is made from. */
 const MIN_KEPT_FRACTION = 0.6;
-/** A run that misses more of a track at once has left it. */
-const MAX_MISSED_M = 200;
+/** A run still follows a track after one detour around this part of it, or one such shortcut. */
+const MAX_DETOUR_FRACTION = 0.2;
+const MAX_SHORTCUT_M = 200;
 
 export interface PathRun {
   run: RunSummary;
@@ -42,6 +43,16 @@ interface RouteSelection {
   geometry: RouteGeometry;
 }
 
+function isRejoined(left: TrackMatch, joined: TrackMatch): boolean {
+  const { points } = left.track;
+  const missedM = Math.abs(joined.offsetM - left.offsetM);
+  const detourM = Math.min(
+    joined.step.offsetM - left.step.offsetM,
+    MAX_DETOUR_FRACTION * points[points.length - 1].offsetM,
+  );
+  return missedM <= detourM + MAX_SHORTCUT_M;
+}
+
 /** Returns the longest range of track that steps follow from its first point to its last. */
 async function findSharedRange(
   track: GhostTrack,
@@ -57,9 +68,8 @@ async function findSharedRange(
     const matches = followed ? [followed] : matchWindow(track, getSearchWindow(steps, index));
     match = matches?.at(-1) ?? null;
     if (!matches || !match) return;
-    const isContinued =
-      current !== null && Math.abs(matches[0].offsetM - current.last.offsetM) <= MAX_MISSED_M;
-    const first = current && (followed || isContinued) ? current.first : matches[0];
+    const first =
+      current && (followed || isRejoined(current.last, matches[0])) ? current.first : matches[0];
     current = { first, last: match };
     if (match.offsetM - first.offsetM <= longest.toM - longest.fromM) return;
     longest = {

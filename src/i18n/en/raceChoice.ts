@@ -11,7 +11,6 @@ export const raceChoice = {
     moreValue: '...',
     moreLabel: 'More distances',
     field: 'OTHER DISTANCE IN {{unit}}',
-    outOfRange: 'ENTER A DISTANCE FROM {{min}} TO {{max}}',
     confirm: 'RACE',
   },
   routes: {

@@ -84,6 +84,14 @@ test('one short run among many does not shorten the route', async () => {
   expect(route.lengthM).toBeGreaterThan(1900);
 });
 
+test('a detour in one run does not shorten the route', async () => {
+  const detourPath = [[0, 0], [300, 0], [330, -90], [420, -90], [450, 0], ...LOOP.slice(1)];
+  const [{ route }] = (await analyzeRuns(await launchWithPaths([LOOP, LOOP, detourPath])))
+    .suggestions;
+
+  expect(route.lengthM).toBeGreaterThan(1900);
+});
+
 test('the third run of a path makes it a suggestion', async () => {
   const phone = await launchWithPaths([LOOP, LOOP]);
   await analyzeRuns(phone);
