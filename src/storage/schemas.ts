@@ -61,7 +61,10 @@ const anyPathResultSchema = z.object({
 export const raceReferenceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('route'), routeId: idSchema, ghost: ghostReferenceSchema.nullable() }),
   z.object({ kind: z.literal('distance'), distanceM: z.number(), ghost: ghostReferenceSchema }),
-  z.object({ kind: z.literal('anyPath'), checkpoint: anyPathResultSchema.nullable() }),
+  z.object({
+    kind: z.literal('anyPath'),
+    checkpoint: anyPathResultSchema.extend({ timeMs: z.number() }).nullable(),
+  }),
 ]) satisfies z.ZodType<RaceReference>;
 
 export const commandsSchema = z
