@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { mapInvalidValueToNull } from '../storage/JsonStore';
 import type { ToPhone } from './messages';
 import {
   applyAck,
@@ -44,8 +45,8 @@ export class Outbox {
   /** Stores the state and sends what changed. Calls that wait for a running flush share one. */
   flushChanges(): Promise<void> {
     this.queuedFlush ??= this.flushMutex.runExclusive(async () => {
-      await this.loadState();
       this.queuedFlush = null;
+      await this.loadState();
       try {
         await this.storeAndSend();
       } finally {
@@ -89,18 +90,23 @@ export class Outbox {
     else this.publishProgress();
   }
 
-  /** An unreadable state is replaced, which costs only one full sync. */
   private loadState(): Promise<void> {
-    this.loading ??= this.readState().catch(this.context.logError);
+    this.loading ??= this.readState().catch((error: unknown) => {
+      this.loading = null;
+      this.retryTimer.scheduleRetry();
+      throw error;
+    });
     return this.loading;
   }
 
+  /** A missing or corrupt state is replaced, which costs only one full sync. */
   private async readState(): Promise<void> {
     const { store } = this.context.database;
-    if (!(await store.getAllKeys()).includes(STATE_KEY)) return;
-    this.state = await store.read(STATE_KEY, outboxStateSchema);
-    this.storedState = this.state;
-    this.sentUntil = this.state.updatedAt;
+    const state = await store.read(STATE_KEY, outboxStateSchema).catch(mapInvalidValueToNull);
+    if (!state) return;
+    this.state = state;
+    this.storedState = state;
+    this.sentUntil = state.updatedAt;
   }
 
   private async storeAndSend(): Promise<void> {

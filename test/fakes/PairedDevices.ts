@@ -23,8 +23,9 @@ export class PairedDevices {
     return this;
   }
 
-  restartPhone() {
-    return this.setPhone(restartPhone(this.phone, this.createPhoneServices()));
+  restartPhone(serviceOverrides = {}) {
+    const services = { ...this.createPhoneServices(), ...serviceOverrides };
+    return this.setPhone(restartPhone(this.phone, services));
   }
 
   replacePhone() {

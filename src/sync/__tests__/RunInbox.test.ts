@@ -1,6 +1,7 @@
 import { RunScript } from '../../../dev/synthetic/RunScript';
 import { createShortRun, PairedDevices } from '../../../test/fakes/PairedDevices';
 import { flushPromises } from '../../../test/support/launchPhone';
+import version1Messages from '../../../test/fixtures/watch-messages-v1.json';
 import unknownType from '../../../test/vectors/messages/rejected/unknownType.json';
 import runUpsert from '../../../test/vectors/messages/toPhone/runUpsert.json';
 import { INITIAL_RETRY_DELAY_MS } from '../RetryTimer';
@@ -32,6 +33,13 @@ test('stores the fixture run with its samples and an outline', async () => {
   expect(run).toMatchObject({ sampleSource: 'watch', distanceM: 10.02, healthStatus: 'none' });
   expect(run.samples.map(({ altM }) => altM)).toEqual([34, 34.1, null, 34.3]);
   expect(run.outline.polylines).toHaveLength(1);
+});
+
+test('stores a run that the first release queued, with its totals and its rides kept', async () => {
+  await devices.deliverPackets(
+    version1Messages.toPhone.map((json) => ({ receiver: 'phone', json })),
+  );
+  expect(devices.getLibrary().runs).toMatchObject([{ distanceM: 10.02, areRidesKept: true }]);
 });
 
 test('syncs a 4-hour run with no message over 60 KB', async () => {
@@ -114,7 +122,7 @@ test('stores a new best exactly once, whichever write the app stops at', async (
   }
 });
 
-test('does not bring back a deleted run when its messages arrive again', async () => {
+test('does not recreate a deleted run when its messages arrive again', async () => {
   const packets = devices.recordPackets();
   await devices.phone.runtime.library.deleteRun(await devices.saveWatchRun());
   await flushPromises();
