@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { RunEngine } from '../../src/engine/RunEngine';
+import { isRunActive } from '../../src/recorder/RunRecorder';
 import type { CancelTimer } from '../../src/services/clock/Clock';
 import type { Services } from '../../src/services/Services';
 import type { WatchStatus } from '../../src/services/watchLink/WatchLink';
@@ -82,6 +83,8 @@ export class SimulatedWatch {
   }
 
   pressCommand(command: RunCommand): void {
+    const isFinished = !isRunActive(this.runStore.getState().run);
+    if (isFinished && command !== 'resume') return;
     const updatedAt = createUpdatedAt(this.services.clock.now(), this.lastCommand?.updatedAt);
     this.applyCommand({ command, updatedAt });
   }

@@ -2,7 +2,7 @@ import { findBestAttempt, listAttempts } from '../engine/history/attempts';
 import { determineRaceResult } from '../engine/race/raceResult';
 import type { Run } from '../types/run';
 import type { LibraryContext } from './LibraryContext';
-import { mergeRaceFields, replaceCopy, shouldReplaceCopy } from './mirroredCopies';
+import { mergeCopies } from './mirroredCopies';
 
 type RecordingListener = (runId: string) => void;
 
@@ -35,14 +35,14 @@ export function createRecordingOperations(context: LibraryContext): RecordingOpe
   }
 
   async function keepOneCopy(run: Run): Promise<void> {
-    const stored = runs.getRecord(run.id);
-    if (shouldReplaceCopy(stored, run)) {
-      await runs.putRun(runs.renewUpdatedAt(replaceCopy(stored, run), clock.now()));
+    const stored = await runs.readRun(run.id);
+    const { samples, ...summary } = runs.renewUpdatedAt(mergeCopies(stored, run), clock.now());
+    if (summary.sampleSource === stored.sampleSource) {
+      await runs.put({ ...runs.getRecord(run.id), ...summary });
+    } else {
+      await runs.putRun({ ...summary, samples });
       await removeUnusedValues();
       notifyRecordingListeners(run);
-    } else {
-      const merged = { ...mergeRaceFields(stored, run), updatedAt: run.updatedAt };
-      await runs.put(runs.renewUpdatedAt(merged, clock.now()));
     }
   }
 

@@ -1,0 +1,4 @@
+import { PairedDevices } from '../../../test/fakes/PairedDevices';
+import { testMirroredRuns } from '../../../test/support/testMirroredRuns';
+
+testMirroredRuns(() => new PairedDevices().launchApps());
