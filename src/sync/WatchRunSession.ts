@@ -1,7 +1,8 @@
+import { CourseGuide } from '../engine/guidance/CourseGuide';
 import { createEvenPaceTimeline } from '../engine/race/ghostTimeline';
 import { LiveTrail } from '../engine/recording/LiveTrail';
 import type { LiveRun, RunPlan } from '../types/liveRun';
-import type { RacePlan } from '../types/race';
+import type { RouteRacePlan } from '../types/race';
 import { getUtcOffsetMinutes } from '../utils/timestamps';
 import { LiveSession } from './LiveSession';
 import type { ToPhone } from './messages';
@@ -9,8 +10,11 @@ import type { SyncContext } from './SyncContext';
 
 type Tick = ToPhone<'liveTick'>;
 
-/** The ticks carry the gap and the ghost's position, so nothing reads this plan's timeline. */
-function createRacePlan({ payload: { race } }: Tick, { database }: SyncContext): RacePlan | null {
+/** The ticks carry the gap and the ghost's position, so an even pace can stand for its timeline. */
+function createRacePlan(
+  { payload: { race } }: Tick,
+  { database }: SyncContext,
+): RouteRacePlan | null {
   const route = race && database.routes.findRecord(race.routeId);
   if (!route) return null;
   const ghost = race.ghost && {
@@ -25,11 +29,13 @@ export class WatchRunSession extends LiveSession {
   /** Like the trail, it starts at the first tick that the phone received. */
   private readonly plan: RunPlan;
   private readonly trail = new LiveTrail();
+  private readonly guide: CourseGuide | null;
   private segmentIndex = 0;
 
   constructor(firstTick: Tick, context: SyncContext) {
     super(firstTick.entityId, context);
     const race = createRacePlan(firstTick, context);
+    this.guide = race && new CourseGuide(race);
     this.plan = {
       runId: this.runId,
       mode: race ? 'ghost' : 'free',
@@ -51,10 +57,9 @@ export class WatchRunSession extends LiveSession {
     }
     this.acceptTick(tick);
     const race = this.plan.race && metrics.race && { ...metrics.race, pathGhost: null };
-    return {
-      plan: this.plan,
-      metrics: { ...metrics, race, trail: this.trail.segments, isRiding: false, standstillMs: 0 },
-      sensors,
-    };
+    const trail = this.trail.segments;
+    const runMetrics = { ...metrics, race, trail, isRiding: false, standstillMs: 0 };
+    const guidance = this.guide?.updateGuidance(runMetrics);
+    return { plan: this.plan, metrics: runMetrics, sensors, guidance };
   }
 }

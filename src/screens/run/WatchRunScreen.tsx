@@ -25,7 +25,7 @@ export default function WatchRunScreen({ navigation }: RootScreenProps<'WatchRun
 
   if (run && isRunActive(run)) {
     const notice = isLinkLost ? t('watch.linkLost') : undefined;
-    return <LiveRunView run={run} onCommand={sendCommand} notice={notice} />;
+    return <LiveRunView run={run} onCommand={sendCommand} notice={notice} isStale={isLinkLost} />;
   }
 
   const endMessage = t(isLinkLost ? 'watch.run.outOfRange' : 'watch.run.ended');
