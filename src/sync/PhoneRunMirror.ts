@@ -3,8 +3,9 @@ import { withTimeout } from '../services/clock/withTimeout';
 import type { LiveRun, RunCommand, RunOutcome, RunPlan, RunStatus } from '../types/liveRun';
 import { createTimestamp } from '../utils/timestamps';
 import { createLiveStartPayload } from './createPayloads';
+import { createRaceDisplay } from './createRaceDisplay';
 import { LiveSession } from './LiveSession';
-import type { ToPhone, ToWatch } from './messages';
+import type { PayloadToWatch, ToPhone } from './messages';
 import type { SyncContext } from './SyncContext';
 
 const START_INTERVAL_MS = 3000;
@@ -18,11 +19,12 @@ const COMMANDS_BY_STATUS: Record<RunStatus, RunCommand> = {
   finishing: 'finish',
 };
 
-type RunEnd = ToWatch<'liveEnd'>['payload'];
+type RunEnd = PayloadToWatch<'liveEnd'>;
 
 /** Makes the watch record the phone's run too, and exchanges commands and sensor readings. */
 export class PhoneRunMirror {
   private session: LiveSession | null = null;
+  private run: LiveRun | null = null;
   private hasWatchEnded = false;
   private isMirrorLinkLost = false;
   private startSentAtMs = -Infinity;
@@ -39,6 +41,7 @@ export class PhoneRunMirror {
     sensorCache.setReading('cadence', 'watch', tick.payload.sensors.cadence);
     const command = this.session.acceptTick(tick);
     this.setLinkLost(false);
+    if (tick.payload.race === null) this.sendRace(tick.entityId);
     if (command) await recorder.applyCommand(command);
   }
 
@@ -54,6 +57,7 @@ export class PhoneRunMirror {
     if (this.hasWatchEnded || !sender.hasPeer()) return;
     // An open session outlasts the setting, because its watch still needs the commands.
     if (!this.session && !getProfile().recordOnWatch) return;
+    this.run = run;
     const session = (this.session ??= this.openSession(run));
     if (!session.hasWatchJoined() && isRunActive(run)) this.sendStartIfDue(run.plan);
     const command = COMMANDS_BY_STATUS[run.metrics.status];
@@ -64,6 +68,7 @@ export class PhoneRunMirror {
   handleRunClose({ plan: { runId }, metrics: { movingMs } }: LiveRun, outcome: RunOutcome): void {
     if (!this.session) return;
     this.session = null;
+    this.run = null;
     this.hasWatchEnded = false;
     this.setLinkLost(false);
     this.endsByRunId.set(runId, { outcome, movingMs });
@@ -89,6 +94,14 @@ export class PhoneRunMirror {
       updatedAt: createTimestamp(nowMs),
       payload: createLiveStartPayload(plan),
     });
+  }
+
+  private sendRace(entityId: string): void {
+    const { clock, sender, getProfile } = this.context;
+    const payload = this.run && createRaceDisplay(this.run, getProfile().units);
+    if (!payload) return;
+    const updatedAt = createTimestamp(clock.now());
+    sender.sendLive({ type: 'liveRace', entityId, updatedAt, payload });
   }
 
   /** A run with no known end can be a Draft, which the watch must keep recording. */

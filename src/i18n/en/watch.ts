@@ -34,6 +34,22 @@ export const watch = {
   lastSync: 'LAST SYNC',
   neverSynced: 'NEVER',
   linkLost: 'WATCH LINK LOST. RECORDING CONTINUES.',
+  /** Shown on the watch, which fits about 10 characters. */
+  race: {
+    toStart: 'TO START',
+    newGround: 'NEW GROUND',
+    incomplete: 'INCOMPLETE',
+    newBest: 'NEW BEST',
+    newRecord: 'NEW RECORD',
+    finished: 'FINISHED',
+    toGo: 'TO GO',
+    progress: 'RACE',
+    raceTime: 'RACE TIME',
+    projected: 'PROJECTED',
+    raced: 'RACED',
+    newDistance: 'NEW',
+    versus: 'VS',
+  },
   banner: {
     unsaved: { message: 'WATCH RUN NOT SAVED YET', detail: 'SAVE OR DISCARD IT ON YOUR WATCH' },
     outOfRange: { message: 'WATCH OUT OF RANGE', detail: 'ITS RUN SYNCS ONCE YOU SAVE IT' },
