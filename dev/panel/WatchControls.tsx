@@ -34,7 +34,11 @@ function listActions(
     };
   }
   if (runStatus === 'finishing') {
-    return { 'SAVE ON WATCH': () => watch.saveRun(), 'DISCARD ON WATCH': () => watch.closeRun() };
+    return {
+      'RESUME ON WATCH': () => watch.pressCommand('resume'),
+      'SAVE ON WATCH': () => watch.saveRun(),
+      'DISCARD ON WATCH': () => watch.closeRun(),
+    };
   }
   const command = runStatus === 'paused' ? 'resume' : 'pause';
   return {
