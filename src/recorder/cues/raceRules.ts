@@ -10,8 +10,8 @@ const LEAD_DEAD_BAND_MS = 3000;
 const LEAD_COOLDOWN_MS = 30_000;
 /** Limits the cues of a runner who crosses many earlier runs. */
 const PATH_GHOST_COOLDOWN_MS = 60_000;
-/** Ascending. */
-const TO_GO_DISTANCES_M = [200, 500];
+/** Descending. */
+const TO_GO_DISTANCES_M = [500, 200];
 
 function getLead(metrics: RunMetrics): 'leadTaken' | 'leadLost' | null {
   const gapMs = getRacingGapMs(metrics);
@@ -37,15 +37,13 @@ export const createLeadRule: CueRuleFactory = (firstRun) => {
 /** When one step passes both distances, only the shorter is announced. */
 export const createToGoRule: CueRuleFactory = (firstRun) => {
   const firstRemainingM = firstRun.metrics.race?.remainingM ?? 0;
-  let pendingDistancesM = TO_GO_DISTANCES_M.filter((distanceM) => distanceM < firstRemainingM);
+  const pendingDistancesM = TO_GO_DISTANCES_M.filter((distanceM) => distanceM < firstRemainingM);
   return ({ metrics }) => {
     const { race } = metrics;
     if (race?.phase !== 'racing' || race.remainingM === null) return null;
-    const { remainingM } = race;
-    const passedM = pendingDistancesM.find((distanceM) => remainingM <= distanceM);
-    if (passedM === undefined) return null;
-    pendingDistancesM = pendingDistancesM.filter((distanceM) => distanceM < passedM);
-    return { kind: 'toGo', remainingM: passedM, gapMs: getRacingGapMs(metrics) };
+    let passedM: number | undefined;
+    while (race.remainingM <= pendingDistancesM[0]) passedM = pendingDistancesM.shift();
+    return passedM ? { kind: 'toGo', remainingM: passedM, gapMs: getRacingGapMs(metrics) } : null;
   };
 };
 

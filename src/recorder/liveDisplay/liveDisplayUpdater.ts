@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import type { Clock } from '../../services/clock/Clock';
 import type { LiveDisplay } from '../../services/liveDisplay/LiveDisplay';
 import type { LiveRun } from '../../types/liveRun';
@@ -20,23 +19,26 @@ interface LiveDisplayDependencies {
 /** Updates the lock screen every 5 s and at each change of status, from START until FINISH. */
 export function createLiveDisplayUpdater(dependencies: LiveDisplayDependencies): RecorderListener {
   const { liveDisplay, getProfile, clock, logError } = dependencies;
-  const mutex = new Mutex();
+  let lastCall = Promise.resolve();
+  let pendingCallCount = 0;
   let lastUpdateAtMs = -Infinity;
   let lastStatus: DisplayStatus | null = null;
   let isFailing = false;
   let trailPainter = new TrailPainter();
 
-  /** The recorder never waits for a call. Of consecutive failures, only the first is logged. */
+  /** Calls run one at a time. Of consecutive failures, only the first is logged. */
   function enqueueCall(call: () => Promise<void>): void {
-    mutex.runExclusive(call).then(
-      () => {
+    pendingCallCount += 1;
+    lastCall = lastCall.then(async () => {
+      try {
+        await call();
         isFailing = false;
-      },
-      (error: unknown) => {
+      } catch (error) {
         if (!isFailing) logError(error);
         isFailing = true;
-      },
-    );
+      }
+      pendingCallCount -= 1;
+    });
   }
 
   function endDisplay(): void {
@@ -47,7 +49,7 @@ export function createLiveDisplayUpdater(dependencies: LiveDisplayDependencies):
   function updateDisplay(run: LiveRun, previousRun: LiveRun | null): void {
     const nowMs = clock.now();
     // A periodic update is skipped while a call is pending, so a slow display builds no backlog.
-    const isDue = Math.abs(nowMs - lastUpdateAtMs) >= UPDATE_INTERVAL_MS && !mutex.isLocked();
+    const isDue = Math.abs(nowMs - lastUpdateAtMs) >= UPDATE_INTERVAL_MS && pendingCallCount === 0;
     const status = selectDisplayStatus(run);
     // An auto-pause stops the timer even while another status is shown.
     const hasChanged = status !== lastStatus || run.metrics.status !== previousRun?.metrics.status;
