@@ -1,5 +1,6 @@
 import { CourseGuide } from '../engine/guidance/CourseGuide';
 import { RunEngine } from '../engine/RunEngine';
+import type { AppLifecycle } from '../services/appLifecycle/AppLifecycle';
 import type { CancelTimer, Clock } from '../services/clock/Clock';
 import type { LocationSource } from '../services/location/LocationSource';
 import type { GeoPoint } from '../types/geo';
@@ -29,6 +30,7 @@ export type RecorderListener = (
 ) => Promise<void> | void;
 
 interface RecorderDependencies {
+  appLifecycle: AppLifecycle;
   clock: Clock;
   location: LocationSource;
   sensorCache: SensorCache;
@@ -46,12 +48,14 @@ export class RunRecorder {
   private guide: CourseGuide | null = null;
   private liveRun: LiveRun | null = null;
   private isTracking = false;
+  private hasFixSinceTick = false;
   private cancelTick: CancelTimer | null = null;
   private readonly listeners: RecorderListener[] = [];
 
   constructor(private readonly dependencies: RecorderDependencies) {
     dependencies.location.setTrackingListener({
-      onFixes: (fixes) => this.handleFixes(fixes),
+      onFixes: (fixes) =>
+        this.isTracking ? this.handleFixes(fixes) : this.handleUntrackedFixes(fixes),
       onError: dependencies.logError,
     });
   }
@@ -103,7 +107,11 @@ export class RunRecorder {
   /** Publishes the passage of time, which advances the timer and detects a lost signal. */
   async handleTick(): Promise<void> {
     if (!this.isTracking) return;
-    const { clock, sensorCache } = this.dependencies;
+    const { appLifecycle, clock, sensorCache } = this.dependencies;
+    // With no timer on screen, a tick adds nothing to what the last fix published.
+    const isRedundant = this.hasFixSinceTick && !appLifecycle.isInForeground();
+    this.hasFixSinceTick = false;
+    if (isRedundant) return;
     this.getEngine().addCadence(sensorCache.getReadings().cadence, clock.now());
     await this.publishSnapshot();
   }
@@ -118,25 +126,26 @@ export class RunRecorder {
     await Promise.all([this.liveRun && this.publishSnapshot(outcome), this.stopTracking()]);
   }
 
-  private async handleFixes(fixes: readonly GeoPoint[]): Promise<void> {
-    if (this.isTracking) {
-      this.addFixes(fixes);
-      return this.publishSnapshot();
-    }
-    // A fix from before FINISH can still arrive. The system also restarts tracking after a crash.
-    const hasNewSamples = this.engine !== null && this.addFixes(fixes) > 0;
+  private handleFixes(fixes: readonly GeoPoint[]): Promise<void> {
+    this.hasFixSinceTick = true;
+    this.addFixes(this.getEngine(), fixes);
+    return this.publishSnapshot();
+  }
+
+  /** A fix from before FINISH can still arrive. The system also restarts tracking after a crash. */
+  private async handleUntrackedFixes(fixes: readonly GeoPoint[]): Promise<void> {
+    const sampleCount = this.engine?.samples.length;
+    if (this.engine) this.addFixes(this.engine, fixes);
+    const hasNewSamples = this.engine?.samples.length !== sampleCount;
     await Promise.all([hasNewSamples && this.publishSnapshot(), this.stopTracking()]);
   }
 
-  /** Returns the number of samples that the fixes added. */
-  private addFixes(fixes: readonly GeoPoint[]): number {
-    const engine = this.getEngine();
-    const sampleCount = engine.samples.length;
+  private addFixes(engine: RunEngine, fixes: readonly GeoPoint[]): void {
     const sensors = this.dependencies.sensorCache.getReadings();
     const receivedAtMs = this.dependencies.clock.now();
-    const sortedFixes = [...fixes].sort((left, right) => left.t - right.t);
+    const sortedFixes =
+      fixes.length > 1 ? [...fixes].sort((left, right) => left.t - right.t) : fixes;
     for (const fix of sortedFixes) engine.addFix(fix, sensors, receivedAtMs);
-    return engine.samples.length - sampleCount;
   }
 
   private async startRecording(engine: RunEngine): Promise<void> {

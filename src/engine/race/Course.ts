@@ -1,20 +1,17 @@
 import type { Coordinate } from '../../types/geo';
 import { computeCumulativeDistancesM } from '../geo/distance';
-import {
-  computeDirection,
-  computeLineFraction,
-  computePlanarDistanceM,
-  interpolatePoint,
-} from '../geo/planar';
+import { computeDirection, computePlanarDistanceM, interpolatePoint } from '../geo/planar';
 import { createProjection, type PlanarPoint, type Projection } from '../geo/projection';
 import { SegmentTree, type SegmentQuery } from '../geo/SegmentTree';
-import { clamp, findLowerBound, interpolateLinear } from '../interpolation';
+import { clamp, findLowerBound } from '../interpolation';
 import type { RouteGeometry } from './routeGeometry';
 
 /** A runner further than this from the route is off course. */
 export const MAX_LATERAL_M = 50;
 /** A race that skips more of its route is incomplete. */
 export const MAX_SKIPPED_FRACTION = 0.1;
+/** One search of the tree serves the queries within this distance, across and along the route. */
+const SEARCH_MARGIN_M = 40;
 
 /** The point at which one pass of the route comes closest to the runner. */
 export interface CourseMatch {
@@ -26,6 +23,56 @@ export interface CourseMatch {
   direction: PlanarPoint;
 }
 
+interface Segment {
+  from: PlanarPoint;
+  to: PlanarPoint;
+  direction: PlanarPoint;
+  planarLengthM: number;
+  /** The offsets of its ends. */
+  fromM: number;
+  toM: number;
+  /** Null for the first segment. */
+  previousDirection: PlanarPoint | null;
+  isLast: boolean;
+}
+
+function createSegments(path: readonly PlanarPoint[], offsetsM: readonly number[]): Segment[] {
+  return path.slice(1).map((to, index) => ({
+    from: path[index],
+    to,
+    direction: computeDirection(path[index], to),
+    planarLengthM: computePlanarDistanceM(path[index], to),
+    fromM: offsetsM[index],
+    toM: offsetsM[index + 1],
+    previousDirection: index === 0 ? null : computeDirection(path[index - 1], path[index]),
+    isLast: index === path.length - 2,
+  }));
+}
+
+function computeSegmentFraction({ fromM, toM }: Segment, offsetM: number): number {
+  return toM > fromM ? clamp((offsetM - fromM) / (toM - fromM), 0, 1) : 0;
+}
+
+/** Returns null when an adjacent segment is closer, so that each pass has one match. */
+function matchSegment(segment: Segment, query: SegmentQuery): CourseMatch | null {
+  const { from, direction, previousDirection, planarLengthM, fromM, toM } = segment;
+  if (toM < query.fromM || fromM > query.toM) return null;
+  const x = query.point.x - from.x;
+  const y = query.point.y - from.y;
+  const alongM = x * direction.x + y * direction.y;
+  if (alongM > planarLengthM && !segment.isLast) return null;
+  const isBeforeSegment = alongM < 0 && previousDirection !== null && fromM > query.fromM;
+  if (isBeforeSegment && x * previousDirection.x + y * previousDirection.y < 0) return null;
+
+  const minFraction = fromM < query.fromM ? computeSegmentFraction(segment, query.fromM) : 0;
+  const fraction = clamp(planarLengthM > 0 ? alongM / planarLengthM : 0, minFraction, 1);
+  const offsetM = fraction === 1 ? toM : fromM + (toM - fromM) * fraction;
+  const lateralX = x - direction.x * planarLengthM * fraction;
+  const lateralY = y - direction.y * planarLengthM * fraction;
+  const lateralM = Math.sqrt(lateralX * lateralX + lateralY * lateralY);
+  return offsetM > query.toM || lateralM > MAX_LATERAL_M ? null : { offsetM, lateralM, direction };
+}
+
 /** A route of at least two points in planar coordinates, indexed for matching. */
 export class Course {
   readonly lengthM: number;
@@ -34,35 +81,33 @@ export class Course {
   readonly projection: Projection;
   readonly startPoint: PlanarPoint;
   readonly endPoint: PlanarPoint;
-  private readonly path: PlanarPoint[];
-  private readonly directions: PlanarPoint[];
   private readonly offsetsM: number[];
+  private readonly segments: Segment[];
   private readonly tree: SegmentTree;
+  private lastSearch: (SegmentQuery & { segments: Segment[] }) | null = null;
 
   constructor({ points, lengthM }: RouteGeometry) {
     this.lengthM = lengthM;
     this.maxSkippedM = Math.round(MAX_SKIPPED_FRACTION * lengthM) + 1;
     this.projection = createProjection(points[0]);
-    this.path = points.map((point) => this.projection.toPlanar(point));
-    this.startPoint = this.path[0];
-    this.endPoint = this.path[points.length - 1];
-    this.directions = this.path.slice(1).map((to, index) => computeDirection(this.path[index], to));
+    const path = points.map((point) => this.projection.toPlanar(point));
+    this.startPoint = path[0];
+    this.endPoint = path[points.length - 1];
     // The stored lengthM is rounded. Scaling makes the last offset equal to it.
     const distancesM = computeCumulativeDistancesM(points);
     const totalM = distancesM[points.length - 1];
     this.offsetsM = distancesM.map((distanceM) =>
       totalM > 0 ? (distanceM / totalM) * lengthM : 0,
     );
-    this.tree = new SegmentTree(this.path, this.offsetsM, MAX_LATERAL_M);
+    this.segments = createSegments(path, this.offsetsM);
+    this.tree = new SegmentTree(path, this.offsetsM, MAX_LATERAL_M + SEARCH_MARGIN_M);
   }
 
   getCoordinate(offsetM: number): Coordinate {
     const nextIndex = findLowerBound(this.offsetsM, offsetM);
-    const index = clamp(nextIndex - 1, 0, this.path.length - 2);
-    const fraction = this.getSegmentFraction(index, offsetM);
-    return this.projection.toCoordinate(
-      interpolatePoint(this.path[index], this.path[index + 1], fraction),
-    );
+    const segment = this.segments[clamp(nextIndex - 1, 0, this.segments.length - 1)];
+    const fraction = computeSegmentFraction(segment, offsetM);
+    return this.projection.toCoordinate(interpolatePoint(segment.from, segment.to, fraction));
   }
 
   /** Returns the pass within MAX_LATERAL_M that has the lowest cost. A tie gives the earlier one. */
@@ -70,10 +115,11 @@ export class Course {
     query: SegmentQuery,
     computeCost: (match: CourseMatch) => number,
   ): CourseMatch | null {
+    const segments = this.findNearbySegments(query);
     let bestMatch: CourseMatch | null = null;
     let bestCost = Infinity;
-    for (const index of this.tree.findSegments(query)) {
-      const match = this.matchSegment(index, query);
+    for (let index = 0; index < segments.length; index += 1) {
+      const match = matchSegment(segments[index], query);
       if (match === null) continue;
       const cost = computeCost(match);
       if (cost < bestCost) {
@@ -84,33 +130,16 @@ export class Course {
     return bestMatch;
   }
 
-  private getSegmentFraction(index: number, offsetM: number): number {
-    const lengthM = this.offsetsM[index + 1] - this.offsetsM[index];
-    return lengthM > 0 ? clamp((offsetM - this.offsetsM[index]) / lengthM, 0, 1) : 0;
-  }
-
-  /** Returns null when an adjacent segment is closer, so that each pass has one match. */
-  private matchSegment(index: number, { point, fromM, toM }: SegmentQuery): CourseMatch | null {
-    const from = this.path[index];
-    const to = this.path[index + 1];
-    const lineFraction = computeLineFraction(point, from, to);
-    const isNextCloser = lineFraction > 1 && index + 2 < this.path.length;
-    const isPreviousCloser =
-      lineFraction < 0 &&
-      index > 0 &&
-      this.offsetsM[index] > fromM &&
-      computeLineFraction(point, from, this.path[index - 1]) > 0;
-    if (isNextCloser || isPreviousCloser) return null;
-
-    const minFraction = this.offsetsM[index] < fromM ? this.getSegmentFraction(index, fromM) : 0;
-    const fraction = clamp(lineFraction, minFraction, 1);
-    const offsetM = interpolateLinear(this.offsetsM[index], this.offsetsM[index + 1], fraction);
-    const lateralM = computePlanarDistanceM(point, interpolatePoint(from, to, fraction));
-    if (offsetM > toM || lateralM > MAX_LATERAL_M) return null;
-    return {
-      offsetM: Math.min(offsetM, this.lengthM),
-      lateralM,
-      direction: this.directions[index],
-    };
+  /** Includes every segment that can match the query, in route order. */
+  private findNearbySegments({ point, fromM, toM }: SegmentQuery): Segment[] {
+    const last = this.lastSearch;
+    const isInRange = last !== null && fromM >= last.fromM && toM <= last.toM;
+    if (isInRange && computePlanarDistanceM(last.point, point) <= SEARCH_MARGIN_M) {
+      return last.segments;
+    }
+    const query = { point, fromM, toM: toM + SEARCH_MARGIN_M };
+    const segments = this.tree.findSegments(query).map((index) => this.segments[index]);
+    this.lastSearch = { point, fromM, toM: query.toM, segments };
+    return segments;
   }
 }

@@ -1,6 +1,5 @@
 import type { GeoPoint } from '../../types/geo';
 import type { RouteRecord } from '../../types/route';
-import type { RunSummary } from '../../types/run';
 import type { Sample } from '../../types/sample';
 import { computeCumulativeDistancesM } from '../geo/distance';
 import { createProjection } from '../geo/projection';
@@ -12,7 +11,6 @@ export const MIN_ROUTE_LENGTH_M = 200;
 const MIN_POINT_COUNT = 10;
 const MAX_POINT_COUNT = 10_000;
 const SIMPLIFICATION_TOLERANCE_M = 5;
-const MIN_SOURCE_RUN_DISTANCE_M = 1000;
 const LENGTH_STEPS_PER_M = 10;
 
 export type RouteGeometry = Pick<RouteRecord, 'points' | 'lengthM'>;
@@ -35,8 +33,4 @@ export function simplifyRoute(sourcePoints: readonly GeoPoint[]): RouteGeometry 
 export function createRouteGeometry(keptSamples: readonly Sample[]): RouteGeometry | null {
   const points = selectPathSamples(keptSamples);
   return points.length < MIN_POINT_COUNT ? null : simplifyRoute(points);
-}
-
-export function canMakeRoute(run: RunSummary): boolean {
-  return run.routeId === null && !run.isIndoor && run.distanceM >= MIN_SOURCE_RUN_DISTANCE_M;
 }

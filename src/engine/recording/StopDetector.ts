@@ -1,4 +1,5 @@
 import { computeReachM, STOP_SPEED_MPS } from '../samples/speed';
+import { SIGNAL_GAP_MS } from './gpsState';
 import { measureDisplacementM, measureSpeedMps, type RunFix } from './RunFix';
 import {
   findSetOffIndex,
@@ -108,7 +109,18 @@ export class StopDetector {
     const isSlow = distanceM < computeReachM(STOP_SPEED_MPS, durationMs);
     const hasDeparted =
       distanceM >= (isSlow ? SLOW_DEPARTURE_M : DEPARTURE_M) && durationMs >= RESUME_WINDOW_MS;
-    return hasDeparted ? this.endStop(findSetOffIndex(fixes, marginM)) : [];
+    if (!hasDeparted) return [];
+    const setOffIndex = findSetOffIndex(fixes, marginM);
+    return this.endStop(setOffIndex === 1 && this.isTurnaround(fix) ? 0 : setOffIndex);
+  }
+
+  /** A turnaround midway between two sparse fixes looks like a stop of one interval. */
+  private isTurnaround(fix: RunFix): boolean {
+    const { fixes, lastMovement } = this;
+    if (lastMovement === null || fixes[0].t !== this.stoppedSinceMs) return false;
+    const isHeadingBack =
+      measureDisplacementM(lastMovement.from, fix) < measureDisplacementM(fixes[0], fix);
+    return isHeadingBack && fixes[1].t - fixes[0].t < SIGNAL_GAP_MS;
   }
 
   private releaseStop(): ClassifiedFix[] {

@@ -66,6 +66,11 @@ export class RideDetector {
     if (to.segmentIndex !== from.segmentIndex && !isUnmeasuredPause(from, to)) {
       return [...this.flushIntervals(), interval];
     }
+    const isUndecided = this.isRiding || this.pendingIntervals.length > 0;
+    if (!isUndecided && to.t - from.t < MIN_RIDE_MS && !isFast(interval)) {
+      this.updateFastestMinute(interval);
+      return [interval];
+    }
     this.pendingIntervals.push(interval);
     this.updateSurplus(interval);
     if (this.confirmsRide(interval) || this.isRideInGap(interval)) return this.releaseRide();
