@@ -1,20 +1,22 @@
+import type { Trail } from '../types/geo';
 import type { RacePlan } from '../types/race';
 import type { Sample } from '../types/sample';
 import { createRace } from './createRace';
 import type { Race } from './Race';
 import { LiveTrail } from './recording/LiveTrail';
-import { hasPosition } from './samples/intervals';
 import { RideFilter } from './samples/RideFilter';
 import { PaceWindow } from './stats/pace';
 
 /** Follows a growing array of stored samples, and feeds the kept ones to everything that reads them. */
 export class KeptSampleStream {
   readonly rideFilter = new RideFilter();
-  readonly trail = new LiveTrail();
-  readonly paceWindow = new PaceWindow();
+  readonly paceWindow = new PaceWindow(this.rideFilter.keptSamples);
   readonly race: Race | null;
-  private storedCount = 0;
-  private keptCount = 0;
+  private readonly trail = new LiveTrail();
+  /** The number of samples that the filter, the race and the trail have read. */
+  private filterCount = 0;
+  private raceCount = 0;
+  private trailCount = 0;
 
   constructor(
     readonly storedSamples: readonly Sample[],
@@ -25,16 +27,24 @@ export class KeptSampleStream {
 
   /** With hasEnded, the samples that may begin a ride are decided too. */
   readNewSamples(hasEnded: boolean): void {
-    const { storedSamples, rideFilter } = this;
-    for (; this.storedCount < storedSamples.length; this.storedCount += 1) {
-      rideFilter.addSample(storedSamples[this.storedCount]);
+    const { storedSamples, rideFilter, race } = this;
+    const { keptSamples } = rideFilter;
+    for (; this.filterCount < storedSamples.length; this.filterCount += 1) {
+      rideFilter.addSample(storedSamples[this.filterCount]);
     }
     if (hasEnded) rideFilter.flushSamples();
-    for (; this.keptCount < rideFilter.keptSamples.length; this.keptCount += 1) {
-      const sample = rideFilter.keptSamples[this.keptCount];
-      this.race?.addSample(sample);
-      this.paceWindow.addSample(sample);
-      if (hasPosition(sample)) this.trail.addSample(sample);
+    if (race === null) return;
+    for (; this.raceCount < keptSamples.length; this.raceCount += 1) {
+      race.addSample(keptSamples[this.raceCount]);
     }
+  }
+
+  /** The trail is extended on demand, because an import never shows it. */
+  getTrail(): Trail {
+    const { keptSamples } = this.rideFilter;
+    for (; this.trailCount < keptSamples.length; this.trailCount += 1) {
+      this.trail.addSample(keptSamples[this.trailCount]);
+    }
+    return this.trail.segments;
   }
 }

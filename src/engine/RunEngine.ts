@@ -75,7 +75,7 @@ export class RunEngine {
     this.executeCommand('finish', this.clock.lastEventMs);
   }
 
-  /** Changes no state. The totals can fall again when a stop or a ride is recognized. */
+  /** Affects no later result. The totals can fall again when a stop or a ride is recognized. */
   getMetrics(nowMs: number): RunMetrics {
     const { recording, pipeline, stream } = this;
     const timeMs = this.finishedAtMs ?? this.clock.convertSystemTime(nowMs);
@@ -100,7 +100,7 @@ export class RunEngine {
       standstillMs: standstillStartMs === null ? 0 : timeMs - standstillStartMs,
       gpsState,
       position,
-      trail: stream.trail.segments,
+      trail: stream.getTrail(),
       race:
         stream.race &&
         stream.race.getMetrics({

@@ -16,9 +16,18 @@ interface DraftWriterDependencies {
 }
 
 function createDraft({ plan, metrics }: LiveRun, recorder: RunRecorder, nowMs: number): Draft {
+  const { runId, mode, startedAt, utcOffsetMinutes, originDevice, autoPause } = plan;
+  const { samples, commands, race } = recorder.getDraftContent();
   return {
-    ...plan,
-    ...recorder.getDraftContent(),
+    runId,
+    mode,
+    startedAt,
+    utcOffsetMinutes,
+    originDevice,
+    autoPause,
+    race,
+    samples,
+    commands,
     movingMs: metrics.movingMs,
     lastFlushAt: createTimestamp(nowMs),
   };

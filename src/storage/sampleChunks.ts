@@ -47,20 +47,26 @@ class ColumnEncoder {
   private lengthWithoutRepeats = 0;
   private lastEntry: number | null | undefined;
   private lastInteger = 0;
+  private readonly scale: number;
 
-  constructor(readonly field: keyof Sample) {}
+  constructor(readonly field: keyof Sample) {
+    this.scale = SAMPLE_SCALES[field];
+  }
 
   append(samples: readonly Sample[]): void {
-    const { entries, field } = this;
-    const scale = SAMPLE_SCALES[field];
+    const { entries, field, scale } = this;
+    const { round } = Math;
+    let { lastEntry, lastInteger } = this;
     for (let index = 0; index < samples.length; index += 1) {
       const value = samples[index][field];
-      const entry = value === null ? null : Math.round(value * scale) - this.lastInteger;
-      entries.push(entry);
-      if (entry !== this.lastEntry) this.lengthWithoutRepeats = entries.length;
-      this.lastEntry = entry;
-      this.lastInteger += entry ?? 0;
+      const entry = value === null ? null : round(value * scale) - lastInteger;
+      const length = entries.push(entry);
+      if (entry !== lastEntry) this.lengthWithoutRepeats = length;
+      lastEntry = entry;
+      lastInteger += entry ?? 0;
     }
+    this.lastEntry = lastEntry;
+    this.lastInteger = lastInteger;
   }
 
   getColumn(): Column {

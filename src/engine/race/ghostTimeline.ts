@@ -9,11 +9,28 @@ import type { RouteGeometry } from './routeGeometry';
 const MAX_ENTRY_COUNT = 1000;
 const TOLERANCE_M = 1;
 const PROGRESS_STEPS_PER_M = 10;
+/** While the ghost moves, one sample in this time describes its pace. */
+const MAX_SAMPLE_INTERVAL_MS = 3500;
 
 interface ProgressRecord {
   progressM: number;
   timedMs: number;
   estimatedDistanceM: number;
+}
+
+/** Omits samples only between two moving intervals, so every stop and pause keeps its ends. */
+function thinSamples(samples: readonly Sample[]): Sample[] {
+  let lastMs = -Infinity;
+  return samples.filter((sample, index) => {
+    const next = samples.at(index + 1);
+    const canOmit =
+      next !== undefined &&
+      next.t - lastMs <= MAX_SAMPLE_INTERVAL_MS &&
+      next.distM > sample.distM &&
+      sample.distM > samples[index - 1].distM;
+    if (!canOmit) lastMs = sample.t;
+    return !canOmit;
+  });
 }
 
 /** Feeds the samples to the tracker and returns the progress of its last attempt. */
@@ -55,7 +72,7 @@ export function createGhostTimeline(
 ): GhostTimeline {
   const { lengthM } = route;
   const tracker = new RaceTracker(route);
-  const records = trackProgress(tracker, keptSamples);
+  const records = trackProgress(tracker, thinSamples(keptSamples));
   const paceMsPerM = tracker.attempt?.timer.getPaceMsPerM() ?? 0;
   if (paceMsPerM === 0 || raceMs <= 0) return createEvenPaceTimeline(lengthM, raceMs);
 

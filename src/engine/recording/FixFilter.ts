@@ -1,9 +1,7 @@
-import type { GeoPoint } from '../../types/geo';
 import { computeDistanceM } from '../geo/distance';
-import { interpolateLinear } from '../interpolation';
 import { hasPosition } from '../samples/intervals';
 import { computeReachM, computeSpeedMps, MAX_SPEED_MPS } from '../samples/speed';
-import type { RunFix } from './RunFix';
+import { measureDisplacementM, type RunFix } from './RunFix';
 
 /** A position error lasts up to 30 s. The rest allows for the intervals around it. */
 const MAX_ERROR_MS = 35_000;
@@ -21,10 +19,10 @@ const TOLERANCE_M = 15;
 const USUAL_SPEED_WINDOW_MS = 30_000;
 const MIN_USUAL_SPEED_MPS = 3;
 
-export interface FilterOutput {
-  fixes: RunFix[];
-  /** True when every fix before these was a cached position. */
-  replacesEarlierFixes: boolean;
+interface FixSink {
+  addFix(fix: RunFix): void;
+  /** Called when every fix so far was a cached position. */
+  discardSamples(): void;
 }
 
 /**
@@ -37,96 +35,114 @@ export class FixFilter {
   private usualSpeedMps = MIN_USUAL_SPEED_MPS;
   private firstFixMs = -Infinity;
 
-  /** lastFix is the last accepted position. */
-  constructor(public lastFix: GeoPoint | null) {}
+  /** lastFix is the last accepted fix. */
+  constructor(
+    public lastFix: RunFix | null,
+    private readonly sink: FixSink,
+  ) {}
 
-  addFix(fix: RunFix): FilterOutput {
+  addFix(fix: RunFix): void {
     const { lastFix, withheldFixes } = this;
-    if (lastFix === null) this.firstFixMs = fix.t;
-    if (lastFix === null || !hasPosition(lastFix) || !hasPosition(fix)) {
-      return this.acceptFixes([fix], this.usualSpeedMps);
+    if (lastFix === null) {
+      this.firstFixMs = fix.t;
+      return this.acceptFixes([fix]);
     }
-    const speedMps = computeSpeedMps(lastFix, fix);
-    const withheldCount = withheldFixes.length;
-    const stepSpeedMps =
-      withheldCount === 0 ? speedMps : computeSpeedMps(withheldFixes[withheldCount - 1], fix);
+    const distanceM = computeDistanceM(lastFix, fix);
+    const durationMs = fix.t - lastFix.t;
+    const speedMps = (distanceM * 1000) / durationMs;
     // Time alone brings a lasting error within reach of lastFix, so it must also jump back.
-    const canContinue = withheldCount <= 1 || stepSpeedMps > MAX_SPEED_MPS;
-    if (canContinue && !this.isJump(speedMps, fix.t - lastFix.t)) {
-      return this.acceptFixes([fix], speedMps);
-    }
-    if (stepSpeedMps > MAX_VEHICLE_SPEED_MPS) withheldFixes.length = 0;
-    withheldFixes.push(fix);
+    const isInError =
+      withheldFixes.length > 1 &&
+      computeSpeedMps(withheldFixes[withheldFixes.length - 1], fix) <= MAX_SPEED_MPS;
+    if (isInError || this.isJump(speedMps, durationMs)) return this.withholdFix(lastFix, fix);
 
-    const hasEnoughFixes = withheldFixes.length >= MIN_RELOCATION_FIX_COUNT;
-    if (hasEnoughFixes && this.outlastsFirstFixes(lastFix, fix)) {
-      this.firstFixMs = withheldFixes[0].t;
-      return { ...this.acceptFixes(withheldFixes, stepSpeedMps), replacesEarlierFixes: true };
-    }
-    if (hasEnoughFixes && fix.t - lastFix.t > MAX_ERROR_MS) {
-      return this.acceptFixes(this.removeFadedError(lastFix), stepSpeedMps);
-    }
-    return { fixes: [], replacesEarlierFixes: false };
+    if (withheldFixes.length > 0) this.withheldFixes = [];
+    this.updateSpeeds(speedMps, durationMs);
+    this.acceptFix(
+      fix,
+      fix.deviceDistanceM === null ? distanceM : measureDisplacementM(lastFix, fix),
+    );
   }
 
   /** At FINISH, no later fix can decide. Withheld fixes count unless no vehicle could reach them. */
-  flushFixes(): RunFix[] {
+  flushFixes(): void {
     const { lastFix, withheldFixes } = this;
-    if (lastFix === null || withheldFixes.length === 0) return [];
-    const fix = withheldFixes[withheldFixes.length - 1];
+    const fix = withheldFixes.at(-1);
+    if (lastFix === null || fix === undefined) return;
     const isConfirmed =
       withheldFixes.length >= MIN_RELOCATION_FIX_COUNT &&
       computeSpeedMps(lastFix, withheldFixes[0]) <= MAX_VEHICLE_SPEED_MPS;
     const isReachable = computeSpeedMps(lastFix, fix) <= MAX_SPRINT_SPEED_MPS;
-    if (!isConfirmed && !isReachable && fix.deviceDistanceM === null) return [];
-    return this.acceptFixes(this.removeFadedError(lastFix), this.usualSpeedMps).fixes;
+    if (isConfirmed || isReachable || fix.deviceDistanceM !== null) {
+      this.acceptFixes(this.removeFadedError(lastFix, fix));
+    }
   }
 
   private isJump(speedMps: number, durationMs: number): boolean {
-    const maxSpeedMps =
-      this.lastSpeedMps > MAX_SPRINT_SPEED_MPS ? MAX_SPRINT_SPEED_MPS : MAX_SPEED_MPS;
-    const isTooFast = speedMps > maxSpeedMps && speedMps > SPEED_RATIO * this.usualSpeedMps;
-    return isTooFast || !this.isExpected(speedMps, durationMs);
+    if (speedMps <= SPEED_RATIO * this.usualSpeedMps) return false;
+    const maxMps = this.lastSpeedMps > MAX_SPRINT_SPEED_MPS ? MAX_SPRINT_SPEED_MPS : MAX_SPEED_MPS;
+    return speedMps > maxMps || !this.isExpected(speedMps, durationMs);
   }
 
   private isExpected(speedMps: number, durationMs: number): boolean {
     return computeReachM(speedMps - SPEED_RATIO * this.usualSpeedMps, durationMs) <= TOLERANCE_M;
   }
 
+  private withholdFix(lastFix: RunFix, fix: RunFix): void {
+    // An imported point without a position has only a placeholder for it.
+    if (!hasPosition(lastFix) || !hasPosition(fix)) return this.acceptFixes([fix]);
+    const speedMps = computeSpeedMps(this.withheldFixes.at(-1) ?? lastFix, fix);
+    if (speedMps > MAX_VEHICLE_SPEED_MPS) this.withheldFixes = [];
+    this.withheldFixes.push(fix);
+    if (this.withheldFixes.length < MIN_RELOCATION_FIX_COUNT) return;
+
+    if (this.outlastsFirstFixes(lastFix, fix)) {
+      this.firstFixMs = this.withheldFixes[0].t;
+      this.sink.discardSamples();
+      this.acceptFixes(this.withheldFixes);
+      this.updateSpeeds(speedMps, Infinity);
+    } else if (fix.t - lastFix.t > MAX_ERROR_MS) {
+      this.acceptFixes(this.removeFadedError(lastFix, fix));
+      this.updateSpeeds(speedMps, Infinity);
+    }
+  }
+
   /** At the start of a run, the position that lasts longer is the right one. */
-  private outlastsFirstFixes(lastFix: GeoPoint, fix: RunFix): boolean {
-    const jumpMs = this.withheldFixes[0].t;
+  private outlastsFirstFixes(lastFix: RunFix, fix: RunFix): boolean {
+    const jumpFix = this.withheldFixes[0];
     return (
-      jumpMs - this.firstFixMs <= MAX_ERROR_MS &&
-      fix.t - jumpMs >= lastFix.t - this.firstFixMs &&
-      computeSpeedMps(lastFix, this.withheldFixes[0]) > MAX_SPEED_MPS
+      jumpFix.t - this.firstFixMs <= MAX_ERROR_MS &&
+      fix.t - jumpFix.t >= lastFix.t - this.firstFixMs &&
+      computeSpeedMps(lastFix, jumpFix) > MAX_SPEED_MPS
     );
   }
 
   /** If the withheld fixes end where the runner is expected, those that ran ahead were an error. */
-  private removeFadedError(lastFix: GeoPoint): RunFix[] {
+  private removeFadedError(lastFix: RunFix, endFix: RunFix): RunFix[] {
     const fixes = this.withheldFixes;
-    const end = fixes[fixes.length - 1];
-    const endSpeedMps = computeSpeedMps(lastFix, end);
-    if (!this.isExpected(endSpeedMps, end.t - lastFix.t)) return fixes;
+    const endSpeedMps = computeSpeedMps(lastFix, endFix);
+    if (!this.isExpected(endSpeedMps, endFix.t - lastFix.t)) return fixes;
     const speedMps = Math.max(endSpeedMps, this.usualSpeedMps);
-    const lastErrorIndex = fixes.findLastIndex(
-      (fix) =>
-        computeDistanceM(lastFix, fix) > computeReachM(speedMps, fix.t - lastFix.t) + TOLERANCE_M,
-    );
-    return fixes.slice(lastErrorIndex + 1);
+    const isAhead = (fix: RunFix): boolean =>
+      computeDistanceM(lastFix, fix) > computeReachM(speedMps, fix.t - lastFix.t) + TOLERANCE_M;
+    return fixes.slice(fixes.findLastIndex(isAhead) + 1);
   }
 
-  /** speedMps is the speed at the last of `fixes`. After a relocation, it is the usual speed. */
-  private acceptFixes(fixes: RunFix[], speedMps: number): FilterOutput {
-    const fix = fixes[fixes.length - 1];
-    const durationMs = fixes.length > 1 ? Infinity : fix.t - (this.lastFix ?? fix).t;
+  private updateSpeeds(speedMps: number, durationMs: number): void {
     const weight = Math.min(1, durationMs / USUAL_SPEED_WINDOW_MS);
-    const averageMps = interpolateLinear(this.usualSpeedMps, speedMps, weight);
+    const averageMps = this.usualSpeedMps + (speedMps - this.usualSpeedMps) * weight;
     this.usualSpeedMps = Math.max(MIN_USUAL_SPEED_MPS, averageMps);
     this.lastSpeedMps = speedMps;
-    this.lastFix = fix;
+  }
+
+  private acceptFixes(fixes: readonly RunFix[]): void {
     this.withheldFixes = [];
-    return { fixes, replacesEarlierFixes: false };
+    for (const fix of fixes) this.acceptFix(fix, measureDisplacementM(this.lastFix ?? fix, fix));
+  }
+
+  private acceptFix(fix: RunFix, stepM: number): void {
+    fix.stepM = stepM;
+    this.lastFix = fix;
+    this.sink.addFix(fix);
   }
 }

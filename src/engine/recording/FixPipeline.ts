@@ -25,7 +25,9 @@ export class FixPipeline {
     private readonly clock: RunClock,
     private readonly recording: Recording,
   ) {
-    this.filter = new FixFilter(recording.samples.at(-1) ?? null);
+    const lastSample = recording.samples.at(-1);
+    const lastFix = lastSample ? createRunFix(lastSample, lastSample) : null;
+    this.filter = new FixFilter(lastFix, recording);
   }
 
   /** The last accepted fix. During a manual pause it is not a sample. */
@@ -37,8 +39,10 @@ export class FixPipeline {
     if (!isFixInRange(fix)) return;
     this.signalState = classifyAccuracy(fix.accuracyM);
     if (this.signalState === 'good' || fix.deviceDistanceM !== undefined) {
-      const runFixes = this.clock.convertFix(createRunFix(fix, sensors), receivedAtMs);
-      for (const runFix of runFixes) this.addAccurateFix(runFix);
+      const runFix = createRunFix(fix, sensors);
+      if (this.clock.stampFix(runFix, receivedAtMs)) this.addAccurateFix(runFix);
+      else
+        this.clock.addMisfit(runFix, receivedAtMs).forEach((misfit) => this.addAccurateFix(misfit));
       return;
     }
     const timeMs = this.clock.convertSystemTime(receivedAtMs);
@@ -49,6 +53,12 @@ export class FixPipeline {
   addCadence(cadence: number | null, timeMs: number): void {
     const isFixOverdue = timeMs - (this.lastSignalMs ?? -Infinity) >= MAX_FIX_INTERVAL_MS;
     if (cadence !== null && isFixOverdue) this.getGap().addCadence(cadence, timeMs);
+  }
+
+  /** Passes on every withheld fix that can be decided now. */
+  flushFixes(): void {
+    this.filter.flushFixes();
+    this.recording.flushFixes();
   }
 
   getGapEvidence(timeMs: number): GapEvidence | null {
@@ -64,15 +74,7 @@ export class FixPipeline {
     fix.gapMovingMs = this.gap?.getEvidence(fix.t, fix)?.movingMs ?? null;
     this.gap = null;
     this.lastSignalMs = fix.t;
-    const { fixes, replacesEarlierFixes } = this.filter.addFix(fix);
-    if (replacesEarlierFixes) this.recording.discardSamples();
-    for (const acceptedFix of fixes) this.recording.addFix(acceptedFix);
-  }
-
-  /** Passes on every withheld fix that can be decided now. */
-  flushFixes(): void {
-    for (const fix of this.filter.flushFixes()) this.recording.addFix(fix);
-    this.recording.flushFixes();
+    this.filter.addFix(fix);
   }
 
   private getGap(): SignalGap {

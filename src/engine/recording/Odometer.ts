@@ -1,6 +1,6 @@
 import type { Coordinate } from '../../types/geo';
 import { computeDistanceM } from '../geo/distance';
-import { computeReachM, MAX_SPEED_MPS } from '../samples/speed';
+import { MAX_SPEED_MPS } from '../samples/speed';
 import { MAX_ACCURACY_M } from './gpsState';
 import type { RunFix } from './RunFix';
 
@@ -16,9 +16,8 @@ export class Odometer {
   ) {}
 
   addMovement(from: RunFix, to: RunFix): void {
-    if (to.deviceDistanceM !== null) return this.readDeviceDistance(to.deviceDistanceM);
-    const distanceM = computeDistanceM(from, to);
-    if (distanceM <= computeReachM(MAX_SPEED_MPS, to.t - from.t)) this.distanceM += distanceM;
+    if (to.deviceDistanceM !== null) this.readDeviceDistance(to.deviceDistanceM);
+    else if (to.stepM * 1000 <= MAX_SPEED_MPS * (to.t - from.t)) this.distanceM += to.stepM;
   }
 
   beginPause(position: Coordinate): void {

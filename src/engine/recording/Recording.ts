@@ -4,7 +4,7 @@ import { Odometer } from './Odometer';
 import { roundToScale } from './rounding';
 import type { RunFix } from './RunFix';
 import type { GapEvidence } from './SignalGap';
-import { StopDetector, type ClassifiedFix } from './StopDetector';
+import { StopDetector } from './StopDetector';
 
 const WALKING_SPEED_MPS = 1.4;
 const STATUS_AFTER_COMMAND = { pause: 'paused', resume: 'recording', finish: 'finishing' } as const;
@@ -15,13 +15,6 @@ interface ActivePeriod {
   endMs: number;
 }
 
-/** The fixes of one active period. lastFix is the one that became the last sample. */
-interface Segment {
-  index: number;
-  detector: StopDetector;
-  lastFix: RunFix;
-}
-
 /**
  * Turns accepted fixes and commands, both in run time, into the stored samples. A command only
  * bounds an active period, so a fix counts by when it was taken, however late it is delivered.
@@ -30,9 +23,11 @@ export class Recording {
   /** Append-only, until discardSamples replaces the array. */
   samples: Sample[];
   status: Exclude<RunStatus, 'autoPaused'> = 'recording';
-  /** The periods that no fix has passed yet. `segment` belongs to the first. */
+  /** The periods that no fix has passed yet. */
   private periods: ActivePeriod[];
-  private segment: Segment | null = null;
+  /** Null until the first of `periods` has a fix. */
+  private detector: StopDetector | null = null;
+  private segmentIndex = 0;
   private movingMs = 0;
   private readonly odometer: Odometer;
 
@@ -57,8 +52,8 @@ export class Recording {
 
   /** The time of the discarded samples becomes time before the first fix. */
   discardSamples(): void {
-    if (this.segment !== null) this.periods[0].startMs = this.segment.lastFix.t;
-    this.segment = null;
+    if (this.detector !== null) this.periods[0].startMs = this.detector.lastFix.t;
+    this.detector = null;
     this.samples = [];
     this.odometer.discardPositions();
   }
@@ -77,13 +72,13 @@ export class Recording {
   addFix(fix: RunFix): void {
     const { periods } = this;
     while (periods.length > 0 && fix.t > periods[0].endMs) this.closePeriod(fix.gapMovingMs);
-    if (this.segment !== null) this.addIntervals(this.segment, this.segment.detector.addFix(fix));
+    if (this.detector !== null) this.detector.addFix(fix);
     else if (periods.length > 0 && fix.t >= periods[0].startMs) this.openSegment(fix);
     else this.odometer.addPausedFix(fix);
   }
 
   flushFixes(): void {
-    if (this.segment !== null) this.addIntervals(this.segment, this.segment.detector.flushFixes());
+    this.detector?.flushFixes();
   }
 
   /** Includes the time since the last sample, which a later fix can still show to be a stop. */
@@ -102,7 +97,7 @@ export class Recording {
   /** The beginning of the standstill that is displayed, or null when there is none. */
   getStandstillStartMs(gap: GapEvidence | null): number | null {
     if (this.status !== 'recording') return null;
-    const detector = this.periods.length === 1 ? this.segment?.detector : undefined;
+    const detector = this.periods.length === 1 ? this.detector : null;
     const startMs = detector?.resumeFix === null ? detector.stoppedSinceMs : null;
     if (gap === null) return startMs;
     return gap.movingMs === 0 ? (startMs ?? gap.stoppedSinceMs) : gap.stoppedSinceMs;
@@ -119,46 +114,43 @@ export class Recording {
     timeMs: number,
     gapMovingMs: number | null,
   ): number {
-    const segment = period === this.periods[0] ? this.segment : null;
+    const detector = period === this.periods[0] ? this.detector : null;
     const endMs = Math.min(timeMs, period.endMs);
-    const durationMs = endMs - (segment === null ? period.startMs : segment.lastFix.t);
+    const durationMs = endMs - (detector === null ? period.startMs : detector.lastFix.t);
     if (!this.plan.autoPause) return durationMs;
     if (gapMovingMs !== null) return Math.min(durationMs, gapMovingMs);
-    if (segment === null || segment.detector.stoppedSinceMs === null) return durationMs;
-    const { resumeFix } = segment.detector;
+    if (detector === null || detector.stoppedSinceMs === null) return durationMs;
+    const { resumeFix } = detector;
     return resumeFix === null ? 0 : endMs - resumeFix.t;
   }
 
   private closePeriod(gapMovingMs: number | null): void {
     this.flushFixes();
     this.movingMs += this.estimateMovingMs(this.periods[0], Infinity, gapMovingMs);
-    if (this.segment !== null) this.odometer.beginPause(this.segment.lastFix);
-    this.segment = null;
+    if (this.detector !== null) this.odometer.beginPause(this.detector.lastFix);
+    this.detector = null;
     this.periods.shift();
   }
 
   private openSegment(fix: RunFix): void {
-    const index = (this.samples.at(-1)?.segmentIndex ?? -1) + 1;
+    this.segmentIndex = (this.samples.at(-1)?.segmentIndex ?? -1) + 1;
     this.movingMs += this.estimateMovingMs(this.periods[0], fix.t, fix.gapMovingMs);
     // A route begins at the first fix, and so does the time of its build.
-    if (this.plan.mode === 'build' && index === 0) this.movingMs = 0;
+    if (this.plan.mode === 'build' && this.segmentIndex === 0) this.movingMs = 0;
     this.odometer.beginSegment(fix);
-    this.segment = { index, detector: new StopDetector(fix), lastFix: fix };
-    this.appendSample(fix, index);
+    this.detector = new StopDetector(fix, this.addInterval);
+    this.appendSample(fix);
   }
 
-  private addIntervals(segment: Segment, classifiedFixes: readonly ClassifiedFix[]): void {
-    for (const { fix, isStopped } of classifiedFixes) {
-      const durationMs = fix.t - segment.lastFix.t;
-      if (!this.plan.autoPause) this.movingMs += durationMs;
-      else if (!isStopped) this.movingMs += Math.min(durationMs, fix.gapMovingMs ?? Infinity);
-      if (!isStopped) this.odometer.addMovement(segment.lastFix, fix);
-      segment.lastFix = fix;
-      this.appendSample(fix, segment.index);
-    }
-  }
+  private readonly addInterval = (from: RunFix, to: RunFix, isStopped: boolean): void => {
+    const durationMs = to.t - from.t;
+    if (!this.plan.autoPause) this.movingMs += durationMs;
+    else if (!isStopped) this.movingMs += to.gapMovingMs ?? durationMs;
+    if (!isStopped) this.odometer.addMovement(from, to);
+    this.appendSample(to);
+  };
 
-  private appendSample(fix: RunFix, segmentIndex: number): void {
+  private appendSample(fix: RunFix): void {
     this.samples.push({
       t: fix.t,
       lat: fix.lat,
@@ -169,7 +161,7 @@ export class Recording {
       cadence: fix.cadence,
       distM: roundToScale(this.odometer.distanceM, SAMPLE_SCALES.distM),
       movingMs: this.movingMs,
-      segmentIndex,
+      segmentIndex: this.segmentIndex,
       pausedDistM: roundToScale(this.odometer.pausedDistanceM, SAMPLE_SCALES.pausedDistM),
     });
   }

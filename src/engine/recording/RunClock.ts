@@ -29,15 +29,23 @@ export class RunClock {
     return Math.max(this.lastEventMs, Math.round(systemMs) + this.systemOffsetMs);
   }
 
-  /** Returns the fixes that are ready, after setting their `t` to increasing run times. */
-  convertFix(fix: RunFix, receivedAtMs: number): RunFix[] {
-    if (this.stampFix(fix, receivedAtMs)) {
-      this.misfits.length = 0;
-      return [fix];
-    }
+  /** Sets fix.t to run time if it lies between the last fix and the delivery. Otherwise it is a misfit. */
+  stampFix(fix: RunFix, receivedAtMs: number): boolean {
+    const timeMs = fix.t + this.fixOffsetMs;
+    const isNew = this.lastFixMs === null ? timeMs >= this.lastEventMs : timeMs > this.lastFixMs;
+    if (!isNew || timeMs > receivedAtMs + this.systemOffsetMs + MAX_CLOCK_SKEW_MS) return false;
+    fix.t = timeMs;
+    this.lastFixMs = timeMs;
+    if (timeMs > this.lastEventMs) this.lastEventMs = timeMs;
+    if (this.misfits.length > 0) this.misfits = [];
+    return true;
+  }
+
+  /** Returns no fix until the misfits show that a clock is wrong, and then all of them, stamped. */
+  addMisfit(fix: RunFix, receivedAtMs: number): RunFix[] {
     const lastMisfit = this.misfits.at(-1)?.fix;
     if (lastMisfit?.t === fix.t) return [];
-    if (lastMisfit !== undefined && fix.t < lastMisfit.t) this.misfits.length = 0;
+    if (lastMisfit !== undefined && fix.t < lastMisfit.t) this.misfits = [];
     this.misfits.push({ fix, receivedAtMs });
     const isClockWrong =
       this.misfits.length >= MIN_MISFIT_COUNT &&
@@ -47,18 +55,7 @@ export class RunClock {
 
   recordCommand(timeMs: number): void {
     this.lastEventMs = timeMs;
-    this.misfits.length = 0;
-  }
-
-  /** Returns false, and changes nothing, unless the fix lies between the last one and its delivery. */
-  private stampFix(fix: RunFix, receivedAtMs: number): boolean {
-    const timeMs = fix.t + this.fixOffsetMs;
-    const isNew = this.lastFixMs === null ? timeMs >= this.lastEventMs : timeMs > this.lastFixMs;
-    if (!isNew || timeMs > this.convertSystemTime(receivedAtMs) + MAX_CLOCK_SKEW_MS) return false;
-    fix.t = timeMs;
-    this.lastFixMs = timeMs;
-    if (timeMs > this.lastEventMs) this.lastEventMs = timeMs;
-    return true;
+    this.misfits = [];
   }
 
   private correctOffsets(misfits: readonly DeliveredFix[]): RunFix[] {

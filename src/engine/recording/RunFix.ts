@@ -15,6 +15,8 @@ export interface InputFix extends GeoPoint {
 /** A fix on its way to becoming a sample, at the stored precision. */
 export interface RunFix extends GeoPoint, SensorReadings {
   deviceDistanceM: number | null;
+  /** The displacement from the previous accepted fix. FixFilter sets it. */
+  stepM: number;
   /** The moving time of the signal gap before this fix, where steps or weak fixes show it. */
   gapMovingMs: number | null;
 }
@@ -29,15 +31,17 @@ export function isFixInRange(fix: GeoPoint): boolean {
 }
 
 export function createRunFix(fix: InputFix, sensors: SensorReadings): RunFix {
+  const scales = SAMPLE_SCALES;
   return {
     t: Math.round(fix.t),
-    lat: roundToScale(fix.lat, SAMPLE_SCALES.lat),
-    lon: roundToScale(fix.lon, SAMPLE_SCALES.lon),
-    altM: roundReading(fix.altM, SAMPLE_SCALES.altM),
-    accuracyM: roundToScale(fix.accuracyM, SAMPLE_SCALES.accuracyM),
-    hr: roundReading(sensors.hr, SAMPLE_SCALES.hr),
-    cadence: roundReading(sensors.cadence, SAMPLE_SCALES.cadence),
+    lat: roundToScale(fix.lat, scales.lat),
+    lon: roundToScale(fix.lon, scales.lon),
+    altM: roundReading(fix.altM, scales.altM),
+    accuracyM: roundToScale(fix.accuracyM, scales.accuracyM),
+    hr: roundReading(sensors.hr, scales.hr),
+    cadence: roundReading(sensors.cadence, scales.cadence),
     deviceDistanceM: fix.deviceDistanceM ?? null,
+    stepM: 0,
     gapMovingMs: null,
   };
 }

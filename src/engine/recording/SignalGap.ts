@@ -81,7 +81,9 @@ export class SignalGap {
     const endsInStop = this.isStoppedLeg(legM, endMs);
     const hasTravelled = !endsInStop || legM > this.radiusM || this.earlierLegsMovingMs > 0;
     return {
-      movingMs: hasTravelled ? this.earlierLegsMovingMs + this.measureLegMs(legM, endMs) : 0,
+      movingMs: hasTravelled
+        ? Math.min(durationMs, this.earlierLegsMovingMs + this.measureLegMs(legM, endMs))
+        : 0,
       stoppedSinceMs: endsInStop ? this.legStartMs : null,
     };
   }

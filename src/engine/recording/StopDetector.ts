@@ -1,14 +1,16 @@
 import { computeReachM, STOP_SPEED_MPS } from '../samples/speed';
 import { SIGNAL_GAP_MS } from './gpsState';
-import { measureDisplacementM, measureSpeedMps, type RunFix } from './RunFix';
+import { measureDisplacementM, type RunFix } from './RunFix';
 import {
-  findSetOffIndex,
   findResumeFix,
+  findSetOffIndex,
   findStopWindow,
   MAX_STOP_RADIUS_M,
   RESUME_WINDOW_MS,
 } from './stopWindows';
 
+/** GPS jitter is seldom this fast. */
+const RUNNING_SPEED_MPS = 2.5;
 /** A slower advance is GPS drift, however far it leads. */
 const MIN_MOVING_SPEED_MPS = 0.3;
 /** The runner has left a position at this distance, which GPS drift seldom covers quickly. */
@@ -17,137 +19,126 @@ const DEPARTURE_M = 10;
 const SLOW_DEPARTURE_M = 15;
 /** GPS noise holds back a slow walker by up to this distance, so a stop must cost more. */
 const NOISE_MARGIN_M = 2.5;
-/** GPS jitter is seldom this fast, so a segment whose first interval is has begun in motion. */
-const FLYING_START_SPEED_MPS = 2.5;
 
-/** The interval that ends at `fix`. */
-export interface ClassifiedFix {
-  fix: RunFix;
-  isStopped: boolean;
-}
+type IntervalListener = (from: RunFix, to: RunFix, isStopped: boolean) => void;
 
-/** Classifies intervals as moving or stopped. It withholds each fix until its class is certain. */
+/** Classifies the intervals of one segment. It withholds each fix until its class is certain. */
 export class StopDetector {
   /** Null while the runner is moving. */
   stoppedSinceMs: number | null = null;
   /** During a stop, the fix from which the runner seems to move. Null at a standstill. */
   resumeFix: RunFix | null = null;
-  /** The last classified fix, followed by the withheld ones. */
-  private fixes: RunFix[];
-  /** The last moving interval ends at fixes[0]. Null before the first one. */
-  private lastMovement: { from: RunFix; distanceM: number } | null = null;
+  private withheldFixes: RunFix[] = [];
+  /** The fix before lastFix. Null until an interval has been classified. */
+  private previousFix: RunFix | null = null;
 
-  constructor(firstFix: RunFix) {
-    this.fixes = [firstFix];
-  }
+  /** lastFix is the end of the last classified interval. */
+  constructor(
+    public lastFix: RunFix,
+    private readonly onInterval: IntervalListener,
+  ) {}
 
-  /** Returns the fixes that are now classified, in order. */
-  addFix(fix: RunFix): ClassifiedFix[] {
-    if (fix.gapMovingMs !== null) return [...this.flushFixes(), ...this.addMeasuredGap(fix)];
-    this.fixes.push(fix);
-    return this.stoppedSinceMs === null ? this.detectStop(fix) : this.detectDeparture(fix);
+  addFix(fix: RunFix): void {
+    if (fix.gapMovingMs !== null) {
+      this.flushFixes();
+      this.releaseFix(fix, fix.gapMovingMs === 0);
+    } else if (this.stoppedSinceMs !== null) {
+      this.withheldFixes.push(fix);
+      this.detectDeparture(fix);
+    } else if (this.withheldFixes.length === 0 && this.isRunningStep(fix)) {
+      this.releaseFix(fix, false);
+    } else {
+      this.withheldFixes.push(fix);
+      this.detectStop(fix);
+    }
   }
 
   /** Classifies the withheld fixes from what is known, as at PAUSE or FINISH. */
-  flushFixes(): ClassifiedFix[] {
-    const { fixes, resumeFix } = this;
-    if (fixes.length === 1) return [];
-    if (resumeFix !== null) return this.endStop(fixes.indexOf(resumeFix));
-    const hasMovedOn =
-      this.stoppedSinceMs === null &&
-      measureDisplacementM(fixes[0], fixes[fixes.length - 1]) >= MAX_STOP_RADIUS_M;
-    return hasMovedOn ? this.releaseMovement() : this.releaseStop();
+  flushFixes(): void {
+    const { lastFix, resumeFix } = this;
+    const fix = this.withheldFixes.at(-1);
+    if (fix === undefined) return;
+    const isMoving =
+      this.stoppedSinceMs === null
+        ? measureDisplacementM(lastFix, fix) >= MAX_STOP_RADIUS_M
+        : resumeFix !== null;
+    if (resumeFix !== null) this.releaseUpTo(resumeFix, true);
+    this.releaseUpTo(fix, !isMoving);
   }
 
-  private addMeasuredGap(fix: RunFix): ClassifiedFix[] {
-    this.fixes.push(fix);
-    return fix.gapMovingMs === 0 ? this.releaseStop() : this.releaseMovement();
-  }
-
-  private detectStop(fix: RunFix): ClassifiedFix[] {
-    if (this.continuesMovement(fix)) return this.releaseMovement();
-    const { fixes } = this;
-    if (this.lastMovement === null) {
-      // Any other segment begins with a stop, however short, which is not displayed yet.
-      this.stoppedSinceMs = fixes[0].t;
-      this.resumeFix = fixes[0];
-      return this.detectDeparture(fix);
+  private detectStop(fix: RunFix): void {
+    const { lastFix, previousFix } = this;
+    if (previousFix === null) {
+      // A segment that does not begin at a run begins with a stop, which is not displayed yet.
+      this.resumeFix = lastFix;
+      return this.beginStop(lastFix, fix);
     }
-    const window = findStopWindow(fixes);
-    if (window !== null) return this.beginStop(fixes.length - window.length);
-    if (measureDisplacementM(fixes[0], fix) >= DEPARTURE_M) return this.releaseMovement();
+    if (this.continuesMovement(previousFix, fix)) return this.releaseUpTo(fix, false);
+    const window = findStopWindow([lastFix, ...this.withheldFixes]);
+    if (window !== null) return this.beginStop(window[0], fix);
+    if (measureDisplacementM(lastFix, fix) >= DEPARTURE_M) return this.releaseUpTo(fix, false);
     // Jitter can be too wide for any window, and still lead nowhere.
-    const isOverdue = computeReachM(MIN_MOVING_SPEED_MPS, fix.t - fixes[0].t) >= DEPARTURE_M;
-    return isOverdue ? this.beginStop(0) : [];
+    const isOverdue = computeReachM(MIN_MOVING_SPEED_MPS, fix.t - lastFix.t) >= DEPARTURE_M;
+    if (isOverdue) this.beginStop(lastFix, fix);
   }
 
-  private beginStop(arrivalIndex: number): ClassifiedFix[] {
-    const movingFixes = this.releaseFixes(arrivalIndex, false);
-    this.stoppedSinceMs = this.fixes[0].t;
-    return [...movingFixes, ...this.detectDeparture(this.fixes[this.fixes.length - 1])];
+  private beginStop(arrivalFix: RunFix, fix: RunFix): void {
+    this.releaseUpTo(arrivalFix, false);
+    this.stoppedSinceMs = arrivalFix.t;
+    this.detectDeparture(fix);
+  }
+
+  private detectDeparture(fix: RunFix): void {
+    const { lastFix } = this;
+    const distanceM = measureDisplacementM(lastFix, fix);
+    const durationMs = fix.t - lastFix.t;
+    const isConfirmedStop = lastFix.t !== this.stoppedSinceMs;
+    const marginM = isConfirmedStop ? 0 : NOISE_MARGIN_M;
+    if (distanceM + marginM < computeReachM(MIN_MOVING_SPEED_MPS, durationMs)) {
+      return this.releaseUpTo(fix, true);
+    }
+    const fixes = [lastFix, ...this.withheldFixes];
+    this.resumeFix = findStopWindow(fixes) ? null : (this.resumeFix ?? findResumeFix(fixes));
+    const isSlow = distanceM < computeReachM(STOP_SPEED_MPS, durationMs);
+    if (distanceM < (isSlow ? SLOW_DEPARTURE_M : DEPARTURE_M) || durationMs < RESUME_WINDOW_MS)
+      return;
+
+    const setOffIndex = findSetOffIndex(fixes, marginM);
+    const isTurnaround = !isConfirmedStop && setOffIndex === 1 && this.isTurnaround(fixes[1], fix);
+    if (!isTurnaround) this.releaseUpTo(fixes[setOffIndex], true);
+    this.releaseUpTo(fix, false);
+  }
+
+  private isRunningStep(fix: RunFix): boolean {
+    return fix.stepM * 1000 >= RUNNING_SPEED_MPS * (fix.t - this.lastFix.t);
   }
 
   /** Whether the runner has gone on in the same direction, at no less than half the speed. */
-  private continuesMovement(fix: RunFix): boolean {
-    const origin = this.fixes[0];
-    if (this.lastMovement === null) return measureSpeedMps(origin, fix) >= FLYING_START_SPEED_MPS;
-    const { from, distanceM } = this.lastMovement;
-    const lastSpeedMps = (distanceM * 1000) / (origin.t - from.t);
-    const speedMps = ((measureDisplacementM(from, fix) - distanceM) * 1000) / (fix.t - origin.t);
+  private continuesMovement(previousFix: RunFix, fix: RunFix): boolean {
+    const { stepM, t } = this.lastFix;
+    const lastSpeedMps = (stepM * 1000) / (t - previousFix.t);
+    const speedMps = ((measureDisplacementM(previousFix, fix) - stepM) * 1000) / (fix.t - t);
     return speedMps >= lastSpeedMps / 2 && speedMps >= MIN_MOVING_SPEED_MPS;
   }
 
-  private detectDeparture(fix: RunFix): ClassifiedFix[] {
-    const { fixes } = this;
-    const distanceM = measureDisplacementM(fixes[0], fix);
-    const durationMs = fix.t - fixes[0].t;
-    const marginM = fixes[0].t === this.stoppedSinceMs ? NOISE_MARGIN_M : 0;
-    if (distanceM + marginM < computeReachM(MIN_MOVING_SPEED_MPS, durationMs)) {
-      return this.releaseStop();
-    }
-    this.resumeFix = findStopWindow(fixes) ? null : (this.resumeFix ?? findResumeFix(fixes));
-    const isSlow = distanceM < computeReachM(STOP_SPEED_MPS, durationMs);
-    const hasDeparted =
-      distanceM >= (isSlow ? SLOW_DEPARTURE_M : DEPARTURE_M) && durationMs >= RESUME_WINDOW_MS;
-    if (!hasDeparted) return [];
-    const setOffIndex = findSetOffIndex(fixes, marginM);
-    return this.endStop(setOffIndex === 1 && this.isTurnaround(fix) ? 0 : setOffIndex);
-  }
-
   /** A turnaround midway between two sparse fixes looks like a stop of one interval. */
-  private isTurnaround(fix: RunFix): boolean {
-    const { fixes, lastMovement } = this;
-    if (lastMovement === null || fixes[0].t !== this.stoppedSinceMs) return false;
-    const isHeadingBack =
-      measureDisplacementM(lastMovement.from, fix) < measureDisplacementM(fixes[0], fix);
-    return isHeadingBack && fixes[1].t - fixes[0].t < SIGNAL_GAP_MS;
+  private isTurnaround(setOffFix: RunFix, fix: RunFix): boolean {
+    const { previousFix, lastFix } = this;
+    if (previousFix === null || setOffFix.t - lastFix.t >= SIGNAL_GAP_MS) return false;
+    return measureDisplacementM(previousFix, fix) < measureDisplacementM(lastFix, fix);
   }
 
-  private releaseStop(): ClassifiedFix[] {
-    this.stoppedSinceMs ??= this.fixes[0].t;
-    return this.releaseFixes(this.fixes.length - 1, true);
+  private releaseUpTo(endFix: RunFix, isStopped: boolean): void {
+    const fixes = this.withheldFixes.splice(0, this.withheldFixes.indexOf(endFix) + 1);
+    for (const fix of fixes) this.releaseFix(fix, isStopped);
   }
 
-  private endStop(setOffIndex: number): ClassifiedFix[] {
-    return [...this.releaseFixes(setOffIndex, true), ...this.releaseMovement()];
-  }
-
-  private releaseMovement(): ClassifiedFix[] {
-    const { fixes } = this;
-    const from = fixes[fixes.length - 2];
-    this.lastMovement = { from, distanceM: measureDisplacementM(from, fixes[fixes.length - 1]) };
-    this.stoppedSinceMs = null;
-    return this.releaseFixes(fixes.length - 1, false);
-  }
-
-  /** Classifies the first fixCount withheld fixes. */
-  private releaseFixes(fixCount: number, isStopped: boolean): ClassifiedFix[] {
-    const classifiedFixes: ClassifiedFix[] = [];
-    for (let index = 1; index <= fixCount; index += 1) {
-      classifiedFixes.push({ fix: this.fixes[index], isStopped });
-    }
-    this.fixes = this.fixes.slice(fixCount);
+  private releaseFix(fix: RunFix, isStopped: boolean): void {
+    const from = this.lastFix;
+    this.stoppedSinceMs = isStopped ? (this.stoppedSinceMs ?? from.t) : null;
     this.resumeFix = null;
-    return classifiedFixes;
+    this.previousFix = from;
+    this.lastFix = fix;
+    this.onInterval(from, fix, isStopped);
   }
 }

@@ -1,7 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Sample } from '../../types/sample';
 import { computeDistanceM } from '../geo/distance';
-import { SIGNAL_GAP_MS } from '../recording/gpsState';
 import { isUnmeasuredPause } from './intervals';
 import {
   computeReachM,
@@ -30,18 +29,19 @@ export interface TravelInterval {
   to: Sample;
   /** Unlike the difference in distM, it includes movement above MAX_SPEED_MPS. */
   distanceM: number;
+  /** Whether it exceeds MAX_SUSTAINED_SPEED_MPS. */
+  isFast: boolean;
   /** A jump is faster than a person can run, but too short for a ride. */
   travel: 'onFoot' | 'ride' | 'jump';
 }
 
-function measureDistanceM(from: Sample, to: Sample): number {
+function createInterval(from: Sample, to: Sample): TravelInterval {
+  const durationMs = to.t - from.t;
   const countedM = to.distM - from.distM;
-  const isMeasured = countedM > 0 && to.t - from.t < SIGNAL_GAP_MS;
-  return isMeasured ? countedM : Math.max(countedM, computeDistanceM(from, to));
-}
-
-function isFast({ from, to, distanceM }: TravelInterval): boolean {
-  return distanceM > computeReachM(MAX_SUSTAINED_SPEED_MPS, to.t - from.t);
+  const isCounted = countedM > 0 && durationMs < MIN_RIDE_MS;
+  const distanceM = isCounted ? countedM : Math.max(countedM, computeDistanceM(from, to));
+  const isFast = distanceM * 1000 > MAX_SUSTAINED_SPEED_MPS * durationMs;
+  return { from, to, distanceM, isFast, travel: 'onFoot' };
 }
 
 /** Tells rides from running. It withholds each interval for as long as it may be part of a ride. */
@@ -59,42 +59,45 @@ export class RideDetector {
   private fastestMinuteMps = 0;
   private minute = { distanceM: 0, durationMs: 0 };
 
-  /** Returns the intervals that are now decided, in order. */
-  addInterval(from: Sample, to: Sample): TravelInterval[] {
-    const distanceM = measureDistanceM(from, to);
-    const interval: TravelInterval = { from, to, distanceM, travel: 'onFoot' };
-    if (to.segmentIndex !== from.segmentIndex && !isUnmeasuredPause(from, to)) {
-      return [...this.flushIntervals(), interval];
-    }
+  /** onInterval receives each interval once it is decided, in order. */
+  constructor(private readonly onInterval: (interval: TravelInterval) => void) {}
+
+  addInterval(from: Sample, to: Sample): void {
+    const interval = createInterval(from, to);
     const isUndecided = this.isRiding || this.pendingIntervals.length > 0;
-    if (!isUndecided && to.t - from.t < MIN_RIDE_MS && !isFast(interval)) {
-      this.updateFastestMinute(interval);
-      return [interval];
+    if (!isUndecided && !interval.isFast && to.t - from.t < MIN_RIDE_MS) {
+      return this.releaseOnFoot(interval);
+    }
+    if (to.segmentIndex !== from.segmentIndex && !isUnmeasuredPause(from, to)) {
+      this.flushIntervals();
+      return this.onInterval(interval);
     }
     this.pendingIntervals.push(interval);
     this.updateSurplus(interval);
-    if (this.confirmsRide(interval) || this.isRideInGap(interval)) return this.releaseRide();
-
-    const isOnFoot = this.surplusM === 0 && (!this.isRiding || this.slowMs >= ON_FOOT_MS);
-    return isOnFoot ? this.flushIntervals() : [];
+    if (this.confirmsRide(interval) || this.isRideInGap(interval)) this.releaseRide();
+    else if (this.surplusM === 0 && (!this.isRiding || this.slowMs >= ON_FOOT_MS)) {
+      this.flushIntervals();
+    }
   }
 
-  /** Decides that no ride follows, and returns the withheld intervals. */
-  flushIntervals(): TravelInterval[] {
-    const intervals = this.pendingIntervals;
-    for (const interval of intervals) {
-      if (this.hasExceededSurplus && isFast(interval)) interval.travel = 'jump';
-      else this.updateFastestMinute(interval);
+  /** Decides that no ride follows the withheld intervals. */
+  flushIntervals(): void {
+    for (const interval of this.pendingIntervals) {
+      if (this.hasExceededSurplus && interval.isFast)
+        this.onInterval({ ...interval, travel: 'jump' });
+      else this.releaseOnFoot(interval);
     }
     this.resetEvidence(false);
-    return intervals;
   }
 
-  private releaseRide(): TravelInterval[] {
-    const intervals = this.pendingIntervals;
-    for (const interval of intervals) interval.travel = 'ride';
+  private releaseRide(): void {
+    for (const interval of this.pendingIntervals) this.onInterval({ ...interval, travel: 'ride' });
     this.resetEvidence(true);
-    return intervals;
+  }
+
+  private releaseOnFoot(interval: TravelInterval): void {
+    this.updateFastestMinute(interval);
+    this.onInterval(interval);
   }
 
   private resetEvidence(isRiding: boolean): void {
@@ -119,7 +122,7 @@ export class RideDetector {
   }
 
   private confirmsRide(interval: TravelInterval): boolean {
-    if (!isFast(interval)) return false;
+    if (!interval.isFast) return false;
     return this.isRiding
       ? this.pendingIntervals.length === 1 || this.surplusM > CONTINUATION_SURPLUS_M
       : this.hasExceededSurplus && this.fastMs >= MIN_RIDE_MS;

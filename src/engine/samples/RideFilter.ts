@@ -9,7 +9,9 @@ export class RideFilter {
   readonly rides: Ride[] = [];
   /** What is added to the stored totals. Null until something is left out. */
   offsets: SampleTotals | null = null;
-  private readonly detector = new RideDetector();
+  private readonly detector = new RideDetector((interval) =>
+    interval.travel === 'ride' ? this.extendRide(interval) : this.keepInterval(interval),
+  );
   private lastSample: Sample | null = null;
   /** The last of `rides`, until a kept interval follows it. */
   private openRide: Ride | null = null;
@@ -33,26 +35,19 @@ export class RideFilter {
 
   addSample(sample: Sample): void {
     if (this.lastSample === null) this.keptSamples.push(sample);
-    else this.applyIntervals(this.detector.addInterval(this.lastSample, sample));
+    else this.detector.addInterval(this.lastSample, sample);
     this.lastSample = sample;
   }
 
   /** Decides the withheld samples, as at the end of a run. */
   flushSamples(): void {
-    this.applyIntervals(this.detector.flushIntervals());
+    this.detector.flushIntervals();
   }
 
   private convertTotal(field: 'distM' | 'movingMs', storedTotal: number): number {
     if (this.offsets === null) return storedTotal;
     if (this.isRiding) return this.keptSamples[this.keptSamples.length - 1][field];
     return storedTotal + this.offsets[field];
-  }
-
-  private applyIntervals(intervals: readonly TravelInterval[]): void {
-    for (const interval of intervals) {
-      if (interval.travel === 'ride') this.extendRide(interval);
-      else this.keepInterval(interval);
-    }
   }
 
   private extendRide({ from, to, distanceM }: TravelInterval): void {

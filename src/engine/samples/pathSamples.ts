@@ -39,5 +39,5 @@ export function selectPathSamples(keptSamples: readonly Sample[]): Sample[] {
     segments.pop();
   }
   while (segments.length > 1 && isStray(segments[0], segments)) segments.shift();
-  return segments.flat();
+  return segments.length === 1 ? segments[0] : segments.flat();
 }

@@ -11,26 +11,21 @@ export function computePaceSPerKm(movingMs: number, distanceM: number): number |
   return movingMs > 0 && distanceM >= MIN_PACE_DISTANCE_M ? movingMs / distanceM : null;
 }
 
-/** The pace over the last 30 s of moving time. */
+/** The pace over the last 30 s of moving time in a growing array of samples. */
 export class PaceWindow {
-  private readonly samples: Sample[] = [];
+  private firstIndex = 0;
 
-  addSample(sample: Sample): void {
-    const { samples } = this;
-    const isAutoPaused =
-      samples.length > 0 && samples[samples.length - 1].movingMs === sample.movingMs;
-    if (isAutoPaused) samples.pop();
-    samples.push(sample);
-    while (samples.length > 1 && sample.movingMs - samples[1].movingMs >= CURRENT_PACE_WINDOW_MS) {
-      samples.shift();
-    }
-  }
+  constructor(private readonly samples: readonly Sample[]) {}
 
   /** Null at a standstill. */
   getPaceSPerKm(): number | null {
-    if (this.samples.length === 0) return null;
-    const first = this.samples[0];
-    const last = this.samples[this.samples.length - 1];
+    const { samples } = this;
+    if (samples.length < 2) return null;
+    const last = samples[samples.length - 1];
+    while (last.movingMs - samples[this.firstIndex + 1].movingMs >= CURRENT_PACE_WINDOW_MS) {
+      this.firstIndex += 1;
+    }
+    const first = samples[this.firstIndex];
     const pace = computePaceSPerKm(last.movingMs - first.movingMs, last.distM - first.distM);
     return pace !== null && pace <= MAX_PACE_S_PER_KM ? pace : null;
   }
