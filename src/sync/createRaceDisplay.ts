@@ -13,6 +13,7 @@ import {
 import { formatRunDate } from '../utils/formatDate';
 import { getStanding } from '../utils/formatRace';
 import { formatRunTitle } from '../utils/formatRaceStatus';
+import { memoizeLast } from '../utils/memoizeLast';
 import type { PayloadToWatch } from './messages';
 
 type RaceDisplay = PayloadToWatch<'liveRace'>;
@@ -25,6 +26,10 @@ const LABELS = {
   ...t('run.ghosts', { returnObjects: true }),
 };
 
+const formatGhostDate = memoizeLast((startedAt: string, utcOffsetMinutes: number): string =>
+  formatRunDate({ startedAt, utcOffsetMinutes }),
+);
+
 function createHeadline({ phase, raceMs, gapMs }: RaceMetrics, plan: RacePlan): Stat {
   if (phase === 'complete') {
     return { label: LABELS[classifyFinish(raceMs, plan)], value: formatDuration(raceMs) };
@@ -36,16 +41,12 @@ function createHeadline({ phase, raceMs, gapMs }: RaceMetrics, plan: RacePlan): 
 
 function createAnyPathRows(race: RaceMetrics, distanceM: number, units: Units): Stat[][] {
   const { progressM, pathGhost } = race;
+  const date = pathGhost && formatGhostDate(pathGhost.startedAt, pathGhost.utcOffsetMinutes);
   const newDistanceM = Math.max(0, distanceM - progressM);
   return [
     [{ label: LABELS.raced, value: formatDistanceWithUnit(progressM, units) }],
     [{ label: LABELS.newDistance, value: formatDistanceWithUnit(newDistanceM, units) }],
-    [
-      {
-        label: LABELS.versus,
-        value: pathGhost ? formatRunDate(pathGhost, 'dayMonth') : MISSING_VALUE,
-      },
-    ],
+    [{ label: LABELS.versus, value: date ?? MISSING_VALUE }],
   ];
 }
 

@@ -68,7 +68,7 @@ describe('ANY PATH', () => {
   test('has the gap and the date of its ghost, and no strip', async () => {
     const display = await recordRace({ race: ANY_PATH }, 400, 5);
     expect(display).toMatchObject({ headline: { label: 'AHEAD' }, courseProgress: null });
-    expect(display.detailRows.flat()).toContainEqual({ label: 'VS', value: '13 MAY' });
+    expect(display.detailRows.flat()).toContainEqual({ label: 'VS', value: '13 MAY 2026' });
   });
 
   test('holds the gap on new ground', async () => {
