@@ -65,7 +65,7 @@ describe('after FINISH on the watch with no SAVE', () => {
   });
 
   test('Home has a reminder', () => {
-    expect(screen.getByText('WATCH RUN NOT SAVED YET')).toBeOnTheScreen();
+    expect(screen.getByText('WATCH RUN NOT SAVED')).toBeOnTheScreen();
   });
 
   test('the phone can start a run', async () => {

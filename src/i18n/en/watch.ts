@@ -24,8 +24,8 @@ export const watch = {
   },
   recordOnWatch: {
     label: 'RECORD ON WATCH',
-    on: 'START ON THIS PHONE STARTS YOUR WATCH TOO. THAT ENDS ANY OTHER WORKOUT ON IT.',
-    off: 'START ON THIS PHONE LEAVES YOUR WATCH ALONE, SO IT GIVES NO HEART RATE.',
+    on: 'YOUR WATCH JOINS EACH RUN, WHICH ENDS ANY OTHER WORKOUT ON IT',
+    off: 'A RUN STARTED HERE LEAVES YOUR WATCH ALONE',
   },
   queue: 'WAITING TO SYNC',
   emptyQueue: 'NOTHING',
@@ -51,7 +51,7 @@ export const watch = {
     versus: 'VS',
   },
   banner: {
-    unsaved: { message: 'WATCH RUN NOT SAVED YET', detail: 'SAVE OR DISCARD IT ON YOUR WATCH' },
+    unsaved: { message: 'WATCH RUN NOT SAVED', detail: 'SAVE OR DISCARD IT ON YOUR WATCH' },
     outOfRange: { message: 'WATCH OUT OF RANGE', detail: 'ITS RUN SYNCS ONCE YOU SAVE IT' },
   },
   discard: {
