@@ -3,7 +3,7 @@ import type { HapticIntent, Haptics } from '../../src/services/haptics/Haptics';
 export class FakeHaptics implements Haptics {
   readonly playedIntents: HapticIntent[] = [];
 
-  async play(intent: HapticIntent): Promise<void> {
+  async playEffect(intent: HapticIntent): Promise<void> {
     this.playedIntents.push(intent);
   }
 }

@@ -62,7 +62,7 @@ export function createCore(services: Services): Core {
     liveRunStore: createLiveRunStore(dependencies),
     recoveryStore: createRecoveryStore(dependencies),
     playHaptic: (intent) => {
-      if (getProfile().haptics) haptics.play(intent).catch(logError);
+      if (getProfile().haptics) haptics.playEffect(intent).catch(logError);
     },
   };
 }

@@ -9,11 +9,4 @@ export async function captureScreens(app: AppDriver, capture: Capture): Promise<
   await app.pressControl('DELETE ALL DATA');
   await capture('delete-all-data');
   await app.pressControl('CANCEL');
-
-  await app.pressControl('HOME', 'tab');
-  await app.pressSimulatorControl('START ON WATCH', 'button');
-  await app.simulateSeconds(200);
-  await capture('home-watch-run');
-  await app.pressControl('RUN IN PROGRESS ON WATCH');
-  await capture('watch-run');
 }

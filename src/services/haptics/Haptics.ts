@@ -1,5 +1,5 @@
 export type HapticIntent = 'holdProgress' | 'confirm' | 'success' | 'warning';
 
 export interface Haptics {
-  play(intent: HapticIntent): Promise<void>;
+  playEffect(intent: HapticIntent): Promise<void>;
 }

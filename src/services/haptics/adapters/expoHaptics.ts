@@ -25,7 +25,7 @@ const IOS_EFFECTS: Record<CueIntent, () => Promise<void>> = {
 };
 
 export const expoHaptics: Haptics = {
-  async play(intent) {
+  async playEffect(intent) {
     if (intent === 'holdProgress') return impactAsync(ImpactFeedbackStyle.Light);
     if (cueOutputModule) return cueOutputModule.playVibration(ANDROID_DURATIONS_MS[intent]);
     // iOS plays haptic feedback only for the app in the foreground.

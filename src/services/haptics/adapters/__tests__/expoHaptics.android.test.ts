@@ -17,7 +17,7 @@ test.each([
   ['success', 2],
   ['warning', 3],
 ])('%s plays %i pulses of at least 250 ms', async (intent, expectedPulseCount) => {
-  await expoHaptics.play(intent);
+  await expoHaptics.playEffect(intent);
 
   const [durationsMs] = cueOutputModule.playVibration.mock.lastCall;
   const pulsesMs = durationsMs.filter((durationMs, index) => index % 2 === 0 && durationMs >= 250);
@@ -25,7 +25,7 @@ test.each([
 });
 
 test('holdProgress plays only a light impact', async () => {
-  await expoHaptics.play('holdProgress');
+  await expoHaptics.playEffect('holdProgress');
 
   expect(impactAsync.mock.calls).toEqual([['light']]);
   expect(cueOutputModule.playVibration).not.toHaveBeenCalled();

@@ -19,7 +19,7 @@ test.each([
   ['success', [], [['success']]],
   ['warning', [], [['warning']]],
 ])('%s plays exactly one effect', async (intent, expectedImpacts, expectedNotifications) => {
-  await expoHaptics.play(intent);
+  await expoHaptics.playEffect(intent);
 
   expect(impactAsync.mock.calls).toEqual(expectedImpacts);
   expect(notificationAsync.mock.calls).toEqual(expectedNotifications);
@@ -29,7 +29,7 @@ test("plays a cue in the background as the system's vibration", async () => {
   const vibrate = jest.spyOn(Vibration, 'vibrate');
   AppState.currentState = 'background';
 
-  await expoHaptics.play('warning');
+  await expoHaptics.playEffect('warning');
 
   expect(vibrate).toHaveBeenCalledTimes(1);
 });
@@ -37,5 +37,5 @@ test("plays a cue in the background as the system's vibration", async () => {
 test('rejects when the library does', async () => {
   impactAsync.mockRejectedValue(new Error('Haptics are unavailable'));
 
-  await expect(expoHaptics.play('confirm')).rejects.toThrow('Haptics are unavailable');
+  await expect(expoHaptics.playEffect('confirm')).rejects.toThrow('Haptics are unavailable');
 });
