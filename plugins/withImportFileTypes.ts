@@ -51,7 +51,6 @@ const INTENT_FILTERS = [
     category: ['DEFAULT'],
     data: ANDROID_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
   },
-  // modules/intent-links converts SEND to VIEW.
   {
     action: 'SEND',
     category: ['DEFAULT'],

@@ -16,6 +16,7 @@ function listMatches(path, pattern) {
 
 test.each([
   ['cue-output', 'index.ts', 'cueoutput/CueOutputModule.kt'],
+  ['intent-links', 'index.ts', 'intentlinks/IntentLinksModule.kt'],
   ['live-display', 'interruptionNotice.ts', 'livedisplay/InterruptionNoticeModule.kt'],
   ['step-counter', 'index.ts', 'stepcounter/StepCounterModule.kt'],
 ])(
@@ -36,7 +37,7 @@ test.each([
 );
 
 test("Health Connect's intents are converted to the link that opens the privacy statement", () => {
-  const path = `intent-links/${KOTLIN_DIRECTORY}/intentlinks/IntentConverter.kt`;
+  const path = `intent-links/${KOTLIN_DIRECTORY}/intentlinks/IntentListener.kt`;
 
   expect(listMatches(path, /(?<=PRIVACY_LINK = ").+(?=")/g)).toEqual([PRIVACY_LINK]);
 });

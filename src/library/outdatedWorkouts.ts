@@ -23,10 +23,21 @@ function hasWorkout({ healthStatus }: RunSummary): boolean {
 }
 
 function isSameWorkout(left: RunSummary, right: RunSummary): boolean {
-  return (
-    left.updatedAt === right.updatedAt ||
-    WORKOUT_FIELDS.every((field) => JSON.stringify(left[field]) === JSON.stringify(right[field]))
+  return WORKOUT_FIELDS.every(
+    (field) => JSON.stringify(left[field]) === JSON.stringify(right[field]),
   );
+}
+
+/**
+ * Returns changedRun with a waiting export if it differs from the workout of storedRun. Storing both
+ * in one write means that a kill cannot leave an outdated workout marked as exported.
+ */
+export function markOutdatedWorkout<Summary extends RunSummary>(
+  storedRun: RunSummary,
+  changedRun: Summary,
+): Summary {
+  if (!hasWorkout(storedRun) || isSameWorkout(storedRun, changedRun)) return changedRun;
+  return { ...changedRun, healthStatus: 'exporting', healthFailureReason: null };
 }
 
 /** A fuller recording can replace several runs. All but the first are then deleted. */
@@ -48,7 +59,8 @@ export function addOutdatedWorkoutListener(
     const exportedRuns = runs.filter(hasWorkout);
     for (const run of exportedRuns) {
       const previousRun = previousRuns.get(run.id);
-      if (previousRun && !isSameWorkout(previousRun, run)) listener.onChanged(run.id);
+      const isUpdated = previousRun !== undefined && previousRun.updatedAt !== run.updatedAt;
+      if (isUpdated && !isSameWorkout(previousRun, run)) listener.onChanged(run.id);
       previousRuns.delete(run.id);
     }
     for (const previousRun of previousRuns.values()) {

@@ -77,6 +77,7 @@ export const androidChecks: NativeChecks = {
       listLinkedClassNames(project).filter((name) => name.startsWith('app.pacegeist.')),
       [
         'app.pacegeist.cueoutput.CueOutputModule',
+        'app.pacegeist.intentlinks.IntentLinksModule',
         'app.pacegeist.intentlinks.IntentLinksPackage',
         'app.pacegeist.livedisplay.InterruptionNoticeModule',
         'app.pacegeist.livedisplay.InterruptionNoticePackage',

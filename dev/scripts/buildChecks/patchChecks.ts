@@ -10,9 +10,13 @@ import {
 } from './nativeProject';
 
 const ASYNC_STORAGE_DIRECTORY = 'node_modules/@react-native-async-storage/async-storage';
+const FILE_OPERATIONS_DIRECTORY =
+  'node_modules/expo-file-system/android/src/main/java/expo/modules/filesystem/fsops';
 
 const PATCHED_PATHS = {
   androidDatabase: `${ASYNC_STORAGE_DIRECTORY}/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java`,
+  copyStrategy: `${FILE_OPERATIONS_DIRECTORY}/CopyMoveStrategy.kt`,
+  copyUtilities: `${FILE_OPERATIONS_DIRECTORY}/Utilities.kt`,
   iosStorage: `${ASYNC_STORAGE_DIRECTORY}/ios/RNCAsyncStorage.mm`,
   locationService:
     'node_modules/expo-location/android/src/main/java/expo/modules/location/services/LocationTaskService.kt',
@@ -23,11 +27,7 @@ const PATCHED_PATHS = {
   taskService: 'node_modules/expo-task-manager/ios/EXTaskManager/EXTaskService.m',
 };
 
-/** Where an Expo package keeps its source, and the binary that a build prefers to it. */
-const PACKAGE_DIRECTORIES = {
-  android: { source: 'android', precompiled: 'local-maven-repo' },
-  apple: { source: 'ios', precompiled: 'prebuilds' },
-};
+const SOURCE_DIRECTORIES: Record<LinkingPlatform, string> = { android: 'android', apple: 'ios' };
 
 interface Linking {
   configuration?: { buildFromSource: string[] };
@@ -62,22 +62,33 @@ function listSourceBuiltPackages(project: NativeProject, platform: LinkingPlatfo
   );
 }
 
-function assertPatchesAreCompiled(project: NativeProject, platform: LinkingPlatform): void {
-  const { source, precompiled } = PACKAGE_DIRECTORIES[platform];
+/** Returns the patched packages that buildFromSource does not list. */
+function listOmittedPackages(project: NativeProject, platform: LinkingPlatform): string[] {
   const sourceBuiltPackages = listSourceBuiltPackages(project, platform);
-  const precompiledPackages = listPatchedPackages(project, source)
-    .filter((name) => existsSync(join(project.directory, 'node_modules', name, precompiled)))
-    .filter((name) => !sourceBuiltPackages.includes(name));
-  assert.deepEqual(precompiledPackages, []);
+  return listPatchedPackages(project, SOURCE_DIRECTORIES[platform]).filter(
+    (name) => !sourceBuiltPackages.includes(name),
+  );
 }
 
 export const patchChecks: NativeChecks = {
   'Android compiles each patched library from source': (project) => {
-    assertPatchesAreCompiled(project, 'android');
+    const precompiledPackages = listOmittedPackages(project, 'android').filter((name) =>
+      existsSync(join(project.directory, 'node_modules', name, 'local-maven-repo')),
+    );
+    assert.deepEqual(precompiledPackages, []);
   },
 
+  // Expo can supply an iOS binary even for a package that contains none.
   'iOS compiles each patched library from source': (project) => {
-    assertPatchesAreCompiled(project, 'apple');
+    assert.deepEqual(listOmittedPackages(project, 'apple'), []);
+  },
+
+  "Android keeps a copy inside its directory, whatever the source's name": (project) => {
+    assertCode(project, 'copyStrategy', "source.fileName?.replace('/', '_')");
+  },
+
+  'Android copies a file that reports no size as a stream': (project) => {
+    assertCode(project, 'copyUtilities', 'position += transferred } return size > 0');
   },
 
   'Android retries a failed open without deleting the database': (project) => {

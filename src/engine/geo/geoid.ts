@@ -1,5 +1,6 @@
 import type { Coordinate, GeoPoint } from '../../types/geo';
 import type { Run } from '../../types/run';
+import { SAMPLE_SCALES } from '../../types/sample';
 import { interpolateLinear } from '../interpolation';
 import geoidGrid from './geoidGrid.json';
 
@@ -21,7 +22,9 @@ export function computeGeoidHeightM({ lat, lon }: Coordinate): number {
 
 /** Converts altM from a height above the WGS 84 ellipsoid to one above sea level. */
 export function convertPointToSeaLevel<Point extends GeoPoint>(point: Point): Point {
-  return point.altM === null ? point : { ...point, altM: point.altM - computeGeoidHeightM(point) };
+  if (point.altM === null) return point;
+  const altM = point.altM - computeGeoidHeightM(point);
+  return { ...point, altM: Math.round(altM * SAMPLE_SCALES.altM) / SAMPLE_SCALES.altM };
 }
 
 /** Returns the run as it is exported, with every altitude above sea level. */

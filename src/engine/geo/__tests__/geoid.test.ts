@@ -22,3 +22,7 @@ test('subtracts the geoid height from altM', () => {
 test('keeps a missing altitude missing', () => {
   expect(convertPointToSeaLevel({ ...POINT, altM: null }).altM).toBeNull();
 });
+
+test('rounds altM to the stored resolution', () => {
+  expect(convertPointToSeaLevel({ ...POINT, altM: 20.123 }).altM).toBe(3.1);
+});
