@@ -129,6 +129,8 @@ export class SimulatedWatch {
       case 'liveCommand':
         if (isCurrentRun) this.applyCommand({ ...message.payload, updatedAt: message.updatedAt });
         return;
+      case 'liveRace':
+        return;
       case 'liveEnd':
         if (isCurrentRun) this.handleLiveEnd(message);
     }

@@ -13,7 +13,6 @@ import {
 import { formatRunDate } from '../utils/formatDate';
 import { getStanding } from '../utils/formatRace';
 import { formatRunTitle } from '../utils/formatRaceStatus';
-import { memoizeLast } from '../utils/memoizeLast';
 import type { PayloadToWatch } from './messages';
 
 type RaceDisplay = PayloadToWatch<'liveRace'>;
@@ -26,10 +25,6 @@ const LABELS = {
   ...t('run.ghosts', { returnObjects: true }),
 };
 
-const formatGhostDate = memoizeLast((startedAt: string, utcOffsetMinutes: number): string =>
-  formatRunDate({ startedAt, utcOffsetMinutes }),
-);
-
 function createHeadline({ phase, raceMs, gapMs }: RaceMetrics, plan: RacePlan): Stat {
   if (phase === 'complete') {
     return { label: LABELS[classifyFinish(raceMs, plan)], value: formatDuration(raceMs) };
@@ -41,7 +36,7 @@ function createHeadline({ phase, raceMs, gapMs }: RaceMetrics, plan: RacePlan): 
 
 function createAnyPathRows(race: RaceMetrics, distanceM: number, units: Units): Stat[][] {
   const { progressM, pathGhost } = race;
-  const date = pathGhost && formatGhostDate(pathGhost.startedAt, pathGhost.utcOffsetMinutes);
+  const date = pathGhost && formatRunDate(pathGhost);
   const newDistanceM = Math.max(0, distanceM - progressM);
   return [
     [{ label: LABELS.raced, value: formatDistanceWithUnit(progressM, units) }],
