@@ -38,7 +38,7 @@ export default function DistanceRaceSetup({ distanceM }: DistanceRaceSetupProps)
               setTargetMs(choice.kind === 'target' ? choice.targetMs : null)
             }
           />
-          <HintCard sprite={<GhostSprite size="lg" />} hint={t('preRun.distanceHint')} />
+          <HintCard sprite={<GhostSprite size="md" />} hint={t('preRun.distanceHint')} />
         </>
       )}
     </PreRunLayout>

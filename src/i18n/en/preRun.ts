@@ -17,7 +17,7 @@ export const preRun = {
     noGhost: 'NO EARLIER RUN NEARBY. THIS RUN LEAVES THE FIRST GHOST',
     lastRun: 'LAST RUN NEARBY {{date}}',
   },
-  distanceHint: 'RUN ANYWHERE. THE CLOCK STARTS WHEN YOU SET OFF, AND RESTS COUNT',
+  distanceHint: 'RUN ANYWHERE. RESTS COUNT IN YOUR TIME',
   target: {
     title: 'TARGET TIME',
     fields: { hours: 'HOURS', minutes: 'MIN', seconds: 'SEC' },
