@@ -5,7 +5,7 @@ import { createLoop } from '../../dev/synthetic/courses';
 import { RunScript } from '../../dev/synthetic/RunScript';
 import { launchPhone } from '../support/launchPhone';
 import { pressControl, renderApp } from '../support/renderApp';
-import { submitRouteName } from '../support/reviewFlow';
+import { getLabels, submitRouteName } from '../support/reviewFlow';
 import { finishAndSave, playScript, restartApp, startRun } from '../support/runFlow';
 import { importScripts, recordScript } from '../support/syntheticRuns';
 
@@ -66,7 +66,7 @@ describe('MAKE ROUTE and a name', () => {
   });
 
   test('make a route with every attempt and the best', () => {
-    expect(screen.getByLabelText(/^Park, .*, 3 ATTEMPTS, BEST 3:1[5-9]$/)).toBeOnTheScreen();
+    expect(getLabels(/^Park/)).toEqual([expect.stringMatching(/3 ATTEMPTS, BEST 3:1[6-9]$/)]);
   });
 
   test('remove the suggestion', () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { generateFixes } from '../../dev/synthetic/generateEvents';
 import { RunScript } from '../../dev/synthetic/RunScript';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/hooks/useDoubleTapGuard';
 import { launchPhone } from '../support/launchPhone';
 import { performAction, pressControl, renderApp } from '../support/renderApp';
 import { deliverFix, doubleTapControl, pressStart } from '../support/runFlow';
@@ -166,6 +167,7 @@ describe('START', () => {
   test('acts once on a double tap', async () => {
     const phone = await openPreRun();
     await deliverFix(phone);
+    await performAction(() => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
     await doubleTapControl('START');
 
     expect(screen.getByText('PAUSE')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import type { GhostTrack } from '../../types/anyPath';
 import type { RunSummary } from '../../types/run';
 import { getSearchWindow, matchWindow } from '../anyPath/findGhost';
 import { followTrack, type TrackMatch } from '../anyPath/followTrack';
-import type { RunnerStep } from '../anyPath/runnerSteps';
+import { STEP_LENGTH_M, type RunnerStep } from '../anyPath/runnerSteps';
 import { forEachInSlices, type YieldControl } from '../forEachInSlices';
 import { createRouteGeometry, type RouteGeometry } from '../race/routeGeometry';
 
@@ -124,7 +124,10 @@ export async function selectRoute(
     candidates.push({ source, ...selectEnds(ranges, lengthM) });
   }
   const { source, fromM, toM } = candidates.reduce(selectBetterEnds);
-  const steps = source.steps.filter(({ offsetM }) => offsetM >= fromM && offsetM <= toM);
+  // Each run goes up to a step further than its first and last match.
+  const steps = source.steps.filter(
+    ({ offsetM }) => offsetM >= fromM - STEP_LENGTH_M && offsetM <= toM + STEP_LENGTH_M,
+  );
   const geometry = createRouteGeometry(steps.map(({ sample }) => sample));
   return geometry && { sourceRun: source.run, geometry };
 }
