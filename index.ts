@@ -15,6 +15,7 @@ import { deviceHealthExporter } from './src/services/health/adapters/deviceHealt
 import { bleHeartRateMonitor } from './src/services/heartRate/adapters/bleHeartRateMonitor';
 import { expoKeepAwake } from './src/services/keepAwake/adapters/expoKeepAwake';
 import { asyncKeyValueStore } from './src/services/keyValueStore/adapters/asyncKeyValueStore';
+import { systemLinks } from './src/services/links/adapters/systemLinks';
 import { nativeLiveDisplay } from './src/services/liveDisplay/adapters/nativeLiveDisplay';
 import { expoDeviceLocale } from './src/services/locale/adapters/expoDeviceLocale';
 import { createExpoLocationSource } from './src/services/location/adapters/expoLocationSource';
@@ -32,6 +33,7 @@ const runtime = createRuntime({
   appLifecycle: systemAppLifecycle,
   battery: expoBattery,
   keyValueStore: asyncKeyValueStore,
+  links: systemLinks,
   locale: expoDeviceLocale,
   location: createExpoLocationSource(),
   keepAwake: expoKeepAwake,

@@ -6,6 +6,7 @@ import { FakeHaptics } from './FakeHaptics';
 import { FakeHealthExporter } from './FakeHealthExporter';
 import { FakeHeartRateMonitor } from './FakeHeartRateMonitor';
 import { FakeKeepAwake } from './FakeKeepAwake';
+import { FakeLinks } from './FakeLinks';
 import { FakeLiveDisplay } from './FakeLiveDisplay';
 import { FakeLocationSource } from './FakeLocationSource';
 import { FakeSpeech } from './FakeSpeech';
@@ -20,6 +21,7 @@ export interface FakeServices extends Services {
   appLifecycle: FakeAppLifecycle;
   battery: FakeBattery;
   keyValueStore: MemoryKeyValueStore;
+  links: FakeLinks;
   location: FakeLocationSource;
   keepAwake: FakeKeepAwake;
   haptics: FakeHaptics;
@@ -53,6 +55,7 @@ export function createFakeServices(startTimeMs: number): FakeServices {
     appLifecycle: new FakeAppLifecycle(),
     battery: new FakeBattery(),
     keyValueStore: new MemoryKeyValueStore(),
+    links: new FakeLinks(),
     locale: { getUnits: () => 'km', getFirstWeekday: () => 1 },
     location: new FakeLocationSource(),
     keepAwake: new FakeKeepAwake(),

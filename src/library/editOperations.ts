@@ -1,6 +1,7 @@
 import { applySelection } from '../engine/history/runFigures';
 import type { SampleSelection } from '../types/sampleSelection';
 import type { LibraryContext } from './LibraryContext';
+import { markOutdatedWorkout } from './outdatedWorkouts';
 
 export interface EditOperations {
   /**
@@ -20,7 +21,7 @@ export function createEditOperations(context: LibraryContext): EditOperations {
         const run = await runs.readRun(runId);
         const route = run.routeId === null ? undefined : routes.findRecord(run.routeId);
         const editedRun = { ...runs.getRecord(runId), ...applySelection(run, changes, route) };
-        await runs.put(runs.renewUpdatedAt(editedRun, clock.now()));
+        await runs.put(runs.renewUpdatedAt(markOutdatedWorkout(run, editedRun), clock.now()));
       }),
   };
 }

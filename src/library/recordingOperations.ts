@@ -3,6 +3,7 @@ import { determineRaceResult } from '../engine/race/raceResult';
 import type { Run } from '../types/run';
 import type { LibraryContext } from './LibraryContext';
 import { mergeCopies } from './mirroredCopies';
+import { markOutdatedWorkout } from './outdatedWorkouts';
 
 type RecordingListener = (runId: string) => void;
 
@@ -36,7 +37,8 @@ export function createRecordingOperations(context: LibraryContext): RecordingOpe
 
   async function keepOneCopy(run: Run): Promise<void> {
     const stored = await runs.readRun(run.id);
-    const { samples, ...summary } = runs.renewUpdatedAt(mergeCopies(stored, run), clock.now());
+    const merged = markOutdatedWorkout(stored, mergeCopies(stored, run));
+    const { samples, ...summary } = runs.renewUpdatedAt(merged, clock.now());
     if (summary.sampleSource === stored.sampleSource) {
       await runs.put({ ...runs.getRecord(run.id), ...summary });
     } else {

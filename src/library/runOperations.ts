@@ -1,6 +1,7 @@
 import type { EncodedRun } from '../storage/RunRepository';
 import type { Run, RunSummary } from '../types/run';
 import type { LibraryContext } from './LibraryContext';
+import { markOutdatedWorkout } from './outdatedWorkouts';
 
 export interface RunOperations {
   /** Reads a run with its samples. Rejects when they are unreadable. */
@@ -34,7 +35,8 @@ export function createRunOperations(context: LibraryContext): RunOperations {
     importRun: (run) => applyBulkChange(() => runs.putRun(runs.renewUpdatedAt(run, clock.now()))),
     replaceRun: (run) =>
       applyChange(async () => {
-        await runs.putRun(runs.renewUpdatedAt(run, clock.now()));
+        const replacement = markOutdatedWorkout(runs.getRecord(run.id), run);
+        await runs.putRun(runs.renewUpdatedAt(replacement, clock.now()));
         await removeUnusedValues();
       }),
     updateRun: (runId, changes) =>

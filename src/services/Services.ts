@@ -7,6 +7,7 @@ import type { HealthExporter } from './health/HealthExporter';
 import type { HeartRateMonitor } from './heartRate/HeartRateMonitor';
 import type { KeepAwake } from './keepAwake/KeepAwake';
 import type { KeyValueStore } from './keyValueStore/KeyValueStore';
+import type { Links } from './links/Links';
 import type { LiveDisplay } from './liveDisplay/LiveDisplay';
 import type { DeviceLocale } from './locale/DeviceLocale';
 import type { LocationSource } from './location/LocationSource';
@@ -25,6 +26,7 @@ export interface Services {
   appLifecycle: AppLifecycle;
   battery: Battery;
   keyValueStore: KeyValueStore;
+  links: Links;
   locale: DeviceLocale;
   location: LocationSource;
   keepAwake: KeepAwake;

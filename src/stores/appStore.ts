@@ -8,8 +8,7 @@ import type { RecoveryStore } from './recoveryStore';
 
 export interface AppState {
   launchStatus: 'loading' | 'ready' | 'failed';
-  /** True once a retry of the launch has also failed to read some values. */
-  canOpenAnyway: boolean;
+  hasRetryFailed: boolean;
   /** The number of stored values that failed to load. They are kept as they are. */
   unreadableValueCount: number;
   /** Never rejects: a failure sets launchStatus, and the call can be repeated. */
@@ -56,10 +55,14 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
 
   const store: AppStore = createStore<AppState>((set, get) => ({
     launchStatus: 'loading',
-    canOpenAnyway: false,
+    hasRetryFailed: false,
     unreadableValueCount: 0,
 
     launchApp: async () => {
+      const failure = {
+        launchStatus: 'failed',
+        hasRetryFailed: get().launchStatus === 'failed',
+      } as const;
       try {
         const { drafts, readErrors } = await database.load();
         for (const error of readErrors) logError(error);
@@ -67,10 +70,10 @@ export function createAppStore(dependencies: AppDependencies): AppStore {
         set({ unreadableValueCount: readErrors.length });
         // The value of a failed read still exists, and the app must not act as if it did not.
         if (readErrors.every((error) => error instanceof InvalidValueError)) await openApp();
-        else set({ launchStatus: 'failed', canOpenAnyway: get().launchStatus === 'failed' });
+        else set(failure);
       } catch (error) {
         logError(error);
-        set({ launchStatus: 'failed', canOpenAnyway: false });
+        set({ ...failure, unreadableValueCount: 0 });
       }
     },
 

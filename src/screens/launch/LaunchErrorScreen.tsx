@@ -9,20 +9,23 @@ import { useAppStore } from '../../hooks/useStores';
 export default function LaunchErrorScreen(): ReactElement {
   const { t } = useTranslation();
   const launchApp = useAppStore((state) => state.launchApp);
-  const canOpenAnyway = useAppStore((state) => state.canOpenAnyway);
+  const hasRetryFailed = useAppStore((state) => state.hasRetryFailed);
+  const isPartlyReadable = useAppStore((state) => state.unreadableValueCount > 0);
   const openAnyway = useAppStore((state) => state.openAnyway);
 
-  const footer = canOpenAnyway && (
+  const footer = hasRetryFailed && (
     <>
       <PixelText variant="label" color="muted" align="center">
-        {t('app.openAnywayHelp')}
+        {t(isPartlyReadable ? 'app.openAnywayHelp' : 'app.loadFailedHelp')}
       </PixelText>
-      <Button
-        variant="secondary"
-        label={t('app.openAnyway')}
-        accessibilityLabel={t('app.openAnyway')}
-        onPress={openAnyway}
-      />
+      {isPartlyReadable && (
+        <Button
+          variant="secondary"
+          label={t('app.openAnyway')}
+          accessibilityLabel={t('app.openAnyway')}
+          onPress={openAnyway}
+        />
+      )}
     </>
   );
 
