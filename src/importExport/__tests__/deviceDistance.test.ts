@@ -143,3 +143,8 @@ test('an indoor activity of unknown sport at swimming speed is another sport', a
   });
   expect(await readKinds(content)).toEqual(['otherSport']);
 });
+
+test('a treadmill run from a device whose clock was not set is rejected with that cause', async () => {
+  const content = createTcx(() => ({ northM: null })).replaceAll('2025-', '1990-');
+  expect(await readKinds(content)).toEqual(['noDate']);
+});

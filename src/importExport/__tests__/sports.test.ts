@@ -1,6 +1,13 @@
+import { recordActivity } from '../../../dev/sampleFiles/createSampleFiles';
 import { encodeRunGpx, encodeTcx } from '../../../dev/sampleFiles/encodeXml';
 import { FitBuilder } from '../../../dev/sampleFiles/FitBuilder';
-import { GPX, recordLine, retimeSamples } from '../../../test/fixtures/import/importFixtures';
+import { RunScript } from '../../../dev/synthetic/RunScript';
+import {
+  ACTIVITY_START_MS,
+  GPX,
+  recordLine,
+  retimeSamples,
+} from '../../../test/fixtures/import/importFixtures';
 import { classifySport } from '../formats/sports';
 import { readKinds, readRun } from './fileActions';
 
@@ -71,6 +78,14 @@ describe('an activity of unknown sport', () => {
   ])('at %s per km gives %s', async (_pace, expectedKind, paceSPerKm) => {
     const content = encodeTcx(retimeSamples(SAMPLES, 1000 / paceSPerKm), 'Other');
     expect(await readKinds(content)).toEqual([expectedKind]);
+  });
+
+  test('is a likely ride when it is slow only between three rides', async () => {
+    const script = new RunScript();
+    for (const startM of [0, 2000, 4000])
+      script.moveTo(startM + 500, 0, 4).moveTo(startM + 2000, 0, 10);
+    const { samples } = recordActivity(script, { startMs: ACTIVITY_START_MS });
+    expect(await readKinds(encodeTcx(samples, 'Other'))).toEqual(['likelyRide']);
   });
 
   test('is judged without its drive home', async () => {
