@@ -1,11 +1,27 @@
+import { recomputeFigures } from '../engine/history/runFigures';
 import type { Library } from '../library/Library';
 import type { RouteRecord } from '../types/route';
 import type { Run, RunSummary } from '../types/run';
 import { isFullerRecording } from './compareRuns';
-import { createReplacement } from './createReplacement';
 import { DuplicateIndex } from './DuplicateIndex';
 import { createPreview, type ImportItem } from './ImportItem';
 import type { ImportOutcome } from './ImportResult';
+
+/** Returns stored with the samples of fuller, and with its own id, mode, route and health status. */
+function replaceRecording(stored: RunSummary, fuller: Run): Run {
+  return {
+    ...stored,
+    name: stored.name ?? fuller.name,
+    startedAt: fuller.startedAt,
+    endedAt: fuller.endedAt,
+    samples: fuller.samples,
+    sampleSource: fuller.sampleSource,
+    altitudeDatum: fuller.altitudeDatum,
+    isIndoor: fuller.isIndoor,
+    areRidesKept: fuller.areRidesKept,
+    original: null,
+  };
+}
 
 /** Stores the items that library did not have when the writer was created. */
 export class ItemWriter {
@@ -65,7 +81,7 @@ export class ItemWriter {
   ): Promise<void> {
     const { library } = this;
     const route = library.getContents().routes.find(({ id }) => id === stored.routeId);
-    await library.replaceRun(createReplacement(stored, run, route));
+    await library.replaceRun(recomputeFigures(replaceRecording(stored, run), route));
     for (const { id } of otherParts) await library.deleteRun(id);
   }
 

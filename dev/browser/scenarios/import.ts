@@ -9,6 +9,4 @@ export async function captureScreens(app: AppDriver, capture: Capture): Promise<
   await app.waitForText('NEW RUNS');
   await capture('import-result');
   await capture('import-result-tall', TALL_HEIGHT);
-  await app.pressControl(/^REPLACE/);
-  await capture('import-replaced');
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnits } from '../../hooks/useProfile';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useToastStore } from '../../hooks/useStores';
 import { shareRouteGpx, shareRunGpx } from '../../importExport/shareGpx';
@@ -13,13 +14,14 @@ type ShareGpxButtonProps = { runId: string } | { route: RouteRecord };
 export default function ShareGpxButton(props: ShareGpxButtonProps): ReactElement {
   const { t } = useTranslation();
   const { files, library } = useRuntime();
+  const units = useUnits();
   const showError = useToastStore((state) => state.showError);
   const label = t('importExport.share.button');
 
   async function shareRun(runId: string): Promise<void> {
     const run = await library.loadRun(runId);
     const route = library.getContents().routes.find(({ id }) => id === run.routeId);
-    await shareRunGpx(files, run, getRunTitle(run, route));
+    await shareRunGpx(files, run, getRunTitle(run, route, units));
   }
 
   function shareRoute(route: RouteRecord): Promise<void> {
