@@ -49,7 +49,7 @@ describe('Strava', () => {
 
   test('a typed run with a translated month is skipped with that cause', async () => {
     const row = '1,"5 janv. 2026, 07:12:34",Footing,Course à pied,,1800,5,,5000.0';
-    expect(await readKinds(createExport(row))).toEqual(['invalidDate']);
+    expect(await readKinds(createExport(row))).toEqual(['invalidListRow']);
   });
 });
 
@@ -63,6 +63,22 @@ describe('Runkeeper', () => {
   test('a run without a file is an indoor run', async () => {
     const run = await readRun(createExport('a1,2025-04-11 09:23:52,Running,,8.00,1:05:30,,'));
     expect(run).toMatchObject({ distanceM: 12_874.75, movingMs: 3_930_000, isIndoor: true });
+  });
+
+  test('a list that a spreadsheet saved gives the same run', async () => {
+    const csv = `sep=;\r\n${HEADER.replaceAll(',', '; ')}\na1; 2025-04-11 09:23:52; Running;; 2,5; 20:00;;\r\n`;
+    const run = await readRun(createZip({ 'cardioActivities.csv': csv }));
+    expectTotals(run, 4023, 1200);
+  });
+
+  test('a row with an unreadable distance is skipped with that cause', async () => {
+    const zip = createExport('a1,2025-04-11 09:23:52,Running,,n/a,20:00,,');
+    expect(await readKinds(zip)).toEqual(['invalidListRow']);
+  });
+
+  test('a list without its columns is reported, and the files are imported', async () => {
+    const zip = createZip({ 'cardioActivities.csv': 'Date,Type,Notes', '1.gpx': GPX });
+    expect(await readKinds(zip)).toEqual(['invalidList', 'run']);
   });
 
   test('the list gives a file its sport', async () => {

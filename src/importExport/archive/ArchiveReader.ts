@@ -61,7 +61,9 @@ export class ArchiveReader {
     reportProgress: ProgressReporter,
     depth: number,
   ): Promise<void> {
-    const candidates = await this.listCandidates(zip);
+    const candidates = this.selectWithinLimits(
+      await readZipDirectory(zip, () => reportProgress(0)),
+    );
     const listings = new ListingIndex();
     const totalBytes = candidates.reduce((total, entry) => total + entry.compressedBytes, 0) || 1;
     let finishedBytes = 0;
@@ -88,8 +90,7 @@ export class ArchiveReader {
     }
   }
 
-  private async listCandidates(zip: ReadableFile): Promise<Candidate[]> {
-    const entries = await readZipDirectory(zip);
+  private selectWithinLimits(entries: readonly ZipEntry[]): Candidate[] {
     this.entryCount += entries.length;
     if (this.entryCount > MAX_ENTRY_COUNT) throw new FileError('tooManyEntries');
     const candidates = selectCandidates(entries);

@@ -10,8 +10,8 @@ function createKey(path: string): string {
 }
 
 function createListedSource(fileName: string, listing: Listing): ActivitySource {
-  if (Number.isNaN(listing.totals?.startMs)) {
-    return createFailedSource(listing.name || fileName, new FileError('invalidDate'));
+  if (!Object.values(listing.totals ?? {}).every(Number.isFinite)) {
+    return createFailedSource(listing.name || fileName, new FileError('invalidListRow'));
   }
   return { fileName, listing, readTracks: () => Promise.resolve([createTrack('activity')]) };
 }
@@ -42,7 +42,7 @@ export class ListingIndex {
   /** Returns the runs that exist only in a list: those on a treadmill, or typed in by hand. */
   listSourcesWithoutFile(): ActivitySource[] {
     return [...this.unmatchedListings]
-      .filter(([{ sport, totals }]) => isOnFoot(sport) && totals !== null && totals.distanceM > 0)
+      .filter(([{ sport, totals }]) => isOnFoot(sport) && totals !== null && totals.distanceM !== 0)
       .map(([listing, listPath]) => createListedSource(getFileName(listPath), listing));
   }
 }

@@ -3,6 +3,7 @@ import { parse as parseDate } from 'date-fns/parse';
 import { parse as parseCsv } from 'papaparse';
 import { getUnitLengthM } from '../../utils/units';
 import type { Listing } from '../ActivitySource';
+import { FileError } from '../FileError';
 import { classifyListedSport, classifySport } from '../formats/sports';
 
 /** Strava translates its header, but these columns are the same in every language. */
@@ -17,11 +18,20 @@ const STRAVA_DATE_FORMATS = [
   'yyyy/MM/dd H:mm:ss',
 ];
 const RUNKEEPER_DATE_FORMAT = 'yyyy-MM-dd H:mm:ss';
+const RUNKEEPER_TITLES = [/^GPX File/i, /^Type/i, /^Date/i, /^Duration/i, /^Distance/i];
+const MIN_COLUMN_COUNT = 3;
 
 type Row = Partial<string[]>;
 
+/** Returns the rows from the header on, without any title that a spreadsheet has above it. */
 function parseRows(text: string): Row[] {
-  return parseCsv<Row>(text, { skipEmptyLines: 'greedy' }).data;
+  const { data: rows } = parseCsv<Row>(text.replace(/\r\n?/g, '\n'), {
+    skipEmptyLines: 'greedy',
+    transform: (cell) => cell.trim(),
+  });
+  const headerIndex = rows.findIndex((row) => row.filter(Boolean).length >= MIN_COLUMN_COUNT);
+  if (headerIndex < 0) throw new FileError('invalidList');
+  return rows.slice(headerIndex);
 }
 
 function findColumn(header: Row, pattern: RegExp, defaultIndex = -1): number {
@@ -52,8 +62,8 @@ function parseDurationMs(text: string): number {
  */
 export function parseStravaList(text: string): Listing[] {
   const [header = [], ...rows] = parseRows(text);
-  const nameIndex = findColumn(header, /^Activity Name$/, STRAVA_COLUMNS.name);
-  const typeIndex = findColumn(header, /^Activity Type$/, STRAVA_COLUMNS.type);
+  const nameIndex = findColumn(header, /^Activity Name$/i, STRAVA_COLUMNS.name);
+  const typeIndex = findColumn(header, /^Activity Type$/i, STRAVA_COLUMNS.type);
   // The distance comes twice, and in metres the second time.
   const distanceIndex = header.lastIndexOf(header[STRAVA_COLUMNS.distance]);
   return rows.map((row) => {
@@ -77,10 +87,9 @@ export function parseStravaList(text: string): Listing[] {
 /** Parses cardioActivities.csv, whose dates are local. Only a row without a file has totals. */
 export function parseRunkeeperList(text: string): Listing[] {
   const [header = [], ...rows] = parseRows(text);
-  const unitLengthM = getUnitLengthM(header.includes('Distance (mi)') ? 'mi' : 'km');
-  const columnIndexes = [/^GPX File/, /^Type/, /^Date/, /^Duration/, /^Distance/].map((pattern) =>
-    findColumn(header, pattern),
-  );
+  const unitLengthM = getUnitLengthM(findColumn(header, /^Distance \(mi/i) < 0 ? 'km' : 'mi');
+  const columnIndexes = RUNKEEPER_TITLES.map((pattern) => findColumn(header, pattern));
+  if (columnIndexes.includes(-1)) throw new FileError('invalidList');
   return rows.map((row) => {
     const [filePath, type, date, duration, distance] = columnIndexes.map(
       (index) => row[index] ?? '',
@@ -95,7 +104,7 @@ export function parseRunkeeperList(text: string): Listing[] {
         : {
             startMs: parseDate(date, RUNKEEPER_DATE_FORMAT, 0).getTime(),
             durationMs: parseDurationMs(duration),
-            distanceM: Number(distance) * unitLengthM,
+            distanceM: Number(distance.replace(',', '.')) * unitLengthM,
           },
     };
   });

@@ -26,6 +26,7 @@ const MAX_COMMENT_BYTES = 0xffff;
 const ZIP64_MARKER = 0xffffffff;
 const UINT64_BYTES = 8;
 const ENCRYPTED_FLAG = 1;
+const ENTRIES_PER_YIELD = 1000;
 
 export interface ZipEntry {
   zip: ReadableFile;
@@ -126,7 +127,10 @@ function parseEntry(
  * Lists the entries of zip from its central directory, and reads none of their data. The zip
  * libraries that can do so need DecompressionStream, Blob streams or Node, which Hermes lacks.
  */
-export function readZipDirectory(zip: ReadableFile): Promise<ZipEntry[]> {
+export function readZipDirectory(
+  zip: ReadableFile,
+  yieldControl: () => Promise<void>,
+): Promise<ZipEntry[]> {
   return withErrorCode('damaged', async () => {
     const { offset, length } = await locateDirectory(zip);
     if (length > MAX_ZIP_DIRECTORY_BYTES) throw new FileError('tooManyEntries');
@@ -136,7 +140,7 @@ export function readZipDirectory(zip: ReadableFile): Promise<ZipEntry[]> {
       if (directory.getUint32(start, true) !== ENTRY_RECORD.signature)
         throw new FileError('damaged');
       const { entry, end } = parseEntry(zip, directory, start);
-      entries.push(entry);
+      if (entries.push(entry) % ENTRIES_PER_YIELD === 0) await yieldControl();
       start = end;
     }
     return entries;

@@ -6,7 +6,7 @@ import { identifyFormat } from './identifyFormat';
 const DATA_LENGTH_OFFSET = 4;
 const CHECKSUM_BYTES = 2;
 /** The file_id message comes first, and ends within this many bytes. */
-const FILE_ID_BYTES = 256;
+const FILE_ID_BYTES = 128;
 const TRACK_FILE_TYPES: readonly unknown[] = ['activity', 'course', undefined];
 
 export interface DecodedFit {

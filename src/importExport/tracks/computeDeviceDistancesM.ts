@@ -23,7 +23,7 @@ interface Step {
   unmeasuredMs: number;
 }
 
-function sum(values: readonly number[]): number {
+function computeSum(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -66,11 +66,11 @@ function fitToTotal(
   steps: readonly Step[],
   { distanceM, durationMs }: ActivityTotals,
 ): number[] | null {
-  const measuredM = sum(steps.map(({ lengthM }) => lengthM));
+  const measuredM = computeSum(steps.map(({ lengthM }) => lengthM));
   const capacitiesM = steps.map(({ lengthM, unmeasuredMs }) =>
     Math.max(0, (distanceM * unmeasuredMs) / durationMs - lengthM),
   );
-  const capacityM = sum(capacitiesM);
+  const capacityM = computeSum(capacitiesM);
   const addedM = clamp(distanceM - measuredM, 0, capacityM);
   const scale = distanceM / (measuredM + addedM);
   if (scale > MAX_SCALE || scale < 1 / MAX_SCALE) return null;

@@ -41,7 +41,7 @@ function extendToTotals(
   ];
 }
 
-function staysInOnePlace(fixes: readonly TrackFix[]): boolean {
+function isStationary(fixes: readonly TrackFix[]): boolean {
   const first = fixes.find(hasPosition);
   return !first || fixes.every((fix) => computeDistanceM(first, fix) <= MAX_INDOOR_DRIFT_M);
 }
@@ -63,7 +63,7 @@ export function prepareActivity(
     );
     return locatedRange.length > 0 ? { fixes: locatedRange, pauses } : null;
   }
-  const isIndoor = sport === 'treadmill' || staysInOnePlace(fixes);
+  const isIndoor = sport === 'treadmill' || isStationary(fixes);
   fixes.forEach((fix, index) => {
     fix.deviceDistanceM = distancesM[index];
     if (isIndoor) Object.assign(fix, NO_POSITION, { altM: null });
