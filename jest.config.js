@@ -23,7 +23,13 @@ const nodeProject = {
 
 /** These tests need the watch's compiled Swift core. .ci/test-watch builds it and sets the path. */
 const interopProjects = process.env.WATCH_HOST_PATH
-  ? [{ displayName: 'interop', testMatch: ['<rootDir>/test/interop/*.test.ts'] }]
+  ? [
+      {
+        displayName: 'interop',
+        testMatch: ['<rootDir>/test/interop/*.test.ts'],
+        transformIgnorePatterns,
+      },
+    ]
   : [];
 
 /** Screens, components and native adapters run once per phone platform. */
