@@ -23,6 +23,7 @@ const FROM_VERSION_1: Migration = {
     trim: null,
     // The totals of version 1 include rides.
     areRidesKept: true,
+    attemptRange: null,
     distanceRace: null,
     anyPathRace: null,
     isIndoor: false,

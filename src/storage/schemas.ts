@@ -71,7 +71,10 @@ export const commandsSchema = z
   .array(z.object({ t: z.number(), command: z.enum(RUN_COMMANDS) }))
   .readonly();
 
+const timeRangeSchema = z.object({ startMs: z.number(), endMs: z.number() });
+
 const routeRaceFieldsSchema = z.object({
+  attemptRange: timeRangeSchema.nullable(),
   courseProgress: z.number().nullable(),
   raceMs: z.number().nullable(),
   result: z.enum(RACE_RESULTS).nullable(),
@@ -83,7 +86,7 @@ const routeRaceFieldsSchema = z.object({
 });
 
 const runFiguresSchema = routeRaceFieldsSchema.extend({
-  trim: z.object({ startMs: z.number(), endMs: z.number() }).nullable(),
+  trim: timeRangeSchema.nullable(),
   areRidesKept: z.boolean(),
   movingMs: z.number(),
   distanceM: z.number().nonnegative(),

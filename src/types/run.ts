@@ -3,7 +3,7 @@ import type { Outline } from './geo';
 import type { CommandEvent } from './liveRun';
 import type { DistanceRaceResult, GhostKind, IncompleteReason, RaceResult } from './race';
 import type { Sample } from './sample';
-import type { SampleSelection } from './sampleSelection';
+import type { SampleSelection, TimeRange } from './sampleSelection';
 
 export const RUN_MODES = ['free', 'ghost', 'build'] as const;
 export type RunMode = (typeof RUN_MODES)[number];
@@ -44,6 +44,8 @@ export interface RunTotals {
 
 /** A run's attempt of a route, and its race there. Each field is null where it does not apply. */
 export interface RouteRaceFields {
+  /** The part of the run that MAKE ROUTE selected, which alone is timed as the attempt. */
+  attemptRange: TimeRange | null;
   /** From 0 to 1. */
   courseProgress: number | null;
   /** Moving time on the course, rounded to whole seconds. Null unless the attempt is complete. */
@@ -105,6 +107,7 @@ export const NEW_RUN_DEFAULTS = {
   name: null,
   trim: null,
   areRidesKept: false,
+  attemptRange: null,
   distanceRace: null,
   anyPathRace: null,
   isIndoor: false,

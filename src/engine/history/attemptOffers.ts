@@ -2,6 +2,7 @@ import type { RouteRaceFields, RunSummary } from '../../types/run';
 import { pickRouteRaceFields } from './runFigures';
 
 export const NO_ROUTE_RACE: RouteRaceFields = {
+  attemptRange: null,
   courseProgress: null,
   raceMs: null,
   result: null,

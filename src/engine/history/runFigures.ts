@@ -9,6 +9,7 @@ import { computeRunTotals } from '../samples/runTotals';
 
 export function pickRouteRaceFields(run: RouteRaceFields): RouteRaceFields {
   return {
+    attemptRange: run.attemptRange,
     courseProgress: run.courseProgress,
     raceMs: run.raceMs,
     result: run.result,
