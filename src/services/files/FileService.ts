@@ -43,8 +43,8 @@ export interface FileService {
   createOutputFile(kind: OutputFileKind, fileName: string): OutputFile;
   createTemporaryFile(): TemporaryFile;
   /**
-   * Reports each file that another app opens in this one. The file that launched the app is
-   * reported once, to the first listener. Returns a function that removes the listener.
+   * Reports each file that another app opens in this one once, including the one that launched it.
+   * Returns a function that removes the listener.
    */
   addOpenedFileListener(listener: OpenedFileListener): () => void;
   /** Deletes every output file, temporary file and copy of a picked file. */

@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
+import { systemLinks } from '../../links/adapters/systemLinks';
 import type { FileService, OutputFileKind, PickedFile } from '../FileService';
 
 const ROOT_DIRECTORY_NAME = 'import-export';
@@ -13,9 +14,6 @@ const SHARING_OPTIONS: Record<OutputFileKind, SharingOptions> = {
 };
 /** On Android, any app could send a file:// URL that points at this app's own data. */
 const OPENED_FILE_PREFIX = Platform.OS === 'ios' ? 'file://' : 'content://';
-
-/** Linking repeats the launch URL for as long as the app runs. */
-let handledLaunchUrl: string | null = null;
 
 function getDirectory(...names: string[]): Directory {
   return new Directory(Paths.cache, ROOT_DIRECTORY_NAME, ...names);
@@ -119,23 +117,12 @@ export const expoFileService: FileService = {
   },
 
   addOpenedFileListener({ onFile, onError }) {
-    async function openUrl(url: string | null): Promise<void> {
-      if (url?.startsWith(OPENED_FILE_PREFIX)) onFile(await createPickedFile(new File(url)));
-    }
-
-    async function openLaunchUrl(): Promise<void> {
-      const url = await Linking.getInitialURL();
-      if (url === handledLaunchUrl) return;
-      handledLaunchUrl = url;
-      await openUrl(url);
-    }
-
-    openLaunchUrl().catch(onError);
-    const subscription = Linking.addEventListener(
-      'url',
-      ({ url }) => void openUrl(url).catch(onError),
-    );
-    return () => subscription.remove();
+    const openUrl = async (url: string): Promise<void> =>
+      onFile(await createPickedFile(new File(url)));
+    return systemLinks.addUrlListener(OPENED_FILE_PREFIX, {
+      onUrl: (url) => void openUrl(url).catch(onError),
+      onError,
+    });
   },
 
   deleteTemporaryFiles: () => deleteDirectory(getDirectory()),
