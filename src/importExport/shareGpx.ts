@@ -31,14 +31,23 @@ export async function shareRunGpx(files: FileService, storedRun: Run, name: stri
   await file.openShareSheet();
 }
 
+/** Only its source run knows a route's altitude datum, so without that run it has no altitudes. */
+function listSeaLevelPoints(
+  { points, sourceRunId }: RouteRecord,
+  sourceRun?: RunSummary,
+): RouteRecord['points'] {
+  if (sourceRunId && !sourceRun) return points.map((point) => ({ ...point, altM: null }));
+  return sourceRun?.altitudeDatum === 'ellipsoid' ? points.map(convertPointToSeaLevel) : points;
+}
+
 export async function shareRouteGpx(
   files: FileService,
   route: RouteRecord,
   sourceRun?: RunSummary,
 ): Promise<void> {
   const file = files.createOutputFile('gpx', createFileName(route.name, 'gpx'));
-  const isEllipsoidal = sourceRun?.altitudeDatum === 'ellipsoid';
-  const points = isEllipsoidal ? route.points.map(convertPointToSeaLevel) : route.points;
-  writeRouteGpx({ ...route, points }, (text) => file.appendText(text));
+  writeRouteGpx({ ...route, points: listSeaLevelPoints(route, sourceRun) }, (text) =>
+    file.appendText(text),
+  );
   await file.openShareSheet();
 }

@@ -87,3 +87,16 @@ test('the file name of a run has its start time, so that two runs of one day dif
 test('a control character in a name is left out, because XML cannot hold it', () => {
   expect(encodeRunGpx(SAMPLES, 'Park\u0007')).toContain('<name>Park</name>');
 });
+
+test.each([
+  ['is above sea level', { altitudeDatum: 'seaLevel' }, '35'],
+  ['has ellipsoidal altitudes', { altitudeDatum: 'ellipsoid' }, '-5.4'],
+  ['was deleted', undefined, undefined],
+])(
+  'a route whose source run %s is shared with no false altitude',
+  async (_description, sourceRun, expectedAltitude) => {
+    const files = new FakeFileService();
+    await shareRouteGpx(files, { name: 'Canal', points: SAMPLES, sourceRunId: 'run-1' }, sourceRun);
+    expect(/<ele>(.*?)</.exec(files.lastSharedFile.content)?.[1]).toBe(expectedAltitude);
+  },
+);
