@@ -10,22 +10,21 @@ const HEALTH_CONNECT_LINK = 'pacegeist://privacy';
 const POLICY_URL = 'https://example.com/privacy';
 const POLICY_LABEL = 'Open the full privacy policy in your browser';
 
+let phone;
+
 async function openStatement() {
-  await renderApp(await launchPhone());
+  await renderApp(phone);
   await pressControl('SETTINGS', 'tab');
   await pressControl('PRIVACY STATEMENT');
 }
 
 function receiveUrl(url) {
-  return performAction(() => {
-    for (const [, listener] of Linking.addEventListener.mock.calls) listener({ url });
-  });
+  return performAction(() => phone.services.links.receiveUrl(url));
 }
 
-beforeEach(() => {
+beforeEach(async () => {
+  phone = await launchPhone();
   Constants.expoConfig = { extra: { privacyPolicyUrl: POLICY_URL } };
-  Linking.addEventListener.mockClear();
-  Linking.getInitialURL.mockResolvedValue(null);
   Linking.openURL.mockResolvedValue(true);
 });
 
@@ -61,25 +60,27 @@ test('a policy that cannot be opened says so', async () => {
 });
 
 test("Health Connect's link launches the app at the statement", async () => {
-  Linking.getInitialURL.mockResolvedValue(HEALTH_CONNECT_LINK);
+  phone.services.links.receiveUrl(HEALTH_CONNECT_LINK);
 
-  await renderApp(await launchPhone());
+  await renderApp(phone);
 
   expect(screen.getByText('WHAT WE COLLECT')).toBeVisible();
 });
 
 test("Health Connect's link opens the statement in a running app", async () => {
-  await renderApp(await launchPhone());
+  await renderApp(phone);
 
   await receiveUrl(HEALTH_CONNECT_LINK);
 
   expect(screen.getByText('WHAT WE COLLECT')).toBeVisible();
 });
 
-test('another link does not open the statement', async () => {
-  await renderApp(await launchPhone());
+test('the link does not open the statement again when the screens are remounted', async () => {
+  phone.services.links.receiveUrl(HEALTH_CONNECT_LINK);
+  await renderApp(phone);
 
-  await receiveUrl('content://downloads/1');
+  screen.unmount();
+  await renderApp(phone);
 
   expect(screen.queryByText('WHAT WE COLLECT')).toBeNull();
 });

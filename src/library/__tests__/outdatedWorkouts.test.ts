@@ -1,7 +1,7 @@
 import { RunScript } from '../../../dev/synthetic/RunScript';
 import { ScriptedHealthExporter } from '../../../test/fakes/ScriptedHealthExporter';
 import { START_TIME_MS } from '../../../test/support/factories';
-import { flushPromises, launchPhone } from '../../../test/support/launchPhone';
+import { flushPromises, launchPhone, restartPhone } from '../../../test/support/launchPhone';
 
 /** 900 m in 5 minutes. */
 const createScript = () => new RunScript().moveTo(0, 900, 3);
@@ -34,6 +34,20 @@ test('a workout follows a trim, although automatic export is off', async () => {
   const { id } = await exportNewRun();
 
   await library.changeSampleSelection(id, { trim: TRIM });
+
+  expect(await listWorkoutDistancesM()).toEqual([300]);
+});
+
+test("a workout follows a trim when the process ends after the trim's write", async () => {
+  const { id } = await exportNewRun();
+  let writeCount = 0;
+  phone.services.keyValueStore.onWrite = () => {
+    writeCount += 1;
+    if (writeCount > 1) throw new Error('The process has ended');
+  };
+  await library.changeSampleSelection(id, { trim: TRIM });
+
+  await restartPhone(phone, { healthExporter });
 
   expect(await listWorkoutDistancesM()).toEqual([300]);
 });
