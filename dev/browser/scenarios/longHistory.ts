@@ -1,0 +1,22 @@
+import type { AppDriver } from '../AppDriver';
+import { type Capture, TALL_HEIGHT } from '../captureSteps';
+
+export async function captureScreens(app: AppDriver, capture: Capture): Promise<void> {
+  await app.pressSimulatorControl('LOAD 5 YEARS', 'button');
+  await app.waitForToast('SAMPLE DATA LOADED');
+  await app.pressControl(/^EQUIP/);
+  for (const period of ['MONTHS', 'YEARS']) {
+    await app.pressControl(period, 'radio');
+    await capture(`home-${period.toLowerCase()}`);
+  }
+
+  await app.pressControl('HISTORY', 'tab');
+  await app.pressControl('JUMP TO YEAR');
+  await capture('history-years');
+  await app.pressControl(String(new Date().getFullYear() - 2));
+  await capture('history-earlier-year');
+
+  await app.pressControl('ROUTES', 'tab');
+  await app.pressControl(/Lake 5K/);
+  await capture('route-detail-many-attempts-tall', TALL_HEIGHT);
+}
