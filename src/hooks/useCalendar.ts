@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { getNextMidnightMs, type CalendarContext } from '../engine/history/calendar';
 import { getUtcOffsetMinutes } from '../utils/timestamps';
+import { runInForeground } from './runInForeground';
 import { useRefreshOnReturn } from './useRefreshOnReturn';
 import { useRuntime } from './useRuntime';
 
@@ -19,9 +20,9 @@ export function useCalendar(): CalendarContext {
   const refreshCalendar = useCallback(() => setCalendar(readCalendar()), [readCalendar]);
 
   useRefreshOnReturn(refreshCalendar);
-  useEffect(
-    () => clock.setTimer(refreshCalendar, Math.max(0, getNextMidnightMs(calendar) - clock.now())),
-    [calendar, clock, refreshCalendar],
-  );
+  useEffect(() => {
+    const getDelayMs = (): number => Math.max(0, getNextMidnightMs(calendar) - clock.now());
+    return runInForeground(() => clock.setTimer(refreshCalendar, getDelayMs()));
+  }, [calendar, clock, refreshCalendar]);
   return calendar;
 }

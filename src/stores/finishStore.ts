@@ -89,17 +89,16 @@ export function createFinishStore(dependencies: FinishDependencies): FinishStore
     store.setState(({ finishedRun }) => ({ finishedRun: finishedRun && update(finishedRun) }));
   }
 
-  function selectRides(run: Run, areRidesKept: boolean): Run {
-    return areRidesKept === run.areRidesKept
-      ? run
-      : recomputeFigures({ ...run, areRidesKept }, racedRoute);
+  function buildRun(areRidesKept: boolean): Run {
+    const run = recorder.buildRun();
+    return areRidesKept ? recomputeFigures({ ...run, areRidesKept }, racedRoute) : run;
   }
 
   /** Runs at FINISH, and again for each earlier fix that arrives after it. */
   function rebuildFinishedRun(): void {
     const previousRun = store.getState().finishedRun;
     if (previousRun?.isIndoor) return;
-    const finishedRun = selectRides(recorder.buildRun(), previousRun?.areRidesKept ?? false);
+    const finishedRun = buildRun(previousRun?.areRidesKept ?? false);
     store.setState({ finishedRun, savedRunId: null });
   }
 
@@ -124,7 +123,7 @@ export function createFinishStore(dependencies: FinishDependencies): FinishStore
     },
     discardRun: () => resolveFinishedRun(discardRun),
     resumeRun: () => resolveFinishedRun(() => recorder.applyCommand('resume')),
-    setRidesKept: (areRidesKept) => updateFinishedRun((run) => selectRides(run, areRidesKept)),
+    setRidesKept: (areRidesKept) => updateFinishedRun(() => buildRun(areRidesKept)),
     handleRunUpdate: (run) => {
       if (run?.metrics.status === 'finishing') {
         racedRoute = getRouteRace(run.plan)?.route;

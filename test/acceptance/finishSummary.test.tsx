@@ -57,6 +57,8 @@ describe('when the last 10 s of fixes arrive after FINISH', () => {
     await openFinish(phone, script, undefined, {
       overrideFix: (elapsedS) => (elapsedS > 90 ? null : {}),
     });
+    // The system had queued this batch before tracking stopped.
+    phone.services.location.isTracking = true;
     await performAction(() => phone.services.location.deliverFixes(fixes.slice(-10)));
   });
 

@@ -93,6 +93,7 @@ describe('on a Wednesday, with 3 km on Sunday and 5 km today', () => {
     const phone = await openHome(1);
 
     await performAction(() => phone.services.clock.advanceTime(WEEK_MS));
+    // The timer of each midnight is set only once the previous one has rendered.
     await performAction(() => phone.services.clock.advanceTime(0));
 
     expect(screen.getByText('0 RUNS')).toBeOnTheScreen();
