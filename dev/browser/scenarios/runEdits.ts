@@ -17,7 +17,11 @@ async function captureRideAndTrim(app: AppDriver, capture: Capture): Promise<voi
   await app.pressSimulatorControl('LAKE');
   await app.pressControl('FREE RUN');
   await app.startRun();
-  for (const [movement, secondCount] of [['RUN', 400], ['STAND', 40], ['RUN', 500]] as const) {
+  for (const [movement, secondCount] of [
+    ['RUN', 400],
+    ['STAND', 40],
+    ['RUN', 500],
+  ] as const) {
     await app.pressSimulatorControl(movement);
     await app.simulateSeconds(secondCount);
   }
@@ -33,7 +37,7 @@ async function captureRideAndTrim(app: AppDriver, capture: Capture): Promise<voi
 
   await app.pressControl('TRIM');
   await app.waitForText('SPEED');
-  await dragHandle(app, 0.98, 0.7);
+  await dragHandle(app, 0.8, 0.5);
   await capture('trim');
   await app.pressControl('SAVE');
   await capture('run-detail-trimmed');

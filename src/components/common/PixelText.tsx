@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     includeFontPadding: false,
     flexShrink: 1,
     // A word that is longer than the line breaks, and does not cover the controls beside it.
+    minWidth: 0,
     maxWidth: '100%',
   },
 });

@@ -52,7 +52,6 @@ export default function FinishView({ run }: FinishViewProps): ReactElement {
       footer={<SaveForm run={run} needsRouteName={build !== null} />}
     >
       {hasIndoorOffer && <IndoorOffer elapsedMs={interruptions.elapsedMs} />}
-      {hasMap && <TrailPreview outline={run.outline} />}
       <RaceResultCard run={run} />
       <RideNotice
         rides={interruptions.rides}
@@ -72,6 +71,7 @@ export default function FinishView({ run }: FinishViewProps): ReactElement {
       <NewRecordsCard run={run} />
       <RunStatGrid run={build ?? run} interruptions={interruptions} />
       <GapCard run={run} />
+      {hasMap && <TrailPreview outline={run.outline} />}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { BORDER } from '../../theme/borders';
 import type { Outline } from '../../types/geo';
 import RunMap from '../map/RunMap';
 
-const MIN_HEIGHT = 120;
+const MIN_HEIGHT = 160;
 
 interface TrailPreviewProps {
   outline: Outline;

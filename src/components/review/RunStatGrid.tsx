@@ -50,7 +50,7 @@ export default function RunStatGrid({
       unit: getPaceUnitLabel(units),
     },
     run.result !== null && { label: t('course'), value: formatPercent(run.courseProgress) },
-    {
+    !run.isIndoor && {
       label: t('climb'),
       value: formatShortDistance(run.elevGainM, units),
       unit: getShortDistanceUnitLabel(units),

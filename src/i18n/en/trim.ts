@@ -17,7 +17,7 @@ export const trim = {
   kept: 'KEPT',
   leftOut: 'LEFT OUT',
   trimmed: 'TRIMMED',
-  trimmedDetail: 'FIRST SAVED AS {{distance}} IN {{time}}',
+  trimmedDetail: 'WAS {{distance}} IN {{time}}',
   undo: 'UNDO',
   undoLabel: 'UNDO TRIM',
   ride: {
