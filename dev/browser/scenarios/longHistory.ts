@@ -1,7 +1,11 @@
 import type { AppDriver } from '../AppDriver';
 import { type Capture, TALL_HEIGHT } from '../captureSteps';
 
+/** The browser records 780 runs. */
+const LOAD_TIMEOUT_MS = 300_000;
+
 export async function captureScreens(app: AppDriver, capture: Capture): Promise<void> {
+  app.page.setDefaultTimeout(LOAD_TIMEOUT_MS);
   await app.pressSimulatorControl('LOAD 5 YEARS', 'button');
   await app.waitForToast('SAMPLE DATA LOADED');
   await app.pressControl(/^EQUIP/);
