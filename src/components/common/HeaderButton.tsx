@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { BORDER } from '../../theme/borders';
+import { COLORS } from '../../theme/colors';
 import { SPACING } from '../../theme/spacing';
 import FittedText from './FittedText';
 import PressableBase, { type PressAction } from './PressableBase';
@@ -13,7 +15,7 @@ export interface HeaderButtonProps extends PressAction {
 export default function HeaderButton({ label, ...action }: HeaderButtonProps): ReactElement {
   return (
     <PressableBase {...action} style={styles.button}>
-      <FittedText variant="body" color="inverse" align="right">
+      <FittedText variant="label" color="inverse" align="center" style={styles.label}>
         {label}
       </FittedText>
     </PressableBase>
@@ -21,5 +23,6 @@ export default function HeaderButton({ label, ...action }: HeaderButtonProps): R
 }
 
 const styles = StyleSheet.create({
-  button: { paddingRight: SPACING.lg },
+  button: { paddingHorizontal: SPACING.sm },
+  label: { ...BORDER, borderColor: COLORS.inverseText, paddingVertical: SPACING.xs },
 });

@@ -31,11 +31,7 @@ function getResultLabel({
   return distanceRace || result === 'incomplete' ? t('history.result.incomplete') : null;
 }
 
-export function getRunTitle(
-  run: RunSummary,
-  route: RouteRecord | undefined,
-  units: Units = 'km',
-): string {
+export function getRunTitle(run: RunSummary, route: RouteRecord | undefined, units: Units): string {
   return route?.name ?? run.name ?? getModeLabel(run, units);
 }
 

@@ -23,7 +23,7 @@ import RunMap from '../map/RunMap';
 import EndStepper from './EndStepper';
 import SpeedChart from './SpeedChart';
 
-const MIN_MAP_HEIGHT = 104;
+const MIN_MAP_HEIGHT = 120;
 
 interface RangeControlProps {
   preview: TrimPreview;
