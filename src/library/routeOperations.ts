@@ -1,6 +1,6 @@
 import { createSourceAttempt } from '../engine/history/attempts';
+import { selectAttemptSamples } from '../engine/history/attemptSamples';
 import { createRouteGeometry } from '../engine/race/routeGeometry';
-import { selectKeptSamples } from '../engine/samples/keptSamples';
 import type { RouteRecord } from '../types/route';
 import type { Sample } from '../types/sample';
 import type { TimeRange } from '../types/sampleSelection';
@@ -23,7 +23,7 @@ export interface RouteOperations {
    */
   createRoute: (source: RouteSource) => Promise<RouteRecord | null>;
   /**
-   * Creates a route from a saved run, or from a part of it, with that run as its first attempt.
+   * Creates a route from a saved run, or from a part of it, which becomes its first attempt.
    * Resolves to null when it is too short.
    */
   createRouteFromRun: (
@@ -68,11 +68,10 @@ export function createRouteOperations(
   return {
     createRoute: (source) => applyChange(() => createRoute(source)),
     createRouteFromRun: async (runId, name, part) => {
-      const run = await runOperations.loadRun(runId);
+      const run = { ...(await runOperations.loadRun(runId)), attemptRange: part ?? null };
       const linkedRoute = routes.findRecord(run.routeId ?? '');
       if (linkedRoute?.sourceRunId === runId) return linkedRoute;
-      const points = selectKeptSamples({ ...run, trim: part ?? run.trim });
-      const source = { name, points, sourceRunId: runId };
+      const source = { name, points: selectAttemptSamples(run), sourceRunId: runId };
       const route = await applyChange(() => createRoute(source));
       if (route) await runOperations.updateRun(runId, createSourceAttempt(run, route));
       return route;

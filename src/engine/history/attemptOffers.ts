@@ -27,7 +27,7 @@ export interface AttemptOffer {
  */
 export function createCountedAttempt(
   offer: AttemptOffer,
-  run: RouteRaceFields = NO_ROUTE_RACE,
+  run: RouteRaceFields,
 ): Partial<RunSummary> {
   const { routeId, raceMs, courseProgress } = offer;
   const unlinkedRace = run.courseProgress === null ? null : pickRouteRaceFields(run);

@@ -2,7 +2,7 @@ import type { GhostChoice, GhostReference } from '../../types/race';
 import type { RouteRecord } from '../../types/route';
 import type { Run, RunSummary } from '../../types/run';
 import { evaluateAttempt } from '../race/evaluateAttempt';
-import { selectKeptSamples } from '../samples/keptSamples';
+import { selectAttemptSamples } from './attemptSamples';
 
 interface CompleteAttempt extends RunSummary {
   raceMs: number;
@@ -68,5 +68,6 @@ export function selectGhost(
 
 /** Returns the fields that make a route's source run its first attempt. */
 export function createSourceAttempt(run: Run, route: RouteRecord): Partial<RunSummary> {
-  return { routeId: route.id, ...evaluateAttempt(route, selectKeptSamples(run)) };
+  const attempt = evaluateAttempt(route, selectAttemptSamples(run));
+  return { routeId: route.id, attemptRange: run.attemptRange, ...attempt };
 }

@@ -6,6 +6,7 @@ import type { RouteGeometry } from '../race/routeGeometry';
 import { retimeRoutelessRace } from '../retimeRoutelessRace';
 import { selectKeptSamples } from '../samples/keptSamples';
 import { computeRunTotals } from '../samples/runTotals';
+import { selectAttemptSamples } from './attemptSamples';
 
 export function pickRouteRaceFields(run: RouteRaceFields): RouteRaceFields {
   return {
@@ -39,23 +40,38 @@ export function pickFigures(run: RunFigures): RunFigures {
   };
 }
 
+function updateResult<Fields extends RouteRaceFields>(fields: Fields): Fields {
+  const { result, raceMs, previousBestMs } = fields;
+  return { ...fields, result: result && determineRaceResult(raceMs, previousBestMs) };
+}
+
 /** Returns run with the totals and results of the samples that it selects. */
 export function recomputeFigures(run: Run, route: RouteGeometry | undefined): Run {
   const keptSamples = selectKeptSamples(run);
-  const retimedRun = {
+  return updateResult({
     ...run,
     ...computeRunTotals(keptSamples),
     ...retimeRoutelessRace(run, keptSamples),
-  };
-  if (!route) return retimedRun;
-  const attempt = evaluateAttempt(route, keptSamples);
-  const result = run.result && determineRaceResult(attempt.raceMs, run.previousBestMs);
-  return { ...retimedRun, ...attempt, result };
+    ...(route && evaluateAttempt(route, selectAttemptSamples(run))),
+  });
+}
+
+/** Changes the original attempt by the difference that the edit makes under the current rules. */
+function adjustAttempt(
+  original: RunFigures,
+  editedRun: Run,
+  route: RouteGeometry,
+): RouteRaceFields {
+  const unedited = evaluateAttempt(route, selectAttemptSamples({ ...editedRun, ...original }));
+  const { raceMs, courseProgress } = editedRun;
+  if (raceMs === unedited.raceMs && courseProgress === unedited.courseProgress) return original;
+  if (raceMs === null || unedited.raceMs === null || original.raceMs === null) return editedRun;
+  return updateResult({ ...editedRun, raceMs: original.raceMs + raceMs - unedited.raceMs });
 }
 
 /**
- * Returns the fields that a trim, a KEEP or their undo changes on a saved run. A return to the
- * original selection restores the original figures, which earlier timing rules may have produced.
+ * Returns the fields that a trim, a KEEP or their undo changes on a saved run. Earlier timing rules
+ * may have produced its original figures, so an undo restores them and does not compute them.
  */
 export function applySelection(
   run: Run,
@@ -63,11 +79,14 @@ export function applySelection(
   route: RouteGeometry | undefined,
 ): RunFigures & Pick<RunSummary, 'original'> {
   const original = run.original ?? pickFigures(run);
-  const editedRun = { ...run, ...changes };
-  const isUndo = editedRun.trim === null && editedRun.areRidesKept === original.areRidesKept;
-  if (!isUndo) return { ...pickFigures(recomputeFigures(editedRun, route)), original };
+  const { trim, areRidesKept, routeId } = { ...run, ...changes };
+  const isUndo = trim === null && areRidesKept === original.areRidesKept;
   // The run can have joined or left a route since it was first edited.
-  const { routeId } = run;
-  const attempt = routeId === original.routeId ? original : recomputeFigures(editedRun, route);
-  return { ...original, routeId, ...pickRouteRaceFields(attempt), original: null };
+  const isOriginalRoute = routeId === original.routeId;
+  if (isUndo && isOriginalRoute) return { ...original, original: null };
+
+  const editedRun = recomputeFigures({ ...run, ...changes }, route);
+  if (isUndo) return { ...original, routeId, ...pickRouteRaceFields(editedRun), original: null };
+  const attempt = route && isOriginalRoute ? adjustAttempt(original, editedRun, route) : editedRun;
+  return { ...pickFigures(editedRun), ...pickRouteRaceFields(attempt), original };
 }

@@ -63,6 +63,60 @@ test('an undo keeps the route that was made of the trimmed run', async () => {
   });
 });
 
+describe('a route made of the faster second lap of a run', () => {
+  const LAP = [
+    [200, 0],
+    [200, 200],
+    [0, 200],
+    [0, 0],
+  ];
+  let run;
+
+  beforeEach(async () => {
+    await phone.recordRun(new RunScript().followPath(LAP, 2.5).followPath(LAP, 5).moveTo(-100, 0));
+    run = await phone.runtime.library.loadRun((await phone.saveRun()).id);
+    await phone.runtime.library.createRouteFromRun(
+      run.id,
+      'Lap',
+      createRange(run.samples, 320, 480),
+    );
+  });
+
+  test('has the time of that lap as its best', () => {
+    expect(getLibrary(phone).routes[0].bestMs).toBe(160_000);
+  });
+
+  test('keeps that best when the cool-down is trimmed', async () => {
+    await changeSelection(run.id, { trim: createRange(run.samples, 0, 490) });
+
+    expect(getLibrary(phone).routes[0].bestMs).toBe(160_000);
+  });
+});
+
+describe('an attempt of 4:10 that earlier rules timed at 4:40', () => {
+  let run;
+
+  beforeEach(async () => {
+    const route = await phone.buildRoute(new RunScript().moveTo(1000, 0, 3), 'Canal');
+    const request = { mode: 'ghost', routeId: route.id, ghostChoice: { kind: 'best' } };
+    await phone.recordRun(new RunScript().moveTo(50, 0, 50 / 60).moveTo(1200, 0, 5), request);
+    run = await phone.runtime.library.loadRun((await phone.saveRun()).id);
+    await phone.runtime.library.updateRun(run.id, { raceMs: 280_000 });
+  });
+
+  test('keeps its time when the cool-down is trimmed', async () => {
+    const { raceMs } = await changeSelection(run.id, { trim: createRange(run.samples, 0, -10) });
+
+    expect(raceMs).toBe(280_000);
+  });
+
+  test('gains only the 50 s that a trim of its slow first 50 m saves', async () => {
+    const { raceMs } = await changeSelection(run.id, { trim: createRange(run.samples, 60, -1) });
+
+    expect(raceMs).toBe(230_000);
+  });
+});
+
 describe('a run with a stop and a ride in its middle', () => {
   let run;
 
