@@ -7,7 +7,7 @@ const LOAD_TIMEOUT_MS = 300_000;
 export async function captureScreens(app: AppDriver, capture: Capture): Promise<void> {
   app.page.setDefaultTimeout(LOAD_TIMEOUT_MS);
   await app.pressSimulatorControl('LOAD 5 YEARS', 'button');
-  await app.waitForToast('SAMPLE DATA LOADED');
+  await app.waitForText(/^780$/);
   await app.pressControl(/^EQUIP/);
   for (const period of ['MONTHS', 'YEARS']) {
     await app.pressControl(period, 'radio');
