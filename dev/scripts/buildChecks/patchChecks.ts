@@ -103,6 +103,10 @@ export const patchChecks: NativeChecks = {
     assertCode(project, 'androidDatabase', 'lastSQLiteException); return false;');
   },
 
+  'iOS reports a storage manifest that does not parse': (project) => {
+    assertCode(project, 'iosStorage', 'if (!_manifest) { return RCTMakeError(');
+  },
+
   'iOS keeps the key of a value that it fails to read': (project) => {
     assertCode(project, 'iosStorage', 'if (!*errorOut) { [_manifest removeObjectForKey:key];');
   },
