@@ -5,6 +5,9 @@ import type { Run } from '../../src/types/run';
 import { createRunPlan } from '../synthetic/plans';
 import type { RecordingEvent } from './readRecording';
 
+/** Location services deliver their cached fixes within this time of START. */
+const MAX_CACHE_DELAY_MS = 10_000;
+
 export interface Replay {
   run: Run;
   /** The state after each event. */
@@ -19,6 +22,22 @@ function getArrivalMs(event: RecordingEvent): number {
   return 'command' in event ? event.t : (event.receivedAtMs ?? event.t);
 }
 
+/** A fix that repeats an earlier one, or is cached from before START, arrives later than its `t`. */
+function addLateArrivalTimes(events: readonly RecordingEvent[], startMs: number): RecordingEvent[] {
+  const fixKeys = new Set<string>();
+  let lastArrivalMs = startMs;
+  return events.map((event) => {
+    if (!('command' in event) && event.receivedAtMs === undefined) {
+      const fixKey = [event.t, event.lat, event.lon].join();
+      const isCached = event.t < startMs && lastArrivalMs - startMs <= MAX_CACHE_DELAY_MS;
+      if (isCached || fixKeys.has(fixKey)) return { ...event, receivedAtMs: lastArrivalMs };
+      fixKeys.add(fixKey);
+    }
+    lastArrivalMs = getArrivalMs(event);
+    return event;
+  });
+}
+
 /** Without a `start` or a `finish` command, the run begins at the first event or ends at the last. */
 export function replayRecording(
   events: readonly RecordingEvent[],
@@ -28,9 +47,10 @@ export function replayRecording(
     0,
     events.findIndex((event) => !isRunEvent(event)),
   );
-  const startedAt = new Date(getArrivalMs(events[startIndex])).toISOString();
+  const startMs = getArrivalMs(events[startIndex]);
+  const startedAt = new Date(startMs).toISOString();
   const engine = new RunEngine(createRunPlan({ ...planOverrides, startedAt }));
-  const ticks = events.map((event, index) => {
+  const ticks = addLateArrivalTimes(events, startMs).map((event, index) => {
     if (index >= startIndex && isRunEvent(event)) applyEvent(engine, event);
     const { status, race } = engine.getMetrics(getArrivalMs(event));
     return { t: event.t, status, race };

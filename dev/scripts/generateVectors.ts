@@ -1,8 +1,12 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { createEngineScenarios, type EngineScenario } from '../synthetic/engineScenarios';
-import { computeEngineOutput, serializeVector } from '../synthetic/engineVectors';
+import type { EngineScenario } from '../vectors/EngineScenario';
+import {
+  computeEngineOutput,
+  createEngineScenarios,
+  serializeVector,
+} from '../vectors/engineVectors';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../test/vectors/engine');
 

@@ -1,8 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { createEngineScenarios } from '../../dev/synthetic/engineScenarios';
-import { computeEngineOutput, serializeVector } from '../../dev/synthetic/engineVectors';
+import {
+  computeEngineOutput,
+  createEngineScenarios,
+  serializeVector,
+} from '../../dev/vectors/engineVectors';
 
 // After a deliberate change of a rule, run `npm run generate-vectors` and update the Swift engine.
 const VECTOR_DIRECTORY = join(__dirname, 'engine');

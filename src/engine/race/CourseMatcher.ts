@@ -98,12 +98,10 @@ export class CourseMatcher {
     if (match === null) return this.matchFinish(step);
 
     const explainedM = displacementM + Math.min(this.expectedExtraM, MAX_TRUSTED_EXTRA_M);
-    const isJump = match.offsetM - this.progressM > explainedM + JUMP_THRESHOLD_M;
-    this.isJump = isJump;
-    if (isJump && displacementM < JUMP_CONFIRMATION_M) return this.progressM;
-    const isAtEnd = match.offsetM === this.course.lengthM;
-    if ((!isJump && !isAtEnd) || this.computeAlignment(match) >= MIN_ALIGNMENT)
-      return match.offsetM;
+    this.isJump = match.offsetM - this.progressM > explainedM + JUMP_THRESHOLD_M;
+    if (this.isJump && displacementM < JUMP_CONFIRMATION_M) return this.progressM;
+    const needsAlignment = this.isJump || match.offsetM === this.course.lengthM;
+    if (!needsAlignment || this.computeAlignment(match) >= MIN_ALIGNMENT) return match.offsetM;
     const isNearEnd = match.offsetM >= this.course.lengthM - MAX_LATERAL_M;
     return (isNearEnd ? this.matchFinish(step) : null) ?? this.progressM;
   }

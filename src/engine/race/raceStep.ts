@@ -64,28 +64,43 @@ function computeAverageSpeedMps(first: Sample, last: Sample): number {
   return (distanceM * 1000) / (last.movingMs - first.movingMs + PRIOR_MS);
 }
 
+/** Replaces the straight line by what the runner's average speed suggests. */
+function estimatePath(step: RaceStep, speedMps: number): RaceStep {
+  const { kind, from, to, durationMs, movingMs, straightM } = step;
+  const measuredM = Math.max(straightM, to.sample.pausedDistM - from.sample.pausedDistM);
+  const inMovingTimeM = computeReachM(speedMps, movingMs);
+  let pathM = measuredM;
+  let timedM = Math.min(measuredM, inMovingTimeM);
+  if (kind === 'unobserved') {
+    pathM = Math.max(measuredM, computeReachM(speedMps, durationMs));
+  } else if (kind !== 'stopped' && movingMs >= SPARSE_INTERVAL_MS) {
+    pathM = Math.max(measuredM, inMovingTimeM);
+    timedM = kind === 'moving' ? pathM : inMovingTimeM;
+  }
+  const isLikelyStop = kind !== 'moving' && measuredM <= MAX_LATERAL_M;
+  return { ...step, pathM, timedM, expectedExtraM: isLikelyStop ? 0 : pathM - straightM };
+}
+
 export function createRaceStep(
   from: RacePosition,
   to: RacePosition,
   firstSample: Sample,
 ): RaceStep {
-  const speedMps = computeAverageSpeedMps(firstSample, from.sample);
   const straightM = computePlanarDistanceM(from.point, to.point);
   const kind = classifyStep(from.sample, to.sample, straightM);
   const movingMs = to.sample.movingMs - from.sample.movingMs;
   const durationMs = to.sample.t - from.sample.t;
-  const atAverageSpeedM = computeReachM(speedMps, movingMs);
-  let pathM = straightM;
-  let timedM = Math.min(straightM, atAverageSpeedM);
-  if (kind === 'moving') {
-    if (movingMs >= SPARSE_INTERVAL_MS) pathM = Math.max(straightM, atAverageSpeedM);
-    timedM = pathM;
-  } else if (kind === 'skipped') {
-    pathM = Math.max(straightM, to.sample.pausedDistM - from.sample.pausedDistM);
-  } else if (kind === 'unobserved') {
-    pathM = Math.max(straightM, computeReachM(speedMps, durationMs));
-  }
-  const isLikelyStop = kind === 'unobserved' && straightM <= MAX_LATERAL_M;
-  const expectedExtraM = isLikelyStop ? 0 : pathM - straightM;
-  return { kind, from, to, durationMs, movingMs, straightM, pathM, timedM, expectedExtraM };
+  const step = {
+    kind,
+    from,
+    to,
+    durationMs,
+    movingMs,
+    straightM,
+    pathM: straightM,
+    timedM: straightM,
+    expectedExtraM: 0,
+  };
+  if (kind === 'moving' && movingMs < SPARSE_INTERVAL_MS) return step;
+  return estimatePath(step, computeAverageSpeedMps(firstSample, from.sample));
 }

@@ -74,18 +74,15 @@ export class FixFilter {
       computeSpeedMps(lastFix, withheldFixes[0]) <= MAX_VEHICLE_SPEED_MPS;
     const isReachable = computeSpeedMps(lastFix, fix) <= MAX_SPRINT_SPEED_MPS;
     if (isConfirmed || isReachable || fix.deviceDistanceM !== null) {
-      this.acceptFixes(this.removeFadedError(lastFix, fix));
+      this.acceptFixes(this.removeFadedError(lastFix));
     }
   }
 
   private isJump(speedMps: number, durationMs: number): boolean {
-    if (speedMps <= SPEED_RATIO * this.usualSpeedMps) return false;
+    const excessMps = speedMps - SPEED_RATIO * this.usualSpeedMps;
+    if (excessMps <= 0) return false;
     const maxMps = this.lastSpeedMps > MAX_SPRINT_SPEED_MPS ? MAX_SPRINT_SPEED_MPS : MAX_SPEED_MPS;
-    return speedMps > maxMps || !this.isExpected(speedMps, durationMs);
-  }
-
-  private isExpected(speedMps: number, durationMs: number): boolean {
-    return computeReachM(speedMps - SPEED_RATIO * this.usualSpeedMps, durationMs) <= TOLERANCE_M;
+    return speedMps > maxMps || computeReachM(excessMps, durationMs) > TOLERANCE_M;
   }
 
   private withholdFix(lastFix: RunFix, fix: RunFix): void {
@@ -102,7 +99,7 @@ export class FixFilter {
       this.acceptFixes(this.withheldFixes);
       this.updateSpeeds(speedMps, Infinity);
     } else if (fix.t - lastFix.t > MAX_ERROR_MS) {
-      this.acceptFixes(this.removeFadedError(lastFix, fix));
+      this.acceptFixes(this.removeFadedError(lastFix));
       this.updateSpeeds(speedMps, Infinity);
     }
   }
@@ -117,15 +114,16 @@ export class FixFilter {
     );
   }
 
-  /** If the withheld fixes end where the runner is expected, those that ran ahead were an error. */
-  private removeFadedError(lastFix: RunFix, endFix: RunFix): RunFix[] {
+  /** Withheld fixes that ran ahead of the usual speed, and then fell back, were an error. */
+  private removeFadedError(lastFix: RunFix): RunFix[] {
     const fixes = this.withheldFixes;
-    const endSpeedMps = computeSpeedMps(lastFix, endFix);
-    if (!this.isExpected(endSpeedMps, endFix.t - lastFix.t)) return fixes;
-    const speedMps = Math.max(endSpeedMps, this.usualSpeedMps);
-    const isAhead = (fix: RunFix): boolean =>
-      computeDistanceM(lastFix, fix) > computeReachM(speedMps, fix.t - lastFix.t) + TOLERANCE_M;
-    return fixes.slice(fixes.findLastIndex(isAhead) + 1);
+    const leadsM = fixes.map(
+      (fix) =>
+        computeDistanceM(lastFix, fix) - computeReachM(this.usualSpeedMps, fix.t - lastFix.t),
+    );
+    const endLeadM = Math.max(0, leadsM[leadsM.length - 1]);
+    if (endLeadM > Math.max(...leadsM) / 2) return fixes;
+    return fixes.slice(leadsM.findLastIndex((leadM) => leadM > endLeadM + TOLERANCE_M) + 1);
   }
 
   private updateSpeeds(speedMps: number, durationMs: number): void {

@@ -39,11 +39,7 @@ export class FixPipeline {
     if (!isFixInRange(fix)) return;
     this.signalState = classifyAccuracy(fix.accuracyM);
     if (this.signalState === 'good' || fix.deviceDistanceM !== undefined) {
-      const runFix = createRunFix(fix, sensors);
-      if (this.clock.stampFix(runFix, receivedAtMs)) this.addAccurateFix(runFix);
-      else
-        this.clock.addMisfit(runFix, receivedAtMs).forEach((misfit) => this.addAccurateFix(misfit));
-      return;
+      return this.timeFix(createRunFix(fix, sensors), receivedAtMs);
     }
     const timeMs = this.clock.convertSystemTime(receivedAtMs);
     if (hasPosition(fix)) this.getGap().addWeakFix(fix, timeMs);
@@ -70,7 +66,12 @@ export class FixPipeline {
     return isLost ? 'lost' : this.signalState;
   }
 
-  private addAccurateFix(fix: RunFix): void {
+  private timeFix(fix: RunFix, receivedAtMs: number): void {
+    if (this.clock.stampFix(fix, receivedAtMs)) return this.addTimedFix(fix);
+    for (const misfit of this.clock.addMisfit(fix, receivedAtMs)) this.addTimedFix(misfit);
+  }
+
+  private addTimedFix(fix: RunFix): void {
     fix.gapMovingMs = this.gap?.getEvidence(fix.t, fix)?.movingMs ?? null;
     this.gap = null;
     this.lastSignalMs = fix.t;

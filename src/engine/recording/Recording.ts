@@ -61,8 +61,8 @@ export class Recording {
   /** Returns whether the command applies in the current status. */
   applyCommand(command: RunCommand, timeMs: number): boolean {
     const status = STATUS_AFTER_COMMAND[command];
-    if (status === this.status || (status === 'paused' && this.status === 'finishing'))
-      return false;
+    if (status === this.status) return false;
+    if (status === 'paused' && this.status === 'finishing') return false;
     if (status === 'recording') this.periods.push({ startMs: timeMs, endMs: Infinity });
     else if (this.status === 'recording') this.periods[this.periods.length - 1].endMs = timeMs;
     this.status = status;

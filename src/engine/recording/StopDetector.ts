@@ -28,6 +28,7 @@ export class StopDetector {
   stoppedSinceMs: number | null = null;
   /** During a stop, the fix from which the runner seems to move. Null at a standstill. */
   resumeFix: RunFix | null = null;
+  private hasEnded = false;
   private withheldFixes: RunFix[] = [];
   /** The fix before lastFix. Null until an interval has been classified. */
   private previousFix: RunFix | null = null;
@@ -40,12 +41,14 @@ export class StopDetector {
 
   addFix(fix: RunFix): void {
     if (fix.gapMovingMs !== null) {
-      this.flushFixes();
+      this.releaseWithheldFixes();
       this.releaseFix(fix, fix.gapMovingMs === 0);
+    } else if (this.hasEnded) {
+      this.releaseFix(fix, !this.isFasterThan(fix, STOP_SPEED_MPS));
     } else if (this.stoppedSinceMs !== null) {
       this.withheldFixes.push(fix);
       this.detectDeparture(fix);
-    } else if (this.withheldFixes.length === 0 && this.isRunningStep(fix)) {
+    } else if (this.withheldFixes.length === 0 && this.isFasterThan(fix, RUNNING_SPEED_MPS)) {
       this.releaseFix(fix, false);
     } else {
       this.withheldFixes.push(fix);
@@ -53,8 +56,13 @@ export class StopDetector {
     }
   }
 
-  /** Classifies the withheld fixes from what is known, as at PAUSE or FINISH. */
+  /** Ends the segment. A fix that is delivered after this is classified by its own interval. */
   flushFixes(): void {
+    this.releaseWithheldFixes();
+    this.hasEnded = true;
+  }
+
+  private releaseWithheldFixes(): void {
     const { lastFix, resumeFix } = this;
     const fix = this.withheldFixes.at(-1);
     if (fix === undefined) return;
@@ -109,8 +117,8 @@ export class StopDetector {
     this.releaseUpTo(fix, false);
   }
 
-  private isRunningStep(fix: RunFix): boolean {
-    return fix.stepM * 1000 >= RUNNING_SPEED_MPS * (fix.t - this.lastFix.t);
+  private isFasterThan(fix: RunFix, speedMps: number): boolean {
+    return fix.stepM * 1000 >= speedMps * (fix.t - this.lastFix.t);
   }
 
   /** Whether the runner has gone on in the same direction, at no less than half the speed. */

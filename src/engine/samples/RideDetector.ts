@@ -68,9 +68,10 @@ export class RideDetector {
     if (!isUndecided && !interval.isFast && to.t - from.t < MIN_RIDE_MS) {
       return this.releaseOnFoot(interval);
     }
-    if (to.segmentIndex !== from.segmentIndex && !isUnmeasuredPause(from, to)) {
+    if (to.segmentIndex !== from.segmentIndex) {
       this.flushIntervals();
-      return this.onInterval(interval);
+      // A manual pause is left out already, but a crash can hide a ride.
+      if (!isUnmeasuredPause(from, to)) return this.onInterval(interval);
     }
     this.pendingIntervals.push(interval);
     this.updateSurplus(interval);

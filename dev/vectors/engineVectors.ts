@@ -3,22 +3,32 @@ import { applyEvent } from '../../src/engine/replayEvents';
 import { RunEngine } from '../../src/engine/RunEngine';
 import type { RunMetrics } from '../../src/types/liveRun';
 import type { GhostTimeline } from '../../src/types/race';
-import type { Run } from '../../src/types/run';
-import type { EngineScenario } from './engineScenarios';
-import { createCheckpoint } from './plans';
+import { NEW_RUN_DEFAULTS, type Run } from '../../src/types/run';
+import { createCheckpoint } from '../synthetic/plans';
+import type { EngineScenario } from './EngineScenario';
+import { createIntervalScenarios } from './intervalScenarios';
+import { createRaceScenarios } from './raceScenarios';
+import { createRecordingScenarios } from './recordingScenarios';
 
 /** Metrics are recorded after every change of state, and at least at this interval of events. */
 const METRICS_EVENT_INTERVAL = 8;
 /** Reading the metrics after the event's time shows which values advance between fixes. */
 const METRICS_DELAY_MS = 400;
+/** The watch does not compute these, so a change to one of them leaves the vectors as they are. */
+const PHONE_ONLY_FIELDS = new Set([
+  ...Object.keys(NEW_RUN_DEFAULTS).filter((field) => field !== 'name'),
+  'outline',
+  'trail',
+  'isRiding',
+  'standstillMs',
+  'pathGhost',
+]);
 
 interface ExpectedMetrics {
   /** The metrics are getMetrics(nowMs) after the event with this index. */
   eventIndex: number;
   nowMs: number;
-  metrics: Omit<RunMetrics, 'trail'>;
-  /** The number of points in each segment of the trail. */
-  trailPointCounts: number[];
+  metrics: RunMetrics;
 }
 
 interface EngineOutput {
@@ -29,7 +39,12 @@ interface EngineOutput {
   expectedTimeline: GhostTimeline | null;
 }
 
-function describeState({ status, gpsState, race }: Omit<RunMetrics, 'trail'>): string {
+/** The inputs of the cross-language vectors, by file name. */
+export function createEngineScenarios(): Record<string, EngineScenario> {
+  return { ...createRecordingScenarios(), ...createIntervalScenarios(), ...createRaceScenarios() };
+}
+
+function describeState({ status, gpsState, race }: RunMetrics): string {
   return [status, gpsState, race?.phase, race?.isOffCourse, race?.isRaceTimeFinal].join();
 }
 
@@ -44,28 +59,27 @@ export function computeEngineOutput({ plan, events, restoreIndex }: EngineScenar
     }
     applyEvent(engine, event);
     const nowMs = event.t + METRICS_DELAY_MS;
-    const { trail, ...metrics } = engine.getMetrics(nowMs);
+    const metrics = engine.getMetrics(nowMs);
     const state = describeState(metrics);
     if (state !== previousState || eventIndex % METRICS_EVENT_INTERVAL === 0) {
-      const trailPointCounts = trail.map((segment) => segment.length);
-      expectedMetrics.push({ eventIndex, nowMs, metrics, trailPointCounts });
+      expectedMetrics.push({ eventIndex, nowMs, metrics });
     }
     previousState = state;
   });
   const expectedRun = engine.buildRun('watch');
-  const { samples, raceMs } = expectedRun;
+  const { raceMs } = expectedRun;
   const expectedTimeline =
     plan.race?.kind === 'route' && raceMs !== null
-      ? createGhostTimeline(plan.race.route, samples, raceMs)
+      ? createGhostTimeline(plan.race.route, engine.keptSamples, raceMs)
       : null;
   return { expectedMetrics, expectedRun, expectedTimeline };
 }
 
 /** Writes coordinates with seven decimal places and other numbers with four. */
 export function serializeVector(vector: object): string {
-  return JSON.stringify(vector, (key, value: unknown) =>
-    typeof value === 'number'
-      ? Number(value.toFixed(key === 'lat' || key === 'lon' ? 7 : 4))
-      : value,
-  );
+  return JSON.stringify(vector, (key, value: unknown) => {
+    if (PHONE_ONLY_FIELDS.has(key)) return undefined;
+    if (typeof value !== 'number') return value;
+    return Number(value.toFixed(key === 'lat' || key === 'lon' ? 7 : 4));
+  });
 }
