@@ -52,9 +52,13 @@ export function createRouteOperations(
   }: RouteSource): Promise<RouteRecord | null> {
     const geometry = createRouteGeometry(points);
     if (!geometry) return null;
+    // A retry replaces the uncommitted route that the failed attempt left.
+    const earlierRoute = routes
+      .getRecords()
+      .find((route) => route.isProvisional && route.sourceRunId === sourceRunId);
     const createdAt = createTimestamp(clock.now());
     const route = {
-      id: createId(),
+      id: earlierRoute?.id ?? createId(),
       name: normalizeName(name),
       ...geometry,
       createdAt,

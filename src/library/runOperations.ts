@@ -6,7 +6,7 @@ import { markOutdatedWorkout } from './outdatedWorkouts';
 export interface RunOperations {
   /** Reads a run with its samples. Rejects when they are unreadable. */
   loadRun: (runId: string) => Promise<Run>;
-  /** Like loadRun, for a backup. */
+  /** For a backup. It keeps the id of a deleted route, which an older backup can bring back. */
   loadEncodedRun: (runId: string) => Promise<EncodedRun>;
   isRunDeleted: (runId: string) => boolean;
   /** Stores a run from an activity file, as a bulk change. */
@@ -24,13 +24,13 @@ export function createRunOperations(context: LibraryContext): RunOperations {
   const { database, clock, applyChange, applyBulkChange, removeUnusedValues } = context;
   const { runs, routes, drafts } = database;
 
-  function unlinkDeletedRoute<Summary extends RunSummary>(run: Summary): Summary {
+  function unlinkDeletedRoute(run: Run): Run {
     return run.routeId === null || routes.findRecord(run.routeId) ? run : { ...run, routeId: null };
   }
 
   return {
     loadRun: async (runId) => unlinkDeletedRoute(await runs.readRun(runId)),
-    loadEncodedRun: async (runId) => unlinkDeletedRoute(await runs.readEncodedRun(runId)),
+    loadEncodedRun: (runId) => runs.readEncodedRun(runId),
     isRunDeleted: (runId) => runs.isDeleted(runId),
     importRun: (run) => applyBulkChange(() => runs.putRun(runs.renewUpdatedAt(run, clock.now()))),
     replaceRun: (run) =>

@@ -6,6 +6,7 @@ import type { FoundRoute, HiddenSuggestion, RunAnalysis } from '../types/runAnal
 import { DraftRepository, listDraftRunIds, type RecoveredDraft } from './DraftRepository';
 import { foundRouteSchema, hiddenSuggestionSchema, runAnalysisSchema } from './ghostSchemas';
 import { JsonStore } from './JsonStore';
+import { mergeProfiles } from './mergeProfiles';
 import { RecordTable } from './RecordTable';
 import { RunRepository } from './RunRepository';
 import { SampleRepository } from './SampleRepository';
@@ -53,6 +54,11 @@ export class Database {
       recordKind: 'profile',
       rowSchema: z.object({ id: z.string(), profile: profileSchema }),
       rowsPerPage: 1,
+      // The second row started from the defaults, so only its dated changes count.
+      mergeRows: (first, second) => ({
+        ...first,
+        profile: mergeProfiles(second.profile, first.profile),
+      }),
     });
     this.hiddenSuggestions = new RecordTable(this.store, {
       name: 'hiddenSuggestions',

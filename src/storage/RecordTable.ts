@@ -12,6 +12,15 @@ export interface RecordTableOptions<Row> {
   recordKind?: RecordKind;
   rowSchema: z.ZodType<Row>;
   rowsPerPage: number;
+  /**
+   * Combines two rows with one id, the second of which was stored while the page of the first was
+   * unreadable. Without it, the second wins.
+   */
+  mergeRows?: (first: Row, second: Row) => Row;
+}
+
+function setRow<Row extends { id: string }>(page: Page<Row> | undefined, row: Row): Row[] {
+  return [...(page ?? []).filter(({ id }) => id !== row.id), row];
 }
 
 /**
@@ -23,7 +32,7 @@ export class RecordTable<Row extends { id: string }> {
   loadErrors: unknown[] = [];
 
   private pages: Page<Row>[] = [];
-  private readonly entriesById = new Map<string, { row: Row; pageIndex: number }>();
+  private readonly entriesById = new Map<string, { row: Row; pageIndexes: number[] }>();
   private readonly writeMutex = new Mutex();
 
   constructor(
@@ -50,6 +59,7 @@ export class RecordTable<Row extends { id: string }> {
       if (result.status === 'fulfilled') this.cachePage(pageIndex, result.value);
       else this.loadErrors.push(result.reason);
     });
+    this.mergeRepeatedRows();
   }
 
   get(id: string): Row | undefined {
@@ -70,9 +80,11 @@ export class RecordTable<Row extends { id: string }> {
     return this.writeMutex.runExclusive(() => {
       const pages = [...this.pages];
       for (const row of rows) {
-        const pageIndex = this.entriesById.get(row.id)?.pageIndex ?? this.findFreePageIndex(pages);
-        const otherRows = (pages[pageIndex] ?? []).filter(({ id }) => id !== row.id);
-        pages[pageIndex] = [...otherRows, this.options.rowSchema.parse(row)];
+        const pageIndexes = this.entriesById.get(row.id)?.pageIndexes ?? [
+          this.findFreePageIndex(pages),
+        ];
+        const validRow = this.options.rowSchema.parse(row);
+        for (const pageIndex of pageIndexes) pages[pageIndex] = setRow(pages[pageIndex], validRow);
       }
       return this.writeChangedPages(pages);
     });
@@ -122,9 +134,27 @@ export class RecordTable<Row extends { id: string }> {
     }
   }
 
+  /** Gives each page the merged row, so that a write of any of them stores it. */
+  private mergeRepeatedRows(): void {
+    const { mergeRows = (_first: Row, second: Row): Row => second } = this.options;
+    for (const [id, { pageIndexes }] of this.entriesById) {
+      if (pageIndexes.length === 1) continue;
+      const rows = pageIndexes.flatMap((pageIndex) => this.pages[pageIndex] ?? []);
+      const mergedRow = rows.filter((row) => row.id === id).reduce(mergeRows);
+      for (const pageIndex of pageIndexes)
+        this.cachePage(pageIndex, setRow(this.pages[pageIndex], mergedRow));
+    }
+  }
+
   private cachePage(pageIndex: number, rows: readonly Row[]): void {
-    for (const { id } of this.pages[pageIndex] ?? []) this.entriesById.delete(id);
+    const removedIds = new Set(this.pages[pageIndex]?.map(({ id }) => id));
     this.pages[pageIndex] = rows;
-    for (const row of rows) this.entriesById.set(row.id, { row, pageIndex });
+    for (const row of rows) {
+      const pageIndexes = this.entriesById.get(row.id)?.pageIndexes ?? [];
+      if (!pageIndexes.includes(pageIndex)) pageIndexes.push(pageIndex);
+      this.entriesById.set(row.id, { row, pageIndexes });
+      removedIds.delete(row.id);
+    }
+    for (const id of removedIds) this.entriesById.delete(id);
   }
 }

@@ -23,7 +23,11 @@ export class TombstoneTable<Entity extends VersionedRecord> extends RecordTable<
   Entity | Tombstone
 > {
   constructor(store: JsonStore, options: RecordTableOptions<Entity>) {
-    super(store, { ...options, rowSchema: z.union([options.rowSchema, tombstoneSchema]) });
+    super(store, {
+      ...options,
+      rowSchema: z.union([options.rowSchema, tombstoneSchema]),
+      mergeRows: (first, second) => (first.updatedAt > second.updatedAt ? first : second),
+    });
   }
 
   getRecords(): Entity[] {

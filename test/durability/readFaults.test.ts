@@ -108,17 +108,65 @@ describe.each(['current', 'version 1'])('with storage in the %s format', (format
         expect(await readEverything(await restartPhone(phone))).toEqual(expectedState);
       }),
   );
+});
 
-  test('a backup after OPEN ANYWAY reports that it is incomplete', async () => {
-    const phone = createPhone(format);
+describe('after OPEN ANYWAY', () => {
+  async function openWithoutValue(unreadableKey, phone = createPhone('current')) {
     phone.services.keyValueStore.onRead = (key) => {
-      if (key === 'runs/0') throw new Error('I/O error');
+      if (key === unreadableKey) throw new Error('I/O error');
     };
     await phone.launchApp();
     await phone.runtime.appStore.getState().openAnyway();
+    return phone;
+  }
+
+  /** The run is renamed after the backup, so its two stored rows differ. */
+  async function restoreOverUnreadableRuns() {
+    const earlierPhone = await createPhone('current').launchApp();
+    const backup = await createBackup(earlierPhone);
+    await earlierPhone.runtime.library.updateRun('run-1', { name: 'Renamed' });
+    const phone = await openWithoutValue('runs/0', new FakePhone(earlierPhone.services));
+    await restoreContent(phone, backup);
+    return restartPhone(phone);
+  }
+
+  test('a backup reports that it is incomplete', async () => {
+    const phone = await openWithoutValue('runs/0');
 
     await createBackup(phone);
 
     expect(phone.runtime.backupStore.getState().outcome.type).toBe('backupIncomplete');
+  });
+
+  test('map tiles are off while the profile is unreadable', async () => {
+    const phone = await openWithoutValue('profile/0');
+
+    expect(phone.runtime.getProfile().mapTiles).toBe(false);
+  });
+
+  test('a changed setting joins the profile once that is readable again', async () => {
+    const phone = await openWithoutValue('profile/0');
+
+    await phone.runtime.profileStore.getState().updateProfile({ haptics: false });
+
+    expect((await restartPhone(phone)).runtime.getProfile()).toMatchObject({
+      units: 'mi',
+      highestLevel: 3,
+      haptics: false,
+    });
+  });
+
+  test('a restore does not undo an edit on the unreadable page', async () => {
+    const phone = await restoreOverUnreadableRuns();
+
+    expect(await phone.runtime.library.loadRun('run-1')).toMatchObject({ name: 'Renamed' });
+  });
+
+  test('a run that a restore stored a second time stays deleted', async () => {
+    const phone = await restoreOverUnreadableRuns();
+
+    await phone.runtime.library.deleteRun('run-1');
+
+    expect((await restartPhone(phone)).runtime.library.isRunDeleted('run-1')).toBe(true);
   });
 });

@@ -37,6 +37,34 @@ test('opens each run with every sample', async () => {
   });
 });
 
+test('gives each run the later fields, with its rides kept', () => {
+  expect(getLibrary(phone).runs[0]).toMatchObject({
+    trim: null,
+    areRidesKept: true,
+    attemptRange: null,
+    distanceRace: null,
+    anyPathRace: null,
+    isIndoor: false,
+    isCounted: true,
+    original: null,
+    unlinkedRace: null,
+    commands: [],
+    altitudeDatum: 'ellipsoid',
+  });
+});
+
+test('gives the profile the later settings, and dates the earlier ones', () => {
+  const [{ profile }] = JSON.parse(storedValues['profile/0']).data;
+
+  expect(phone.runtime.getProfile()).toMatchObject({
+    raceView: 'chase',
+    mapFollowsRunner: false,
+    cueInterval: 'oneUnit',
+    recordOnWatch: true,
+    changedAt: { units: profile.updatedAt },
+  });
+});
+
 test('opens the tombstone', () => {
   expect(phone.runtime.database.runs.getAll().filter((row) => row.deleted)).toHaveLength(1);
 });

@@ -1,13 +1,13 @@
 import type { Library } from '../../library/Library';
 import type { PickedFile } from '../../services/files/FileService';
+import { mergeProfiles } from '../../storage/mergeProfiles';
 import type { Profile } from '../../types/profile';
 import type { RunSummary } from '../../types/run';
 import { withErrorCode } from '../FileError';
 import { createStepReporter, type ProgressReporter } from '../progress';
 import type { BackupRecord } from './backupFormat';
-import { mergeProfile } from './mergeProfile';
 import { readBackup } from './readBackup';
-import { RecordRestorer } from './RecordRestorer';
+import { getRunKey, RecordRestorer } from './RecordRestorer';
 
 /** The file is read once to validate it and once to store it. */
 const PASS_COUNT = 2;
@@ -32,17 +32,17 @@ function settleHealthStatus(summary: RunSummary): RunSummary {
   return { ...summary, healthStatus: 'failed', healthFailureReason: 'interrupted' };
 }
 
-async function readRecordIds(
+async function readRecordKeys(
   file: PickedFile,
   reportProgress: ProgressReporter,
 ): Promise<Set<string>> {
-  const ids = new Set<string>();
-  function addId(record: BackupRecord): void {
-    if (record.type === 'run') ids.add(record.summary.id);
-    else if (record.type === 'route') ids.add(record.route.id);
+  const keys = new Set<string>();
+  function addKey(record: BackupRecord): void {
+    if (record.type === 'run') keys.add(getRunKey(record.summary));
+    else if (record.type === 'route') keys.add(record.route.id);
   }
-  await readBackup(file, addId, reportProgress);
-  return ids;
+  await readBackup(file, addKey, reportProgress);
+  return keys;
 }
 
 /** Merges a backup into the library. It writes nothing unless the whole file is valid. */
@@ -51,13 +51,13 @@ export async function restoreBackup(
   file: PickedFile,
   reportProgress: ProgressReporter,
 ): Promise<RestoreSummary> {
-  const backupIds = await readRecordIds(file, createStepReporter(reportProgress, 0, PASS_COUNT));
-  const restorer = new RecordRestorer(library, backupIds, logError);
+  const backupKeys = await readRecordKeys(file, createStepReporter(reportProgress, 0, PASS_COUNT));
+  const restorer = new RecordRestorer(library, backupKeys, logError);
   const summary = { runCount: 0, routeCount: 0, unchangedCount: 0 };
 
   async function storeRecord(record: BackupRecord): Promise<void> {
     if (record.type === 'profile') {
-      await updateProfile(mergeProfile(getProfile(), record.profile));
+      await updateProfile(mergeProfiles(getProfile(), record.profile));
     } else if (record.type === 'route') {
       const wasStored = await restorer.restoreRoute(record.route);
       summary[wasStored ? 'routeCount' : 'unchangedCount'] += 1;

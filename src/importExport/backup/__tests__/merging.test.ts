@@ -2,7 +2,8 @@ import { encodeCourseGpx, encodeRunGpx } from '../../../../dev/sampleFiles/encod
 import { RunScript } from '../../../../dev/synthetic/RunScript';
 import { BACKUP_V1, recordLine } from '../../../../test/fixtures/import/importFixtures';
 import { getLibrary, launchPhone } from '../../../../test/support/launchPhone';
-import { createBackup, importContents, restoreContent } from '../../__tests__/fileActions';
+import { createBackup, importContents, readRun, restoreContent } from '../../__tests__/fileActions';
+import { ItemWriter } from '../../ItemWriter';
 
 const RUN_FILES = [
   encodeRunGpx(recordLine(2000)),
@@ -91,6 +92,53 @@ describe('files that were imported before the backup and again after DELETE ALL 
 
     expect(getLibrary(phone).lifetimeM).toBeCloseTo(2000, -2);
   });
+
+  test("give the phone's edited copy the fuller recording", async () => {
+    await importContents(phone, RUN_FILES[0]);
+    const backup = await createBackup(phone);
+    await deleteAllData();
+    await importContents(phone, encodeRunGpx(recordLine(1500)));
+    await phone.runtime.library.createRouteFromRun(getLibrary(phone).runs[0].id, 'Canal');
+
+    await restoreContent(phone, backup);
+
+    expect(getLibrary(phone)).toMatchObject({
+      lifetimeM: expect.closeTo(2000, -2),
+      routes: [{ attemptCount: 1 }],
+    });
+  });
+});
+
+test('the parts of a run do not return after its whole recording replaced them', async () => {
+  const points = recordLine(3000);
+  const middleIndex = Math.floor(points.length / 2);
+  await importContents(
+    phone,
+    encodeRunGpx(points.slice(0, middleIndex - 100)),
+    encodeRunGpx(points.slice(middleIndex + 100)),
+  );
+  const backup = await createBackup(phone);
+  const item = { kind: 'run', run: await readRun(encodeRunGpx(points)), isPartial: false };
+  await new ItemWriter(phone.runtime.library, phone.runtime.logError).writeItem(item, {
+    shouldReplace: true,
+  });
+
+  await restoreContent(phone, backup);
+
+  expect(getLibrary(phone).lifetimeM).toBeCloseTo(3000, -2);
+});
+
+test('a deleted route returns from an older backup with its attempts', async () => {
+  const route = await phone.buildRoute(new RunScript().moveTo(400, 0), 'Canal');
+  const olderBackup = await createBackup(phone);
+  await phone.runtime.library.deleteRoute(route.id);
+  const newerBackup = await createBackup(phone);
+  await switchToNewPhone();
+
+  await restoreContent(phone, newerBackup);
+  await restoreContent(phone, olderBackup);
+
+  expect(getLibrary(phone).routes).toMatchObject([{ bestMs: route.bestMs }]);
 });
 
 describe('a setting', () => {
