@@ -84,6 +84,7 @@ export class FoundRouteIndex {
         readSamplesOnFoot(database, run.id, this.yieldControl),
         logError,
       );
+      await this.yieldControl();
       const steps = createSteps(samples ?? []);
       await this.yieldControl();
       const track = createGhostTrack(run, steps);

@@ -21,5 +21,6 @@ export async function readSamplesOnFoot(
     for (const sample of decodeChunk(chunk)) filter.addSample(sample);
   }
   filter.flushSamples();
+  await yieldControl?.();
   return trim ? trimSamples(filter.keptSamples, trim) : filter.keptSamples;
 }

@@ -167,7 +167,7 @@ describe('START', () => {
   test('acts once on a double tap', async () => {
     const phone = await openPreRun();
     await deliverFix(phone);
-    await performAction(() => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
+    jest.setSystemTime(Date.now() + DOUBLE_TAP_INTERVAL_MS);
     await doubleTapControl('START');
 
     expect(screen.getByText('PAUSE')).toBeOnTheScreen();

@@ -128,6 +128,7 @@ export async function selectRoute(
   const steps = source.steps.filter(
     ({ offsetM }) => offsetM >= fromM - STEP_LENGTH_M && offsetM <= toM + STEP_LENGTH_M,
   );
+  await yieldControl();
   const geometry = createRouteGeometry(steps.map(({ sample }) => sample));
   return geometry && { sourceRun: source.run, geometry };
 }

@@ -35,6 +35,7 @@ export async function findEffortsMs(
   samples: readonly Sample[],
   yieldControl: YieldControl,
 ): Promise<number[]> {
+  await yieldControl();
   const profile = createDistanceProfile(samples);
   const effortsMs: number[] = [];
   for (const { distanceM } of RECORD_DISTANCES) {
