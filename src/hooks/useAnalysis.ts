@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useStore } from 'zustand';
 import type { AnalysisState } from '../stores/analysisStore';
 import { runInForeground } from './runInForeground';
+import { useForegroundStore } from './useForegroundStore';
 import { useRuntime } from './useRuntime';
 
 /**
@@ -14,5 +14,5 @@ export function useAnalysis<Slice>(selector: (state: AnalysisState) => Slice): S
   useFocusEffect(
     useCallback(() => runInForeground(analysisStore.getState().startAnalysis), [analysisStore]),
   );
-  return useStore(analysisStore, selector);
+  return useForegroundStore(analysisStore, selector);
 }

@@ -31,10 +31,13 @@ export function useRecentFix(isEnabled: boolean): GeoPoint | null {
     if (clock.now() - fix.t < SIGNAL_GAP_MS) setRecentFix(fix);
   });
 
-  useEffect(
-    () => (recentFix ? clock.setTimer(() => setRecentFix(null), SIGNAL_GAP_MS) : undefined),
-    [recentFix, clock],
-  );
+  useEffect(() => {
+    if (!recentFix) return undefined;
+    const expiresAtMs = clock.now() + SIGNAL_GAP_MS;
+    return runInForeground(() =>
+      clock.setTimer(() => setRecentFix(null), Math.max(0, expiresAtMs - clock.now())),
+    );
+  }, [recentFix, clock]);
 
   return recentFix;
 }

@@ -1,6 +1,6 @@
 import { createGhostTrack } from '../engine/anyPath/ghostTrack';
 import { createSteps } from '../engine/anyPath/runnerSteps';
-import { forEachInSlices, type YieldControl } from '../engine/forEachInSlices';
+import { forEachInSlices } from '../engine/forEachInSlices';
 import { isSamePath } from '../engine/foundRoutes/samePath';
 import { MIN_REPEAT_COUNT, selectRoute, type PathRun } from '../engine/foundRoutes/selectRoute';
 import type { RunSummary } from '../types/run';
@@ -26,10 +26,7 @@ function selectEvenly<Item>(items: readonly Item[], maxCount: number): Item[] {
 
 /** Keeps one stored FoundRoute for each path that was run MIN_REPEAT_COUNT times. */
 export class FoundRouteIndex {
-  constructor(
-    private readonly dependencies: LibraryDependencies,
-    private readonly yieldControl: YieldControl,
-  ) {}
+  constructor(private readonly dependencies: LibraryDependencies) {}
 
   /** Returns the found route of run's path, and creates it when the path has enough runs. */
   async resolveRoute(run: RunSummary): Promise<FoundRoute | null> {
@@ -70,23 +67,23 @@ export class FoundRouteIndex {
         if (routeId && foundRoutes.get(routeId)) return;
         if (isSamePath(run.outline, other.outline)) repeats.push(other);
       },
-      this.yieldControl,
+      this.dependencies.yieldToEventLoop,
     );
     return repeats;
   }
 
   /** An unreadable run is left out. */
   private async readPathRuns(runs: readonly RunSummary[]): Promise<PathRun[]> {
-    const { database, logError } = this.dependencies;
+    const { database, logError, yieldToEventLoop } = this.dependencies;
     const pathRuns: PathRun[] = [];
     for (const run of runs) {
       const samples = await withLoggedError(
-        readSamplesOnFoot(database, run.id, this.yieldControl),
+        readSamplesOnFoot(database, run.id, yieldToEventLoop),
         logError,
       );
-      await this.yieldControl();
+      await yieldToEventLoop();
       const steps = createSteps(samples ?? []);
-      await this.yieldControl();
+      await yieldToEventLoop();
       const track = createGhostTrack(run, steps);
       if (track) pathRuns.push({ run, track, steps });
     }
@@ -95,9 +92,9 @@ export class FoundRouteIndex {
 
   private async createRoute(repeats: readonly RunSummary[]): Promise<FoundRoute | null> {
     if (repeats.length < MIN_REPEAT_COUNT) return null;
-    const { database, createId } = this.dependencies;
+    const { database, createId, yieldToEventLoop } = this.dependencies;
     const pathRuns = await this.readPathRuns(selectEvenly(repeats, MAX_COMPARED_RUN_COUNT));
-    const selection = await selectRoute(pathRuns, this.yieldControl);
+    const selection = await selectRoute(pathRuns, yieldToEventLoop);
     if (!selection) return null;
     const { sourceRun, geometry } = selection;
     // The source is a typical run of the path, so it resembles runs that the first one did not.

@@ -13,7 +13,6 @@ import type { LibraryContext } from './LibraryContext';
 import { readSamplesOnFoot } from './readSamplesOnFoot';
 import { findAnalysis, getRecordingKey } from './runAnalyses';
 import { timeAttempt } from './timeAttempt';
-import { createYieldControl } from './timeSlices';
 import { withLoggedError } from './withLoggedError';
 
 /** The analyses of this many runs are stored together, and a restart repeats at most these. */
@@ -21,7 +20,7 @@ const BATCH_RUN_COUNT = 20;
 
 interface AnalysisTask {
   isCancelled: () => boolean;
-  /** Called before each batch of runs, with a value from 0 to 1. */
+  /** Called before each batch, with a value from 0 to 1. A single run is too quick to report. */
   onProgress: (progress: number) => void;
 }
 
@@ -38,10 +37,9 @@ export interface AnalysisOperations {
 }
 
 export function createAnalysisOperations(context: LibraryContext): AnalysisOperations {
-  const { database, logError, getContents } = context;
+  const { database, logError, getContents, yieldToEventLoop } = context;
   const { runAnalyses, foundRoutes } = database;
-  const yieldControl = createYieldControl(context);
-  const foundRouteIndex = new FoundRouteIndex(context, yieldControl);
+  const foundRouteIndex = new FoundRouteIndex(context);
   const unreadableRunIds = new Set<string>();
 
   function listPendingRuns(): RunSummary[] {
@@ -60,18 +58,18 @@ export function createAnalysisOperations(context: LibraryContext): AnalysisOpera
 
   async function analyzeRun(run: RunSummary): Promise<RunAnalysis | null> {
     const samples = await withLoggedError(
-      readSamplesOnFoot(database, run.id, yieldControl),
+      readSamplesOnFoot(database, run.id, yieldToEventLoop),
       logError,
     );
     if (!samples) return null;
-    const effortsMs = await findEffortsMs(samples, yieldControl);
+    const effortsMs = await findEffortsMs(samples, yieldToEventLoop);
     const route = await foundRouteIndex.resolveRoute(run);
     return {
       id: run.id,
       recordingKey: getRecordingKey(run),
       effortsMs,
       foundRouteId: route?.id ?? null,
-      attempt: route && (await timeAttempt(route, samples, yieldControl)),
+      attempt: route && (await timeAttempt(route, samples, yieldToEventLoop)),
     };
   }
 
@@ -89,10 +87,10 @@ export function createAnalysisOperations(context: LibraryContext): AnalysisOpera
   async function analyzePendingRuns(task: AnalysisTask): Promise<void> {
     await foundRouteIndex.removeOutdatedRoutes();
     for (let doneCount = 0; !task.isCancelled(); doneCount += BATCH_RUN_COUNT) {
-      await yieldControl();
+      await yieldToEventLoop();
       const pendingRuns = listPendingRuns();
       if (pendingRuns.length === 0) return;
-      task.onProgress(doneCount / (doneCount + pendingRuns.length));
+      if (pendingRuns.length > 1) task.onProgress(doneCount / (doneCount + pendingRuns.length));
       await analyzeBatch(pendingRuns.slice(0, BATCH_RUN_COUNT), task);
     }
   }
@@ -112,7 +110,7 @@ export function createAnalysisOperations(context: LibraryContext): AnalysisOpera
     getDistanceRecords: () => selectAnalyzedRecords(getContents().runs),
     findNewRecords: async (run) => {
       const samples = selectKeptSamples({ ...run, areRidesKept: false });
-      const effortsMs = await findEffortsMs(samples, yieldControl);
+      const effortsMs = await findEffortsMs(samples, yieldToEventLoop);
       const otherRuns = getContents().runs.filter(({ id }) => id !== run.id);
       return listNewRecords(
         selectRecords([run], () => effortsMs),

@@ -4,6 +4,7 @@ import {
   createRecordTimeline,
 } from '../engine/distanceRace/distanceTimelines';
 import { listAttempts, findBestAttempt } from '../engine/history/attempts';
+import { selectAttemptSamples } from '../engine/history/attemptSamples';
 import { createEvenPaceTimeline, createGhostTimeline } from '../engine/race/ghostTimeline';
 import { selectKeptSamples } from '../engine/samples/keptSamples';
 import type {
@@ -44,7 +45,7 @@ function createRouteCourse(route: RouteRecord): RaceCourse {
   return {
     cacheKey: [route.id, route.updatedAt].join(),
     lengthM: route.lengthM,
-    createTimeline: (run, raceMs) => createGhostTimeline(route, selectKeptSamples(run), raceMs),
+    createTimeline: (run, raceMs) => createGhostTimeline(route, selectAttemptSamples(run), raceMs),
   };
 }
 

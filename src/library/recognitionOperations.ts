@@ -8,7 +8,6 @@ import type { LibraryContext } from './LibraryContext';
 import { readSamplesOnFoot } from './readSamplesOnFoot';
 import { getRecordingKey } from './runAnalyses';
 import { timeAttempt } from './timeAttempt';
-import { createYieldControl } from './timeSlices';
 import { withLoggedError } from './withLoggedError';
 
 interface OfferSearch {
@@ -48,9 +47,8 @@ export function countAttempts(
 }
 
 export function createRecognitionOperations(context: LibraryContext): RecognitionOperations {
-  const { database, logError, applyChange } = context;
+  const { database, logError, applyChange, yieldToEventLoop } = context;
   const { hiddenSuggestions } = database;
-  const yieldControl = createYieldControl(context);
   const searchMutex = new Mutex();
   /** By route geometry and recording, so that a repeated search reads no samples. */
   const offerCaches = new WeakMap<RouteRecord['points'], Map<string, AttemptOffer | null>>();
@@ -71,8 +69,8 @@ export function createRecognitionOperations(context: LibraryContext): Recognitio
       const cache = getOfferCache(route);
       let offer = cache.get(cacheKey);
       if (offer === undefined && mayCompleteRoute(run, route)) {
-        samples ??= await readSamplesOnFoot(database, run.id, yieldControl);
-        const attempt = await timeAttempt(route, samples, yieldControl);
+        samples ??= await readSamplesOnFoot(database, run.id, yieldToEventLoop);
+        const attempt = await timeAttempt(route, samples, yieldToEventLoop);
         offer = attempt && { runId: run.id, routeId: route.id, ...attempt };
       }
       cache.set(cacheKey, offer ?? null);
@@ -84,7 +82,7 @@ export function createRecognitionOperations(context: LibraryContext): Recognitio
   async function findAttemptOffers({ runs, routes, signal, onOffer }: OfferSearch): Promise<void> {
     const routesLongestFirst = [...routes].sort((left, right) => right.lengthM - left.lengthM);
     for (const run of runs.filter(({ routeId, isCounted }) => routeId === null && isCounted)) {
-      await yieldControl();
+      await yieldToEventLoop();
       if (signal.aborted) return;
       const offer = await withLoggedError(
         searchMutex.runExclusive(() => findFirstOffer(run, routesLongestFirst)),

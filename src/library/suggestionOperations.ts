@@ -9,7 +9,6 @@ import { createTimestamp } from '../utils/timestamps';
 import type { LibraryContext } from './LibraryContext';
 import { countAttempts } from './recognitionOperations';
 import { findAnalysis } from './runAnalyses';
-import { createYieldControl } from './timeSlices';
 
 /** A found route with the runs that would become its attempts. */
 export interface RouteSuggestion {
@@ -27,9 +26,8 @@ export interface SuggestionOperations {
 }
 
 export function createSuggestionOperations(context: LibraryContext): SuggestionOperations {
-  const { database, clock, getContents, applyChange } = context;
+  const { database, clock, getContents, applyChange, yieldToEventLoop } = context;
   const { routes, foundRoutes, hiddenSuggestions } = database;
-  const yieldControl = createYieldControl(context);
 
   function listRepeatedRoutes(): RouteSuggestion[] {
     const suggestions = new Map<string | null, RouteSuggestion>(
@@ -70,19 +68,20 @@ export function createSuggestionOperations(context: LibraryContext): SuggestionO
         ({ points }) => {
           isKnown ||= isSameShape(shape, getRouteShape(points));
         },
-        yieldControl,
+        yieldToEventLoop,
       );
       if (!isKnown) suggestions.push(suggestion);
     }
     return suggestions;
   }
 
-  /** Writes the route last, so that it never appears without its attempts. */
+  /** The first attempt commits the route. Any that a failure leaves out are offered on Route detail. */
   async function storeSuggestion(
     { route, attempts }: RouteSuggestion,
     name: string,
   ): Promise<void> {
     const { id, points, lengthM, source } = route;
+    const sourceAttempt = attempts.find(({ runId }) => runId === source.runId) ?? attempts[0];
     const createdAt = createTimestamp(clock.now());
     const record = {
       id,
@@ -90,11 +89,13 @@ export function createSuggestionOperations(context: LibraryContext): SuggestionO
       points,
       lengthM,
       createdAt,
-      sourceRunId: source.runId,
+      sourceRunId: sourceAttempt.runId,
+      isProvisional: true,
       updatedAt: createdAt,
     };
-    await countAttempts(context, attempts);
     await routes.put(routes.renewUpdatedAt(record, clock.now()));
+    await countAttempts(context, [sourceAttempt]);
+    await countAttempts(context, attempts);
   }
 
   return {

@@ -44,20 +44,22 @@ export function createAnalysisStore({ library, logError }: AnalysisDependencies)
     },
   }));
 
+  async function publishResults(contents: History, isComplete: boolean): Promise<void> {
+    const suggestions = await library.listRouteSuggestions();
+    if (library.getContents() !== contents) return;
+    store.setState({ records: library.getDistanceRecords(), suggestions, isComplete });
+  }
+
   async function analyzeContents(contents: History): Promise<void> {
+    // A suggestion that was hidden or accepted must not wait for a long search.
+    await publishResults(contents, false);
     let isCancelled = false;
     await library.analyzeRuns({
       isCancelled: () =>
         (isCancelled ||= consumerCount === 0 || library.getContents() !== contents),
       onProgress: (progress) => store.setState({ progress, records: library.getDistanceRecords() }),
     });
-    const suggestions = await library.listRouteSuggestions();
-    if (library.getContents() !== contents) return;
-    store.setState({
-      records: library.getDistanceRecords(),
-      suggestions,
-      isComplete: !isCancelled,
-    });
+    await publishResults(contents, !isCancelled);
   }
 
   /** A failure is only logged, because the next request continues where it ended. */

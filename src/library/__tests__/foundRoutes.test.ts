@@ -134,7 +134,7 @@ test('the path of a saved route is not suggested', async () => {
 });
 
 test.each([1, 2])(
-  'a failure of write %i leaves no route and keeps the suggestion',
+  'a failure of write %i changes nothing and keeps the suggestion',
   async (writeNumber) => {
     const phone = await launchWithPaths([LOOP, LOOP, LOOP]);
     const [suggestion] = (await analyzeRuns(phone)).suggestions;
@@ -146,6 +146,7 @@ test.each([1, 2])(
     await expect(phone.runtime.library.acceptRouteSuggestion(suggestion, 'Park')).rejects.toThrow();
 
     expect(getLibrary(phone).routes).toEqual([]);
+    expect(getLibrary(phone).runs.map(({ raceMs }) => raceMs)).toEqual([null, null, null]);
     expect(await countSuggestedAttempts(phone)).toEqual([3]);
   },
 );
