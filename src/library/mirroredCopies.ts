@@ -1,125 +1,108 @@
-import { interpolateTable } from '../engine/interpolation';
-import { retimeRoutelessRace } from '../engine/retimeRoutelessRace';
-import { selectKeptSamples } from '../engine/samples/keptSamples';
-import type { CommandEvent } from '../types/liveRun';
+import {
+  applySelection,
+  pickRouteRaceFields,
+  recomputeFigures,
+} from '../engine/history/runFigures';
+import type { RouteGeometry } from '../engine/race/routeGeometry';
 import type { Run } from '../types/run';
+import type { Sample } from '../types/sample';
 import type { TimeRange } from '../types/sampleSelection';
+import { createTimestamp } from '../utils/timestamps';
+import { applyMissedCommands } from './missedCommands';
+import { hasPhoneMissedPart } from './missedDistance';
 
-/** Less than this is a late first fix or a quick restart, and not a part of the run. */
-const MIN_MISSED_DISTANCE_M = 200;
-/** The copies are compared in windows, because their GPS errors add up over a long run. */
-const WINDOW_MS = 60_000;
-/** A phone that travels with the watch measures at least this share of its distance in a window. */
-const MIN_DISTANCE_RATIO = 0.5;
-/** GPS jitter in one window, or the delay of commands, adds up to this much. */
-const DISTANCE_TOLERANCE_M = 20;
+/** A watch on a treadmill measures far less than this share of the typed distance. */
+const MIN_TYPED_DISTANCE_RATIO = 0.5;
 
-type DistanceLookup = (range: TimeRange) => number;
+type OptionalRoute = RouteGeometry | undefined;
 
-function createDistanceLookup(run: Run): DistanceLookup {
-  const samples = selectKeptSamples({ ...run, trim: null, areRidesKept: false });
-  if (samples.length === 0) return () => 0;
-  const timesMs = samples.map(({ t }) => t);
-  const distancesM = samples.map(({ distM }) => distM);
-  return ({ startMs, endMs }) =>
-    interpolateTable(timesMs, distancesM, endMs) - interpolateTable(timesMs, distancesM, startMs);
+function undoSelection(run: Run, route: OptionalRoute): Run {
+  if (run.original === null) return run;
+  const { trim, areRidesKept } = run.original;
+  return { ...run, ...applySelection(run, { trim, areRidesKept }, route) };
 }
 
-/** The watch stores no commands, but each RESUME starts a segment. */
-function listResumes({ samples }: Run): CommandEvent[] {
-  return samples
-    .filter((sample, index) => index > 0 && sample.segmentIndex > samples[index - 1].segmentIndex)
-    .map(({ t }) => ({ t, command: 'resume' }));
-}
-
-/** Leaves out the time from each PAUSE or FINISH on the phone to a RESUME on either device. */
-function listActiveRanges(phoneCopy: Run, watchCopy: Run): TimeRange[] {
-  const events = [...phoneCopy.commands, ...listResumes(watchCopy)];
-  const ranges: TimeRange[] = [];
-  let startMs: number | null = Date.parse(phoneCopy.startedAt);
-  for (const { t, command } of events.sort((left, right) => left.t - right.t)) {
-    if (command === 'resume') {
-      startMs ??= t;
-    } else if (startMs !== null) {
-      ranges.push({ startMs, endMs: t });
-      startMs = null;
-    }
-  }
-  // After a crash or an empty battery, the phone has no FINISH.
-  if (startMs !== null) ranges.push({ startMs, endMs: Date.parse(watchCopy.endedAt) });
-  return ranges;
-}
-
-function splitIntoWindows({ startMs, endMs }: TimeRange): TimeRange[] {
-  const windows: TimeRange[] = [];
-  for (let timeMs = startMs; timeMs < endMs; timeMs += WINDOW_MS) {
-    windows.push({ startMs: timeMs, endMs: Math.min(timeMs + WINDOW_MS, endMs) });
-  }
-  return windows;
-}
-
-/** The distance that only the watch recorded, by cause. */
-interface ExtraDistance {
-  /** The phone had crashed, had an empty battery or was left behind. */
-  missedM: number;
-  /** The runner had paused or finished, and the watch had not received that command. */
-  inactiveM: number;
-}
-
-function measureExtraDistance(phoneCopy: Run, watchCopy: Run): ExtraDistance {
-  const getPhoneDistanceM = createDistanceLookup(phoneCopy);
-  const getWatchDistanceM = createDistanceLookup(watchCopy);
-  let missedM = 0;
-  let inactiveM = getWatchDistanceM({ startMs: -Infinity, endMs: Infinity });
-  for (const range of listActiveRanges(phoneCopy, watchCopy).flatMap(splitIntoWindows)) {
-    const phoneM = getPhoneDistanceM(range);
-    const watchM = getWatchDistanceM(range);
-    if (phoneM < MIN_DISTANCE_RATIO * (watchM - DISTANCE_TOLERANCE_M)) missedM += watchM - phoneM;
-    inactiveM -= watchM;
-  }
-  return { missedM, inactiveM };
-}
-
-function pickAttempt(run: Run): Partial<Run> {
-  const { courseProgress, raceMs, result, incompleteReason, previousBestMs } = run;
-  return { courseProgress, raceMs, result, incompleteReason, previousBestMs };
-}
-
-/** The watch records a build, a distance race and ANY PATH as a free run. */
-function addPhoneRace(watchCopy: Run, phoneCopy: Run): Run {
-  const { mode, routeId, ghostKind, ghostRunId, ghostMs, anyPathRace } = phoneCopy;
-  const { distanceRace } =
-    phoneCopy.distanceRace?.raceMs === null
-      ? retimeRoutelessRace(phoneCopy, selectKeptSamples(watchCopy))
-      : phoneCopy;
-  return { ...watchCopy, mode, routeId, ghostKind, ghostRunId, ghostMs, distanceRace, anyPathRace };
-}
-
-function combineCopies(phoneCopy: Run, watchCopy: Run): Run {
-  const { missedM, inactiveM } = measureExtraDistance(phoneCopy, watchCopy);
-  const untrimmedPhoneM = (phoneCopy.original ?? phoneCopy).distanceM;
-  const isWatchCopyKept = missedM >= MIN_MISSED_DISTANCE_M && watchCopy.distanceM > untrimmedPhoneM;
-  const isWatchAttemptKept =
-    phoneCopy.result === 'incomplete' &&
-    phoneCopy.trim === null &&
-    watchCopy.result !== null &&
-    (isWatchCopyKept || (watchCopy.raceMs !== null && inactiveM <= DISTANCE_TOLERANCE_M));
+/** An end that the runner did not trim stays untrimmed, although the new samples can go further. */
+function extendTrim({ trim, samples }: Run, newSamples: readonly Sample[]): TimeRange | null {
+  if (trim === null) return null;
+  const isStartTrimmed = trim.startMs > samples[0].t;
+  const isEndTrimmed = trim.endMs < samples[samples.length - 1].t;
   return {
-    ...(isWatchCopyKept ? addPhoneRace(watchCopy, phoneCopy) : phoneCopy),
-    ...pickAttempt(isWatchAttemptKept ? watchCopy : phoneCopy),
+    startMs: isStartTrimmed ? trim.startMs : newSamples[0].t,
+    endMs: isEndTrimmed ? trim.endMs : newSamples[newSamples.length - 1].t,
+  };
+}
+
+function redoSelection(run: Run, stored: Run, route: OptionalRoute): Run {
+  if (stored.original === null || run.samples.length === 0) return run;
+  const selection = { trim: extendTrim(stored, run.samples), areRidesKept: stored.areRidesKept };
+  return { ...run, ...applySelection(run, selection, route) };
+}
+
+/** Returns the phone's run measured by the watch. A race that the phone completed keeps its time. */
+function replaceSamples(phoneCopy: Run, samples: readonly Sample[], route: OptionalRoute): Run {
+  const endedAtMs = Math.max(Date.parse(phoneCopy.endedAt), samples.at(-1)?.t ?? 0);
+  const run: Run = {
+    ...phoneCopy,
+    samples,
+    sampleSource: 'watch',
+    altitudeDatum: 'seaLevel',
+    isIndoor: false,
+    areRidesKept: false,
+    endedAt: createTimestamp(endedAtMs),
+  };
+  const { raceMs, distanceRace } = phoneCopy;
+  return {
+    ...recomputeFigures(run, route),
+    ...(raceMs !== null && pickRouteRaceFields(phoneCopy)),
+    ...(distanceRace?.raceMs !== null && { distanceRace }),
+  };
+}
+
+function selectRecording(phoneCopy: Run, watchCopy: Run, route: OptionalRoute): Run {
+  const watchSamples = applyMissedCommands(watchCopy.samples, phoneCopy.commands);
+  const isTreadmillRun =
+    phoneCopy.isIndoor && watchCopy.distanceM < MIN_TYPED_DISTANCE_RATIO * phoneCopy.distanceM;
+  if (!isTreadmillRun && hasPhoneMissedPart(phoneCopy.samples, watchSamples)) {
+    return replaceSamples(phoneCopy, watchSamples, route);
+  }
+  if (phoneCopy.result !== 'incomplete') return phoneCopy;
+  const watchRace = pickRouteRaceFields(replaceSamples(phoneCopy, watchSamples, route));
+  return watchRace.raceMs === null ? phoneCopy : { ...phoneCopy, ...watchRace };
+}
+
+/** Gives a late phone copy what the runner has already done with the stored watch copy. */
+function addStoredChanges(phoneCopy: Run, stored: Run): Run {
+  const { routeId, isCounted, unlinkedRace, healthStatus, healthFailureReason } = stored;
+  return {
+    ...phoneCopy,
+    ...(phoneCopy.routeId === null && { routeId, ...pickRouteRaceFields(stored) }),
+    isCounted,
+    unlinkedRace,
+    healthStatus,
+    healthFailureReason,
   };
 }
 
 /**
- * Both devices record a run that starts on the phone. Returns the phone's copy, unless it missed
- * part of the run, with the watch's attempt if only that is complete. The result keeps what the
- * runner has already done with stored, and its sampleSource tells whose samples it has.
+ * Both devices record a run that starts on the phone. Returns the phone's copy, with the watch's
+ * samples if the phone missed part of the run, or the watch's attempt if only that is complete.
+ * The runner's edits of stored still apply. Returns stored itself when nothing changes.
  */
-export function mergeCopies(stored: Run, incoming: Run): Run {
-  const { isCounted, healthStatus, healthFailureReason } = stored;
-  const run =
-    incoming.sampleSource === 'watch'
-      ? combineCopies(stored, incoming)
-      : combineCopies(incoming, stored);
-  return { ...run, isCounted, healthStatus, healthFailureReason, updatedAt: incoming.updatedAt };
+export function mergeCopies(
+  stored: Run,
+  incoming: Run,
+  findRoute: (routeId: string) => OptionalRoute,
+): Run {
+  // The runner chose to replace the recording with a file.
+  if (stored.sampleSource === 'import') return stored;
+  const [phoneCopy, watchCopy] =
+    stored.sampleSource === 'phone'
+      ? [stored, incoming]
+      : [addStoredChanges(incoming, stored), stored];
+  const route = phoneCopy.routeId === null ? undefined : findRoute(phoneCopy.routeId);
+  const uneditedCopy = undoSelection(phoneCopy, route);
+  const run = selectRecording(uneditedCopy, watchCopy, route);
+  if (run === uneditedCopy && phoneCopy === stored) return stored;
+  return redoSelection(run, stored, route);
 }

@@ -19,7 +19,7 @@ export interface RecordingOperations {
 
 export function createRecordingOperations(context: LibraryContext): RecordingOperations {
   const { database, clock, applyChange, removeUnusedValues } = context;
-  const { runs } = database;
+  const { runs, routes } = database;
   const recordingListeners: RecordingListener[] = [];
 
   function notifyRecordingListeners(run: Run): void {
@@ -37,15 +37,13 @@ export function createRecordingOperations(context: LibraryContext): RecordingOpe
 
   async function keepOneCopy(run: Run): Promise<void> {
     const stored = await runs.readRun(run.id);
-    const merged = markOutdatedWorkout(stored, mergeCopies(stored, run));
-    const { samples, ...summary } = runs.renewUpdatedAt(merged, clock.now());
-    if (summary.sampleSource === stored.sampleSource) {
-      await runs.put({ ...runs.getRecord(run.id), ...summary });
-    } else {
-      await runs.putRun({ ...summary, samples });
-      await removeUnusedValues();
-      notifyRecordingListeners(run);
-    }
+    const merged = mergeCopies(stored, run, (routeId) => routes.findRecord(routeId));
+    if (merged === stored) return;
+    // With run's updatedAt, a repeated delivery of run is not newer than the result.
+    const result = { ...markOutdatedWorkout(stored, merged), updatedAt: run.updatedAt };
+    await runs.putRun(runs.renewUpdatedAt(result, clock.now()));
+    await removeUnusedValues();
+    if (merged.samples !== stored.samples) notifyRecordingListeners(run);
   }
 
   async function storeRun(run: Run): Promise<void> {
