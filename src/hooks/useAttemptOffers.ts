@@ -20,6 +20,12 @@ interface OfferSearchState {
   hideOffers: (offers: readonly AttemptOffer[]) => Promise<void>;
 }
 
+type OffersByRunId = Partial<Record<string, AttemptOffer>>;
+
+function omitOffers(offers: OffersByRunId, runIds: ReadonlySet<string>): OffersByRunId {
+  return Object.fromEntries(Object.entries(offers).filter(([runId]) => !runIds.has(runId)));
+}
+
 /** Searches again whenever the identity of runs or routes changes, and stops on unmount. */
 export function useAttemptOffers(
   runs: readonly RunSummary[],
@@ -29,25 +35,33 @@ export function useAttemptOffers(
   const savedRuns = useLibraryStore((state) => state.runs);
   const search = useMemo(() => ({ runs, routes }), [runs, routes]);
   const [completedSearch, setCompletedSearch] = useState<typeof search>();
-  const [offersByRunId, setOffersByRunId] = useState<Partial<Record<string, AttemptOffer>>>({});
+  const [offersByRunId, setOffersByRunId] = useState<OffersByRunId>({});
 
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    const addOffer = (offer: AttemptOffer): void =>
+    const unmatchedRunIds = new Set(
+      search.runs.filter(({ routeId }) => routeId === null).map(({ id }) => id),
+    );
+    const addOffer = (offer: AttemptOffer): void => {
+      unmatchedRunIds.delete(offer.runId);
       setOffersByRunId((offers) =>
         offers[offer.runId] === offer ? offers : { ...offers, [offer.runId]: offer },
       );
+    };
     void findAttemptOffers({ ...search, signal, onOffer: addOffer }).then(() => {
-      if (!signal.aborted) setCompletedSearch(search);
+      if (signal.aborted) return;
+      // An edit of a run can withdraw the offer that an earlier search made.
+      setOffersByRunId((offers) => omitOffers(offers, unmatchedRunIds));
+      setCompletedSearch(search);
     });
     return () => controller.abort();
   }, [findAttemptOffers, search]);
 
   async function hideOffers(offers: readonly AttemptOffer[]): Promise<void> {
     await hideAttemptOffers(offers);
-    const hiddenOffers = Object.fromEntries(offers.map(({ runId }) => [runId, undefined]));
-    setOffersByRunId((shownOffers) => ({ ...shownOffers, ...hiddenOffers }));
+    const hiddenRunIds = new Set(offers.map(({ runId }) => runId));
+    setOffersByRunId((shownOffers) => omitOffers(shownOffers, hiddenRunIds));
   }
 
   const items = savedRuns.flatMap((run) => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getLibrary, launchPhone } from '../support/launchPhone';
-import { pressControl } from '../support/renderApp';
+import { performAction, pressControl } from '../support/renderApp';
 import {
   createStraightRun,
   getLabels,
@@ -67,20 +67,27 @@ describe('with a build of 1:40 and races of 1:20 and 1:30', () => {
     expect(ghost).toMatchObject({ runId: route.sourceRunId, raceMs: 100_000 });
   });
 
-  test('a race is as it was after COUNT on a rebuilt route and REMOVE FROM ROUTE', async () => {
-    await phone.runtime.library.deleteRoute(route.id);
-    await phone.buildRoute(createStraightRun(400, 110), 'Park Loop');
-    await openRunDetail(phone, /, 1:30, /);
-    await pressControl(/^COUNT 1:30/);
+  test.each([1, 2])(
+    'REMOVE FROM ROUTE restores a race that was counted on %i rebuilt routes',
+    async (rebuildCount) => {
+      await openRunDetail(phone, /, 1:30, /);
+      for (let index = 0; index < rebuildCount; index += 1) {
+        await performAction(async () => {
+          await phone.runtime.library.deleteRoute(getLibrary(phone).routes[0].id);
+          await phone.buildRoute(createStraightRun(400, 110), 'Park Loop');
+        });
+        await pressControl(/^COUNT 1:30/);
+      }
 
-    await pressControl('REMOVE FROM ROUTE');
+      await pressControl('REMOVE FROM ROUTE');
 
-    expect(getLibrary(phone).runs).toContainEqual({
-      ...slowerRace,
-      routeId: null,
-      updatedAt: expect.any(String),
-    });
-  });
+      expect(getLibrary(phone).runs).toContainEqual({
+        ...slowerRace,
+        routeId: null,
+        updatedAt: expect.any(String),
+      });
+    },
+  );
 
   describe("after DON'T COUNT on the best", () => {
     beforeEach(async () => {

@@ -10,6 +10,7 @@ import {
   getLabels,
   openRouteDetail,
   openRunDetail,
+  openTab,
   saveRun,
   submitRouteName,
   trackSampleReads,
@@ -114,6 +115,15 @@ describe('with a saved route of 400 m in 1:40', () => {
     expect(getOffers()).toEqual([]);
   });
 
+  test("DON'T COUNT withdraws the run's offer", async () => {
+    await saveMatchingRuns(80);
+    await openRunDetail(phone);
+
+    await pressControl("DON'T COUNT");
+
+    expect(getOffers()).toEqual([]);
+  });
+
   test('a hidden offer stays hidden after a restart', async () => {
     await saveMatchingRuns(80, 90);
     await openRunDetail(phone, /, 1:20, /);
@@ -147,9 +157,11 @@ describe('with a saved route of 400 m in 1:40', () => {
   test('the samples of a run that its summary rules out are never read', async () => {
     await saveRun(phone, new RunScript(0, 2000).moveTo(400, 2000));
     const [matchingRun] = await saveMatchingRuns(80);
+    // Home has searched every run for records by then.
+    await openTab(phone, 'ROUTES');
     const readRunIds = trackSampleReads(phone);
 
-    await openRouteOffers();
+    await pressControl(/^Park Loop/);
 
     expect(readRunIds).toEqual([matchingRun.id]);
   });
@@ -212,33 +224,43 @@ describe('with a saved route of 400 m in 1:40', () => {
 
     expect(getOffers()).toEqual(['COUNT 1:20']);
   });
+});
 
-  describe('when reading a run takes longer than a frame', () => {
-    let onRead;
+describe('when reading a run takes longer than a frame', () => {
+  const passFrame = () => performAction(() => phone.services.clock.advanceTime(0));
+  let onRead;
 
-    beforeEach(async () => {
-      const { clock, keyValueStore } = phone.services;
-      await saveMatchingRuns(80, 90);
-      onRead = jest.fn(() => clock.setTime(clock.now() + 20));
-      keyValueStore.onRead = onRead;
-      await openRouteOffers();
+  beforeEach(async () => {
+    phone = await launchPhone({
+      yieldToEventLoop: () => new Promise((resolve) => phone.services.clock.setTimer(resolve, 0)),
     });
+    const { clock, keyValueStore } = phone.services;
+    await phone.buildRoute(createStraightRun(400, 100), 'Park Loop');
+    await saveMatchingRuns(80, 90);
+    await openRouteDetail(phone);
+    onRead = jest.fn(() => clock.setTime(clock.now() + 20));
+    keyValueStore.onRead = onRead;
+    await passFrame();
+    await pressControl('ROUTE MATCH');
+  });
 
-    test('the search yields to the screen between runs', async () => {
-      expect(getOffers()).toEqual(['COUNT 1:30']);
-      expect(screen.getByText('SEARCHING')).toBeOnTheScreen();
+  test('the first offer shows while the search continues', () => {
+    expect(getOffers()).toEqual(['COUNT 1:30']);
+    expect(screen.getByText('SEARCHING')).toBeOnTheScreen();
+  });
 
-      await performAction(() => phone.services.clock.advanceTime(0));
-      expect(getOffers()).toEqual(['COUNT 1:30', 'COUNT 1:20']);
-    });
+  test('the next frame adds the next offer', async () => {
+    await passFrame();
 
-    test('leaving the screen cancels the search', async () => {
-      await pressControl('Back');
-      onRead.mockClear();
+    expect(getOffers()).toEqual(['COUNT 1:30', 'COUNT 1:20']);
+  });
 
-      await performAction(() => phone.services.clock.advanceTime(0));
+  test('leaving the screen cancels the search', async () => {
+    await pressControl('Back');
+    onRead.mockClear();
 
-      expect(onRead).not.toHaveBeenCalled();
-    });
+    await passFrame();
+
+    expect(onRead).not.toHaveBeenCalled();
   });
 });

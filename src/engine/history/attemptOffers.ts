@@ -25,12 +25,10 @@ export interface AttemptOffer {
  * Returns the fields that make run an attempt of the offered route. It did not race on that route,
  * so any result and ghost left from a deleted route move to unlinkedRace.
  */
-export function createCountedAttempt(
-  offer: AttemptOffer,
-  run: RouteRaceFields,
-): Partial<RunSummary> {
+export function createCountedAttempt(offer: AttemptOffer, run: RunSummary): Partial<RunSummary> {
   const { routeId, raceMs, courseProgress } = offer;
-  const unlinkedRace = run.courseProgress === null ? null : pickRouteRaceFields(run);
+  const unlinkedRace =
+    run.unlinkedRace ?? (run.courseProgress === null ? null : pickRouteRaceFields(run));
   return { ...NO_ROUTE_RACE, routeId, raceMs, courseProgress, unlinkedRace };
 }
 
