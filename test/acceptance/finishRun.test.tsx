@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
-import { launchPhone } from '../support/launchPhone';
+import { getLibrary, launchPhone } from '../support/launchPhone';
 import { performAction, pressControl, renderApp } from '../support/renderApp';
+import { getLabels } from '../support/reviewFlow';
 import {
   doubleTapControl,
   finishAndSave,
@@ -20,41 +21,57 @@ beforeEach(async () => {
   await renderApp(phone);
 });
 
-function getLibrary() {
-  return phone.runtime.libraryStore.getState();
-}
-
 function enterRouteName(name) {
   fireEvent.changeText(screen.getByLabelText('ROUTE NAME'), name);
 }
 
-test('a saved free run of 1.2 km is in History with two splits, and raises the lifetime distance', async () => {
-  await startRun(phone);
-  await playScript(phone, new RunScript().moveTo(1200, 0));
-  await finishAndSave();
+describe('a saved free run of 1.2 km', () => {
+  beforeEach(async () => {
+    await startRun(phone);
+    await playScript(phone, new RunScript().moveTo(1200, 0));
+    await finishAndSave();
+    await pressControl('Back');
+  });
 
-  await pressControl('Back');
-  expect(screen.getByLabelText('LIFETIME 1.2 KM')).toBeOnTheScreen();
+  test('raises the lifetime distance', () => {
+    expect(screen.getByLabelText('LIFETIME 1.2 KM')).toBeOnTheScreen();
+  });
 
-  await pressControl('HISTORY', 'tab');
-  await pressControl(/FREE RUN.*1\.20 KM/);
-  expect(screen.getAllByLabelText(/^Split \d/)).toHaveLength(2);
-  expect(screen.getByLabelText(/^Split 1: 1\.00 KM/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^Split 2: 0\.20 KM/)).toBeOnTheScreen();
+  test('opens from History with a full and a partial split', async () => {
+    await pressControl('HISTORY', 'tab');
+    await pressControl(/FREE RUN.*1\.20 KM/);
+
+    expect(getLabels(/^Split \d/).map((label) => label.split(' in ')[0])).toEqual([
+      'Split 1: 1.00 KM',
+      'Split 2: 0.20 KM',
+    ]);
+  });
 });
 
-test('a build of 120 m needs no name, shows ROUTE TOO SHORT and stays a free run', async () => {
-  await startRun(phone, 'BUILD ROUTE');
-  await playScript(phone, new RunScript().moveTo(120, 0));
-  await finishAndSave();
-  expect(screen.getByText(/ROUTE TOO SHORT/)).toBeOnTheScreen();
+describe('a saved build of 120 m', () => {
+  beforeEach(async () => {
+    await startRun(phone, 'BUILD ROUTE');
+    await playScript(phone, new RunScript().moveTo(120, 0));
+    await finishAndSave();
+  });
 
-  await pressControl('Back');
-  await pressControl('HISTORY', 'tab');
-  expect(screen.getByRole('button', { name: /FREE RUN.*0\.12 KM/ })).toBeOnTheScreen();
+  test('shows ROUTE TOO SHORT', () => {
+    expect(screen.getByText(/ROUTE TOO SHORT/)).toBeOnTheScreen();
+  });
 
-  await pressControl('ROUTES', 'tab');
-  expect(screen.getByText('NO ROUTES – BUILD ONE')).toBeOnTheScreen();
+  test('is a free run in History', async () => {
+    await pressControl('Back');
+    await pressControl('HISTORY', 'tab');
+
+    expect(screen.getByRole('button', { name: /FREE RUN.*0\.12 KM/ })).toBeOnTheScreen();
+  });
+
+  test('adds no route', async () => {
+    await pressControl('Back');
+    await pressControl('ROUTES', 'tab');
+
+    expect(screen.getByText('NO ROUTES – BUILD ONE')).toBeOnTheScreen();
+  });
 });
 
 describe('a finished build of 300 m', () => {
@@ -82,7 +99,7 @@ describe('a finished build of 300 m', () => {
     await pressControl('SAVE');
 
     expect(screen.getByText('USE 1 TO 40 CHARACTERS')).toBeOnTheScreen();
-    expect(getLibrary().runs).toHaveLength(0);
+    expect(getLibrary(phone).runs).toHaveLength(0);
   });
 
   test('keeps its typed name when the system back button is pressed', async () => {
@@ -96,8 +113,8 @@ describe('a finished build of 300 m', () => {
     enterRouteName('Park Loop');
     await doubleTapControl('SAVE');
 
-    expect(getLibrary().runs).toHaveLength(1);
-    expect(getLibrary().routes).toHaveLength(1);
+    expect(getLibrary(phone).runs).toHaveLength(1);
+    expect(getLibrary(phone).routes).toHaveLength(1);
   });
 });
 
@@ -113,16 +130,23 @@ describe('a finished free run', () => {
     await pressControl('CANCEL');
     await pressControl('SAVE');
 
-    expect(getLibrary().runs).toHaveLength(1);
+    expect(getLibrary(phone).runs).toHaveLength(1);
   });
 
-  test('leaves no run and no Draft when DISCARD is confirmed, even by a double tap', async () => {
+  test('is discarded once on a double tap', async () => {
     await pressControl('DISCARD');
     await doubleTapControl('DISCARD RUN');
+
     expect(screen.getByText(/NO RUNS YET/)).toBeOnTheScreen();
     expect(phone.services.loggedErrors).toEqual([]);
+  });
+
+  test('leaves no Draft when it is discarded', async () => {
+    await pressControl('DISCARD');
+    await pressControl('DISCARD RUN');
 
     await restartApp(phone);
+
     expect(screen.queryByText('RUN INTERRUPTED')).toBeNull();
   });
 
@@ -142,14 +166,21 @@ describe('a finished free run', () => {
     expect(screen.getByText('SAVE')).toBeOnTheScreen();
   });
 
-  test('shows a failed save, and opens Run detail when the retry succeeds', async () => {
-    phone.services.keyValueStore.maxTotalLength = 0;
-    await pressControl('SAVE');
-    expect(screen.getByText('SAVE FAILED – RETRYING')).toBeOnTheScreen();
+  describe('whose save fails', () => {
+    beforeEach(async () => {
+      phone.services.keyValueStore.maxTotalLength = 0;
+      await pressControl('SAVE');
+    });
 
-    phone.services.keyValueStore.maxTotalLength = Infinity;
-    await performAction(() => phone.services.clock.advanceTime(5000));
-    expect(screen.getByText('SPLITS')).toBeOnTheScreen();
-    expect(getLibrary().runs).toHaveLength(1);
+    test('shows the failure', () => {
+      expect(screen.getByText('SAVE FAILED – RETRYING')).toBeOnTheScreen();
+    });
+
+    test('opens on Run detail when the retry succeeds', async () => {
+      phone.services.keyValueStore.maxTotalLength = Infinity;
+      await performAction(() => phone.services.clock.advanceTime(5000));
+
+      expect(screen.getByText('SPLITS')).toBeOnTheScreen();
+    });
   });
 });

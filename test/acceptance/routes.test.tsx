@@ -20,11 +20,17 @@ beforeEach(async () => {
   phone = await launchPhone();
 });
 
-test('without routes, the list says so and BUILD ROUTE opens Pre-run', async () => {
+test('without routes, the list says so', async () => {
   await openTab(phone, 'ROUTES');
+
   expect(screen.getByText('NO ROUTES – BUILD ONE')).toBeOnTheScreen();
+});
+
+test('BUILD ROUTE opens Pre-run', async () => {
+  await openTab(phone, 'ROUTES');
 
   await pressControl('BUILD ROUTE');
+
   expect(screen.getByRole('button', { name: 'START' })).toBeOnTheScreen();
 });
 
@@ -37,10 +43,13 @@ describe('a route without attempts', () => {
     await openRouteDetail(phone);
   });
 
-  test('shows NO GHOST YET and can be raced', async () => {
+  test('shows NO GHOST YET', () => {
     expect(screen.getByText('NO GHOST YET')).toBeOnTheScreen();
+  });
 
+  test('can be raced', async () => {
     await pressControl('RACE');
+
     expect(screen.getByRole('button', { name: 'START' })).toBeOnTheScreen();
   });
 

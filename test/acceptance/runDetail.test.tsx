@@ -78,9 +78,15 @@ describe('figures', () => {
 
   test('the splits of a marathon start collapsed', async () => {
     await openSavedRun(phone, { distanceM: 42_195, movingMs: 12_600_000 });
+
     expect(getLabels(/^Split/)).toHaveLength(10);
+  });
+
+  test('ALL 43 SPLITS expands them', async () => {
+    await openSavedRun(phone, { distanceM: 42_195, movingMs: 12_600_000 });
 
     await pressControl('ALL 43 SPLITS');
+
     expect(getLabels(/^Split/)).toHaveLength(43);
   });
 

@@ -52,16 +52,23 @@ describe('MAKE ROUTE', () => {
     expect(putRoute).toHaveBeenCalledTimes(1);
   });
 
-  test('a failed write shows in the dialog, which keeps the name for a retry', async () => {
-    await openSavedRun(phone);
-    await pressControl('MAKE ROUTE');
-    failNextWrite(phone);
+  describe('after a failed write', () => {
+    beforeEach(async () => {
+      await openSavedRun(phone);
+      await pressControl('MAKE ROUTE');
+      failNextWrite(phone);
+      await submitRouteName('Canal Path');
+    });
 
-    await submitRouteName('Canal Path');
-    expect(screen.getByText(/NOT SAVED/)).toBeOnTheScreen();
+    test('the dialog shows the failure', () => {
+      expect(screen.getByText(/NOT SAVED/)).toBeOnTheScreen();
+    });
 
-    await pressControl('SAVE');
-    expect(screen.getByRole('button', { name: 'ROUTE: Canal Path' })).toBeOnTheScreen();
+    test('SAVE tries again with the typed name', async () => {
+      await pressControl('SAVE');
+
+      expect(screen.getByRole('button', { name: 'ROUTE: Canal Path' })).toBeOnTheScreen();
+    });
   });
 });
 

@@ -77,6 +77,15 @@ describe('a run of 6 km in 25:00', () => {
     expect(getKeptTimes()).toEqual(['0:00', '12:30']);
   });
 
+  test('an exported workout follows a trim', async () => {
+    await pressControl(/^EXPORT/i);
+    const exportRun = jest.spyOn(phone.services.healthExporter, 'exportRun');
+
+    await trimRun(0, 0.5);
+
+    expect(exportRun.mock.lastCall[0].distanceM).toBeCloseTo(3000, 0);
+  });
+
   describe('trimmed by a quarter at each end', () => {
     beforeEach(() => trimRun(0.25, 0.75));
 
