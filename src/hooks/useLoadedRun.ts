@@ -6,7 +6,7 @@ import { useAsyncResult, type AsyncResult } from './useAsyncResult';
 import { useRuntime } from './useRuntime';
 
 /** Sync and import can replace a run's samples. Use this as the key of useLoadedRun's caller. */
-export function getRecordingKey({ id, sampleSource, startedAt, endedAt }: RunSummary): string {
+export function getStoredSamplesKey({ id, sampleSource, startedAt, endedAt }: RunSummary): string {
   return [id, sampleSource, startedAt, endedAt].join();
 }
 

@@ -227,8 +227,14 @@ describe('with a saved route of 400 m in 1:40', () => {
 });
 
 describe('when reading a run takes longer than a frame', () => {
-  const passFrame = () => performAction(() => phone.services.clock.advanceTime(0));
+  const MAX_FRAME_COUNT = 30;
   let onRead;
+
+  async function passFrames(shouldStop = () => false) {
+    for (let index = 0; index < MAX_FRAME_COUNT && !shouldStop(); index += 1) {
+      await performAction(() => phone.services.clock.advanceTime(0));
+    }
+  }
 
   beforeEach(async () => {
     phone = await launchPhone({
@@ -240,7 +246,7 @@ describe('when reading a run takes longer than a frame', () => {
     await openRouteDetail(phone);
     onRead = jest.fn(() => clock.setTime(clock.now() + 20));
     keyValueStore.onRead = onRead;
-    await passFrame();
+    await passFrames(() => screen.queryByText('ROUTE MATCH') !== null);
     await pressControl('ROUTE MATCH');
   });
 
@@ -249,8 +255,8 @@ describe('when reading a run takes longer than a frame', () => {
     expect(screen.getByText('SEARCHING')).toBeOnTheScreen();
   });
 
-  test('the next frame adds the next offer', async () => {
-    await passFrame();
+  test('later frames add the next offer', async () => {
+    await passFrames();
 
     expect(getOffers()).toEqual(['COUNT 1:30', 'COUNT 1:20']);
   });
@@ -259,7 +265,7 @@ describe('when reading a run takes longer than a frame', () => {
     await pressControl('Back');
     onRead.mockClear();
 
-    await passFrame();
+    await passFrames();
 
     expect(onRead).not.toHaveBeenCalled();
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import DeletedRecordScreen from '../../components/review/DeletedRecordScreen';
 import RouteNameDialog from '../../components/routes/RouteNameDialog';
 import RangeScreen from '../../components/trim/RangeScreen';
-import { getRecordingKey } from '../../hooks/useLoadedRun';
+import { getStoredSamplesKey } from '../../hooks/useLoadedRun';
 import { useMakeRoute } from '../../hooks/useMakeRoute';
 import { useSavedRun } from '../../hooks/useSavedRun';
 import type { RootScreenProps } from '../../types/navigation';
@@ -28,7 +28,7 @@ export default function RoutePartScreen({
   return (
     <>
       <RangeScreen
-        key={getRecordingKey(run)}
+        key={getStoredSamplesKey(run)}
         title={t('history.detail.makeRoute')}
         hint={t('trim.routeHint')}
         submitLabel={t('trim.next')}

@@ -6,7 +6,7 @@ import { getRunTitle } from '../../components/history/runTitle';
 import LevelUpCard from '../../components/level/LevelUpCard';
 import DeletedRecordScreen from '../../components/review/DeletedRecordScreen';
 import RunReview from '../../components/review/RunReview';
-import { getRecordingKey } from '../../hooks/useLoadedRun';
+import { getStoredSamplesKey } from '../../hooks/useLoadedRun';
 import { useOpenPreRun } from '../../hooks/useOpenPreRun';
 import { useUnits } from '../../hooks/useProfile';
 import { useSavedRoute } from '../../hooks/useSavedRoute';
@@ -36,7 +36,7 @@ export default function RunDetailScreen({
   return (
     <Screen
       // A trim also starts the screen anew, at the top, where its totals and its undo are.
-      key={[getRecordingKey(run), run.trim?.startMs, run.trim?.endMs].join()}
+      key={[getStoredSamplesKey(run), run.trim?.startMs, run.trim?.endMs].join()}
       title={getRunTitle(run, route, units)}
       onBack={() => navigation.goBack()}
       footer={raceButton}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import DeletedRecordScreen from '../../components/review/DeletedRecordScreen';
 import RangeScreen from '../../components/trim/RangeScreen';
-import { getRecordingKey } from '../../hooks/useLoadedRun';
+import { getStoredSamplesKey } from '../../hooks/useLoadedRun';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSavedRun } from '../../hooks/useSavedRun';
 import { useSaveErrorToast } from '../../hooks/useSaveErrorToast';
@@ -24,7 +24,7 @@ export default function TrimScreen({
 
   return (
     <RangeScreen
-      key={getRecordingKey(run)}
+      key={getStoredSamplesKey(run)}
       title={t('trim.title')}
       hint={t('trim.hint')}
       submitLabel={t('common.save')}
