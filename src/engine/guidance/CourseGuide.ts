@@ -14,7 +14,7 @@ import { findTurns } from './findTurns';
 const STEP_LENGTH_M = 15;
 const MAX_PARALLEL_ANGLE_DEG = 60;
 const WRONG_WAY_DISTANCE_M = 55;
-/** How far ahead of its progress the runner can be, as when the matcher lags at a turnaround. */
+/** Allows for a cut corner, when progress stalls while the runner follows the route. */
 const PROGRESS_TOLERANCE_M = 30;
 /** Before the race, going back along this first part of the route is the way to the start line. */
 const START_APPROACH_FRACTION = 0.25;
@@ -78,7 +78,7 @@ export class CourseGuide {
     const isRacing = phase === 'racing';
     // On an out-and-back, only the leg that the runner is on counts as the right way.
     const forwardRange = isRacing
-      ? { fromM: progressM - this.detourM, toM: progressM + PROGRESS_TOLERANCE_M }
+      ? { fromM: progressM - this.detourM, toM: progressM + this.detourM + PROGRESS_TOLERANCE_M }
       : { fromM: 0, toM: lengthM };
     if (this.findMinAngleDeg({ point, ...forwardRange }, heading) <= MAX_PARALLEL_ANGLE_DEG) {
       return 0;

@@ -7,7 +7,7 @@ import {
   createTrack,
   repeatLaps,
 } from '../../../../dev/synthetic/courses';
-import { generateEvents } from '../../../../dev/synthetic/generateEvents';
+import { generateEvents, generateFixes } from '../../../../dev/synthetic/generateEvents';
 import { createCourseRacePlan, createRunPlan } from '../../../../dev/synthetic/plans';
 import { RunScript } from '../../../../dev/synthetic/RunScript';
 import { applyEvent } from '../../replayEvents';
@@ -82,6 +82,16 @@ describe('isWrongWay', () => {
     expect(findWrongWayDistanceM(course, new RunScript().followPath(course), NOISE)).toBe(
       undefined,
     );
+  });
+
+  test('is not set while progress stalls on the way out of an out-and-back', () => {
+    const guide = new CourseGuide(createCourseRacePlan(createOutAndBack(1000, 0)));
+    const race = { phase: 'racing', progressM: 300 };
+    const guidances = generateFixes(new RunScript(300, 0).moveTo(500, 0)).map((position) =>
+      guide.updateGuidance({ race, position }),
+    );
+
+    expect(guidances.some(({ isWrongWay }) => isWrongWay)).toBe(false);
   });
 
   test('is not set by a warm-up along the first part of the route to its start', () => {
