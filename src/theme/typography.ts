@@ -9,6 +9,7 @@ export const TEXT_VARIANTS = {
   /** The smallest text on Live run. */
   caption: { fontSize: 12, lineHeight: 16, maxScale: 1.5 },
   body: { fontSize: 12, lineHeight: 20, maxScale: 1.5 },
+  emphasis: { fontSize: 14, lineHeight: 22, maxScale: 1.3 },
   title: { fontSize: 16, lineHeight: 24, maxScale: 1.25 },
   value: { fontSize: 20, lineHeight: 26, maxScale: 1.2 },
   metric: { fontSize: 28, lineHeight: 34, maxScale: 1 },

@@ -26,7 +26,7 @@ const REGULAR_LAYOUT: LiveLayout = {
   spacing: SPACING.sm,
   chaseSpriteSize: 'lg',
   stripSpriteSize: 'sm',
-  detailVariant: 'title',
+  detailVariant: 'emphasis',
   mainVariant: 'display',
   gridVariant: 'metric',
   buttonSize: 'large',

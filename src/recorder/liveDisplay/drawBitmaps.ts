@@ -47,19 +47,23 @@ function getTrackOffset(progress: number): number {
   return Math.round(clamp(progress, 0, 1) * TRACK_LENGTH);
 }
 
-/** The track is solid up to passedLength. */
+const drawTrack = memoizeLast((passedSegmentCount: number): Bitmap => {
+  const bitmap = new Bitmap(STRIP_SIZE);
+  for (let index = 0; index < TRACK_LENGTH / SEGMENT_SPACING; index += 1) {
+    const segment = index < passedSegmentCount ? PASSED_SEGMENT : REMAINING_SEGMENT;
+    bitmap.drawCells(segment, SPRITE_SIZE / 2 + index * SEGMENT_SPACING, SPRITE_SIZE);
+  }
+  return bitmap;
+});
+
 const drawStrip = memoizeLast(
   (
-    passedLength: number,
+    track: Bitmap,
     hareOffset: number,
     ghostOffset: number | null,
     equipmentId: EquipmentId | null,
   ): EncodedBitmap => {
-    const bitmap = new Bitmap(STRIP_SIZE).drawCells(getHareCells(equipmentId), hareOffset);
-    for (let offset = 0; offset < TRACK_LENGTH; offset += SEGMENT_SPACING) {
-      const segment = offset + SEGMENT_SPACING <= passedLength ? PASSED_SEGMENT : REMAINING_SEGMENT;
-      bitmap.drawCells(segment, SPRITE_SIZE / 2 + offset, SPRITE_SIZE);
-    }
+    const bitmap = track.clone().drawCells(getHareCells(equipmentId), hareOffset);
     if (ghostOffset !== null) {
       bitmap.drawCells(getDarkCells(GHOST_GRID), ghostOffset, SPRITE_SIZE + TRACK_HEIGHT);
     }
@@ -79,15 +83,12 @@ export function drawCourseStrip(
 ): EncodedBitmap {
   const hareOffset = getTrackOffset(courseProgress);
   const ghostOffset = ghostProgress === null ? null : getTrackOffset(ghostProgress);
-  return drawStrip(hareOffset, hareOffset, ghostOffset, equipmentId);
+  const track = drawTrack(Math.floor(hareOffset / SEGMENT_SPACING));
+  return drawStrip(track, hareOffset, ghostOffset, equipmentId);
 }
 
 /** A race with no end: the hare is in the centre, and gapM ahead of the ghost. */
 export function drawChaseStrip(gapM: number, equipmentId: EquipmentId | null): EncodedBitmap {
-  return drawStrip(
-    0,
-    getTrackOffset(0.5),
-    getTrackOffset(0.5 - gapM / CHASE_LENGTH_M),
-    equipmentId,
-  );
+  const ghostOffset = getTrackOffset(0.5 - gapM / CHASE_LENGTH_M);
+  return drawStrip(drawTrack(0), getTrackOffset(0.5), ghostOffset, equipmentId);
 }
