@@ -7,7 +7,7 @@ import { useReducedMotion } from './useReducedMotion';
  * An animated whole number. Pixel art moves in whole steps, because a position between two pixels,
  * like a fade, would blend the four tones.
  */
-export type AnimatedStep = Animated.AnimatedSubtraction<number>;
+type AnimatedStep = Animated.AnimatedSubtraction<number>;
 
 interface FrameTiming {
   frameCount: number;
@@ -56,20 +56,29 @@ export function useFrameLoop(
   return useMemo(() => floorValue(Animated.modulo(value, frameCount)), [value, frameCount]);
 }
 
-/** Moves to each new targetStep within durationMs, or at once with reduced motion. */
-export function useStepTransition(targetStep: number, durationMs: number): AnimatedStep {
-  const [value] = useState(() => new Animated.Value(targetStep));
-  const isReduced = useReducedMotion();
+/** Moves to each new target within durationMs, or at once unless isAnimated. */
+function useTransitionValue(
+  target: number,
+  durationMs: number,
+  isAnimated: boolean,
+): Animated.Value {
+  const [value] = useState(() => new Animated.Value(target));
 
   useEffect(() => {
-    if (isReduced) return value.setValue(targetStep);
+    if (!isAnimated) return value.setValue(target);
     return runInForeground(() => {
-      const timing = createTiming(value, targetStep, durationMs);
+      const timing = createTiming(value, target, durationMs);
       timing.start();
       return () => timing.stop();
     });
-  }, [isReduced, value, targetStep, durationMs]);
+  }, [isAnimated, value, target, durationMs]);
 
+  return value;
+}
+
+/** Moves to each new targetStep within durationMs, or at once with reduced motion. */
+export function useStepTransition(targetStep: number, durationMs: number): AnimatedStep {
+  const value = useTransitionValue(targetStep, durationMs, !useReducedMotion());
   return useMemo(() => floorValue(value), [value]);
 }
 
@@ -81,7 +90,8 @@ export function useFrameSequence(
   { frameCount, frameDurationMs }: FrameTiming,
   playCount: number,
 ): AnimatedStep {
-  const targetStep = useReducedMotion() ? 0 : playCount * frameCount;
-  const step = useStepTransition(targetStep, frameCount * frameDurationMs);
-  return useMemo(() => Animated.modulo(step, frameCount), [step, frameCount]);
+  const isAnimated = !useReducedMotion();
+  const target = isAnimated ? playCount * frameCount : 0;
+  const value = useTransitionValue(target, frameCount * frameDurationMs, isAnimated);
+  return useMemo(() => floorValue(Animated.modulo(value, frameCount)), [value, frameCount]);
 }

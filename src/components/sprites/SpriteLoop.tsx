@@ -6,7 +6,7 @@ import type { SpriteSize } from '../../theme/spacing';
 import { getPixelSize, SPRITE_CELL_COUNT } from './pixelSize';
 import Sprite from './Sprite';
 
-/** One step at a cadence of 170 shows two frames. */
+/** Two frames per step at a cadence of 170. */
 const FRAME_DURATION_MS = 175;
 
 interface SpriteLoopProps {
