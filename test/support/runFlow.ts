@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/hooks/useDoubleTapGuard';
 import { launchPhone, restartPhone } from './launchPhone';
 import { performAction, pressControl, renderApp } from './renderApp';
 
@@ -21,6 +22,7 @@ export async function holdControl(name, durationMs = HOLD_DURATION_MS) {
 
 /** Presses twice before the screen can update. */
 export function doubleTapControl(name) {
+  jest.setSystemTime(Date.now() + DOUBLE_TAP_INTERVAL_MS);
   const control = screen.getByRole('button', { name });
   return performAction(() => {
     fireEvent.press(control);
