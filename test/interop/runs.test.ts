@@ -32,3 +32,13 @@ test('the watch races a chosen attempt as a target time', async () => {
 
   expect(devices.getWatchRun().plan.race.ghost).toMatchObject({ kind: 'target', raceMs: bestMs });
 });
+
+test('a ride that the watch left out can be kept on the phone', async () => {
+  const devices = await launchDevices();
+  const runId = await devices.saveWatchRun(new RunScript().moveTo(300, 0, 3).moveTo(3300, 0, 15));
+  expect(devices.getLibrary().runs[0].distanceM).toBeCloseTo(300, 0);
+
+  await devices.phone.runtime.library.changeSampleSelection(runId, { areRidesKept: true });
+
+  expect(devices.getLibrary().runs[0].distanceM).toBeCloseTo(3300, 0);
+});
