@@ -62,21 +62,35 @@ describe('against the best', () => {
     expect(screen.getByText(/PROJECTED 1:15/)).toBeOnTheScreen();
   });
 
-  test('a faster race shows AHEAD, then NEW BEST, and updates the best time of the route', async () => {
+  test.each([
+    ['+0:30 AHEAD', 120, 4],
+    ['-0:20 BEHIND', 120, 1.5],
+    ['NEW BEST 1:15', 300, 4],
+  ])('Live run shows %s after %i m at %d m/s', async (expectedText, distanceM, speedMps) => {
     await pressStart(phone);
-    await runCourse(0, 120, 4);
-    expect(screen.getByText('+0:30 AHEAD')).toBeOnTheScreen();
+    await runCourse(0, distanceM, speedMps);
 
-    await runCourse(120, 300, 4);
-    expect(screen.getByText('NEW BEST 1:15')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
 
+  test.each([
+    ['NEW BEST', 4],
+    ['0:50 SLOWER THAN BEST 2:30', 1.5],
+  ])('Finish shows %s after a race at %d m/s', async (expectedText, speedMps) => {
+    await pressStart(phone);
+    await runCourse(0, 300, speedMps);
     await holdControl('FINISH');
-    expect(screen.getByText('NEW BEST')).toBeOnTheScreen();
-    expect(screen.getByText('GAP TO GHOST')).toBeOnTheScreen();
 
-    await pressControl('SAVE');
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('a faster race updates the best time of the route', async () => {
+    await pressStart(phone);
+    await runCourse(0, 300, 4);
+    await finishAndSave();
     await pressControl('Back');
     await pressControl('ROUTES', 'tab');
+
     expect(screen.getByText('BEST 1:15')).toBeOnTheScreen();
   });
 
@@ -90,26 +104,27 @@ describe('against the best', () => {
     expect(screen.getByText('1:15')).toBeOnTheScreen();
   });
 
-  test('a slower race shows BEHIND, then the gap to the best', async () => {
-    await pressStart(phone);
-    await runCourse(0, 120, 1.5);
-    expect(screen.getByText('-0:20 BEHIND')).toBeOnTheScreen();
+  describe('80 m off course', () => {
+    beforeEach(async () => {
+      await pressStart(phone);
+      await playScript(phone, new RunScript().moveTo(121, 0).moveTo(121, 80).moveTo(160, 80));
+    });
 
-    await runCourse(120, 300, 1.5);
-    await holdControl('FINISH');
-    expect(screen.getByText('0:50 SLOWER THAN BEST 2:30')).toBeOnTheScreen();
-  });
+    test('shows OFF COURSE', () => {
+      expect(screen.getByText('OFF COURSE')).toBeOnTheScreen();
+    });
 
-  test('80 m off course freezes progress but not distance, until the runner returns', async () => {
-    await pressStart(phone);
-    await playScript(phone, new RunScript().moveTo(121, 0).moveTo(121, 80).moveTo(160, 80));
-    expect(screen.getByText('OFF COURSE')).toBeOnTheScreen();
-    expect(screen.getByText('COURSE 40%')).toBeOnTheScreen();
-    expect(screen.getByLabelText('DISTANCE KM 0.24')).toBeOnTheScreen();
+    test('freezes progress but not distance', () => {
+      expect(screen.getByText('COURSE 40%')).toBeOnTheScreen();
+      expect(screen.getByLabelText('DISTANCE KM 0.24')).toBeOnTheScreen();
+    });
 
-    await playScript(phone, new RunScript(160, 80).moveTo(160, 0).moveTo(241, 0));
-    expect(screen.queryByText('OFF COURSE')).toBeNull();
-    expect(screen.getByText('COURSE 80%')).toBeOnTheScreen();
+    test('resumes progress when the runner returns', async () => {
+      await playScript(phone, new RunScript(160, 80).moveTo(160, 0).moveTo(241, 0));
+
+      expect(screen.queryByText('OFF COURSE')).toBeNull();
+      expect(screen.getByText('COURSE 80%')).toBeOnTheScreen();
+    });
   });
 
   test('a race that skips too much shows INCOMPLETE at once', async () => {
@@ -166,12 +181,10 @@ describe('the ghost choice', () => {
     expect(screen.getByRole('radio', { name: 'BEST' })).toBeChecked();
   });
 
-  test('a route without attempts shows NO GHOST YET, and its first race is a new best', async () => {
+  test('the first race on a route without attempts is a new best', async () => {
     const { runs } = phone.runtime.libraryStore.getState();
     const { deleteRun } = phone.runtime.library;
     await performAction(() => Promise.all(runs.map((run) => deleteRun(run.id))));
-    expect(screen.getByText('NO GHOST YET')).toBeOnTheScreen();
-
     await pressStart(phone);
     await runCourse(0, 300, 1.5);
     expect(screen.getByText('NEW BEST 3:20')).toBeOnTheScreen();

@@ -37,56 +37,85 @@ describe('metrics', () => {
   });
 });
 
-describe('banners', () => {
-  test('PAUSE during auto-pause keeps the run paused until RESUME', async () => {
-    await playScript(phone, new RunScript().moveTo(100, 0).standStill(12));
-    expect(screen.getByText('AUTO-PAUSED')).toBeOnTheScreen();
+test('a standstill shows AUTO-PAUSED', async () => {
+  await playScript(phone, new RunScript().moveTo(100, 0).standStill(12));
 
+  expect(screen.getByText('AUTO-PAUSED')).toBeOnTheScreen();
+});
+
+describe('PAUSE during auto-pause', () => {
+  beforeEach(async () => {
+    await playScript(phone, new RunScript().moveTo(100, 0).standStill(12));
     await pressControl('PAUSE');
     await playScript(phone, new RunScript(100, 0).moveTo(200, 0));
+  });
+
+  test('holds when the runner moves on', () => {
     expect(screen.getByText('PAUSED')).toBeOnTheScreen();
     expect(screen.getByLabelText('DISTANCE KM 0.10')).toBeOnTheScreen();
+  });
 
+  test('ends with RESUME', async () => {
     await pressControl('RESUME');
     await playScript(phone, new RunScript(200, 0).moveTo(300, 0));
+
     expect(screen.queryByText(/PAUSED/)).toBeNull();
     expect(screen.getByLabelText('DISTANCE KM 0.20')).toBeOnTheScreen();
   });
+});
 
-  test('GPS LOST shows from 15 s without a fix until the next one', async () => {
+describe('GPS LOST', () => {
+  beforeEach(async () => {
     await playScript(phone, new RunScript().moveTo(40, 0));
     await performAction(() => phone.services.clock.advanceTime(15_000));
-    expect(screen.getByText('GPS LOST')).toBeOnTheScreen();
-
-    await deliverFix(phone, { eastM: 100 });
-    expect(screen.queryByText('GPS LOST')).toBeNull();
   });
 
-  test('full storage is shown while recording continues', async () => {
+  test('shows after 15 s without a fix', () => {
+    expect(screen.getByText('GPS LOST')).toBeOnTheScreen();
+  });
+
+  test('ends with the next fix', async () => {
+    await deliverFix(phone, { eastM: 100 });
+
+    expect(screen.queryByText('GPS LOST')).toBeNull();
+  });
+});
+
+describe('full storage', () => {
+  beforeEach(async () => {
     phone.services.keyValueStore.maxTotalLength = 0;
     await playScript(phone, new RunScript().moveTo(100, 0));
-    expect(screen.getByText(/STORAGE FAILING/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('DISTANCE KM 0.10')).toBeOnTheScreen();
+  });
 
+  test('shows a notice', () => {
+    expect(screen.getByText(/STORAGE FAILING/)).toBeOnTheScreen();
+  });
+
+  test('does not stop the recording', () => {
+    expect(screen.getByLabelText('DISTANCE KM 0.10')).toBeOnTheScreen();
+  });
+
+  test('has no notice once a flush succeeds', async () => {
     phone.services.keyValueStore.maxTotalLength = Infinity;
     await playScript(phone, new RunScript(100, 0).moveTo(140, 0));
+
     expect(screen.queryByText(/STORAGE FAILING/)).toBeNull();
   });
 });
 
 describe('FINISH', () => {
-  test('held for 1.5 s ends the run, with a haptic every 400 ms', async () => {
+  test('held for 1.5 s ends the run', async () => {
+    await holdControl('FINISH');
+
+    expect(screen.getByText('SAVE')).toBeOnTheScreen();
+  });
+
+  test('gives a haptic every 400 ms while held', async () => {
     const { playedIntents } = phone.services.haptics;
     playedIntents.length = 0;
     await holdControl('FINISH');
 
-    expect(screen.getByText('SAVE')).toBeOnTheScreen();
-    expect(playedIntents.slice(0, 4)).toEqual([
-      'holdProgress',
-      'holdProgress',
-      'holdProgress',
-      'confirm',
-    ]);
+    expect(playedIntents.slice(0, 4)).toEqual([...Array(3).fill('holdProgress'), 'confirm']);
   });
 
   test('tapped shows HOLD TO FINISH and keeps recording', async () => {
@@ -155,20 +184,6 @@ describe('leaving the screen', () => {
     expect(screen.getByLabelText('DISTANCE KM 0.10')).toBeOnTheScreen();
   });
 
-  test('releases keep-awake, which is active only on Live run', async () => {
-    const { keepAwake } = phone.services;
-    expect(keepAwake.isActive).toBe(true);
-
-    await pressControl('Back');
-    expect(keepAwake.isActive).toBe(false);
-
-    await pressControl('RUN IN PROGRESS');
-    expect(keepAwake.isActive).toBe(true);
-
-    await holdControl('FINISH');
-    expect(keepAwake.isActive).toBe(false);
-  });
-
   test('because the system recreated the UI returns to Live run without a prompt', async () => {
     screen.unmount();
     await phone.playScript(new RunScript().moveTo(100, 0));
@@ -176,5 +191,22 @@ describe('leaving the screen', () => {
 
     expect(screen.getByLabelText('DISTANCE KM 0.10')).toBeOnTheScreen();
     expect(screen.queryByText('RUN INTERRUPTED', { includeHiddenElements: true })).toBeNull();
+  });
+});
+
+describe('keep-awake', () => {
+  test.each([
+    ['is active on Live run', () => undefined, true],
+    ['ends with Back', () => pressControl('Back'), false],
+    ['ends with FINISH', () => holdControl('FINISH'), false],
+    [
+      'is active again on return',
+      () => pressControl('Back').then(() => pressControl('RUN IN PROGRESS')),
+      true,
+    ],
+  ])('%s', async (_, action, isActive) => {
+    await action();
+
+    expect(phone.services.keepAwake.isActive).toBe(isActive);
   });
 });
