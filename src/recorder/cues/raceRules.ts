@@ -12,6 +12,7 @@ const LEAD_COOLDOWN_MS = 30_000;
 const PATH_GHOST_COOLDOWN_MS = 60_000;
 /** Descending. */
 const TO_GO_DISTANCES_M = [500, 200];
+const TO_GO_STEP_M = 50;
 
 function getLead(metrics: RunMetrics): 'leadTaken' | 'leadLost' | null {
   const gapMs = getRacingGapMs(metrics);
@@ -34,16 +35,17 @@ export const createLeadRule: CueRuleFactory = (firstRun) => {
   };
 };
 
-/** When one step passes both distances, only the shorter is announced. */
+/** After a signal gap or a detour, it gives the distance that really remains, once. */
 export const createToGoRule: CueRuleFactory = (firstRun) => {
   const firstRemainingM = firstRun.metrics.race?.remainingM ?? 0;
   const pendingDistancesM = TO_GO_DISTANCES_M.filter((distanceM) => distanceM < firstRemainingM);
   return ({ metrics }) => {
     const { race } = metrics;
     if (race?.phase !== 'racing' || race.remainingM === null) return null;
-    let passedM: number | undefined;
-    while (race.remainingM <= pendingDistancesM[0]) passedM = pendingDistancesM.shift();
-    return passedM ? { kind: 'toGo', remainingM: passedM, gapMs: getRacingGapMs(metrics) } : null;
+    if (pendingDistancesM.length === 0 || race.remainingM > pendingDistancesM[0]) return null;
+    while (race.remainingM <= pendingDistancesM[0]) pendingDistancesM.shift();
+    const remainingM = Math.ceil(race.remainingM / TO_GO_STEP_M) * TO_GO_STEP_M;
+    return { kind: 'toGo', remainingM, gapMs: getRacingGapMs(metrics) };
   };
 };
 

@@ -74,6 +74,12 @@ describe('distance to go', () => {
 
     expect(replaySnapshots(runs)).toMatchObject([{ remainingM: 200 }]);
   });
+
+  test('is the distance that remains after a long step', () => {
+    const runs = [700, 340].map((remainingM) => createLiveRace({ remainingM }));
+
+    expect(replaySnapshots(runs)).toMatchObject([{ remainingM: 350 }]);
+  });
 });
 
 describe('ANY PATH', () => {
