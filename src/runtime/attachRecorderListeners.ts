@@ -7,10 +7,10 @@ import { createHeartRateReader } from '../recorder/sensors/heartRateReader';
 import type { WatchSync } from '../sync/createWatchSync';
 import type { Core } from './createCore';
 
-/** Attaches everything that follows the run in progress, in the order in which it is called. */
-export function attachRecorderListeners(core: Core, watchSync: WatchSync): void {
-  const { recorder, database, finishStore, liveRunStore, liveDisplay, logError } = core;
-  const listeners: RecorderListener[] = [
+/** The listeners that a run cannot be shown or saved without. */
+export function createCoreListeners(core: Core): RecorderListener[] {
+  const { database, finishStore, liveRunStore, logError } = core;
+  return [
     // First, so that finishedRun is set before a screen sees the status `finishing`.
     finishStore.getState().handleRunUpdate,
     (run) => liveRunStore.setState({ run }),
@@ -23,6 +23,14 @@ export function attachRecorderListeners(core: Core, watchSync: WatchSync): void 
         liveRunStore.setState({ isFlushFailing: true });
       },
     }),
+  ];
+}
+
+/** Attaches everything that follows the run in progress, in the order in which it is called. */
+export function attachRecorderListeners(core: Core, watchSync: WatchSync): void {
+  const { recorder, liveDisplay, logError } = core;
+  const listeners = [
+    ...createCoreListeners(core),
     createLiveDisplayUpdater(core),
     createCuePlayer(core),
     createCadenceReader(core),
