@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MemoryKeyValueStore } from '../../../dev/fakes/MemoryKeyValueStore';
 import { RunScript } from '../../../dev/synthetic/RunScript';
 import storageVersion1 from '../../../test/fixtures/storage-v1.json';
