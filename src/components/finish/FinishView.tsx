@@ -36,7 +36,7 @@ export default function FinishView({ run }: FinishViewProps): ReactElement {
   const build = useMemo(() => (run.mode === 'build' ? previewBuild(run) : null), [run]);
   const interruptions = useMemo(() => findInterruptions(run), [run]);
   const hasIndoorOffer = !run.isIndoor && interruptions.rides.length === 0 && isLikelyIndoor(run);
-  const hasMap = !run.isIndoor && !hasIndoorOffer && run.mode !== 'ghost';
+  const hasMap = !run.isIndoor && !hasIndoorOffer;
 
   const resumeAction = {
     label: t('run.resume'),
