@@ -13,6 +13,16 @@ import type { TrailPainter } from './TrailPainter';
 // Constant text is translated once, because t is slow on an interpreter.
 const TEXT = t('liveDisplay.content', { returnObjects: true });
 const UNIT_LABELS = t('common.units', { returnObjects: true });
+const STATUS_LABELS = {
+  paused: t('run.live.paused'),
+  autoPaused: t('run.live.autoPaused'),
+  gpsLost: t('run.live.gpsLost'),
+  gpsSearching: t('run.gps.searching'),
+  wrongWay: t('run.live.wrongWay'),
+  offCourse: t('run.live.offCourse'),
+  incomplete: t('run.race.incomplete'),
+  newGround: t('run.race.newGround'),
+};
 /** A status that can last for the rest of the run has none, and leaves the number in view. */
 const COMPACT_STATUSES: Partial<Record<DisplayStatus, string>> = TEXT.compactStatuses;
 
@@ -50,24 +60,11 @@ function formatTitle(run: LiveRun, units: Units): string {
 }
 
 function formatStatus(status: DisplayStatus, run: LiveRun, units: Units): string {
-  const formatHeadline = (): string => formatRaceStatus(run, units)?.headline ?? '';
-  switch (status) {
-    case 'paused':
-    case 'autoPaused':
-    case 'gpsLost':
-    case 'wrongWay':
-      return t(`run.live.${status}`);
-    case 'gpsSearching':
-      return t('run.gps.searching');
-    case 'incomplete':
-    case 'newGround':
-      return t(`run.race.${status}`);
-    case 'offCourse':
-      return `${t('run.live.offCourse')} ${formatHeadline()}`;
-    case 'toStart':
-    case 'raceResult':
-      return formatHeadline();
+  if (status !== 'toStart' && status !== 'raceResult' && status !== 'offCourse') {
+    return STATUS_LABELS[status];
   }
+  const headline = formatRaceStatus(run, units)?.headline ?? '';
+  return status === 'offCourse' ? `${STATUS_LABELS.offCourse} ${headline}` : headline;
 }
 
 function drawStrip(race: RaceMetrics, equipmentId: EquipmentId | null): EncodedBitmap | null {
