@@ -48,10 +48,11 @@ export function isSameRun(left: Run, right: Run): boolean {
   return sharedMs > Math.min(sumDurationsMs(leftIntervals), sumDurationsMs(rightIntervals)) / 2;
 }
 
-/** Whether run has a part or a map that storedRuns, the recordings of the same run, all lack. */
+/** Whether run has a part or a map that storedRuns, its other recordings, lack. It must lose no map. */
 export function isFullerRecording(run: RunSummary, storedRuns: readonly RunSummary[]): boolean {
   // The runner made a trimmed run shorter on purpose.
   if (storedRuns.some(({ trim }) => trim !== null)) return false;
+  if (run.isIndoor && storedRuns.some(({ isIndoor }) => !isIndoor)) return false;
   const extraM = storedRuns.reduce((rest, stored) => rest - stored.distanceM, run.distanceM);
   const extraMs = storedRuns.reduce((rest, stored) => rest - stored.movingMs, run.movingMs);
   const toleranceM = run.distanceM * MIN_EXTRA_DISTANCE_FRACTION;

@@ -46,6 +46,14 @@ test('a recording with a map is offered for an indoor run of the same length', a
   ]);
 });
 
+test('a longer recording without a map does not replace one with a map', async () => {
+  const fit = new FitBuilder().addSession(SAMPLES, 'running', { subSport: 'treadmill' });
+  expect(await importContents(await launchPhone(), FIRST_6_KM_GPX, fit.getBytes())).toEqual([
+    'imported',
+    'duplicate',
+  ]);
+});
+
 test('no replacement is offered for a trimmed run', async () => {
   const phone = await launchPhone();
   await importContents(phone, FULL_GPX);
