@@ -1,10 +1,13 @@
 import type { ProgressReporter } from './progress';
-import type { Track } from './Track';
+import type { ActivityTotals, Track } from './Track';
 
 /** What an export's own list says about one activity. */
-export interface Listing extends Pick<Track, 'name' | 'sport' | 'totals' | 'timerEvents'> {
+export interface Listing extends Pick<Track, 'name' | 'sport' | 'timerEvents'> {
   /** Relative to the list. Empty for an activity that has no file. */
-  filePath: string;
+  filePaths: string[];
+  totals: ActivityTotals;
+  /** Strava lists an activity as it was cropped, and exports the whole recording. */
+  canBeCropped: boolean;
 }
 
 /** A picked file, an entry of a zip, or a listed activity without a file. */

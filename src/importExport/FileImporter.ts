@@ -46,18 +46,39 @@ export class FileImporter {
 
   /** Imports a skipped activity anyway, or replaces stored runs with a fuller recording. */
   async overrideResult(result: ImportResult, reportProgress: ProgressReporter): Promise<void> {
-    const { index, source, itemIndex } = result;
+    const { source, itemIndex } = result;
     const items = await this.readItems(source, { isForced: true }, reportProgress);
-    const item = items.at(itemIndex) ?? items[0];
+    const resultCount = this.results.filter((other) => other.source === source).length;
+    if (items.length > resultCount) return this.expandResult(result, reportProgress);
     const shouldReplace = result.status === 'fuller';
-    const outcome = await this.createWriter().writeItem(item, { shouldReplace });
-    this.results[index] = { ...outcome, index, source, itemIndex };
+    const outcome = await this.createWriter().writeItem(items.at(itemIndex) ?? items[0], {
+      shouldReplace,
+    });
+    this.results[result.index] = { ...outcome, index: result.index, source, itemIndex };
   }
 
   /** After this, the import can be neither continued nor overridden. */
   deleteFiles(): void {
     for (const file of this.selection) file.deleteCopy();
     for (const file of this.temporaryFiles) file.deleteFile();
+  }
+
+  /** A file that its list skipped unread has several activities. Each is judged by its own sport. */
+  private async expandResult(
+    result: ImportResult,
+    reportProgress: ProgressReporter,
+  ): Promise<void> {
+    const { listing } = result.source;
+    const source: ActivitySource = {
+      ...result.source,
+      listing: listing && { ...listing, sport: 'foot' },
+    };
+    const items = await this.readItems(source, { isForced: false }, reportProgress);
+    const writer = this.createWriter();
+    for (const [itemIndex, item] of items.entries()) {
+      const index = itemIndex === 0 ? result.index : this.results.length;
+      this.results[index] = { ...(await writer.writeItem(item)), index, source, itemIndex };
+    }
   }
 
   private createWriter(): ItemWriter {

@@ -7,6 +7,9 @@ export const MAX_IMPORT_BYTES = 100 * BYTES_PER_MB;
 export const MAX_FIT_BYTES = 20 * BYTES_PER_MB;
 /** Per file. It is 69 hours at 1 Hz. */
 export const MAX_POINT_COUNT = 250_000;
+export const MAX_TRACK_COUNT = 10_000;
+/** A watch writes up to three other messages for each point. */
+export const MAX_FIT_MESSAGE_COUNT = 4 * MAX_POINT_COUNT;
 /** Real GPX and TCX files have about 10 levels. */
 export const MAX_XML_DEPTH = 64;
 /** The most characters between two XML elements. */

@@ -1,6 +1,7 @@
-import type { ActivitySource, Listing } from './ActivitySource';
-import { FileError } from './FileError';
-import { isOtherSport, type Sport } from './formats/sports';
+import type { ActivitySource } from './ActivitySource';
+import { applyListing } from './applyListing';
+import { FileError, type FileErrorCode, getErrorCode } from './FileError';
+import { isOtherSport } from './formats/sports';
 import { type ConversionOptions, type ImportItem, shortenName } from './ImportItem';
 import { createRangeReporter, type ProgressReporter } from './progress';
 import type { Track } from './Track';
@@ -11,22 +12,20 @@ import { removePlaceholderAltitudes } from './tracks/removePlaceholderAltitudes'
 
 /** Parsing takes most of a file's time, and the engine takes the rest. */
 const PARSING_FRACTION = 0.7;
+const NO_CONTENT_CODES: readonly FileErrorCode[] = ['empty', 'waypointsOnly'];
 
-/** The list has the runner's corrections, and a label that is not understood may be one. */
-function resolveSport(fileSport: Sport, listedSport: Sport): Sport {
-  if (listedSport === 'unknown') return fileSport === 'foot' ? 'unknown' : fileSport;
-  return listedSport === 'foot' && fileSport === 'treadmill' ? fileSport : listedSport;
-}
-
-function applyListing(track: Track, listing: Listing): Track {
-  return {
-    ...track,
-    kind: 'activity',
-    name: listing.name || track.name,
-    sport: resolveSport(track.sport, listing.sport),
-    totals: listing.totals ?? track.totals,
-    timerEvents: listing.timerEvents ?? track.timerEvents,
-  };
+/** The list still describes an activity whose file holds nothing. */
+async function readListedTracks(
+  { listing, readTracks }: ActivitySource,
+  reportProgress: ProgressReporter,
+): Promise<Track[]> {
+  if (!listing) return readTracks(reportProgress);
+  try {
+    return applyListing(await readTracks(reportProgress), listing);
+  } catch (error) {
+    if (!NO_CONTENT_CODES.includes(getErrorCode(error))) throw error;
+    return applyListing([], listing);
+  }
 }
 
 /**
@@ -34,21 +33,23 @@ function applyListing(track: Track, listing: Listing): Track {
  * as a whole cannot be read.
  */
 export async function readImportItems(
-  { fileName, listing, readTracks }: ActivitySource,
+  source: ActivitySource,
   options: ConversionOptions,
   reportProgress: ProgressReporter,
 ): Promise<ImportItem[]> {
+  const { fileName, listing } = source;
   if (listing && isOtherSport(listing.sport) && !options.isForced) {
     return [{ kind: 'rejected', errorCode: listing.sport, name: shortenName(listing.name) }];
   }
-  const tracks = await readTracks(createRangeReporter(reportProgress, 0, PARSING_FRACTION));
+  const tracks = await readListedTracks(
+    source,
+    createRangeReporter(reportProgress, 0, PARSING_FRACTION),
+  );
   if (tracks.length === 0) throw new FileError('noTrack');
   const context = { ...options, fileName, yieldControl: () => reportProgress(PARSING_FRACTION) };
   const items: ImportItem[][] = [];
   for (const fileTrack of tracks) {
-    const listedTrack =
-      listing && tracks.length === 1 ? applyListing(fileTrack, listing) : fileTrack;
-    const track = { ...listedTrack, points: removePlaceholderAltitudes(listedTrack.points) };
+    const track = { ...fileTrack, points: removePlaceholderAltitudes(fileTrack.points) };
     items.push(
       isCourse(track) ? [convertCourse(track, context)] : await convertActivities(track, context),
     );

@@ -75,7 +75,8 @@ export const importExport = {
     backupFile: 'THIS IS A PACEGEIST BACKUP. USE RESTORE IN SETTINGS.',
     tooLarge: 'TOO LARGE. THE LIMIT IS {{maxImportMb}} MB, OR {{maxFitMb}} MB FOR FIT.',
     tooLargeDecompressed: 'TOO LARGE ONCE UNPACKED. THE LIMIT IS {{maxImportMb}} MB.',
-    tooManyPoints: 'TOO LARGE. THE LIMIT IS {{maxPointCount}} POINTS IN ONE FILE.',
+    tooManyPoints:
+      'TOO LARGE. THE LIMIT IS {{maxPointCount}} POINTS AND {{maxTrackCount}} TRACKS IN ONE FILE.',
     noTrack: 'THE FILE HAS NO GPS TRACK OR COURSE.',
     waypointsOnly: 'THE FILE HAS ONLY WAYPOINTS, AND NO TRACK.',
     noDistance: 'NO GPS POSITIONS AND NO DISTANCE.',

@@ -35,20 +35,45 @@ describe('Strava', () => {
     expect(run.name).toBe('Läufchen, "locker"');
   });
 
-  test.each(['Sep 1, 2025, 7:30:00\u202fPM', '1 Sept 2025, 19:30:00', '01.09.2025, 19:30:00'])(
-    'a run that was typed in for %s is an indoor run',
-    async (date) => {
-      expect(await readRun(createExport(`1,"${date}",Gym,Run,,1800,5.00,,5000.0`))).toMatchObject({
-        startedAt: '2025-09-01T19:30:00.000Z',
-        distanceM: 5000,
-        movingMs: 1_800_000,
-        isIndoor: true,
-      });
-    },
-  );
+  test.each([
+    'Sep 1, 2025, 7:30:00\u202fPM',
+    '1 Sept 2025, 19:30:00',
+    '01.09.2025, 19:30:00',
+    '1 September 2025, 7:30:00 pm',
+    '1 sept. 2025, 19:30:00',
+    '1 de set. de 2025 19:30:00',
+    '1 сент. 2025 г., 19:30:00',
+    '2025年9月1日 下午7:30:00',
+  ])('a run that was typed in for %s is an indoor run', async (date) => {
+    expect(await readRun(createExport(`1,"${date}",Gym,Run,,1800,5.00,,5000.0`))).toMatchObject({
+      startedAt: '2025-09-01T19:30:00.000Z',
+      distanceM: 5000,
+      movingMs: 1_800_000,
+      isIndoor: true,
+    });
+  });
 
-  test('a typed run with a translated month is skipped with that cause', async () => {
-    const row = '1,"5 janv. 2026, 07:12:34",Footing,Course à pied,,1800,5,,5000.0';
+  test.each([
+    ['only heart rates', encodeTcx(SAMPLES).replace(/<Position>.*<\/Position>/g, ''), 150],
+    ['no points', '<gpx><trk><trkseg/></trk></gpx>', null],
+    ['no content', '', null],
+  ])('a run whose file has %s takes the listed distance', async (_description, content, avgHr) => {
+    const row = '1,"01.06.2025, 07:00:00",Gym,Run,,250,1,activities/1.gpx,990';
+    const run = await readRun(createExport(row, { 'export/activities/1.gpx': content }));
+    expect(run).toMatchObject({ distanceM: 990, movingMs: 250_000, isIndoor: true, avgHr });
+  });
+
+  test('a recording is not scaled to its cropped distance', async () => {
+    const row = '1,"01.06.2025, 07:00:00",Park,Run,,200,1,activities/1.gpx,800';
+    expectTotals(
+      await readRun(createExport(row, { 'export/activities/1.gpx': encodeRunGpx(SAMPLES) })),
+      1000,
+      250,
+    );
+  });
+
+  test('a typed run with an ambiguous date is skipped with that cause', async () => {
+    const row = '1,"05/01/2026, 07:12:34",Footing,Course à pied,,1800,5,,5000.0';
     expect(await readKinds(createExport(row))).toEqual(['invalidListRow']);
   });
 });
@@ -81,6 +106,13 @@ describe('Runkeeper', () => {
     expect(await readKinds(zip)).toEqual(['invalidList', 'run']);
   });
 
+  test('the list gives a file its distance', async () => {
+    const zip = createExport('a1,2025-06-01 09:00:00,Running,,0.65,4:10,,1.gpx', {
+      '1.gpx': encodeRunGpx(SAMPLES),
+    });
+    expectTotals(await readRun(zip), 1046, 250);
+  });
+
   test('the list gives a file its sport', async () => {
     const zip = createExport('a1,2025-06-01 09:00:00,Boxing,,0.15,1:10,,1.gpx', { '1.gpx': GPX });
     expect(await readKinds(zip)).toEqual(['otherSport']);
@@ -98,10 +130,11 @@ describe('Apple Health', () => {
       durationUnit="min" startDate="2025-06-01 09:00:00 +0200">${children}</Workout>`;
   }
 
-  function createExport(workouts) {
+  function createExport(workouts, contentsByPath = {}) {
     const route = { 'apple_health_export/workout-routes/route_7.04am.gpx': encodeRunGpx(SAMPLES) };
     return createZip({
       ...(workouts.includes(ROUTE) && route),
+      ...contentsByPath,
       'apple_health_export/Exportación.xml': `<?xml version="1.0"?>
         <!DOCTYPE HealthData [<!ELEMENT Workout ANY>]>
         <HealthData><Record value="7"/>${workouts}</HealthData>`,
@@ -124,6 +157,16 @@ describe('Apple Health', () => {
       880,
       220,
     );
+  });
+
+  test('the two routes of a workout are one run', async () => {
+    const routes = ROUTE + ROUTE.replace('7.04', '7.08');
+    const zip = createExport(formatWorkout('Running', routes, 500), {
+      'apple_health_export/workout-routes/route_7.08am.gpx': encodeRunGpx(
+        recordLine(2000).slice(251),
+      ),
+    });
+    expectTotals(await readRun(zip), 2000, 500);
   });
 
   test('the route of a slow ride is skipped', async () => {

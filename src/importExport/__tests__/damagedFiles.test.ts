@@ -35,6 +35,10 @@ test.each([
   ['a FIT whose header has no length', FIT.slice().fill(0, 4, 8)],
   ['a FIT without a session', new FitBuilder().addRecords(SAMPLES).getBytes()],
   ['a GPX without its <trkseg>', LINE_GPX.replace('<trkseg>', '')],
+  [
+    'a GPX that ends in erased bytes',
+    Buffer.from(LINE_GPX).fill(0xff, LINE_GPX.indexOf('</trkseg>')),
+  ],
   ['a GPX that ends in zeros', LINE_GPX.replace(/<\/trkseg>[^]*/, '\0'.repeat(500))],
 ])('%s gives the whole run, marked as partial', async (_description, content) => {
   expect(await readItems(content)).toMatchObject([

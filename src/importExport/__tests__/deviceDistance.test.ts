@@ -66,6 +66,24 @@ test.each([
     'a distance that is updated every 20 s',
     (elapsedS) => ({ distanceM: 80 * Math.floor(elapsedS / 20) }),
   ],
+  [
+    'distances that are too high for 3 s',
+    (elapsedS) => Math.abs(elapsedS - 100) < 2 && { distanceM: 3400 },
+  ],
+  [
+    'sparse distances that restart at each lap',
+    (elapsedS) => (elapsedS % 10 ? null : { distanceM: ((4 * elapsedS - 1) % 400) + 1 }),
+  ],
+  ['a distance that freezes', (elapsedS) => elapsedS > 200 && { distanceM: 800 }],
+  ['a distance that ends', (elapsedS) => elapsedS > 100 && { distanceM: null }],
+  [
+    'a distance that creeps in a tunnel and catches up in two steps',
+    (elapsedS) =>
+      isInTunnel(elapsedS) && {
+        northM: null,
+        distanceM: elapsedS < 299 ? 798 + elapsedS / 100 : 1000,
+      },
+  ],
   ['one distance that is too low', (elapsedS) => elapsedS === 250 && { distanceM: 7 }],
   [
     'distances and positions in separate points',
@@ -147,4 +165,19 @@ test('an indoor activity of unknown sport at swimming speed is another sport', a
 test('a treadmill run from a device whose clock was not set is rejected with that cause', async () => {
   const content = createTcx(() => ({ northM: null })).replaceAll('2025-', '1990-');
   expect(await readKinds(content)).toEqual(['noDate']);
+});
+
+test('a total that both the distances and the positions contradict is ignored', async () => {
+  expectTotals(await readRun(createTcx(() => ({}), { lapDistanceM: 3000 })), 2000, DURATION_S);
+});
+
+test.each([
+  ['continues a run whose session lasts longer', 500_000, 2000],
+  ['ends a run whose session ends there', 100_000, 400],
+])('a timer stop without a later start %s', async (_description, movingMs, distanceM) => {
+  const samples = recordLine(2000).map((sample) => ({ ...sample, movingMs }));
+  const fit = new FitBuilder()
+    .addSession(samples, 'running', { distanceM })
+    .addTimerEvent(samples[100].t, 'stopAll');
+  expectTotals(await readRun(fit.getBytes()), distanceM, movingMs / 1000);
 });

@@ -3,12 +3,25 @@ import { gzipSync, zipSync } from 'fflate';
 import { FitBuilder } from '../../../dev/sampleFiles/FitBuilder';
 import { BACKUP_V1, GPX, recordLine, TCX } from '../../../test/fixtures/import/importFixtures';
 import { decompressGzip } from '../formats/decompressGzip';
-import { MAX_FIT_BYTES, MAX_IMPORT_BYTES, MAX_POINT_COUNT, MAX_XML_TOKEN_LENGTH } from '../limits';
+import {
+  MAX_FIT_BYTES,
+  MAX_FIT_MESSAGE_COUNT,
+  MAX_IMPORT_BYTES,
+  MAX_POINT_COUNT,
+  MAX_TRACK_COUNT,
+  MAX_XML_TOKEN_LENGTH,
+} from '../limits';
 import { CHUNK_BYTES } from '../readChunks';
 import { readKinds, readRun } from './fileActions';
 
 const FIT = new FitBuilder().addSession(recordLine(200)).getBytes();
 const GZIP = gzipSync(Buffer.from(GPX));
+
+/** An unfinalized FIT in which each two zeros are another file_id message. */
+function createMessageFlood() {
+  const start = new FitBuilder().getBytes().slice(0, -2).fill(0, 4, 8);
+  return Buffer.concat([start, Buffer.alloc(2 * MAX_FIT_MESSAGE_COUNT)]);
+}
 
 describe.each([
   ['GPX', GPX],
@@ -107,6 +120,8 @@ test.each([
     TCX.replace(/<(Position|DistanceMeters)>.*<\/\1>/g, ''),
   ],
   ['an oversized FIT', 'tooLarge', Buffer.concat([FIT], MAX_FIT_BYTES + 1)],
+  ['too many tracks', 'tooManyPoints', `<gpx>${'<trk/>'.repeat(MAX_TRACK_COUNT + 1)}`],
+  ['too many FIT messages', 'tooManyPoints', createMessageFlood()],
   ['too many points', 'tooManyPoints', `<gpx><trk>${'<trkpt/>'.repeat(MAX_POINT_COUNT + 1)}`],
 ])('rejects %s as %s', async (_description, errorCode, content) => {
   expect(await readKinds(content)).toEqual([errorCode]);

@@ -1,5 +1,6 @@
 import { createStravaExport, createZip } from '../../../dev/sampleFiles/createZip';
 import { encodeRunGpx } from '../../../dev/sampleFiles/encodeXml';
+import { FitBuilder } from '../../../dev/sampleFiles/FitBuilder';
 import { GPX, recordLine } from '../../../test/fixtures/import/importFixtures';
 import { getLibrary, flushPromises, launchPhone } from '../../../test/support/launchPhone';
 import { importContents } from './fileActions';
@@ -28,6 +29,22 @@ test('a skipped activity of a zip can be imported anyway', async () => {
   const { results, overrideResult } = phone.runtime.importStore.getState();
   await overrideResult(results[0]);
   expect(getLibrary(phone).runs).toMatchObject([{ name: 'Mislabelled' }]);
+});
+
+test('each session of a file that its list skipped is imported anyway', async () => {
+  const fit = new FitBuilder()
+    .addSession(recordLine(400))
+    .addSession(recordLine(400, { delayS: 200 }));
+  const phone = await launchPhone();
+  await importContents(
+    phone,
+    createStravaExport([
+      { name: 'Brick', type: 'Ride', extension: 'fit', content: fit.getBytes() },
+    ]),
+  );
+  const { results, overrideResult } = phone.runtime.importStore.getState();
+  await overrideResult(results[0]);
+  expect(getLibrary(phone).runs).toMatchObject([{ name: 'Brick' }, { name: 'Brick' }]);
 });
 
 test('a file that can be imported anyway is kept until the next import', async () => {

@@ -64,6 +64,8 @@ test.each([
   ['Langlauf', 'otherSport'],
   ['Ski de randonnée', 'otherSport'],
   ['Weight Training', 'otherSport'],
+  ['バーチャルライド', 'ride'],
+  ['Course virtuelle', 'treadmill'],
   ['Virtual Run', 'treadmill'],
   ['treadmill_running', 'treadmill'],
   ['Kerékpározás', 'unknown'],

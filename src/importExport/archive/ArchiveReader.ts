@@ -7,7 +7,6 @@ import {
 } from '../ActivitySource';
 import { FileError, withErrorCode } from '../FileError';
 import { getFileName } from '../fileNames';
-import { parseTracks } from '../formats/parseTracks';
 import { MAX_ARCHIVE_BYTES, MAX_ENTRY_COUNT, MAX_ZIP_DEPTH } from '../limits';
 import { createRangeReporter, type ProgressReporter } from '../progress';
 import { parseRunkeeperList, parseStravaList } from './csvLists';
@@ -15,7 +14,7 @@ import { type Candidate, identifyEntry, selectCandidates } from './entryKinds';
 import { HealthListReader } from './HealthListReader';
 import { ListingIndex } from './ListingIndex';
 import { readZipDirectory, type ZipEntry } from './readZipDirectory';
-import { readEntryChunks, readEntryText, streamEntry } from './readZipEntry';
+import { readEntryText, streamEntry } from './readZipEntry';
 
 /** Unpacking an inner zip takes about this much of its time, and its files take the rest. */
 const EXTRACTION_FRACTION = 0.05;
@@ -64,7 +63,7 @@ export class ArchiveReader {
     const candidates = this.selectWithinLimits(
       await readZipDirectory(zip, () => reportProgress(0)),
     );
-    const listings = new ListingIndex();
+    const listings = new ListingIndex(candidates);
     const totalBytes = candidates.reduce((total, entry) => total + entry.compressedBytes, 0) || 1;
     let finishedBytes = 0;
     for (const entry of candidates) {
@@ -117,16 +116,11 @@ export class ArchiveReader {
         );
       case 'healthList':
         return listings.addList(entry.path, await readHealthList(entry, reportProgress));
-      case 'activity':
-        return this.visitSource(
-          {
-            fileName: getFileName(entry.path),
-            listing: listings.matchListing(entry.path),
-            readTracks: async (report) =>
-              parseTracks(await readEntryChunks(entry, () => report(0)), report),
-          },
-          reportProgress,
-        );
+      case 'activity': {
+        const source = listings.getSource(entry);
+        if (source) await this.visitSource(source, reportProgress);
+        return;
+      }
       case 'zip':
         return this.visitInnerZip(entry, reportProgress, depth + 1);
       case 'unrelated':

@@ -51,15 +51,15 @@ function parseWorkout(xml: string): Listing {
     ),
   };
   return {
-    filePath: [...routePaths].at(0)?.replace(/^\//, '') ?? '',
+    filePaths: [...routePaths].map((path) => path.replace(/^\//, '')),
     name: '',
     sport: classifyListedSport(sportLabel, ['', 'Other']),
     timerEvents: children.flatMap(({ type, date = '' }) => {
       const command = TIMER_COMMANDS.get(type);
       return command ? { t: parseTime(date).timeMs, command } : [];
     }),
-    // The totals of a workout with several routes belong to none of them.
-    totals: routePaths.size > 1 ? null : totals,
+    totals,
+    canBeCropped: false,
   };
 }
 

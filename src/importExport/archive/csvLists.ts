@@ -5,18 +5,11 @@ import { getUnitLengthM } from '../../utils/units';
 import type { Listing } from '../ActivitySource';
 import { FileError } from '../FileError';
 import { classifyListedSport, classifySport } from '../formats/sports';
+import { parseStravaDate } from './parseStravaDate';
 
 /** Strava translates its header, but these columns are the same in every language. */
 const STRAVA_COLUMNS = { date: 1, name: 2, type: 3, duration: 5, distance: 6 };
 const STRAVA_FILE_PATTERN = /^activities\/\S+$/;
-/** The forms that need no month names but the English ones. */
-const STRAVA_DATE_FORMATS = [
-  'MMM d, yyyy, h:mm:ss a',
-  'd MMM yyyy, H:mm:ss',
-  'dd.MM.yyyy, H:mm:ss',
-  'yyyy-MM-dd H:mm:ss',
-  'yyyy/MM/dd H:mm:ss',
-];
 const RUNKEEPER_DATE_FORMAT = 'yyyy-MM-dd H:mm:ss';
 const RUNKEEPER_TITLES = [/^GPX File/i, /^Type/i, /^Date/i, /^Duration/i, /^Distance/i];
 const MIN_COLUMN_COUNT = 3;
@@ -39,15 +32,6 @@ function findColumn(header: Row, pattern: RegExp, defaultIndex = -1): number {
   return index < 0 ? defaultIndex : index;
 }
 
-/** Strava's dates are in UTC. Returns NaN for an unknown form. */
-function parseStravaDate(text: string): number {
-  const zonedText = `${text.replace(/\s/g, ' ').replace('Sept ', 'Sep ')} Z`;
-  const timesMs = STRAVA_DATE_FORMATS.map((format) =>
-    parseDate(zonedText, `${format} X`, 0).getTime(),
-  );
-  return timesMs.find(Number.isFinite) ?? NaN;
-}
-
 /** Parses `40:00` or `1:05:30`. */
 function parseDurationMs(text: string): number {
   const seconds = text
@@ -56,10 +40,7 @@ function parseDurationMs(text: string): number {
   return seconds * millisecondsInSecond;
 }
 
-/**
- * Parses activities.csv. Only a row without a file has totals: Strava lists the distance of an
- * activity as it was cropped, and exports the whole recording.
- */
+/** Parses activities.csv. */
 export function parseStravaList(text: string): Listing[] {
   const [header = [], ...rows] = parseRows(text);
   const nameIndex = findColumn(header, /^Activity Name$/i, STRAVA_COLUMNS.name);
@@ -67,24 +48,23 @@ export function parseStravaList(text: string): Listing[] {
   // The distance comes twice, and in metres the second time.
   const distanceIndex = header.lastIndexOf(header[STRAVA_COLUMNS.distance]);
   return rows.map((row) => {
-    const filePath = row.find((cell = '') => STRAVA_FILE_PATTERN.test(cell)) ?? '';
+    const filePath = row.find((cell = '') => STRAVA_FILE_PATTERN.test(cell));
     return {
-      filePath,
+      filePaths: filePath ? [filePath] : [],
+      canBeCropped: true,
       name: row[nameIndex] ?? '',
       sport: classifySport(row[typeIndex] ?? ''),
       timerEvents: null,
-      totals: filePath
-        ? null
-        : {
-            startMs: parseStravaDate(row[STRAVA_COLUMNS.date] ?? ''),
-            durationMs: Number(row[STRAVA_COLUMNS.duration]) * millisecondsInSecond,
-            distanceM: Number(row[distanceIndex]),
-          },
+      totals: {
+        startMs: parseStravaDate(row[STRAVA_COLUMNS.date] ?? ''),
+        durationMs: Number(row[STRAVA_COLUMNS.duration]) * millisecondsInSecond,
+        distanceM: Number(row[distanceIndex]),
+      },
     };
   });
 }
 
-/** Parses cardioActivities.csv, whose dates are local. Only a row without a file has totals. */
+/** Parses cardioActivities.csv, whose dates are local. */
 export function parseRunkeeperList(text: string): Listing[] {
   const [header = [], ...rows] = parseRows(text);
   const unitLengthM = getUnitLengthM(findColumn(header, /^Distance \(mi/i) < 0 ? 'km' : 'mi');
@@ -95,17 +75,16 @@ export function parseRunkeeperList(text: string): Listing[] {
       (index) => row[index] ?? '',
     );
     return {
-      filePath,
+      filePaths: filePath ? [filePath] : [],
+      canBeCropped: false,
       name: '',
       sport: classifyListedSport(type, ['', 'Other']),
       timerEvents: null,
-      totals: filePath
-        ? null
-        : {
-            startMs: parseDate(date, RUNKEEPER_DATE_FORMAT, 0).getTime(),
-            durationMs: parseDurationMs(duration),
-            distanceM: Number(distance.replace(',', '.')) * unitLengthM,
-          },
+      totals: {
+        startMs: parseDate(date, RUNKEEPER_DATE_FORMAT, 0).getTime(),
+        durationMs: parseDurationMs(duration),
+        distanceM: Number(distance.replace(',', '.')) * unitLengthM,
+      },
     };
   });
 }

@@ -1,5 +1,5 @@
 import { FileError } from '../FileError';
-import { MAX_POINT_COUNT } from '../limits';
+import { MAX_POINT_COUNT, MAX_TRACK_COUNT } from '../limits';
 import { createTrack, createTrackPoint, type PointFields, type Track } from '../Track';
 import { parseTime } from './parseTime';
 
@@ -27,9 +27,10 @@ export abstract class XmlTrackReader {
     return this.pointCount > 0;
   }
 
-  /** Marks the track that is being read. */
+  /** Marks the track that is being read, whose totals then cover more than its points. */
   markPartial(): void {
     this.track.isPartial = true;
+    this.track.totals = null;
   }
 
   getTracks(): Track[] {
@@ -40,7 +41,7 @@ export abstract class XmlTrackReader {
 
   protected startTrack(kind: Track['kind']): void {
     this.track = createTrack(kind);
-    this.tracks.push(this.track);
+    if (this.tracks.push(this.track) > MAX_TRACK_COUNT) throw new FileError('tooManyPoints');
   }
 
   protected startSegment(): void {

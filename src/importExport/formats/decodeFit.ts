@@ -1,5 +1,7 @@
 import FitParser, { type ParsedFit } from 'fit-file-parser';
 import { FileError } from '../FileError';
+import { MAX_FIT_MESSAGE_COUNT, MAX_TRACK_COUNT } from '../limits';
+import { countFitMessages } from './countFitMessages';
 import { identifyFormat } from './identifyFormat';
 
 /** The header's first byte is its own length, and this uint32 is the length of the messages. */
@@ -37,6 +39,7 @@ async function decodeMessages(bytes: Uint8Array, isPartial: boolean): Promise<De
 /** Decodes one FIT file, or several that are concatenated. */
 export async function decodeFitFiles(bytes: Uint8Array): Promise<DecodedFit[]> {
   const files: DecodedFit[] = [];
+  let messageCount = 0;
   for (let rest = bytes; identifyFormat(rest) === 'fit';) {
     const dataLength = new DataView(rest.buffer, rest.byteOffset).getUint32(
       DATA_LENGTH_OFFSET,
@@ -45,7 +48,11 @@ export async function decodeFitFiles(bytes: Uint8Array): Promise<DecodedFit[]> {
     // A device writes the length last, so it is still 0 after a loss of power.
     const isPartial = dataLength === 0 || rest[0] + dataLength > rest.length;
     const end = isPartial ? rest.length : rest[0] + dataLength;
-    files.push(await decodeMessages(rest.subarray(0, end), isPartial));
+    const file = rest.subarray(0, end);
+    messageCount += countFitMessages(file, MAX_FIT_MESSAGE_COUNT);
+    if (messageCount >= MAX_FIT_MESSAGE_COUNT || files.length >= MAX_TRACK_COUNT)
+      throw new FileError('tooManyPoints');
+    files.push(await decodeMessages(file, isPartial));
     rest = rest.subarray(end + CHECKSUM_BYTES);
   }
   return files;

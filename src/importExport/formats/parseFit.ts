@@ -2,7 +2,7 @@ import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import type { ParsedFit } from 'fit-file-parser';
 import { findLowerBound } from '../../engine/interpolation';
 import { FileError } from '../FileError';
-import { MAX_FIT_BYTES, MAX_POINT_COUNT } from '../limits';
+import { MAX_FIT_BYTES, MAX_POINT_COUNT, MAX_TRACK_COUNT } from '../limits';
 import {
   type ActivityTotals,
   createTrack,
@@ -79,7 +79,7 @@ function splitSessions(
     sport: convertSport(session),
     utcOffsetMinutes: getUtcOffsetMinutes(messages),
     timerEvents: timerEvents.length > 0 ? timerEvents : null,
-    totals: getTotals(session),
+    totals: isPartial ? null : getTotals(session),
     isPartial: isPartial || !hasSession,
   }));
   const laterStartTimesMs = sessions.slice(1).map((session) => Number(session.start_time));
@@ -117,6 +117,7 @@ export async function parseFit(chunks: readonly Uint8Array[]): Promise<Track[]> 
   const tracks = fits.flatMap(listTracks);
   if (tracks.length === 0 && fits[0].isPartial) throw new FileError('truncated');
   const pointCount = tracks.reduce((total, { points }) => total + points.length, 0);
-  if (pointCount > MAX_POINT_COUNT) throw new FileError('tooManyPoints');
+  if (pointCount > MAX_POINT_COUNT || tracks.length > MAX_TRACK_COUNT)
+    throw new FileError('tooManyPoints');
   return tracks;
 }

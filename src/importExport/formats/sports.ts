@@ -24,7 +24,7 @@ const WORD_STARTS: readonly (readonly [Sport, string])[] = [
   ['swim', 'swim schwimm nata nuot zwem pływ плав заплыв スイム 水泳 游泳 수영'],
   [
     'foot',
-    `run trail treadmill jog walk hik trek mountaineer snowshoe lauf wander gehen spazier pied
+    `run trail treadmill jog walk hik trek mountaineer snowshoe lauf wander gehen spazier course
      marche randonn carrera corr cors camin cammin sender escursion trilha hardlo wandel bieg
      бег забег ходьба ラン ウォー ハイキング 跑 步行 健行 달리기`,
   ],
@@ -34,10 +34,13 @@ const WORD_STARTS: readonly (readonly [Sport, string])[] = [
      badminton pickleball soccer football basketball volleyball hockey danc`,
   ],
 ];
+/** Chinese, Japanese and Korean, from U+3040 on, need no space before a word. */
+const WORD_BOUNDARY = '(^| |(?=[\\u3040-\\ud7af]))';
 const SPORT_PATTERNS = WORD_STARTS.map(
-  ([sport, words]) => [sport, new RegExp(`(^| )(${words.split(/\s+/).join('|')})`)] as const,
+  ([sport, words]) =>
+    [sport, new RegExp(`${WORD_BOUNDARY}(${words.split(/\s+/).join('|')})`)] as const,
 );
-const INDOOR_PATTERN = /treadmill|laufband|indoor|[vw]irtu/;
+const INDOOR_PATTERN = /treadmill|laufband|indoor|[vw]irtu|виртуал|バーチャル|虚拟|虛擬/;
 
 /** Older Strava exports have a number as the track's type. */
 const STRAVA_SPORTS = new Map<string, Sport>([

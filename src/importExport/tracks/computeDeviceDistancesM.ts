@@ -1,14 +1,15 @@
-import { computeDistanceM } from '../../engine/geo/distance';
-import { clamp, findLowerBound, interpolateTable } from '../../engine/interpolation';
-import { SIGNAL_GAP_MS } from '../../engine/recording/gpsState';
-import { hasPosition } from '../../engine/samples/intervals';
+import { clamp } from '../../engine/interpolation';
 import type { Interval } from '../IntervalIndex';
 import type { ActivityTotals } from '../Track';
 import type { Odometer } from './readOdometer';
+import { repairStalls } from './repairStalls';
+import { listSteps, measureStraightLineM, type Step, sumSteps } from './steps';
 import type { TrackFix } from './trackFixes';
 
 /** A total that differs from the recording by more than this factor describes something else. */
-const MAX_SCALE = 2;
+const MAX_SCALE = 3;
+/** Two measurements of one run are within this factor. */
+const MAX_AGREEMENT_SCALE = 1.1;
 
 interface DistanceEvidence {
   odometer: Odometer | null;
@@ -16,66 +17,38 @@ interface DistanceEvidence {
   pauses: readonly Interval[];
 }
 
-/** The way from one fix to the next. */
-interface Step {
-  lengthM: number;
-  /** The step's duration if nothing measured its length, which is then only a minimum. Else 0. */
-  unmeasuredMs: number;
+function isWithinFactor(ratio: number, factor: number): boolean {
+  return ratio <= factor && ratio >= 1 / factor;
 }
 
-function computeSum(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
-function listOdometerSteps(fixes: readonly TrackFix[], { timesMs, distancesM }: Odometer): Step[] {
-  const readingsM = fixes.map(({ t }) => interpolateTable(timesMs, distancesM, t));
-  return fixes.slice(1).map((to, index) => {
-    const from = fixes[index];
-    const isMeasured = from.t >= timesMs[0] && to.t <= timesMs[timesMs.length - 1];
-    const lengthM = readingsM[index + 1] - readingsM[index];
-    return { lengthM, unmeasuredMs: isMeasured ? 0 : to.t - from.t };
-  });
-}
-
-function listGpsSteps(fixes: readonly TrackFix[]): Step[] {
-  return fixes.slice(1).map((to, index) => {
-    const from = fixes[index];
-    const isMeasured = hasPosition(from) && hasPosition(to) && to.t - from.t < SIGNAL_GAP_MS;
-    return { lengthM: computeDistanceM(from, to), unmeasuredMs: isMeasured ? 0 : to.t - from.t };
-  });
-}
-
-/** The engine counts no step that touches a pause, so the total must lie in the other steps. */
-function clearPausedSteps(
-  steps: Step[],
-  fixes: readonly TrackFix[],
-  pauses: readonly Interval[],
-): void {
-  const timesMs = fixes.map(({ t }) => t);
-  for (const { start, end } of pauses) {
-    const firstIndex = Math.max(0, findLowerBound(timesMs, start + 1) - 1);
-    steps.fill({ lengthM: 0, unmeasuredMs: 0 }, firstIndex, findLowerBound(timesMs, end));
-  }
+function agreesWithPositions(steps: readonly Step[]): boolean {
+  const ratio = sumSteps(steps, (step) => step.lengthM) / sumSteps(steps, measureStraightLineM);
+  return isWithinFactor(ratio, MAX_AGREEMENT_SCALE);
 }
 
 /**
- * Returns step lengths that add up to the total, or null when it does not fit the steps. Missing
- * distance goes to the unmeasured steps, up to the average speed. Scaling takes care of the rest.
+ * Returns step lengths that add up to the total. Missing distance goes to the unmeasured steps, up
+ * to the average speed, and scale makes up for the rest.
  */
 function fitToTotal(
   steps: readonly Step[],
-  { distanceM, durationMs }: ActivityTotals,
-): number[] | null {
-  const measuredM = computeSum(steps.map(({ lengthM }) => lengthM));
-  const capacitiesM = steps.map(({ lengthM, unmeasuredMs }) =>
-    Math.max(0, (distanceM * unmeasuredMs) / durationMs - lengthM),
-  );
-  const capacityM = computeSum(capacitiesM);
-  const addedM = clamp(distanceM - measuredM, 0, capacityM);
-  const scale = distanceM / (measuredM + addedM);
-  if (scale > MAX_SCALE || scale < 1 / MAX_SCALE) return null;
+  totals: ActivityTotals,
+): { lengthsM: number[]; scale: number } {
+  const getCapacityM = ({ lengthM, durationMs, isMeasured }: Step): number =>
+    isMeasured ? 0 : Math.max(0, (totals.distanceM * durationMs) / totals.durationMs - lengthM);
+  const measuredM = sumSteps(steps, (step) => step.lengthM);
+  const capacityM = sumSteps(steps, getCapacityM);
+  const addedM = clamp(totals.distanceM - measuredM, 0, capacityM);
   const addedFraction = addedM > 0 ? addedM / capacityM : 0;
-  return steps.map(({ lengthM }, index) => (lengthM + capacitiesM[index] * addedFraction) * scale);
+  const scale = totals.distanceM / (measuredM + addedM);
+  const lengthsM = steps.map((step) => (step.lengthM + getCapacityM(step) * addedFraction) * scale);
+  return { lengthsM, scale };
+}
+
+function accumulateLengths(lengthsM: readonly number[]): number[] {
+  const distancesM = [0];
+  for (const lengthM of lengthsM) distancesM.push(distancesM[distancesM.length - 1] + lengthM);
+  return distancesM;
 }
 
 /** Returns the device's cumulative distance at each fix, or null when the file has none. */
@@ -84,13 +57,13 @@ export function computeDeviceDistancesM(
   { odometer, totals, pauses }: DistanceEvidence,
 ): number[] | null {
   if (!odometer && !totals) return null;
-  const steps = odometer ? listOdometerSteps(fixes, odometer) : listGpsSteps(fixes);
-  clearPausedSteps(steps, fixes, pauses);
-  const fittedLengthsM = totals && fitToTotal(steps, totals);
-  if (!odometer && !fittedLengthsM) return null;
-  const distancesM = [0];
-  for (const lengthM of fittedLengthsM ?? steps.map((step) => step.lengthM)) {
-    distancesM.push(distancesM[distancesM.length - 1] + lengthM);
+  const steps = listSteps(fixes, odometer, pauses);
+  if (odometer) repairStalls(steps);
+  if (totals) {
+    const { lengthsM, scale } = fitToTotal(steps, totals);
+    const isContradicted =
+      !isWithinFactor(scale, MAX_AGREEMENT_SCALE) && odometer && agreesWithPositions(steps);
+    if (isWithinFactor(scale, MAX_SCALE) && !isContradicted) return accumulateLengths(lengthsM);
   }
-  return distancesM;
+  return odometer && accumulateLengths(steps.map((step) => step.lengthM));
 }

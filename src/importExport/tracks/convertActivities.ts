@@ -72,8 +72,7 @@ export async function convertActivities(
   if (track.points.length > 0 && activities[0].length === 0)
     return [{ kind: 'rejected', errorCode: 'noDate', name }];
   // Totals describe the whole activity, and not a part of it.
-  const hasTotals =
-    activities.length === 1 && !track.isPartial && totals && areTotalsPlausible(totals);
+  const hasTotals = activities.length === 1 && totals && areTotalsPlausible(totals);
   const items: ImportItem[] = [];
   for (const points of activities) {
     const run = await buildRun(points, hasTotals ? track : { ...track, totals: null }, context);

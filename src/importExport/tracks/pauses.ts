@@ -1,10 +1,12 @@
 import type { Interval } from '../IntervalIndex';
-import type { TimedPoint, TimerEvent } from '../Track';
+import type { TimedPoint, TimerEvent, Track } from '../Track';
 
 /** The longest usual interval of smart recording. A segment that starts within it is a lap. */
 const SMART_RECORDING_INTERVAL_MS = 10_000;
 /** In a sparser file, a segment that starts within this many median intervals is a lap. */
 const MAX_LAP_GAP_INTERVALS = 1.5;
+/** A total time that exceeds the timer events' by more shows that the timer ran on. */
+const TIMER_TOLERANCE_MS = 60_000;
 
 function computeMaxLapGapMs(points: readonly TimedPoint[]): number {
   const gapsMs = points.slice(1).map((point, index) => point.t - points[index].t);
@@ -45,7 +47,16 @@ function listTimerPauses(timerEvents: readonly TimerEvent[], startMs: number): I
  */
 export function listPauses(
   points: readonly TimedPoint[],
-  timerEvents: readonly TimerEvent[] | null,
+  { timerEvents, totals }: Pick<Track, 'timerEvents' | 'totals'>,
 ): Interval[] {
-  return timerEvents ? listTimerPauses(timerEvents, points[0].t) : listSegmentPauses(points);
+  if (!timerEvents) return listSegmentPauses(points);
+  const pauses = listTimerPauses(timerEvents, points[0].t);
+  const resumedPauses = pauses.filter(({ end }) => end !== Infinity);
+  const finalStopMs = pauses.at(resumedPauses.length)?.start ?? Infinity;
+  const timerMs = resumedPauses.reduce(
+    (rest, { start, end }) => rest - (end - start),
+    finalStopMs - points[0].t,
+  );
+  const isStartEventMissing = totals && totals.durationMs > timerMs + TIMER_TOLERANCE_MS;
+  return isStartEventMissing ? resumedPauses : pauses;
 }

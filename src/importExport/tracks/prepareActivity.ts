@@ -3,11 +3,17 @@ import { clamp } from '../../engine/interpolation';
 import { SIGNAL_GAP_MS } from '../../engine/recording/gpsState';
 import { hasPosition } from '../../engine/samples/intervals';
 import type { Interval } from '../IntervalIndex';
-import { type ActivityTotals, createTrackPoint, type TimedPoint, type Track } from '../Track';
+import {
+  type ActivityTotals,
+  createTrackPoint,
+  type TimedPoint,
+  type Track,
+  type TrackPoint,
+} from '../Track';
 import { computeDeviceDistancesM } from './computeDeviceDistancesM';
 import { listPauses } from './pauses';
 import { readOdometer } from './readOdometer';
-import { listFixes, NO_POSITION, type TrackFix } from './trackFixes';
+import { listFixes, type TrackFix } from './trackFixes';
 
 /** On a treadmill, a watch whose GPS is on reports positions within this distance of each other. */
 const MAX_INDOOR_DRIFT_M = 30;
@@ -41,9 +47,16 @@ function extendToTotals(
   ];
 }
 
-function isStationary(fixes: readonly TrackFix[]): boolean {
-  const first = fixes.find(hasPosition);
-  return !first || fixes.every((fix) => computeDistanceM(first, fix) <= MAX_INDOOR_DRIFT_M);
+export function isStationary(points: readonly TrackPoint[]): boolean {
+  const first = points.find(({ position }) => position)?.position;
+  if (!first) return true;
+  return points.every(
+    ({ position }) => !position || computeDistanceM(first, position) <= MAX_INDOOR_DRIFT_M,
+  );
+}
+
+function removePosition(point: TimedPoint): TimedPoint {
+  return { ...point, position: null, altM: null };
 }
 
 /** Returns null when neither positions nor the device give a distance. */
@@ -51,9 +64,11 @@ export function prepareActivity(
   recordedPoints: readonly TimedPoint[],
   { sport, totals, timerEvents }: Pick<Track, 'sport' | 'totals' | 'timerEvents'>,
 ): Activity | null {
-  const fixes = listFixes(totals ? extendToTotals(recordedPoints, totals) : recordedPoints);
-  const pauses = recordedPoints.length > 0 ? listPauses(recordedPoints, timerEvents) : [];
   const odometer = readOdometer(recordedPoints);
+  const isIndoor = (odometer ?? totals) && (sport === 'treadmill' || isStationary(recordedPoints));
+  const points = isIndoor ? recordedPoints.map(removePosition) : recordedPoints;
+  const fixes = listFixes(totals ? extendToTotals(points, totals) : points);
+  const pauses = points.length > 0 ? listPauses(points, { timerEvents, totals }) : [];
   const distancesM = computeDeviceDistancesM(fixes, { odometer, totals, pauses });
   if (!distancesM) {
     // Time before the first position and after the last would count with no distance.
@@ -63,10 +78,6 @@ export function prepareActivity(
     );
     return locatedRange.length > 0 ? { fixes: locatedRange, pauses } : null;
   }
-  const isIndoor = sport === 'treadmill' || isStationary(fixes);
-  fixes.forEach((fix, index) => {
-    fix.deviceDistanceM = distancesM[index];
-    if (isIndoor) Object.assign(fix, NO_POSITION, { altM: null });
-  });
+  fixes.forEach((fix, index) => (fix.deviceDistanceM = distancesM[index]));
   return { fixes, pauses };
 }

@@ -1,8 +1,9 @@
+import { computeReachM, MAX_SPEED_MPS } from '../../engine/samples/speed';
 import { MIN_RUN_DISTANCE_M } from '../limits';
 import type { TimedPoint } from '../Track';
 
-/** Values that fall more often are the lengths of single steps, and no cumulative distance. */
-const MAX_DECREASE_FRACTION = 0.1;
+/** Values that restart more often are the lengths of single steps, and no cumulative distance. */
+const MAX_RESTART_FRACTION = 0.1;
 
 /** A device's cumulative distance over time. Neither list decreases. */
 export interface Odometer {
@@ -10,15 +11,15 @@ export interface Odometer {
   distancesM: number[];
 }
 
-interface MeasuredPoint extends TimedPoint {
+interface Reading extends TimedPoint {
   distanceM: number;
 }
 
 /** After the start, 0 stands for a missing value. So does one value below both its neighbors. */
-function listReadings(points: readonly TimedPoint[]): MeasuredPoint[] {
+function listReadings(points: readonly TimedPoint[]): Reading[] {
   const startIndex = points.findIndex(({ distanceM }) => distanceM);
   const readings = points.filter(
-    (point, index): point is MeasuredPoint =>
+    (point, index): point is Reading =>
       point.distanceM !== null && (point.distanceM > 0 || index < startIndex),
   );
   return readings.filter(({ distanceM }, index) => {
@@ -28,37 +29,30 @@ function listReadings(points: readonly TimedPoint[]): MeasuredPoint[] {
   });
 }
 
-/**
- * A device that stalls, as in a tunnel, adds the whole distance afterwards. This spreads each such
- * jump back over the stall, at no less than the average speed, so that a real stop remains one.
- */
-function spreadJumps({ timesMs, distancesM }: Odometer): void {
-  const lastIndex = timesMs.length - 1;
-  const averageMPerMs = distancesM[lastIndex] / (timesMs[lastIndex] - timesMs[0]);
-  for (let start = 0, end = 1; end <= lastIndex; end += 1) {
-    const jumpM = distancesM[end] - distancesM[start];
-    if (jumpM === 0) continue;
-    const speedMPerMs = Math.max(averageMPerMs, jumpM / (timesMs[end] - timesMs[start]));
-    for (let index = start + 1; index < end; index += 1) {
-      distancesM[index] += Math.max(0, jumpM - speedMPerMs * (timesMs[end] - timesMs[index]));
+/** A lower value takes back the higher ones before it, unless the device has restarted from 0. */
+function removeSpikes(readings: readonly Reading[]): Reading[] {
+  const keptReadings: Reading[] = [];
+  for (const reading of readings) {
+    const durationMs = reading.t - (keptReadings.at(-1)?.t ?? 0);
+    if (reading.distanceM > computeReachM(MAX_SPEED_MPS, durationMs)) {
+      while ((keptReadings.at(-1)?.distanceM ?? 0) > reading.distanceM) keptReadings.pop();
     }
-    start = end;
+    keptReadings.push(reading);
   }
+  return keptReadings;
 }
 
 /** Returns null when the points have no usable distance. A restart from 0, as at a lap, is undone. */
 export function readOdometer(points: readonly TimedPoint[]): Odometer | null {
-  const readings = listReadings(points);
+  const readings = removeSpikes(listReadings(points));
   const distancesM = [0];
-  let decreaseCount = 0;
+  let restartCount = 0;
   for (let index = 1; index < readings.length; index += 1) {
     const stepM = readings[index].distanceM - readings[index - 1].distanceM;
-    if (stepM < 0) decreaseCount += 1;
-    distancesM.push(distancesM[index - 1] + Math.max(0, stepM));
+    if (stepM < 0) restartCount += 1;
+    distancesM.push(distancesM[index - 1] + (stepM < 0 ? readings[index].distanceM : stepM));
   }
-  const isCumulative = decreaseCount <= readings.length * MAX_DECREASE_FRACTION;
+  const isCumulative = restartCount <= readings.length * MAX_RESTART_FRACTION;
   if (!isCumulative || distancesM[distancesM.length - 1] < MIN_RUN_DISTANCE_M) return null;
-  const odometer = { timesMs: readings.map(({ t }) => t), distancesM };
-  spreadJumps(odometer);
-  return odometer;
+  return { timesMs: readings.map(({ t }) => t), distancesM };
 }

@@ -7,7 +7,7 @@ import type { TimedPoint } from '../Track';
 
 /** Files seldom state an accuracy, and their devices have already dropped the poor fixes. */
 export const ASSUMED_ACCURACY_M = 5;
-export const NO_POSITION = { lat: 0, lon: 0, accuracyM: NO_POSITION_ACCURACY_M };
+const INDOOR_POSITION = { lat: 0, lon: 0 };
 /** A higher median cadence counts both legs. */
 const MAX_CADENCE_PER_LEG = 110;
 
@@ -37,7 +37,7 @@ function estimateGapPosition(
   previous?: LocatedPoint,
   next?: LocatedPoint,
 ): Coordinate | null {
-  if (!previous || !next) return (previous ?? next)?.position ?? NO_POSITION;
+  if (!previous || !next) return (previous ?? next)?.position ?? INDOOR_POSITION;
   if (next.t - previous.t < SIGNAL_GAP_MS) return null;
   const fraction = (timeMs - previous.t) / (next.t - previous.t);
   return {
