@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createTimestamp } from '../../src/utils/timestamps';
 import { createRun, createRunSummary, START_TIME_MS } from '../support/factories';
 import { launchPhone } from '../support/launchPhone';
-import { performAction, pressControl } from '../support/renderApp';
+import { performAction, pressControl, renderApp } from '../support/renderApp';
 import {
   createStraightRun,
   getLabels,
@@ -159,9 +159,12 @@ test('the start button returns to a run in progress', async () => {
 });
 
 test('opening History reads no samples', async () => {
+  await phone.runtime.library.saveRun(createRun());
+  // Home searches the run for records first.
+  await renderApp(phone);
   const readRunIds = trackSampleReads(phone);
 
-  await openHistory({}, {});
+  await pressControl('HISTORY', 'tab');
 
   expect(readRunIds).toEqual([]);
 });
