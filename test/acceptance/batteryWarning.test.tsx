@@ -3,6 +3,8 @@ import { launchPhone } from '../support/launchPhone';
 import { pressControl, renderApp } from '../support/renderApp';
 import { captureSystemEvents } from '../support/systemEvents';
 
+const { returnToForeground } = captureSystemEvents();
+
 let phone;
 
 async function openPreRun(restriction) {
@@ -27,7 +29,6 @@ test.each([
 });
 
 test('the warning disappears on return from a changed setting', async () => {
-  const { returnToForeground } = captureSystemEvents();
   await openPreRun('optimization');
 
   phone.services.battery.restriction = null;

@@ -11,6 +11,8 @@ const SWITCH_LABEL = 'Export new runs to your health app';
 const EXPORT_LABEL = 'Export this run to your health app';
 const RETRY_LABEL = 'Retry the health export';
 
+const { returnToForeground } = captureSystemEvents();
+
 let phone;
 let healthExporter;
 
@@ -174,10 +176,7 @@ describe('Run detail', () => {
 });
 
 describe('a run that is saved while the health store is unavailable', () => {
-  let systemEvents;
-
   beforeEach(async () => {
-    systemEvents = captureSystemEvents();
     await phone.runtime.healthStore.getState().setAutoExport(true);
     healthExporter.status = 'unavailable';
     await phone.recordRun(SCRIPT);
@@ -197,7 +196,7 @@ describe('a run that is saved while the health store is unavailable', () => {
 
   test('can be exported once the health store is back', async () => {
     healthExporter.status = 'granted';
-    await systemEvents.returnToForeground();
+    await returnToForeground();
 
     await pressControl(RETRY_LABEL);
 
