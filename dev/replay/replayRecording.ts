@@ -26,14 +26,16 @@ function getArrivalMs(event: RecordingEvent): number {
 function addLateArrivalTimes(events: readonly RecordingEvent[], startMs: number): RecordingEvent[] {
   const fixKeys = new Set<string>();
   let lastArrivalMs = startMs;
+  let isStarting = true;
   return events.map((event) => {
     if (!('command' in event) && event.receivedAtMs === undefined) {
       const fixKey = [event.t, event.lat, event.lon].join();
-      const isCached = event.t < startMs && lastArrivalMs - startMs <= MAX_CACHE_DELAY_MS;
+      const isCached = isStarting && event.t < startMs;
       if (isCached || fixKeys.has(fixKey)) return { ...event, receivedAtMs: lastArrivalMs };
       fixKeys.add(fixKey);
     }
     lastArrivalMs = getArrivalMs(event);
+    isStarting &&= lastArrivalMs - startMs <= MAX_CACHE_DELAY_MS;
     return event;
   });
 }

@@ -37,6 +37,21 @@ export function createIntervalScenarios(): Record<string, EngineScenario> {
     }),
     'lasting-position-error': createScenario(runLine(400), displaceFixes(40, Infinity, 200, 0)),
     'faded-position-error': createScenario(runLine(400), displaceFixes(40, Infinity, 0, 70)),
+    'position-error-until-finish': createScenario(
+      runLine(240),
+      displaceFixes(40, Infinity, 200, 0),
+    ),
+    'frozen-position': createScenario(runLine(240), {
+      intervalMs: 2000,
+      getErrorM: (elapsedS) => ({
+        x: elapsedS > 40 && elapsedS < 50 ? 160 - 4 * elapsedS : 0,
+        y: 0,
+      }),
+    }),
+    'ride-after-steps-cease': createScenario(runLine(240).moveTo(300, 0, 1).moveTo(2500, 0, 6.2), {
+      intervalMs: 10_000,
+      ...overrideFixes(0, 70, { cadence: 170 }),
+    }),
     'short-ride': createScenario(runLine(160).moveTo(600, 0, 11).moveTo(900, 0), {}),
     'ride-with-stops': createScenario(
       runLine(160).moveTo(1360, 0, 15).standStill(20).moveTo(1660, 0, 10).moveTo(1960, 0),

@@ -135,6 +135,21 @@ export function createRaceScenarios(): Record<string, EngineScenario> {
       createLine(1500),
       new RunScript().moveTo(200, 0).moveTo(1500, 0, 14).standStill(10),
     ),
+    'race-missed-start': createRace(createLine(1000), new RunScript(150, 0).moveTo(300, 0)),
+    'race-detour-from-start': createRace(
+      LINE,
+      new RunScript().moveTo(0, 80).moveTo(100, 80).moveTo(100, 0).moveTo(300, 0),
+    ),
+    'race-fast-gap': createRace(
+      createLine(800),
+      new RunScript().moveTo(280, 0).moveTo(704, 0, 5.3).moveTo(800, 0),
+      overrideFixes(70, 150, null),
+    ),
+    'race-lap-in-crash': addCrash(
+      createRace(TRACK_LAPS, followCourse(TRACK_LAPS), { intervalMs: 10_000 }),
+      9,
+      18,
+    ),
     'race-short-crash': addCrash(line, 7, 8),
     'race-run-on-in-crash': addCrash(line, 5, 11),
     'race-crash-in-pause': addCrash(pausedLine, 8, 12),

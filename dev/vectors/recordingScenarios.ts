@@ -108,6 +108,14 @@ export function createRecordingScenarios(): Record<string, EngineScenario> {
         ...delayFixes(events.slice(-4, -1), finishMs),
       ],
     },
+    'receiver-clock-behind-after-gap': {
+      ...paused,
+      events: [...events.slice(0, 2), ...shiftFixTimes(events.slice(14), -30_000)],
+    },
+    'late-batch-after-gap': {
+      ...paused,
+      events: [...events.slice(0, 2), ...delayFixes(events.slice(14), finishMs)],
+    },
     'receiver-clock-ahead': { ...paused, events: shiftFixTimes(events, 120_000) },
     'receiver-clock-behind': {
       ...paused,

@@ -18,9 +18,11 @@ import { SAMPLE_SCALES } from '../../types/sample';
 import { evaluateAttempt } from '../race/evaluateAttempt';
 import { createGhostTimeline } from '../race/ghostTimeline';
 import { RunEngine } from '../RunEngine';
+import { selectKeptSamples } from '../samples/keptSamples';
 import { computeRunSeries } from '../stats/series';
 import { computeSplits } from '../stats/splits';
-import { computeSum, replayEvents } from './engineTestKit';
+import { computeSum } from './assertions';
+import { replayEvents } from './replay';
 
 const OPTIONS = { seed: 20_260_601, numRuns: 60 };
 const COURSES = [
@@ -153,15 +155,22 @@ test('splits sum to the totals', () => {
 test('a restore from the samples reproduces the race', () => {
   assertForEveryRun(({ plan, engine, run }) => {
     const endedAtMs = Date.parse(run.endedAt);
+    engine.applyCommand('finish', endedAtMs);
     const restored = new RunEngine(plan, createCheckpoint(engine, endedAtMs));
-    for (const instance of [engine, restored]) instance.applyCommand('finish', endedAtMs);
+    restored.finishAtCheckpoint();
     const getRace = (instance) => ({
       ...instance.getMetrics(endedAtMs).race,
       distanceToStartM: null,
     });
     expect(getRace(restored)).toEqual(getRace(engine));
-    expect(restored.buildRun('phone')).toEqual(run);
-    expect(run).toMatchObject(evaluateAttempt(plan.race.route, run.samples));
+    expect(restored.buildRun('phone')).toEqual(engine.buildRun('phone'));
+  });
+});
+
+test('a live race has the result that its stored samples give', () => {
+  assertForEveryRun(({ plan, run }) => {
+    fc.pre(run.commands.at(-1)?.command === 'finish');
+    expect(run).toMatchObject(evaluateAttempt(plan.race.route, selectKeptSamples(run)));
   });
 });
 

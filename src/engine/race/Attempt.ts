@@ -17,6 +17,9 @@ const END_TOLERANCE_M = 0.1;
 const FINISH_TIMEOUT_MS = 10_000;
 /** GPS error can put a runner who stands on the start or finish line this far from it. */
 const LINE_TOLERANCE_M = 15;
+/** A receiver that lags catches up in a jump of up to this size, whose time was already counted. */
+const MAX_POSITION_ERROR_M = 100;
+const MAX_POSITION_ERROR_FRACTION = 0.02;
 /** A position error this close to the end has no time to even out, so it gets no tolerance. */
 const FINAL_STRETCH_M = 200;
 /** With auto-pause off, a stop this close to the start is a wait for the race to begin. */
@@ -35,8 +38,11 @@ export class Attempt {
     private readonly course: Course,
     start: RaceStart,
   ) {
-    this.matcher = new CourseMatcher(course, start.offsetM, start.step.from.point);
-    this.timer = new RaceTimer(start);
+    this.matcher = new CourseMatcher(course, start.offsetM, start.step);
+    this.timer = new RaceTimer(
+      start,
+      Math.min(MAX_POSITION_ERROR_M, MAX_POSITION_ERROR_FRACTION * course.lengthM),
+    );
     this.progressSample = start.step.from.sample;
   }
 

@@ -10,6 +10,8 @@ import type { RouteGeometry } from './routeGeometry';
 export const MAX_LATERAL_M = 50;
 /** A race that skips more of its route is incomplete. */
 export const MAX_SKIPPED_FRACTION = 0.1;
+/** The cosine of the largest angle, 60°, at which a runner is moving along the route. */
+export const MIN_ALIGNMENT = 0.5;
 /** One search of the tree serves the queries within this distance, across and along the route. */
 const SEARCH_MARGIN_M = 40;
 
@@ -21,6 +23,11 @@ export interface CourseMatch {
   lateralM: number;
   /** The route's unit direction. */
   direction: PlanarPoint;
+}
+
+/** The cosine of the angle between a unit heading and the route. */
+export function computeAlignment({ direction }: CourseMatch, heading: PlanarPoint): number {
+  return heading.x * direction.x + heading.y * direction.y;
 }
 
 interface Segment {

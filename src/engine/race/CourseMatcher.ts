@@ -5,10 +5,17 @@ import {
   computeSegmentDistanceM,
 } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
-import { MAX_LATERAL_M, type Course, type CourseMatch } from './Course';
+import {
+  computeAlignment,
+  MAX_LATERAL_M,
+  MIN_ALIGNMENT,
+  type Course,
+  type CourseMatch,
+} from './Course';
+import { findHiddenLapsM } from './hiddenLaps';
 import type { RaceStep } from './raceStep';
 
-export const WINDOW_GROWTH_FACTOR = 1.5;
+const WINDOW_GROWTH_FACTOR = 1.5;
 const WINDOW_AHEAD_M = 100;
 const WINDOW_BEHIND_M = 30;
 /** For at least this distance the window includes the start, so that a return to it is matched. */
@@ -17,8 +24,6 @@ const MIN_RETURN_DISTANCE_M = 150;
 export const OFFSET_COST_PER_M = 0.3;
 const HEADING_COST = 15;
 const HEADING_BASELINE_M = 5;
-/** The cosine of the largest angle, 60°, at which a runner is moving along the route. */
-export const MIN_ALIGNMENT = 0.5;
 
 /** An advance that exceeds the runner's movement by more than this is a jump. */
 const JUMP_THRESHOLD_M = 20;
@@ -46,23 +51,30 @@ export class CourseMatcher {
   private heading: PlanarPoint = { x: 0, y: 0 };
   private headingWeight = 1;
   private headingOrigin: PlanarPoint;
+  private lastStep: RaceStep;
   private readonly maxReturnProgressM: number;
 
   constructor(
     private readonly course: Course,
     offsetM: number,
-    point: PlanarPoint,
+    firstStep: RaceStep,
   ) {
     this.progressM = offsetM;
     this.offsetM = offsetM;
-    this.progressPoint = point;
-    this.headingOrigin = point;
-    this.maxReturnProgressM = offsetM + Math.max(MIN_RETURN_DISTANCE_M, course.maxSkippedM);
+    this.progressPoint = firstStep.from.point;
+    this.headingOrigin = firstStep.from.point;
+    this.lastStep = firstStep;
+    this.maxReturnProgressM =
+      offsetM + firstStep.pathM + Math.max(MIN_RETURN_DISTANCE_M, course.maxSkippedM);
   }
 
   addStep(step: RaceStep): void {
     this.pathM += step.pathM;
     this.expectedExtraM += step.expectedExtraM;
+    if (step.kind === 'unobserved' && step.expectedExtraM === 0) {
+      this.expectedExtraM += findHiddenLapsM(this.course, this.progressM, this.lastStep, step);
+    }
+    this.lastStep = step;
     const reachM = this.progressM + WINDOW_GROWTH_FACTOR * this.pathM + WINDOW_AHEAD_M;
     this.windowEndM = Math.max(this.windowEndM, reachM);
     this.updateHeading(step);
@@ -86,11 +98,6 @@ export class CourseMatcher {
     this.headingOrigin = point;
   }
 
-  /** The cosine of the angle between the runner's heading and the route. */
-  private computeAlignment({ direction }: CourseMatch): number {
-    return this.heading.x * direction.x + this.heading.y * direction.y;
-  }
-
   /** Returns the runner's offset: null off course, and progressM while a jump is unconfirmed. */
   private matchStep(step: RaceStep): number | null {
     const displacementM = computePlanarDistanceM(this.progressPoint, step.to.point);
@@ -101,7 +108,8 @@ export class CourseMatcher {
     this.isJump = match.offsetM - this.progressM > explainedM + JUMP_THRESHOLD_M;
     if (this.isJump && displacementM < JUMP_CONFIRMATION_M) return this.progressM;
     const needsAlignment = this.isJump || match.offsetM === this.course.lengthM;
-    if (!needsAlignment || this.computeAlignment(match) >= MIN_ALIGNMENT) return match.offsetM;
+    if (!needsAlignment || computeAlignment(match, this.heading) >= MIN_ALIGNMENT)
+      return match.offsetM;
     const isNearEnd = match.offsetM >= this.course.lengthM - MAX_LATERAL_M;
     return (isNearEnd ? this.matchFinish(step) : null) ?? this.progressM;
   }
@@ -114,7 +122,7 @@ export class CourseMatcher {
       (candidate) =>
         candidate.lateralM +
         OFFSET_COST_PER_M * Math.abs(candidate.offsetM - expectedM) +
-        HEADING_COST * this.headingWeight * (1 - this.computeAlignment(candidate)),
+        HEADING_COST * this.headingWeight * (1 - computeAlignment(candidate, this.heading)),
     );
   }
 

@@ -1,4 +1,3 @@
-import { SIGNAL_GAP_MS } from '../recording/gpsState';
 import { computeReachM, STOP_SPEED_MPS } from '../samples/speed';
 import type { RaceStep, StepKind } from './raceStep';
 import type { RaceStart } from './StartDetector';
@@ -13,8 +12,10 @@ const TOLERANCES_M: Record<StepKind, number> = {
   unobserved: 15,
   skipped: 0,
 };
-/** With no fix, the runner may have covered this fraction more than the estimated path. */
-const GAP_TOLERANCE_FRACTION = 0.5;
+/** A gap is timed by the clock up to this fraction above the runner's own speed. */
+const GAP_TOLERANCE_FRACTION = 0.25;
+/** Beyond this fraction it was not covered on foot. */
+const GAP_RIDE_FRACTION = 0.5;
 /** A gap can have taken the runner to any pass of the route, until progress shows otherwise. */
 const MIN_GAP_ADVANCE_M = 50;
 
@@ -37,13 +38,20 @@ export class RaceTimer {
   private unobservedMs = 0;
   /** The furthest offset that the timed distance accounts for. A detour takes it past progressM. */
   private accountedM = 0;
-  /** These three describe the steps since progressM increased. */
-  private timedM = 0;
-  private stoppedM = 0;
-  private toleranceM = TOLERANCES_M.moving;
-  private openGaps: Gap[] = [];
+  private readonly openGaps: Gap[] = [];
 
-  constructor(readonly start: RaceStart) {
+  // The sums over the steps since progressM increased.
+  private timedM = 0;
+  /** Distance that has no time of its own, but was not skipped. */
+  private onFootM = 0;
+  private positionErrorM = 0;
+  private toleranceM = TOLERANCES_M.moving;
+
+  /** A position error adds up to maxPositionErrorM to the tolerance. */
+  constructor(
+    readonly start: RaceStart,
+    private readonly maxPositionErrorM: number,
+  ) {
     this.progressM = start.offsetM;
     this.estimatedDistanceM = start.offsetM;
     this.progressMovingMs = start.movingMs;
@@ -54,29 +62,35 @@ export class RaceTimer {
     this.timedM += step.timedM;
     if (TOLERANCES_M[kind] < this.toleranceM) this.toleranceM = TOLERANCES_M[kind];
     if (kind === 'skipped') this.accountedM = 0;
+    if (kind === 'positionError') this.positionErrorM += step.straightM;
     if (kind === 'stopped' || kind === 'unobserved') {
-      this.stoppedM += Math.min(step.straightM, MIN_GAP_ADVANCE_M);
+      this.onFootM += Math.min(step.straightM, MIN_GAP_ADVANCE_M);
     }
-    if (kind === 'unobserved' || (kind === 'moving' && step.durationMs >= SIGNAL_GAP_MS)) {
-      this.openGaps.push({ step, progressM: this.progressM });
-    }
+    if (step.gapM === 0) return;
+    this.openGaps.push({ step, progressM: this.progressM });
+    // The straight line of a gap that is not a ride was covered on foot.
+    if (kind === 'moving') this.onFootM += Math.max(0, step.straightM - step.timedM);
   }
 
   recordProgress(progressM: number, movingMs: number): void {
+    let gapM = 0;
     while (this.openGaps.length > 0 && progressM - this.openGaps[0].progressM > MIN_GAP_ADVANCE_M) {
-      this.closeGap(this.openGaps[0].step, progressM);
+      gapM += this.closeGap(this.openGaps[0].step, progressM);
       this.openGaps.shift();
     }
     const untimedM = progressM - Math.max(this.accountedM, this.progressM) - this.timedM;
-    if (untimedM > this.toleranceM) {
+    const errorM = Math.min(this.positionErrorM, this.maxPositionErrorM);
+    if (untimedM > Math.max(this.toleranceM + errorM, gapM * GAP_TOLERANCE_FRACTION)) {
+      const unexplainedM = Math.max(0, untimedM - this.onFootM);
       this.estimatedDistanceM += untimedM;
-      this.skippedDistanceM += Math.max(0, untimedM - this.stoppedM);
+      if (unexplainedM > gapM * GAP_RIDE_FRACTION) this.skippedDistanceM += unexplainedM + gapM;
     }
     this.accountedM = Math.max(this.accountedM, this.progressM + this.timedM);
     this.progressM = progressM;
     this.progressMovingMs = movingMs;
     this.timedM = 0;
-    this.stoppedM = 0;
+    this.onFootM = 0;
+    this.positionErrorM = 0;
     this.toleranceM = TOLERANCES_M.moving;
   }
 
@@ -95,15 +109,17 @@ export class RaceTimer {
     return distanceM > 0 ? this.getTimedMs(this.progressMovingMs) / distanceM : 0;
   }
 
-  /** An unobserved step in which the runner advanced is timed by the clock, like any other gap. */
-  private closeGap({ kind, durationMs, movingMs, pathM }: RaceStep, progressM: number): void {
-    if (kind === 'unobserved') {
-      const advanceM = progressM - this.progressM - this.timedM;
-      if (advanceM <= Math.max(MIN_GAP_ADVANCE_M, computeReachM(STOP_SPEED_MPS, durationMs)))
-        return;
-      this.unobservedMs += durationMs - movingMs;
-      this.timedM += pathM;
-    }
-    this.toleranceM += pathM * GAP_TOLERANCE_FRACTION;
+  /** Returns gapM if the runner moved in the gap. An unobserved one is then timed by the clock. */
+  private closeGap(
+    { kind, durationMs, movingMs, timedM, gapM }: RaceStep,
+    progressM: number,
+  ): number {
+    if (kind !== 'unobserved') return gapM;
+    const advanceM = progressM - this.progressM - this.timedM;
+    const driftM = Math.max(MIN_GAP_ADVANCE_M, computeReachM(STOP_SPEED_MPS, durationMs));
+    if (advanceM <= driftM) return 0;
+    this.unobservedMs += durationMs - movingMs;
+    this.timedM += gapM - timedM;
+    return gapM;
   }
 }

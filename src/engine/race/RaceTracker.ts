@@ -24,7 +24,7 @@ export class RaceTracker {
   progressM = 0;
   /** The moving time of the last sample that has a position. */
   movingMs = 0;
-  private readonly startDetector: StartDetector;
+  readonly startDetector: StartDetector;
   private firstSample: Sample | null = null;
   private position: RacePosition | null = null;
 
@@ -42,7 +42,8 @@ export class RaceTracker {
     this.firstSample ??= sample;
     if (from === null) return;
 
-    const step = createRaceStep(from, to, this.firstSample);
+    const startSample = this.attempt?.timer.start.step.from.sample ?? this.firstSample;
+    const step = createRaceStep(from, to, startSample);
     if (this.attempt === null) this.detectStart(step, this.firstSample);
     else this.continueAttempt(this.attempt, step);
   }

@@ -73,8 +73,8 @@ export class RouteRace implements Race {
 
   /** A ride adds no sample until it ends, so one that is too long is reported from its distance. */
   private getPhase(lastRide: Ride | null): RacePhase {
-    const { attempt, course } = this.tracker;
-    if (attempt === null) return 'toStart';
+    const { attempt, course, startDetector } = this.tracker;
+    if (attempt === null) return startDetector.hasMissedStart ? 'incomplete' : 'toStart';
     const hasRiddenAway =
       lastRide !== null &&
       lastRide.distanceM > course.maxSkippedM &&

@@ -5,15 +5,18 @@ import { clamp, interpolateLinear } from '../interpolation';
 import { SIGNAL_GAP_MS } from '../recording/gpsState';
 import { MIN_STOP_MS } from '../samples/intervals';
 import { computeReachM, MAX_SUSTAINED_SPEED_MPS } from '../samples/speed';
-import type { Course, CourseMatch } from './Course';
-import { MIN_ALIGNMENT, OFFSET_COST_PER_M, WINDOW_GROWTH_FACTOR } from './CourseMatcher';
+import { computeAlignment, MIN_ALIGNMENT, type Course, type CourseMatch } from './Course';
+import { OFFSET_COST_PER_M } from './CourseMatcher';
 import { createRaceStep, type RacePosition, type RaceStep } from './raceStep';
 
 const MIN_START_STEP_M = 5;
 /** The time before the first fix explains a late start that comes this soon after that fix. */
 const MAX_FIRST_FIX_DISTANCE_M = 50;
-/** However long the first fix takes, this much of the route must remain to be timed. */
-const MIN_TIMED_FRACTION = 0.5;
+/** No race begins, and no detour from the start line ends, beyond this fraction of the route. */
+const MAX_JOIN_FRACTION = 0.5;
+const START_LINE_RADIUS_M = 25;
+/** A runner who follows the route this far beyond the start zone has missed the start. */
+const MISSED_START_M = 100;
 
 export interface RaceStart {
   /** The runner's first movement along the route. It begins at offsetM, or before the route. */
@@ -31,11 +34,19 @@ export class StartDetector {
   private origin: RacePosition | null = null;
   /** The moving time at the end of the last step that was not stopped. */
   private lastMovedMs = 0;
+  /** The runner's last closest approach to the start line. */
+  private linePosition: RacePosition | null = null;
+  private missedM = 0;
 
   constructor(private readonly course: Course) {}
 
+  get hasMissedStart(): boolean {
+    return this.missedM >= MISSED_START_M;
+  }
+
   /** Returns the start once `step` completes MIN_START_STEP_M of movement with no wait in it. */
   detectStart({ kind, from, to }: RaceStep, firstSample: Sample): RaceStart | null {
+    this.updateLinePosition(from, to);
     if (kind === 'stopped') return null;
     const hasWaited = from.sample.movingMs - this.lastMovedMs >= MIN_STOP_MS;
     const origin = hasWaited ? from : (this.origin ?? from);
@@ -44,42 +55,65 @@ export class StartDetector {
     this.lastMovedMs = to.sample.movingMs;
     if (kind !== 'moving' || isShort) return null;
 
+    const step = createRaceStep(origin, to, firstSample);
+    const endM = this.findEndOffsetM(step);
+    if (endM === null) return null;
     const isFirstStep = origin.sample.distM - firstSample.distM <= MAX_FIRST_FIX_DISTANCE_M;
     const leadInMs = isFirstStep ? firstSample.movingMs : 0;
-    const step = createRaceStep(origin, to, firstSample);
-    const offsetM = this.findStartOffsetM(step, leadInMs);
-    if (offsetM === null) return null;
+    const offsetM = this.findOriginOffsetM(step, endM);
+    if (offsetM >= endM) return null;
+    const zoneM = this.course.maxSkippedM + computeReachM(MAX_SUSTAINED_SPEED_MPS, leadInMs);
+    if (offsetM <= zoneM) return this.createStart(step, offsetM, leadInMs);
+
+    this.missedM += step.straightM;
+    return this.detectDetour(to, endM, firstSample);
+  }
+
+  /** A runner who left from the start line, and has run at least offsetM since, started there. */
+  private detectDetour(to: RacePosition, offsetM: number, firstSample: Sample): RaceStart | null {
+    if (this.linePosition === null) return null;
+    const step = createRaceStep(this.linePosition, to, firstSample);
+    const pathM = to.sample.distM - step.from.sample.distM;
+    if (step.kind !== 'moving' || pathM < offsetM) return null;
+    return this.createStart({ ...step, pathM, timedM: pathM, gapM: 0, expectedExtraM: 0 }, 0, 0);
+  }
+
+  private updateLinePosition(from: RacePosition, to: RacePosition): void {
+    const fromM = computePlanarDistanceM(from.point, this.course.startPoint);
+    const toM = computePlanarDistanceM(to.point, this.course.startPoint);
+    if (toM <= Math.min(fromM, START_LINE_RADIUS_M)) this.linePosition = to;
+    else if (fromM <= START_LINE_RADIUS_M) this.linePosition ??= from;
+  }
+
+  private createStart(step: RaceStep, offsetM: number, leadInMs: number): RaceStart {
+    const { from, to } = step;
     // The part of the step that lies before the start line is not race time.
-    const lineFraction =
-      offsetM > 0 ? 0 : computeLineFraction(this.course.startPoint, origin.point, to.point);
-    const fraction = clamp(lineFraction, 0, 1);
-    const movingMs = interpolateLinear(origin.sample.movingMs, to.sample.movingMs, fraction);
+    const lineFraction = computeLineFraction(this.course.startPoint, from.point, to.point);
+    const fraction = offsetM > 0 ? 0 : clamp(lineFraction, 0, 1);
+    const movingMs = interpolateLinear(from.sample.movingMs, to.sample.movingMs, fraction);
+    this.missedM = 0;
     return { step, offsetM, movingMs, leadInMs };
   }
 
-  /** The offset at which `step` begins, if a race can start there and the step leads along the route. */
-  private findStartOffsetM(step: RaceStep, leadInMs: number): number | null {
-    const { course } = this;
-    const { from, to, movingMs, pathM } = step;
-    const maxOffsetM = Math.min(
-      course.maxSkippedM + computeReachM(MAX_SUSTAINED_SPEED_MPS, leadInMs),
-      course.lengthM * (1 - MIN_TIMED_FRACTION),
-    );
+  /** The earliest offset at which `step` ends on the route, heading along it. */
+  private findEndOffsetM({ from, to, movingMs, pathM }: RaceStep): number | null {
     // The straight line through a signal gap says nothing about the runner's heading.
     const heading = movingMs < SIGNAL_GAP_MS ? computeDirection(from.point, to.point) : null;
-    const isAligned = ({ direction }: CourseMatch): boolean =>
-      heading === null || heading.x * direction.x + heading.y * direction.y >= MIN_ALIGNMENT;
-    const end = course.findBestMatch(
-      { point: to.point, fromM: 0, toM: maxOffsetM + WINDOW_GROWTH_FACTOR * pathM },
-      (match) => (isAligned(match) ? match.lateralM + OFFSET_COST_PER_M * match.offsetM : Infinity),
+    const isAligned = (pass: CourseMatch): boolean =>
+      heading === null || computeAlignment(pass, heading) >= MIN_ALIGNMENT;
+    const match = this.course.findBestMatch(
+      { point: to.point, fromM: 0, toM: this.course.lengthM * MAX_JOIN_FRACTION + pathM },
+      (pass) => (isAligned(pass) ? pass.lateralM + OFFSET_COST_PER_M * pass.offsetM : Infinity),
     );
-    if (end === null) return null;
-    const beginning = course.findBestMatch(
-      { point: from.point, fromM: 0, toM: Math.min(maxOffsetM, end.offsetM) },
-      (match) => match.lateralM + OFFSET_COST_PER_M * Math.abs(end.offsetM - pathM - match.offsetM),
+    return match && match.offsetM;
+  }
+
+  private findOriginOffsetM({ from, pathM }: RaceStep, endM: number): number {
+    const match = this.course.findBestMatch(
+      { point: from.point, fromM: 0, toM: endM },
+      (pass) => pass.lateralM + OFFSET_COST_PER_M * Math.abs(endM - pathM - pass.offsetM),
     );
     // With sparse fixes, the step over the start line can begin too far from it for a match.
-    const offsetM = beginning?.offsetM ?? Math.max(0, end.offsetM - pathM);
-    return offsetM < end.offsetM && offsetM <= maxOffsetM ? offsetM : null;
+    return match?.offsetM ?? Math.max(0, endM - pathM);
   }
 }

@@ -4,13 +4,10 @@ import type { PlanarPoint } from '../geo/projection';
 import { SIGNAL_GAP_MS } from '../recording/gpsState';
 import { classifyInterval, isUnmeasuredPause } from '../samples/intervals';
 import { computeReachM, MAX_SPEED_MPS, MAX_SUSTAINED_SPEED_MPS } from '../samples/speed';
-import { MAX_LATERAL_M } from './Course';
+import { estimatePath } from './pathEstimate';
 
 /** Between fixes this far apart, the path can be much longer than the straight line. */
 const SPARSE_INTERVAL_MS = 4000;
-/** The average speed begins as if the runner had already covered this distance in this time. */
-const PRIOR_DISTANCE_M = 30;
-const PRIOR_MS = 10_000;
 
 /** A sample with its position in the course's projection. */
 export interface RacePosition {
@@ -36,6 +33,8 @@ export interface RaceStep {
   pathM: number;
   /** The longest course distance that movingMs accounts for. */
   timedM: number;
+  /** For a signal gap or a crash, the distance that the runner's own speed explains. Otherwise 0. */
+  gapM: number;
   /** How much further than straightM the runner is expected to be along the course. */
   expectedExtraM: number;
 }
@@ -49,7 +48,8 @@ function classifyStep(from: Sample, to: Sample, straightM: number): StepKind {
       // An imported run's distance is its device's, so its position can jump while it is moving.
       return straightM > computeReachM(MAX_SPEED_MPS, durationMs) ? 'positionError' : 'moving';
     case 'stopped':
-      return durationMs >= SIGNAL_GAP_MS ? 'unobserved' : 'stopped';
+      // A cadence of 0 shows that the runner really stood.
+      return durationMs >= SIGNAL_GAP_MS && to.cadence !== 0 ? 'unobserved' : 'stopped';
     case 'paused': {
       const isOnFoot = straightM <= computeReachM(MAX_SUSTAINED_SPEED_MPS, durationMs);
       return isUnmeasuredPause(from, to) && isOnFoot ? 'unobserved' : 'skipped';
@@ -59,28 +59,7 @@ function classifyStep(from: Sample, to: Sample, straightM: number): StepKind {
   }
 }
 
-function computeAverageSpeedMps(first: Sample, last: Sample): number {
-  const distanceM = last.distM - first.distM + PRIOR_DISTANCE_M;
-  return (distanceM * 1000) / (last.movingMs - first.movingMs + PRIOR_MS);
-}
-
-/** Replaces the straight line by what the runner's average speed suggests. */
-function estimatePath(step: RaceStep, speedMps: number): RaceStep {
-  const { kind, from, to, durationMs, movingMs, straightM } = step;
-  const measuredM = Math.max(straightM, to.sample.pausedDistM - from.sample.pausedDistM);
-  const inMovingTimeM = computeReachM(speedMps, movingMs);
-  let pathM = measuredM;
-  let timedM = Math.min(measuredM, inMovingTimeM);
-  if (kind === 'unobserved') {
-    pathM = Math.max(measuredM, computeReachM(speedMps, durationMs));
-  } else if (kind !== 'stopped' && movingMs >= SPARSE_INTERVAL_MS) {
-    pathM = Math.max(measuredM, inMovingTimeM);
-    timedM = kind === 'moving' ? pathM : inMovingTimeM;
-  }
-  const isLikelyStop = kind !== 'moving' && measuredM <= MAX_LATERAL_M;
-  return { ...step, pathM, timedM, expectedExtraM: isLikelyStop ? 0 : pathM - straightM };
-}
-
+/** The runner's own speed is the average since firstSample. */
 export function createRaceStep(
   from: RacePosition,
   to: RacePosition,
@@ -99,8 +78,9 @@ export function createRaceStep(
     straightM,
     pathM: straightM,
     timedM: straightM,
+    gapM: 0,
     expectedExtraM: 0,
   };
   if (kind === 'moving' && movingMs < SPARSE_INTERVAL_MS) return step;
-  return estimatePath(step, computeAverageSpeedMps(firstSample, from.sample));
+  return estimatePath(step, firstSample);
 }

@@ -1,10 +1,18 @@
 import { computeDistanceM } from '../geo/distance';
 import { hasPosition } from '../samples/intervals';
-import { computeReachM, computeSpeedMps, MAX_SPEED_MPS } from '../samples/speed';
+import {
+  computeReachM,
+  computeSpeedMps,
+  EASY_RUN_SPEED_MPS,
+  MAX_SPEED_MPS,
+  MAX_SUSTAINED_SPEED_MPS,
+} from '../samples/speed';
 import { measureDisplacementM, type RunFix } from './RunFix';
 
 /** A position error lasts up to 30 s. The rest allows for the intervals around it. */
 const MAX_ERROR_MS = 35_000;
+/** A smaller error at FINISH is kept, so that it does not leave a race unfinished. */
+const MAX_FINAL_ERROR_M = 50;
 /** Fewer fixes than this never overrule the last accepted one. */
 const MIN_RELOCATION_FIX_COUNT = 3;
 /** Two consecutive intervals above this speed are a jump, although each is below MAX_SPEED_MPS. */
@@ -17,7 +25,6 @@ const SPEED_RATIO = 1.3;
 const TOLERANCE_M = 15;
 /** The usual speed is the average over about this long, and at least that of an easy run. */
 const USUAL_SPEED_WINDOW_MS = 30_000;
-const MIN_USUAL_SPEED_MPS = 3;
 
 interface FixSink {
   addFix(fix: RunFix): void;
@@ -32,7 +39,7 @@ interface FixSink {
 export class FixFilter {
   private withheldFixes: RunFix[] = [];
   private lastSpeedMps = 0;
-  private usualSpeedMps = MIN_USUAL_SPEED_MPS;
+  private usualSpeedMps = EASY_RUN_SPEED_MPS;
   private firstFixMs = -Infinity;
 
   /** lastFix is the last accepted fix. */
@@ -64,16 +71,18 @@ export class FixFilter {
     );
   }
 
-  /** At FINISH, no later fix can decide. Withheld fixes count unless no vehicle could reach them. */
+  /** At FINISH, no later fix can decide. Withheld fixes count unless they are far off at a run. */
   flushFixes(): void {
     const { lastFix, withheldFixes } = this;
     const fix = withheldFixes.at(-1);
     if (lastFix === null || fix === undefined) return;
-    const isConfirmed =
+    const isInVehicle =
       withheldFixes.length >= MIN_RELOCATION_FIX_COUNT &&
-      computeSpeedMps(lastFix, withheldFixes[0]) <= MAX_VEHICLE_SPEED_MPS;
-    const isReachable = computeSpeedMps(lastFix, fix) <= MAX_SPRINT_SPEED_MPS;
-    if (isConfirmed || isReachable || fix.deviceDistanceM !== null) {
+      computeSpeedMps(withheldFixes[0], fix) > MAX_SUSTAINED_SPEED_MPS;
+    const isFarOff =
+      computeSpeedMps(lastFix, withheldFixes[0]) > MAX_SPRINT_SPEED_MPS &&
+      this.measureLeadM(lastFix, fix) > MAX_FINAL_ERROR_M;
+    if (!isFarOff || isInVehicle || fix.deviceDistanceM !== null) {
       this.acceptFixes(this.removeFadedError(lastFix));
     }
   }
@@ -117,19 +126,21 @@ export class FixFilter {
   /** Withheld fixes that ran ahead of the usual speed, and then fell back, were an error. */
   private removeFadedError(lastFix: RunFix): RunFix[] {
     const fixes = this.withheldFixes;
-    const leadsM = fixes.map(
-      (fix) =>
-        computeDistanceM(lastFix, fix) - computeReachM(this.usualSpeedMps, fix.t - lastFix.t),
-    );
+    const leadsM = fixes.map((fix) => this.measureLeadM(lastFix, fix));
     const endLeadM = Math.max(0, leadsM[leadsM.length - 1]);
     if (endLeadM > Math.max(...leadsM) / 2) return fixes;
     return fixes.slice(leadsM.findLastIndex((leadM) => leadM > endLeadM + TOLERANCE_M) + 1);
   }
 
+  /** How much further `fix` is from lastFix than the usual speed explains. */
+  private measureLeadM(lastFix: RunFix, fix: RunFix): number {
+    return computeDistanceM(lastFix, fix) - computeReachM(this.usualSpeedMps, fix.t - lastFix.t);
+  }
+
   private updateSpeeds(speedMps: number, durationMs: number): void {
     const weight = Math.min(1, durationMs / USUAL_SPEED_WINDOW_MS);
     const averageMps = this.usualSpeedMps + (speedMps - this.usualSpeedMps) * weight;
-    this.usualSpeedMps = Math.max(MIN_USUAL_SPEED_MPS, averageMps);
+    this.usualSpeedMps = Math.max(EASY_RUN_SPEED_MPS, averageMps);
     this.lastSpeedMps = speedMps;
   }
 

@@ -3,7 +3,7 @@ import type { GpsState } from '../../types/liveRun';
 import type { SensorReadings } from '../../types/sample';
 import { hasPosition } from '../samples/intervals';
 import { FixFilter } from './FixFilter';
-import { classifyAccuracy, SIGNAL_GAP_MS } from './gpsState';
+import { LONG_GAP_MS, SIGNAL_GAP_MS } from './gpsState';
 import type { Recording } from './Recording';
 import type { RunClock } from './RunClock';
 import { createRunFix, isFixInRange, type InputFix, type RunFix } from './RunFix';
@@ -11,6 +11,11 @@ import { SignalGap, type GapEvidence } from './SignalGap';
 
 /** A receiver with a signal delivers a fix within this time. */
 const MAX_FIX_INTERVAL_MS = 2000;
+
+function getGapCadence(evidence: GapEvidence | null): number | null {
+  if (evidence === null) return null;
+  return evidence.movingMs === 0 ? 0 : Math.round(evidence.cadence) || null;
+}
 
 /** Decides which fixes reach a recording. Those that are too weak are evidence about a signal gap. */
 export class FixPipeline {
@@ -37,13 +42,9 @@ export class FixPipeline {
 
   addFix(fix: InputFix, sensors: SensorReadings, receivedAtMs: number): void {
     if (!isFixInRange(fix)) return;
-    this.signalState = classifyAccuracy(fix.accuracyM);
-    if (this.signalState === 'good' || fix.deviceDistanceM !== undefined) {
-      return this.timeFix(createRunFix(fix, sensors), receivedAtMs);
-    }
-    const timeMs = this.clock.convertSystemTime(receivedAtMs);
-    if (hasPosition(fix)) this.getGap().addWeakFix(fix, timeMs);
-    this.addCadence(sensors.cadence, timeMs);
+    const runFix = createRunFix(fix, sensors);
+    this.signalState = runFix.isWeak ? 'weak' : 'good';
+    this.clock.convertFix(runFix, receivedAtMs, this.addTimedFix);
   }
 
   addCadence(cadence: number | null, timeMs: number): void {
@@ -66,20 +67,21 @@ export class FixPipeline {
     return isLost ? 'lost' : this.signalState;
   }
 
-  private timeFix(fix: RunFix, receivedAtMs: number): void {
-    if (this.clock.stampFix(fix, receivedAtMs)) return this.addTimedFix(fix);
-    for (const misfit of this.clock.addMisfit(fix, receivedAtMs)) this.addTimedFix(misfit);
-  }
-
-  private addTimedFix(fix: RunFix): void {
-    fix.gapMovingMs = this.gap?.getEvidence(fix.t, fix)?.movingMs ?? null;
+  private readonly addTimedFix = (fix: RunFix): void => {
+    if (fix.isWeak) {
+      if (hasPosition(fix)) this.getGap().addWeakFix(fix);
+      return this.addCadence(fix.cadence, fix.t);
+    }
+    const evidence = this.gap && this.gap.getEvidence(fix.t, fix);
+    fix.gapMovingMs = evidence && evidence.movingMs;
+    if (fix.t - (this.lastSignalMs ?? fix.t) >= LONG_GAP_MS) fix.cadence = getGapCadence(evidence);
     this.gap = null;
     this.lastSignalMs = fix.t;
     this.filter.addFix(fix);
-  }
+  };
 
   private getGap(): SignalGap {
-    const startMs = this.lastSignalMs ?? this.clock.lastEventMs;
+    const startMs = this.lastSignalMs ?? this.clock.lastCommandMs;
     this.gap ??= new SignalGap(startMs, this.lastFix, this.recording.getAverageSpeedMps());
     return this.gap;
   }

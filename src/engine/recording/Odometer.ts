@@ -15,9 +15,9 @@ export class Odometer {
     public pausedDistanceM: number,
   ) {}
 
-  addMovement(from: RunFix, to: RunFix): void {
+  addMovement(to: RunFix, durationMs: number): void {
     if (to.deviceDistanceM !== null) this.readDeviceDistance(to.deviceDistanceM);
-    else if (to.stepM * 1000 <= MAX_SPEED_MPS * (to.t - from.t)) this.distanceM += to.stepM;
+    else if (to.stepM * 1000 <= MAX_SPEED_MPS * durationMs) this.distanceM += to.stepM;
   }
 
   beginPause(position: Coordinate): void {

@@ -7,6 +7,8 @@ import type { GapEvidence } from './SignalGap';
 import { StopDetector } from './StopDetector';
 
 const WALKING_SPEED_MPS = 1.4;
+/** A step catches up when it is shorter than this, and its distance needs this much longer. */
+const CATCH_UP_MS = 3500;
 const STATUS_AFTER_COMMAND = { pause: 'paused', resume: 'recording', finish: 'finishing' } as const;
 
 /** From START or RESUME to PAUSE or FINISH. endMs is Infinity while it lasts. */
@@ -29,6 +31,8 @@ export class Recording {
   private detector: StopDetector | null = null;
   private segmentIndex = 0;
   private movingMs = 0;
+  /** The duration of the stopped intervals since the last moving one. */
+  private stoppedMs = 0;
   private readonly odometer: Odometer;
 
   constructor(
@@ -137,6 +141,7 @@ export class Recording {
     this.movingMs += this.estimateMovingMs(this.periods[0], fix.t, fix.gapMovingMs);
     // A route begins at the first fix, and so does the time of its build.
     if (this.plan.mode === 'build' && this.segmentIndex === 0) this.movingMs = 0;
+    this.stoppedMs = 0;
     this.odometer.beginSegment(fix);
     this.detector = new StopDetector(fix, this.addInterval);
     this.appendSample(fix);
@@ -144,11 +149,21 @@ export class Recording {
 
   private readonly addInterval = (from: RunFix, to: RunFix, isStopped: boolean): void => {
     const durationMs = to.t - from.t;
-    if (!this.plan.autoPause) this.movingMs += durationMs;
-    else if (!isStopped) this.movingMs += to.gapMovingMs ?? durationMs;
-    if (!isStopped) this.odometer.addMovement(from, to);
+    const movingMs = isStopped
+      ? 0
+      : (to.gapMovingMs ?? durationMs + this.measureCatchUpMs(to, durationMs));
+    this.stoppedMs = isStopped ? this.stoppedMs + durationMs : 0;
+    this.movingMs += this.plan.autoPause ? movingMs : durationMs;
+    if (!isStopped) this.odometer.addMovement(to, Math.max(movingMs, durationMs));
     this.appendSample(to);
   };
+
+  /** A frozen position looks like a stop. The step that catches up gets back the time it needs. */
+  private measureCatchUpMs(to: RunFix, durationMs: number): number {
+    if (this.stoppedMs === 0 || durationMs > CATCH_UP_MS) return 0;
+    const extraMs = Math.round((to.stepM * 1000) / this.getAverageSpeedMps()) - durationMs;
+    return extraMs < CATCH_UP_MS ? 0 : Math.min(extraMs, this.stoppedMs);
+  }
 
   private appendSample(fix: RunFix): void {
     this.samples.push({

@@ -1,6 +1,7 @@
 import type { GeoPoint } from '../../types/geo';
 import { SAMPLE_SCALES, type SensorReadings } from '../../types/sample';
 import { computeDistanceM } from '../geo/distance';
+import { classifyAccuracy } from './gpsState';
 import { roundReading, roundToScale } from './rounding';
 
 /** The start of the year 9000. Later times do not fit an ISO date with a four-digit year. */
@@ -15,6 +16,8 @@ export interface InputFix extends GeoPoint {
 /** A fix on its way to becoming a sample, at the stored precision. */
 export interface RunFix extends GeoPoint, SensorReadings {
   deviceDistanceM: number | null;
+  /** A weak fix is only evidence about a signal gap. */
+  isWeak: boolean;
   /** The displacement from the previous accepted fix. FixFilter sets it. */
   stepM: number;
   /** The moving time of the signal gap before this fix, where steps or weak fixes show it. */
@@ -41,6 +44,7 @@ export function createRunFix(fix: InputFix, sensors: SensorReadings): RunFix {
     hr: roundReading(sensors.hr, scales.hr),
     cadence: roundReading(sensors.cadence, scales.cadence),
     deviceDistanceM: fix.deviceDistanceM ?? null,
+    isWeak: fix.deviceDistanceM === undefined && classifyAccuracy(fix.accuracyM) === 'weak',
     stepM: 0,
     gapMovingMs: null,
   };

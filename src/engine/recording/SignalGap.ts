@@ -14,6 +14,8 @@ const SMOOTHING_WEIGHT = 0.25;
 
 export interface GapEvidence {
   movingMs: number;
+  /** The average, in steps per minute. */
+  cadence: number;
   /** Null unless the gap ends in a stop. */
   stoppedSinceMs: number | null;
 }
@@ -43,12 +45,15 @@ export class SignalGap {
   }
 
   addCadence(cadence: number, timeMs: number): void {
+    if (timeMs < this.lastCadenceMs) return;
     const durationMs = Math.min(MAX_COVERAGE_MS, timeMs - this.lastCadenceMs);
     this.stepCount += (cadence * durationMs) / millisecondsInMinute;
     this.lastCadenceMs = timeMs;
   }
 
-  addWeakFix(fix: GeoPoint, timeMs: number): void {
+  addWeakFix(fix: GeoPoint): void {
+    const timeMs = fix.t;
+    if (timeMs < this.lastWeakFixMs) return;
     this.weakCoverageMs += Math.min(MAX_COVERAGE_MS, timeMs - this.lastWeakFixMs);
     this.lastWeakFixMs = timeMs;
     const { lat, lon } = this.smoothedPosition ?? fix;
@@ -75,7 +80,9 @@ export class SignalGap {
     const position = endPosition ?? this.smoothedPosition;
     const hasWeakFixes = this.weakCoverageMs >= durationMs / 2;
     if (cadence >= MIN_RUNNING_CADENCE || !hasWeakFixes || !this.legOrigin || !position) {
-      return cadence >= MIN_WALKING_CADENCE ? { movingMs: durationMs, stoppedSinceMs: null } : null;
+      return cadence >= MIN_WALKING_CADENCE
+        ? { movingMs: durationMs, cadence, stoppedSinceMs: null }
+        : null;
     }
     const legM = computeDistanceM(this.legOrigin, position);
     const endsInStop = this.isStoppedLeg(legM, endMs);
@@ -84,6 +91,7 @@ export class SignalGap {
       movingMs: hasTravelled
         ? Math.min(durationMs, this.earlierLegsMovingMs + this.measureLegMs(legM, endMs))
         : 0,
+      cadence,
       stoppedSinceMs: endsInStop ? this.legStartMs : null,
     };
   }

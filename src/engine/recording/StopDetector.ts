@@ -2,6 +2,7 @@ import { computeReachM, STOP_SPEED_MPS } from '../samples/speed';
 import { SIGNAL_GAP_MS } from './gpsState';
 import { measureDisplacementM, type RunFix } from './RunFix';
 import {
+  computeNoiseMarginM,
   findResumeFix,
   findSetOffIndex,
   findStopWindow,
@@ -17,8 +18,6 @@ const MIN_MOVING_SPEED_MPS = 0.3;
 const DEPARTURE_M = 10;
 /** Below STOP_SPEED_MPS, it takes this distance. */
 const SLOW_DEPARTURE_M = 15;
-/** GPS noise holds back a slow walker by up to this distance, so a stop must cost more. */
-const NOISE_MARGIN_M = 2.5;
 
 type IntervalListener = (from: RunFix, to: RunFix, isStopped: boolean) => void;
 
@@ -101,7 +100,7 @@ export class StopDetector {
     const distanceM = measureDisplacementM(lastFix, fix);
     const durationMs = fix.t - lastFix.t;
     const isConfirmedStop = lastFix.t !== this.stoppedSinceMs;
-    const marginM = isConfirmedStop ? 0 : NOISE_MARGIN_M;
+    const marginM = isConfirmedStop ? 0 : computeNoiseMarginM(this.withheldFixes, distanceM);
     if (distanceM + marginM < computeReachM(MIN_MOVING_SPEED_MPS, durationMs)) {
       return this.releaseUpTo(fix, true);
     }

@@ -6,6 +6,9 @@ const STOP_WINDOW_MS = 5000;
 export const MAX_STOP_RADIUS_M = 4;
 export const RESUME_WINDOW_MS = 3000;
 const RESUME_SPEED_MPS = 1;
+const MIN_NOISE_MARGIN_M = 2;
+const MAX_NOISE_MARGIN_M = 8;
+const NOISE_MARGIN_PER_JITTER_M = 0.3;
 
 /** The fewest last fixes that span durationMs, or null when all of them do not. */
 function findWindow(fixes: readonly RunFix[], durationMs: number): RunFix[] | null {
@@ -56,4 +59,10 @@ export function findSetOffIndex(fixes: readonly RunFix[], marginM: number): numb
   );
   const maxLeadM = Math.max(...leadsM);
   return maxLeadM > leadsM[0] + marginM ? leadsM.indexOf(maxLeadM) : 0;
+}
+
+/** How far GPS noise can hold back a slow walker. It grows with the path that leads nowhere. */
+export function computeNoiseMarginM(fixes: readonly RunFix[], displacementM: number): number {
+  const jitterM = fixes.reduce((pathM, fix) => pathM + fix.stepM, 0) - displacementM;
+  return Math.min(MAX_NOISE_MARGIN_M, MIN_NOISE_MARGIN_M + NOISE_MARGIN_PER_JITTER_M * jitterM);
 }

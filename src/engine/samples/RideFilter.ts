@@ -1,6 +1,6 @@
 import type { Sample } from '../../types/sample';
 import type { Ride } from '../../types/sampleSelection';
-import { RideDetector, type TravelInterval } from './RideDetector';
+import { RideDetector, type Travel, type TravelInterval } from './RideDetector';
 import { shiftTotals, type SampleTotals } from './shiftTotals';
 
 /** Turns stored samples into kept samples, in which each ride looks like a manual pause. */
@@ -9,8 +9,8 @@ export class RideFilter {
   readonly rides: Ride[] = [];
   /** What is added to the stored totals. Null until something is left out. */
   offsets: SampleTotals | null = null;
-  private readonly detector = new RideDetector((interval) =>
-    interval.travel === 'ride' ? this.extendRide(interval) : this.keepInterval(interval),
+  private readonly detector = new RideDetector((interval, travel) =>
+    travel === 'ride' ? this.extendRide(interval) : this.keepInterval(interval, travel),
   );
   private lastSample: Sample | null = null;
   /** The last of `rides`, until a kept interval follows it. */
@@ -64,7 +64,7 @@ export class RideFilter {
     offsets.pausedDistM += distanceM;
   }
 
-  private keepInterval({ from, to, travel }: TravelInterval): void {
+  private keepInterval({ from, to }: TravelInterval, travel: Travel): void {
     if (this.openRide !== null) this.keepSample(from);
     this.openRide = null;
     if (travel === 'jump') this.getOffsets().distM -= to.distM - from.distM;

@@ -9,10 +9,16 @@ import { shiftTotals } from './shiftTotals';
 
 type SelectedSamples = SampleSelection & Pick<Run, 'samples'>;
 
+/** One screen asks about the same run several times. A run's samples never change. */
+const filterCache = new WeakMap<readonly Sample[], RideFilter>();
+
 function filterRides(storedSamples: readonly Sample[]): RideFilter {
+  const cachedFilter = filterCache.get(storedSamples);
+  if (cachedFilter) return cachedFilter;
   const filter = new RideFilter();
   for (const sample of storedSamples) filter.addSample(sample);
   filter.flushSamples();
+  filterCache.set(storedSamples, filter);
   return filter;
 }
 

@@ -3,6 +3,8 @@ import { computeDistanceM } from '../geo/distance';
 
 /** A slower displacement is a stop. */
 export const STOP_SPEED_MPS = 0.5;
+/** What is assumed of a runner whose own speed is unknown or slower. */
+export const EASY_RUN_SPEED_MPS = 3;
 /** No person runs faster for long. Only a sprint exceeds it. */
 export const MAX_SUSTAINED_SPEED_MPS = 6.3;
 /** A faster interval adds no distance. */

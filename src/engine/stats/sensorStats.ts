@@ -15,7 +15,7 @@ export function computeSensorAverage(
   let totalMs = 0;
   for (let index = 1; index < samples.length; index += 1) {
     const value = samples[index][sensor];
-    if (value === null) continue;
+    if (value === null || value === 0) continue;
     const intervalMs = samples[index].movingMs - samples[index - 1].movingMs;
     const durationMs = Math.min(intervalMs, MAX_READING_WEIGHT_MS);
     weightedSum += value * durationMs;

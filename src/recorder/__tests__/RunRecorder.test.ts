@@ -38,6 +38,54 @@ test('stops tracking at FINISH', async () => {
   expect(phone.services.location.isTracking).toBe(false);
 });
 
+describe('after FINISH', () => {
+  beforeEach(async () => {
+    await startRun();
+    phone.services.clock.advanceTime(10_000);
+    await phone.runtime.recorder.applyCommand('finish');
+  });
+
+  test('a fix that was taken before it counts', async () => {
+    const { clock, location } = phone.services;
+    location.isTracking = true;
+
+    await location.deliverFixes(
+      generateFixes(new RunScript().moveTo(40, 0), { startMs: clock.now() - 10_000 }),
+    );
+
+    expect(getLiveRun().metrics.distanceM).toBeCloseTo(40, 1);
+  });
+
+  test('RESUME tracks and times the run again', async () => {
+    phone.services.clock.advanceTime(60_000);
+
+    await phone.runtime.recorder.applyCommand('resume');
+    phone.services.clock.advanceTime(3000);
+
+    expect(phone.services.location.isTracking).toBe(true);
+    expect(getLiveRun().metrics).toMatchObject({ status: 'recording', movingMs: 13_000 });
+  });
+
+  test('RESUME leaves the run finished when tracking cannot start', async () => {
+    phone.services.location.permissions.foreground = 'denied';
+
+    await expect(phone.runtime.recorder.applyCommand('resume')).rejects.toThrow('denied');
+
+    expect(getLiveRun().metrics.status).toBe('finishing');
+  });
+});
+
+test('in the background, publishes only the ticks that no fix precedes', async () => {
+  await phone.recordRun(new RunScript().moveTo(100, 0));
+  phone.services.appLifecycle.setState('background');
+  const listener = jest.fn();
+  phone.runtime.recorder.addListener(listener);
+
+  phone.services.clock.advanceTime(3000);
+
+  expect(listener).toHaveBeenCalledTimes(2);
+});
+
 test('stops tracking when the system delivers fixes and no run is in progress', async () => {
   const { location } = phone.services;
   location.isTracking = true;

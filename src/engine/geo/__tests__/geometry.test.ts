@@ -1,4 +1,4 @@
-import { expectWithin } from '../../__tests__/engineTestKit';
+import { expectWithin } from '../../__tests__/assertions';
 import { computeDistanceM } from '../distance';
 import { createProjection } from '../projection';
 

@@ -1,7 +1,7 @@
 import { createHairpins, createTrack, repeatLaps } from '../../../../dev/synthetic/courses';
 import { DEFAULT_ORIGIN } from '../../../../dev/synthetic/generateEvents';
 import { RunScript } from '../../../../dev/synthetic/RunScript';
-import { replayScript } from '../../__tests__/engineTestKit';
+import { replayScript } from '../../__tests__/replay';
 import { decodeOutline } from '../outline';
 import { computeSegmentDistanceM } from '../planar';
 import { createProjection } from '../projection';
@@ -36,7 +36,7 @@ test.each([
   ['hairpins', new RunScript().followPath(createHairpins(50, 100, 40))],
   ['20 laps of a track', new RunScript().followPath(repeatLaps(createTrack(), 20))],
   ['100 segments', createIntervals(100)],
-  ['a single fix', new RunScript()],
+  ['a single step', new RunScript().moveTo(4, 0)],
 ])('the outline of %s has at most 64 points, within toleranceM of every sample', (_, script) => {
   const { outline, samples } = replayScript(script, { noiseM: 2 }).run;
   const trail = decodeOutline(outline);

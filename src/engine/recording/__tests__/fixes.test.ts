@@ -1,10 +1,12 @@
 import {
   DEFAULT_ORIGIN,
   DEFAULT_START_MS,
+  displaceFixes,
   generateFixes,
 } from '../../../../dev/synthetic/generateEvents';
 import { RunScript } from '../../../../dev/synthetic/RunScript';
-import { expectWithin, replayEvents, replayScript } from '../../__tests__/engineTestKit';
+import { expectWithin } from '../../__tests__/assertions';
+import { replayEvents, replayScript } from '../../__tests__/replay';
 import { computeDistanceM } from '../../geo/distance';
 
 const createKilometre = () => new RunScript().moveTo(1000, 0);
@@ -70,6 +72,17 @@ describe('fix acceptance', () => {
     expectWithin(replayScript(createKilometre(), { overrideFix }).run.distanceM, 1000, 0.1);
   });
 
+  test('drops a position error of 30 s, although a runner could have reached it by then', () => {
+    const { run } = replayScript(createKilometre(), displaceFixes(100, 131, 0, 60));
+    expectWithin(run.distanceM, 1000, 0.1);
+  });
+
+  test('a lasting jump keeps its time and adds no distance', () => {
+    const { run } = replayScript(createKilometre(), displaceFixes(100, Infinity, 300, 0));
+    expect(run.movingMs).toBe(250_000);
+    expectWithin(run.distanceM, 996, 0.1);
+  });
+
   test('keeps every fix of a sprint through a signal gap', () => {
     const overrideFix = (elapsedS) => (elapsedS > 10 && elapsedS <= 30 ? null : {});
     const { run } = replayScript(new RunScript().moveTo(400, 0, 8), { overrideFix });
@@ -115,15 +128,6 @@ describe('GPS state', () => {
       currentPaceSPerKm: null,
     });
     expect(engine.getMetrics(DEFAULT_START_MS + 264_999).gpsState).toBe('good');
-  });
-
-  test('a signal gap keeps its time and its straight-line distance', () => {
-    const script = new RunScript().moveTo(400, 0).moveTo(400, 400);
-    const { run } = replayScript(script, {
-      overrideFix: (elapsedS) => (elapsedS > 70 && elapsedS < 140 ? null : {}),
-    });
-    expect(run.movingMs).toBe(200_000);
-    expectWithin(run.distanceM, 280 + Math.hypot(120, 160) + 240, 0.1);
   });
 });
 
