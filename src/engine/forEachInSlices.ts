@@ -1,5 +1,5 @@
 /** Few enough that a slice of the costliest work takes a few milliseconds. */
-const SLICE_ITEM_COUNT = 50;
+const SLICE_ITEM_COUNT = 25;
 
 /** Long work awaits it regularly, so that the caller can let the screens draw. */
 export type YieldControl = () => Promise<void>;

@@ -1,5 +1,5 @@
 import { createGhostTrack } from '../engine/anyPath/ghostTrack';
-import { createSteps } from '../engine/anyPath/runnerSteps';
+import { appendStep, type RunnerStep } from '../engine/anyPath/runnerSteps';
 import { forEachInSlices } from '../engine/forEachInSlices';
 import { isSamePath } from '../engine/foundRoutes/samePath';
 import { MIN_REPEAT_COUNT, selectRoute, type PathRun } from '../engine/foundRoutes/selectRoute';
@@ -81,9 +81,8 @@ export class FoundRouteIndex {
         readSamplesOnFoot(database, run.id, yieldToEventLoop),
         logError,
       );
-      await yieldToEventLoop();
-      const steps = createSteps(samples ?? []);
-      await yieldToEventLoop();
+      const steps: RunnerStep[] = [];
+      await forEachInSlices(samples ?? [], (sample) => appendStep(steps, sample), yieldToEventLoop);
       const track = createGhostTrack(run, steps);
       if (track) pathRuns.push({ run, track, steps });
     }

@@ -14,6 +14,7 @@ export async function readSamplesOnFoot(
   runId: string,
   yieldControl?: YieldControl,
 ): Promise<readonly Sample[]> {
+  await yieldControl?.();
   const { chunks, trim } = await database.runs.readEncodedRun(runId);
   const filter = new RideFilter();
   for (const chunk of chunks) {

@@ -14,7 +14,7 @@ export interface PathGhost extends GhostRun {
   position: Coordinate;
 }
 
-/** A point of a GhostTrack, in metres east (x) and north (y) of its origin. */
+/** A point of a GhostTrack, in metres east (x) and north (y) of its start. */
 export interface TrackPoint {
   x: number;
   y: number;
@@ -28,9 +28,10 @@ export interface TrackPoint {
 /** An earlier run, thinned and indexed for matching. */
 export interface GhostTrack {
   run: GhostRun;
-  origin: Coordinate;
-  /** Projects a position onto the plane of points. */
-  toPlanar: (position: Coordinate) => Pick<TrackPoint, 'x' | 'y'>;
+  projection: {
+    toPlanar(position: Coordinate): Pick<TrackPoint, 'x' | 'y'>;
+    toCoordinate(point: Pick<TrackPoint, 'x' | 'y'>): Coordinate;
+  };
   points: readonly TrackPoint[];
   /** The ascending indices of the connected points, by grid cell and direction. */
   grid: ReadonlyMap<number, readonly number[]>;

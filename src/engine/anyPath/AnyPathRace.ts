@@ -1,4 +1,4 @@
-import type { AnyPathResult, GapLog } from '../../types/anyPath';
+import type { AnyPathResult, GapLog, PathGhost } from '../../types/anyPath';
 import type { AnyPathRacePlan, RaceMetrics, RaceReference } from '../../types/race';
 import type { Sample } from '../../types/sample';
 import type { Race, RunnerState } from '../Race';
@@ -15,41 +15,35 @@ const DRAFT_LOG_INTERVAL_MS = 120_000;
 export class AnyPathRace implements Race {
   private readonly steps: RunnerStep[] = [];
   private readonly history: GapHistory;
-  private state: AnyPathState;
+  private state: AnyPathState = { match: null, scoredOffsetM: 0, racedM: 0, gapMs: 0 };
+  private lastStep: RunnerStep | undefined;
+  private ghost: PathGhost | null = null;
   private draftLog: GapLog;
   private lastSampleMs = 0;
 
   constructor(private readonly plan: AnyPathRacePlan) {
     const { checkpoint } = plan;
-    const totals = { racedM: checkpoint?.racedM ?? 0, gapMs: checkpoint?.gapMs ?? 0 };
-    this.state = { match: null, scoredOffsetM: 0, ...totals };
     this.history = checkpoint ? GapHistory.decode(checkpoint.gapLog) : new GapHistory();
-    if (checkpoint?.racedM) this.history.addEntry(checkpoint.timeMs, totals.racedM, totals.gapMs);
+    if (checkpoint && checkpoint.gapMs !== null) {
+      const { timeMs, racedM, gapMs } = checkpoint;
+      this.state = { ...this.state, racedM, gapMs };
+      this.history.addEntry(timeMs, racedM, gapMs);
+    }
     this.draftLog = this.history.encode();
   }
 
   addSample(sample: Sample): void {
-    const { checkpoint, ghostSource } = this.plan;
+    const isScored = sample.t <= (this.plan.checkpoint?.timeMs ?? -Infinity);
+    const step = createStep(this.lastStep, sample);
+    if (step) this.addStep(step, isScored);
+    if (!isScored) this.history.addEntry(sample.t, this.getRacedM(sample), this.state.gapMs);
     this.lastSampleMs = sample.t;
-    const step = createStep(this.steps.at(-1), sample);
-    if (step) this.steps.push(step);
-    if (checkpoint && sample.t <= checkpoint.timeMs) {
-      if (step) this.state = { ...this.state, scoredOffsetM: step.offsetM + STEP_LENGTH_M };
-      return;
-    }
-    if (step)
-      this.state = reduceAnyPathState(this.state, this.steps, ghostSource.getTracks(sample));
-    const { match, racedM, gapMs } = this.state;
-    // The distance since the last step belongs to that step's ghost.
-    const remainderM =
-      match && match.step === this.steps.at(-1) ? sample.distM - match.step.sample.distM : 0;
-    this.history.addEntry(sample.t, racedM + remainderM, gapMs);
   }
 
   getMetrics({ movingMs, position, hasFinishedRun }: RunnerState): RaceMetrics {
     const { match } = this.state;
     const hasGhost = match !== null && position !== null && isNearMatch(match, position);
-    const { racedM, gapMs } = this.history.getTotals();
+    const { racedM, gapMs } = this.history.totals;
     return {
       phase: hasGhost ? 'racing' : 'newGround',
       distanceToStartM: null,
@@ -62,20 +56,35 @@ export class AnyPathRace implements Race {
       gapMs,
       projectedRaceMs: null,
       ghostProgress: null,
-      pathGhost: hasGhost ? locateGhost(match, this.state.gapMs, movingMs) : null,
+      pathGhost: hasGhost ? this.ghost : null,
     };
   }
 
   getResult(): { anyPathRace: AnyPathResult } {
-    return { anyPathRace: { ...this.history.getTotals(), gapLog: this.history.encode() } };
+    return { anyPathRace: { ...this.history.totals, gapLog: this.history.encode() } };
   }
 
   getReference(): RaceReference {
     const { history, lastSampleMs: timeMs } = this;
     if (timeMs - this.draftLog.endMs >= DRAFT_LOG_INTERVAL_MS) this.draftLog = history.encode();
-    return {
-      kind: 'anyPath',
-      checkpoint: { ...history.getTotals(), gapLog: this.draftLog, timeMs },
-    };
+    return { kind: 'anyPath', checkpoint: { ...history.totals, gapLog: this.draftLog, timeMs } };
+  }
+
+  /** isScored is true for a step that the checkpoint already includes. */
+  private addStep(step: RunnerStep, isScored: boolean): void {
+    this.steps.push(step);
+    this.lastStep = step;
+    this.state = isScored
+      ? { ...this.state, scoredOffsetM: step.offsetM + STEP_LENGTH_M }
+      : reduceAnyPathState(this.state, this.steps, this.plan.ghostSource.getTracks(step.sample));
+    this.ghost = this.state.match && locateGhost(this.state.match, this.state.gapMs);
+  }
+
+  /** The distance since the last step belongs to that step's ghost. */
+  private getRacedM(sample: Sample): number {
+    const { match, racedM } = this.state;
+    return match && match.step === this.lastStep
+      ? racedM + sample.distM - match.step.sample.distM
+      : racedM;
   }
 }

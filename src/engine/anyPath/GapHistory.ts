@@ -20,6 +20,8 @@ function roundTotals(racedM: number, gapMs: number): AnyPathTotals {
 
 /** The totals of an ANY PATH race over time. Times are milliseconds since the Unix epoch. */
 export class GapHistory {
+  /** As of the last entry. */
+  totals = roundTotals(0, 0);
   private readonly timesMs: number[] = [];
   private readonly racedDistancesM: number[] = [];
   private readonly gapsMs: number[] = [];
@@ -37,16 +39,13 @@ export class GapHistory {
     this.timesMs.push(timeMs);
     this.racedDistancesM.push(racedM);
     this.gapsMs.push(gapMs);
-  }
-
-  getTotals(): AnyPathTotals {
-    return roundTotals(this.racedDistancesM.at(-1) ?? 0, this.gapsMs.at(-1) ?? 0);
+    this.totals = roundTotals(racedM, gapMs);
   }
 
   /** Returns the totals of the part from startMs to endMs. */
   interpolateTotals(startMs: number, endMs: number): AnyPathTotals {
     const { timesMs } = this;
-    if (timesMs.length === 0) return this.getTotals();
+    if (timesMs.length === 0) return this.totals;
     const computeChange = (values: readonly number[]): number =>
       interpolateTable(timesMs, values, endMs) - interpolateTable(timesMs, values, startMs);
     return roundTotals(computeChange(this.racedDistancesM), computeChange(this.gapsMs));

@@ -5,7 +5,9 @@ import { getOutlineShape } from '../geo/PathShape';
 
 const MAX_RUN_COUNT = 50;
 /** Where the runs of the first selection are fewer than this, older ones make up the count. */
-const MIN_RUN_COUNT = 20;
+const MIN_RUN_COUNT = 10;
+/** About a year. It keeps the cost of a selection from growing with the history. */
+const MAX_EXAMINED_OLDER_RUN_COUNT = 200;
 const NEARBY_RADIUS_M = 1000;
 /** Half the radius, which leaves minutes to load a run before the runner can reach its path. */
 const SELECTION_INTERVAL_M = 500;
@@ -33,8 +35,9 @@ export class GhostRunSelector {
       return selection.runs;
     }
     const runs: RunSummary[] = [];
+    const endIndex = Math.min(this.runs.length, this.recentRunCount + MAX_EXAMINED_OLDER_RUN_COUNT);
     let index = 0;
-    for (; index < this.runs.length; index += 1) {
+    for (; index < endIndex; index += 1) {
       if (runs.length >= (index < this.recentRunCount ? MAX_RUN_COUNT : MIN_RUN_COUNT)) break;
       if (isGhostNearby(this.runs[index], position)) runs.push(this.runs[index]);
     }

@@ -45,9 +45,11 @@ function applyMatch(state: AnyPathState, match: TrackMatch): AnyPathState {
 }
 
 function isSearchDue(steps: readonly RunnerStep[], intervalM: number): boolean {
-  const countIntervals = (step?: RunnerStep): number =>
-    Math.floor((step?.offsetM ?? 0) / intervalM);
-  return countIntervals(steps.at(-1)) > countIntervals(steps.at(-2));
+  if (steps.length < 2) return false;
+  const previousM = steps[steps.length - 2].offsetM;
+  return (
+    Math.floor(steps[steps.length - 1].offsetM / intervalM) > Math.floor(previousM / intervalM)
+  );
 }
 
 function getLapErrorM({ offsetM, step }: TrackMatch): number {

@@ -79,8 +79,8 @@ export function findGhost(
   if (tracks.length === 0) return [];
   const window = getSearchWindow(steps, steps.length - 1);
   for (const track of tracks) {
-    const matches = hasSimilarPace(track, steps[steps.length - 1]) && matchWindow(track, window);
-    if (matches) return matches;
+    const matches = matchWindow(track, window);
+    if (matches && hasSimilarPace(track, steps[steps.length - 1])) return matches;
   }
   return [];
 }

@@ -40,7 +40,7 @@ export function matchStep(
   expectedOffsetM: number,
 ): TrackMatch | null {
   const { points } = track;
-  const point = track.toPlanar(step.sample);
+  const point = track.projection.toPlanar(step.sample);
   let best: TrackMatch | null = null;
   let minCost = Infinity;
   for (let index = firstIndex; index < points.length; index += 1) {
@@ -90,11 +90,13 @@ export function followTrack(previous: TrackMatch, step: RunnerStep): TrackMatch 
  * Tells whether position is still beside the track after match. The position is ahead of the steps
  * during a pause or a ride, and while the recorder withholds a sample.
  */
-export function isNearMatch({ track, index }: TrackMatch, position: Coordinate): boolean {
-  const point = track.toPlanar(position);
-  return track.points
-    .slice(index, index + MAX_UNMATCHED_POINT_COUNT)
-    .some(
-      (trackPoint) => computePlanarDistanceM(trackPoint, point) <= MAX_LATERAL_M + STEP_LENGTH_M,
-    );
+export function isNearMatch(match: TrackMatch, position: Coordinate): boolean {
+  const { track } = match;
+  const point = track.projection.toPlanar(position);
+  const endIndex = Math.min(track.points.length, match.index + MAX_UNMATCHED_POINT_COUNT);
+  for (let index = match.index; index < endIndex; index += 1) {
+    const distanceM = computePlanarDistanceM(track.points[index], point);
+    if (distanceM <= MAX_LATERAL_M + STEP_LENGTH_M) return true;
+  }
+  return false;
 }

@@ -1,7 +1,7 @@
 import type { GhostTrack, TrackPoint } from '../../types/anyPath';
 import type { RunSummary } from '../../types/run';
 import { computePlanarDistanceM } from '../geo/planar';
-import { createProjection, type PlanarPoint } from '../geo/projection';
+import type { PlanarPoint } from '../geo/projection';
 import { interpolateLinear } from '../interpolation';
 import { STEP_LENGTH_M, type RunnerStep } from './runnerSteps';
 
@@ -62,18 +62,19 @@ export function createGhostTrack(
 ): GhostTrack | null {
   if (!steps.some((step) => step.isConnected)) return null;
   const run = { runId: id, startedAt, utcOffsetMinutes };
-  const origin = { lat: steps[0].sample.lat, lon: steps[0].sample.lon };
-  const projection = createProjection(origin);
   const points: TrackPoint[] = [];
-  for (const { sample, offsetM, movingMs, isConnected } of steps) {
-    const { x, y } = projection.toPlanar(sample);
+  for (const {
+    point: { x, y },
+    offsetM,
+    movingMs,
+    isConnected,
+  } of steps) {
     const isShort = offsetM - (points.at(-1)?.offsetM ?? 0) <= MAX_STEP_LENGTH_M;
     const point = { x, y, offsetM, movingMs, isConnected: isConnected && isShort };
     if (point.isConnected) fillLongStep(points, point);
     points.push(point);
   }
-  const toPlanar: GhostTrack['toPlanar'] = (position) => projection.toPlanar(position);
-  return { run, origin, toPlanar, points, grid: createGrid(points) };
+  return { run, projection: steps[0].projection, points, grid: createGrid(points) };
 }
 
 function getMainDirection({ x, y }: PlanarPoint): number {
@@ -83,10 +84,10 @@ function getMainDirection({ x, y }: PlanarPoint): number {
 
 /** Returns the first point index of each pass of the track by step, roughly in its direction. */
 export function findPassIndices(
-  { points, grid, toPlanar }: GhostTrack,
+  { points, grid, projection }: GhostTrack,
   step: RunnerStep,
 ): number[] {
-  const point = toPlanar(step.sample);
+  const point = projection.toPlanar(step.sample);
   const direction = getMainDirection(step.heading);
   const lastColumn = Math.round(point.x / CELL_SIZE_M);
   const lastRow = Math.round(point.y / CELL_SIZE_M);

@@ -1,6 +1,6 @@
 import type { PathGhost, TrackPoint } from '../../types/anyPath';
 import { interpolatePoint } from '../geo/planar';
-import { createProjection, type PlanarPoint } from '../geo/projection';
+import type { PlanarPoint } from '../geo/projection';
 import { clamp } from '../interpolation';
 import type { TrackMatch } from './followTrack';
 
@@ -19,16 +19,15 @@ function interpolatePosition(points: readonly TrackPoint[], movingMs: number): P
   return interpolatePoint(from, to, clamp(fraction, 0, 1));
 }
 
-/** Places the ghost gapMs behind the runner, whose moving time is now runnerMovingMs. */
-export function locateGhost(match: TrackMatch, gapMs: number, runnerMovingMs: number): PathGhost {
-  const { run, origin, points } = match.track;
+/** Places the ghost gapMs behind the runner. */
+export function locateGhost(match: TrackMatch, gapMs: number): PathGhost {
+  const { run, projection, points } = match.track;
   const end = points[points.length - 1];
-  const ghostMovingMs = match.movingMs + runnerMovingMs - match.step.sample.movingMs - gapMs;
   return {
     runId: run.runId,
     startedAt: run.startedAt,
     utcOffsetMinutes: run.utcOffsetMinutes,
     gapM: (gapMs * end.offsetM) / end.movingMs,
-    position: createProjection(origin).toCoordinate(interpolatePosition(points, ghostMovingMs)),
+    position: projection.toCoordinate(interpolatePosition(points, match.movingMs - gapMs)),
   };
 }

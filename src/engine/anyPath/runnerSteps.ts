@@ -1,5 +1,6 @@
 import type { Sample } from '../../types/sample';
-import { createProjection, type PlanarPoint } from '../geo/projection';
+import { computeDirection, computePlanarDistanceM } from '../geo/planar';
+import { createProjection, type PlanarPoint, type Projection } from '../geo/projection';
 import { hasPosition } from '../samples/intervals';
 
 /** Runs are matched in steps of at least this length, which is enough to give a direction. */
@@ -8,6 +9,9 @@ export const STEP_LENGTH_M = 10;
 /** A sample that is at least STEP_LENGTH_M from the previous step's. */
 export interface RunnerStep {
   sample: Sample;
+  /** Its origin is the first step. */
+  projection: Projection;
+  point: PlanarPoint;
   /** The sum of the connected steps. Unlike distM, it does not grow with GPS jitter. */
   offsetM: number;
   /** The moving time since the first step. */
@@ -18,33 +22,50 @@ export interface RunnerStep {
   isConnected: boolean;
 }
 
+function createFirstStep(sample: Sample): RunnerStep {
+  const zero = { x: 0, y: 0 };
+  const projection = createProjection({ lat: sample.lat, lon: sample.lon });
+  return {
+    sample,
+    projection,
+    point: zero,
+    offsetM: 0,
+    movingMs: 0,
+    heading: zero,
+    isConnected: false,
+  };
+}
+
 /** Returns the step that follows previous, or null while sample is too close to it. */
 export function createStep(previous: RunnerStep | undefined, sample: Sample): RunnerStep | null {
   // The wait before setting off is no part of a race, even with auto-pause off.
   if (!hasPosition(sample) || sample.distM === 0) return null;
-  if (!previous)
-    return { sample, offsetM: 0, movingMs: 0, heading: { x: 0, y: 0 }, isConnected: false };
+  if (!previous) return createFirstStep(sample);
   const distanceM = sample.distM - previous.sample.distM;
   if (distanceM < STEP_LENGTH_M) return null;
-  const { x, y } = createProjection(previous.sample).toPlanar(sample);
-  const lengthM = Math.hypot(x, y);
+  const point = previous.projection.toPlanar(sample);
+  const lengthM = computePlanarDistanceM(previous.point, point);
   if (lengthM < STEP_LENGTH_M) return null;
   const isConnected =
     sample.segmentIndex === previous.sample.segmentIndex && lengthM <= 2 * distanceM;
   return {
     sample,
+    projection: previous.projection,
+    point,
     offsetM: previous.offsetM + (isConnected ? lengthM : 0),
     movingMs: previous.movingMs + sample.movingMs - previous.sample.movingMs,
-    heading: { x: x / lengthM, y: y / lengthM },
+    heading: computeDirection(previous.point, point),
     isConnected,
   };
 }
 
+export function appendStep(steps: RunnerStep[], sample: Sample): void {
+  const step = createStep(steps.at(-1), sample);
+  if (step) steps.push(step);
+}
+
 export function createSteps(samples: readonly Sample[]): RunnerStep[] {
   const steps: RunnerStep[] = [];
-  for (const sample of samples) {
-    const step = createStep(steps.at(-1), sample);
-    if (step) steps.push(step);
-  }
+  for (const sample of samples) appendStep(steps, sample);
   return steps;
 }

@@ -1,6 +1,6 @@
-import type { GhostTimeline } from '../../types/race';
+import type { DistanceRange, GhostTimeline } from '../../types/race';
 import type { Sample } from '../../types/sample';
-import { interpolateLinear } from '../interpolation';
+import { findLowerBound, interpolateLinear } from '../interpolation';
 
 /** A speed above both of these, held for ERROR_WINDOW_MS, is a position error and not a sprint. */
 const MIN_ERROR_SPEED_MPS = 7;
@@ -60,18 +60,19 @@ export function createDistanceProfile(samples: readonly Sample[]): DistanceProfi
 }
 
 /**
- * Returns the fastest part of the profile that is distanceM long, or null when it is shorter. The
+ * Returns the fastest part of the profile that is distanceM long and starts in the range. The
  * window slides from one entry to the next at either end, because a minimum lies at such a point.
  */
 export function findFastestEffort(
   { progressM, timeMs }: DistanceProfile,
   distanceM: number,
+  { fromM, toM }: DistanceRange = { fromM: 0, toM: Infinity },
 ): Effort | null {
   let fastest: Effort | null = null;
-  let startIndex = 0;
-  let endIndex = progressM.findIndex((entryM) => entryM >= distanceM);
-  let startM = 0;
-  while (endIndex > 0 && endIndex < progressM.length) {
+  let startIndex = Math.max(0, findLowerBound(progressM, fromM) - 1);
+  let endIndex = findLowerBound(progressM, fromM + distanceM);
+  let startM = fromM;
+  while (endIndex < progressM.length && startM <= toM) {
     // A rest at either end of the window is outside it.
     while (progressM[startIndex + 1] <= startM) startIndex += 1;
     const startFraction =

@@ -14,6 +14,9 @@ export const RECORD_DISTANCES = [
   { id: 'marathon', distanceM: 42_195 },
 ] as const;
 
+/** The range of starts that is searched in one time slice. */
+const SLICE_LENGTH_M = 10_000;
+
 export interface DistanceRecord {
   distanceM: number;
   /** Elapsed time, rounded to whole seconds. */
@@ -39,10 +42,14 @@ export async function findEffortsMs(
   const profile = createDistanceProfile(samples);
   const effortsMs: number[] = [];
   for (const { distanceM } of RECORD_DISTANCES) {
-    await yieldControl();
-    const effort = findFastestEffort(profile, distanceM);
-    if (!effort) break;
-    effortsMs.push(roundToSecond(effort.durationMs));
+    let minDurationMs = Infinity;
+    for (let fromM = 0; ; fromM += SLICE_LENGTH_M) {
+      await yieldControl();
+      const effort = findFastestEffort(profile, distanceM, { fromM, toM: fromM + SLICE_LENGTH_M });
+      if (!effort) break;
+      minDurationMs = Math.min(minDurationMs, effort.durationMs);
+    }
+    if (minDurationMs < Infinity) effortsMs.push(roundToSecond(minDurationMs));
   }
   return effortsMs;
 }
