@@ -35,7 +35,7 @@ const config: ExpoConfig = {
   name: 'Pacegeist',
   slug: 'pacegeist',
   scheme: 'pacegeist',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   icon: './assets/icon.png',
