@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isLikelyIndoor } from '../engine/history/finishedRun';
 import type { LocationAccess } from '../services/location/LocationSource';
 import type { Draft } from '../types/liveRun';
 import { useRootNavigation } from './useRootNavigation';
@@ -48,10 +49,11 @@ export function useDraftRecovery(draft: Draft): DraftRecovery {
     else setFailure({ kind: 'access', access: foreground });
   }
 
-  /** A build stays unsaved, because Finish asks for its name. */
+  /** A build and a run with no GPS distance stay unsaved, because Finish asks for more. */
   async function saveDraft(): Promise<void> {
     await recoveryStore.getState().finishDraft(draft);
-    if (draft.mode !== 'build') await finishStore.getState().saveRun();
+    const { finishedRun, saveRun } = finishStore.getState();
+    if (finishedRun && draft.mode !== 'build' && !isLikelyIndoor(finishedRun)) await saveRun();
   }
 
   return {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
-import { launchPhone, restartPhone } from '../support/launchPhone';
+import { flushPromises, launchPhone, restartPhone } from '../support/launchPhone';
 import { pressControl, renderApp } from '../support/renderApp';
 import { doubleTapControl, playScript, restartApp } from '../support/runFlow';
 
@@ -91,6 +91,18 @@ test('SAVE of an interrupted build asks for the name of the route', async () => 
   await pressControl('ROUTES', 'tab');
 
   expect(screen.getByRole('button', { name: /Canal.*BEST 1:03/ })).toBeOnTheScreen();
+});
+
+test('SAVE of an interrupted treadmill run offers an indoor run', async () => {
+  const phone = await launchPhone();
+  await phone.runtime.liveRunStore.getState().startRun({ mode: 'free' });
+  phone.services.clock.advanceTime(120_000);
+  await flushPromises();
+  await renderApp(await restartPhone(phone));
+
+  await pressControl('SAVE');
+
+  expect(screen.getByRole('button', { name: 'SAVE AS INDOOR RUN' })).toBeOnTheScreen();
 });
 
 test('RESUME of an interrupted race keeps its progress and its gap', async () => {
