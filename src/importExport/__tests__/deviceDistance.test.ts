@@ -181,3 +181,10 @@ test.each([
     .addTimerEvent(samples[100].t, 'stopAll');
   expectTotals(await readRun(fit.getBytes()), distanceM, movingMs / 1000);
 });
+
+test('positions add nothing to a distance that reaches the total of its laps', async () => {
+  const content = createTcx((elapsedS) => elapsedS > 400 && { distanceM: 1600 }, {
+    lapDistanceM: 1600,
+  });
+  expectTotals(await readRun(content), 1600, 400);
+});

@@ -6,7 +6,7 @@ import {
   MAX_SUSTAINED_SPEED_MPS,
   STOP_SPEED_MPS,
 } from '../../engine/samples/speed';
-import { measureStraightLineM, type Step, sumSteps } from './steps';
+import { measureStraightLineM, type Step, sumLengthsM, sumSteps } from './steps';
 
 /** A device adds what it missed within this time after a stall. */
 const CATCH_UP_MS = 15_000;
@@ -18,8 +18,6 @@ interface Stall {
   startIndex: number;
   endIndex: number;
 }
-
-const getLengthM = (step: Step): number => step.lengthM;
 
 function computeAverageSpeedMps(steps: readonly Step[], distanceM: number): number {
   return (distanceM * millisecondsInSecond) / sumSteps(steps, (step) => step.durationMs);
@@ -57,7 +55,7 @@ function spreadCatchUp(steps: readonly Step[], stall: Stall, minSpeedMps: number
   const catchUpEnd = findCatchUpEnd(steps, stall);
   const catchUpSteps = steps.slice(stall.endIndex, catchUpEnd);
   const allSteps = steps.slice(stall.startIndex, catchUpEnd);
-  let restM = sumSteps(catchUpSteps, getLengthM);
+  let restM = sumLengthsM(catchUpSteps);
   const speedMps = Math.max(minSpeedMps, computeAverageSpeedMps(allSteps, restM));
   for (const step of catchUpSteps) step.lengthM = 0;
   for (const step of allSteps.reverse()) {
@@ -73,13 +71,14 @@ function travelsOnFoot(steps: readonly Step[]): boolean {
   return steps.some(({ to }) => computeDistanceM(steps[0].from, to) > MAX_DRIFT_M);
 }
 
-/**
- * Gives a length to the steps in which an odometer stood although the runner moved: the distance
- * that it added afterwards, as after a tunnel, or else that of the positions.
- */
-export function repairStalls(steps: readonly Step[]): void {
-  const minSpeedMps = computeAverageSpeedMps(steps, sumSteps(steps, getLengthM)) / 2;
+/** A device that stalls, as in a tunnel, adds the whole distance afterwards. This moves it back. */
+export function spreadCatchUps(steps: readonly Step[]): void {
+  const minSpeedMps = computeAverageSpeedMps(steps, sumLengthsM(steps)) / 2;
   for (const stall of listStalls(steps)) spreadCatchUp(steps, stall, minSpeedMps);
+}
+
+/** Gives a stall in which the runner moved the length of its positions. */
+export function fillStallsFromPositions(steps: readonly Step[]): void {
   for (const { startIndex, endIndex } of listStalls(steps)) {
     const stalledSteps = steps.slice(startIndex, endIndex);
     if (!travelsOnFoot(stalledSteps)) continue;

@@ -21,6 +21,10 @@ export function sumSteps(steps: readonly Step[], getValue: (step: Step) => numbe
   return steps.reduce((total, step) => total + getValue(step), 0);
 }
 
+export function sumLengthsM(steps: readonly Step[]): number {
+  return sumSteps(steps, (step) => step.lengthM);
+}
+
 export function measureStraightLineM({ from, to, durationMs }: Step): number {
   return durationMs > 0 ? computeDistanceM(from, to) : 0;
 }
