@@ -119,7 +119,7 @@ function describeAnyPathRace(run: RunSummary, race: AnyPathResult, units: Units)
     return {
       isWon: false,
       headline: t('history.result.newGround'),
-      lines: [t('history.result.firstGhost')],
+      lines: [t('history.result.noGhost')],
     };
   }
   const racedM = Math.min(race.racedM, run.distanceM);

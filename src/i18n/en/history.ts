@@ -48,7 +48,7 @@ export const history = {
     overDistance: 'FOR {{distance}}',
     shortOf: 'YOU STOPPED SHORT OF {{distance}}',
     newGround: 'NEW GROUND',
-    firstGhost: 'THIS RUN LEAVES THE FIRST GHOST HERE',
+    noGhost: 'NO GHOST WENT YOUR WAY AT YOUR PACE. THIS RUN LEAVES ONE',
     racedDistance: '{{distance}} RACED',
     newDistance: '{{distance}} NEW GROUND',
     incomplete: 'INCOMPLETE',
