@@ -77,7 +77,7 @@ export function createCheckpoint(engine: RunEngine, timeMs: number): RunCheckpoi
   const { movingMs } = engine.getMetrics(timeMs);
   return {
     commands: engine.commands,
-    samples: engine.samples,
+    samples: [...engine.samples, ...engine.getProvisionalSamples()],
     movingMs,
     lastFlushAt: new Date(timeMs).toISOString(),
   };

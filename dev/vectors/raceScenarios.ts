@@ -150,6 +150,11 @@ export function createRaceScenarios(): Record<string, EngineScenario> {
       9,
       18,
     ),
+    'race-crash-after-jump': addCrash(
+      createRace(LINE, followCourse(LINE), displaceFixes(37, Infinity, 30, 0)),
+      12,
+      13,
+    ),
     'race-short-crash': addCrash(line, 7, 8),
     'race-run-on-in-crash': addCrash(line, 5, 11),
     'race-crash-in-pause': addCrash(pausedLine, 8, 12),

@@ -12,6 +12,7 @@ import { createRun } from './createRun';
 import { clamp } from './interpolation';
 import { KeptSampleStream } from './KeptSampleStream';
 import { FixPipeline } from './recording/FixPipeline';
+import { createProvisionalSamples } from './recording/provisionalSamples';
 import { Recording } from './recording/Recording';
 import { RunClock } from './recording/RunClock';
 import type { InputFix } from './recording/RunFix';
@@ -112,6 +113,17 @@ export class RunEngine {
           hasFinishedRun: status === 'finishing',
         }),
     };
+  }
+
+  /** What the undecided fixes would add to `samples` now, so that a crash does not lose them. */
+  getProvisionalSamples(): Sample[] {
+    const fixes = this.pipeline.listWithheldFixes();
+    if (fixes.length === 0) return [];
+    return createProvisionalSamples(
+      this.samples[this.samples.length - 1],
+      fixes,
+      this.plan.autoPause,
+    );
   }
 
   getRaceReference(): RaceReference | null {

@@ -8,13 +8,13 @@ export interface SensorReadings {
   cadence: number | null;
 }
 
-/** An accepted fix with the run's cumulative totals at that fix. */
+/** An accepted fix with the run's cumulative totals at that fix. Stored totals include rides. */
 export interface Sample extends GeoPoint, SensorReadings {
   distM: number;
   movingMs: number;
   /** Increases after each manual pause or crash. */
   segmentIndex: number;
-  /** Distance moved during manual pauses. Only the course matcher reads it. */
+  /** Distance moved during manual pauses. A crash adds none, which is how a race tells them apart. */
   pausedDistM: number;
 }
 

@@ -1,6 +1,7 @@
 import { createLine } from '../../../dev/synthetic/courses';
 import {
   DEFAULT_START_MS,
+  displaceFixes,
   generateEvents,
   generateFixes,
 } from '../../../dev/synthetic/generateEvents';
@@ -52,6 +53,18 @@ describe('restore', () => {
     expect(metrics).toMatchObject({ status: 'paused', movingMs: 100_500, gpsState: 'searching' });
     expectWithin(metrics.race.progressM, 400, 0.1);
     expectWithin(metrics.race.gapMs, 20_000, 20);
+  });
+
+  test.each([
+    ['a slow departure', new RunScript().moveTo(400, 0).standStill(20).moveTo(409, 0, 0.6), {}],
+    ['a small jump', new RunScript().moveTo(400, 0), displaceFixes(75, Infinity, 30, 0)],
+    ['the start of a drive', new RunScript().moveTo(400, 0).moveTo(1000, 0, 20), {}],
+  ])('keeps the fixes that %s leaves undecided', (_, script, signal) => {
+    const fixes = generateFixes(script, signal);
+    const { engine } = replayEvents(fixes);
+    const restored = new RunEngine(engine.plan, createCheckpoint(engine, fixes.at(-1).t));
+    expect(engine.samples.length).toBeLessThan(fixes.length - 10);
+    expect(restored.samples).toHaveLength(fixes.length);
   });
 
   test('followed by FINISH ends the run at the last flush', () => {

@@ -1,6 +1,5 @@
 import type { Sample } from '../../types/sample';
 import { computeDirection, computeLineFraction, computePlanarDistanceM } from '../geo/planar';
-import type { PlanarPoint } from '../geo/projection';
 import { clamp, interpolateLinear } from '../interpolation';
 import { SIGNAL_GAP_MS } from '../recording/gpsState';
 import { MIN_STOP_MS } from '../samples/intervals';

@@ -37,7 +37,7 @@ interface FixSink {
  * comes back within MAX_ERROR_MS, and accepted if it does not.
  */
 export class FixFilter {
-  private withheldFixes: RunFix[] = [];
+  withheldFixes: RunFix[] = [];
   private lastSpeedMps = 0;
   private usualSpeedMps = EASY_RUN_SPEED_MPS;
   private firstFixMs = -Infinity;

@@ -58,6 +58,10 @@ export class FixPipeline {
     this.recording.flushFixes();
   }
 
+  listWithheldFixes(): RunFix[] {
+    return this.recording.listWithheldFixes(this.filter.withheldFixes);
+  }
+
   getGapEvidence(timeMs: number): GapEvidence | null {
     return this.gap === null ? null : this.gap.getEvidence(timeMs, null);
   }

@@ -85,6 +85,14 @@ export class Recording {
     this.detector?.flushFixes();
   }
 
+  /** The fixes of the open segment that have no sample yet. laterFixes have not been added. */
+  listWithheldFixes(laterFixes: readonly RunFix[]): RunFix[] {
+    if (this.detector === null) return [];
+    return this.detector.withheldFixes
+      .concat(laterFixes)
+      .filter(({ t }) => t <= this.periods[0].endMs);
+  }
+
   /** Includes the time since the last sample, which a later fix can still show to be a stop. */
   getMovingMs(timeMs: number, gap: GapEvidence | null): number {
     // A route ends at the last fix, and so does the time of its build.

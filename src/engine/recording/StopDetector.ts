@@ -27,8 +27,8 @@ export class StopDetector {
   stoppedSinceMs: number | null = null;
   /** During a stop, the fix from which the runner seems to move. Null at a standstill. */
   resumeFix: RunFix | null = null;
+  readonly withheldFixes: RunFix[] = [];
   private hasEnded = false;
-  private withheldFixes: RunFix[] = [];
   /** The fix before lastFix. Null until an interval has been classified. */
   private previousFix: RunFix | null = null;
 
