@@ -1,8 +1,6 @@
 import { CourseGuide } from '../engine/guidance/CourseGuide';
 import { RunEngine } from '../engine/RunEngine';
 import type { AppLifecycle } from '../services/appLifecycle/AppLifecycle';
-import type { CancelTimer, Clock } from '../services/clock/Clock';
-import type { LocationSource } from '../services/location/LocationSource';
 import type { GeoPoint } from '../types/geo';
 import type {
   Draft,
@@ -15,8 +13,7 @@ import type {
 import type { Run } from '../types/run';
 import type { Sample } from '../types/sample';
 import type { SensorCache } from './SensorCache';
-
-const TICK_INTERVAL_MS = 1000;
+import { TrackingSession, type TrackingDependencies } from './TrackingSession';
 
 /**
  * Called after each batch of fixes, command and tick, and once more, with a null run and its
@@ -29,12 +26,9 @@ export type RecorderListener = (
   outcome?: RunOutcome,
 ) => Promise<void> | void;
 
-interface RecorderDependencies {
+interface RecorderDependencies extends TrackingDependencies {
   appLifecycle: AppLifecycle;
-  clock: Clock;
-  location: LocationSource;
   sensorCache: SensorCache;
-  logError: (error: unknown) => void;
 }
 
 /** True from START until FINISH, pauses included. */
@@ -47,15 +41,15 @@ export class RunRecorder {
   private engine: RunEngine | null = null;
   private guide: CourseGuide | null = null;
   private liveRun: LiveRun | null = null;
-  private isTracking = false;
+  private readonly session: TrackingSession;
   private hasFixSinceTick = false;
-  private cancelTick: CancelTimer | null = null;
   private readonly listeners: RecorderListener[] = [];
 
   constructor(private readonly dependencies: RecorderDependencies) {
+    this.session = new TrackingSession(dependencies, () => this.handleTick());
     dependencies.location.setTrackingListener({
       onFixes: (fixes) =>
-        this.isTracking ? this.handleFixes(fixes) : this.handleUntrackedFixes(fixes),
+        this.session.isActive ? this.handleFixes(fixes) : this.handleUntrackedFixes(fixes),
       onError: dependencies.logError,
     });
   }
@@ -67,6 +61,10 @@ export class RunRecorder {
   /** The kept samples that are final. They can lag behind the metrics. */
   getSamples(): readonly Sample[] {
     return this.getEngine().keptSamples;
+  }
+
+  getProvisionalSamples(): readonly Sample[] {
+    return this.getEngine().getProvisionalSamples();
   }
 
   /** The parts of a Draft that a snapshot does not hold. */
@@ -98,15 +96,19 @@ export class RunRecorder {
    * with the run still finished when location tracking cannot start.
    */
   async applyCommand(command: RunCommand): Promise<void> {
-    if (command === 'resume' && this.engine && !this.isTracking) await this.startTracking();
-    if (!this.isTracking) return;
+    if (command === 'resume' && this.engine && !this.session.isActive)
+      await this.session.startTracking();
+    if (!this.session.isActive) return;
     this.getEngine().applyCommand(command, this.dependencies.clock.now());
-    await Promise.all([this.publishSnapshot(), command === 'finish' && this.stopTracking()]);
+    await Promise.all([
+      this.publishSnapshot(),
+      command === 'finish' && this.session.stopTracking(),
+    ]);
   }
 
   /** Publishes the passage of time, which advances the timer and detects a lost signal. */
   async handleTick(): Promise<void> {
-    if (!this.isTracking) return;
+    if (!this.session.isActive) return;
     const { appLifecycle, clock, sensorCache } = this.dependencies;
     // With no timer on screen, a tick adds nothing to what the last fix published.
     const isRedundant = this.hasFixSinceTick && !appLifecycle.isInForeground();
@@ -123,7 +125,7 @@ export class RunRecorder {
   /** Forgets the run, if there is one, and stops tracking. */
   async closeRun(outcome: RunOutcome): Promise<void> {
     this.engine = null;
-    await Promise.all([this.liveRun && this.publishSnapshot(outcome), this.stopTracking()]);
+    await Promise.all([this.liveRun && this.publishSnapshot(outcome), this.session.stopTracking()]);
   }
 
   private handleFixes(fixes: readonly GeoPoint[]): Promise<void> {
@@ -137,7 +139,7 @@ export class RunRecorder {
     const sampleCount = this.engine?.samples.length;
     if (this.engine) this.addFixes(this.engine, fixes);
     const hasNewSamples = this.engine?.samples.length !== sampleCount;
-    await Promise.all([hasNewSamples && this.publishSnapshot(), this.stopTracking()]);
+    await Promise.all([hasNewSamples && this.publishSnapshot(), this.session.stopTracking()]);
   }
 
   private addFixes(engine: RunEngine, fixes: readonly GeoPoint[]): void {
@@ -151,38 +153,12 @@ export class RunRecorder {
   private async startRecording(engine: RunEngine): Promise<void> {
     this.setEngine(engine);
     try {
-      await this.startTracking();
+      await this.session.startTracking();
     } catch (error) {
       await this.closeRun('discarded');
       throw error;
     }
     await this.publishSnapshot();
-  }
-
-  private async startTracking(): Promise<void> {
-    // Set first, because a fix can arrive before the location source resolves.
-    this.isTracking = true;
-    try {
-      await this.dependencies.location.startTracking();
-    } catch (error) {
-      this.isTracking = false;
-      throw error;
-    }
-    if (this.isTracking) this.scheduleTick();
-  }
-
-  /** A failure is only logged, because the next fix stops tracking again. */
-  private stopTracking(): Promise<void> {
-    this.isTracking = false;
-    this.cancelTick?.();
-    return this.dependencies.location.stopTracking().catch(this.dependencies.logError);
-  }
-
-  private scheduleTick(): void {
-    this.cancelTick = this.dependencies.clock.setTimer(() => {
-      this.scheduleTick();
-      this.handleTick().catch(this.dependencies.logError);
-    }, TICK_INTERVAL_MS);
   }
 
   private async publishSnapshot(outcome?: RunOutcome): Promise<void> {

@@ -1,7 +1,7 @@
 import type { GhostTimeline } from '../../types/race';
 import type { Sample } from '../../types/sample';
 import { simplifyPath } from '../geo/simplify';
-import { interpolateTable } from '../interpolation';
+import { clamp, interpolateTable } from '../interpolation';
 import { roundToScale } from '../recording/rounding';
 import { RaceTracker } from './RaceTracker';
 import type { RouteGeometry } from './routeGeometry';
@@ -9,8 +9,9 @@ import type { RouteGeometry } from './routeGeometry';
 const MAX_ENTRY_COUNT = 1000;
 const TOLERANCE_M = 1;
 const PROGRESS_STEPS_PER_M = 10;
-/** While the ghost moves, one sample in this time describes its pace. */
-const MAX_SAMPLE_INTERVAL_MS = 3500;
+/** Within these intervals, two samples per entry describe the pace of a moving ghost. */
+const MIN_SAMPLE_INTERVAL_MS = 3500;
+const MAX_SAMPLE_INTERVAL_MS = 7500;
 
 interface ProgressRecord {
   progressM: number;
@@ -19,13 +20,18 @@ interface ProgressRecord {
 }
 
 /** Omits samples only between two moving intervals, so every stop and pause keeps its ends. */
-function thinSamples(samples: readonly Sample[]): Sample[] {
+function thinSamples(samples: readonly Sample[], raceMs: number): Sample[] {
+  const intervalMs = clamp(
+    raceMs / (2 * MAX_ENTRY_COUNT),
+    MIN_SAMPLE_INTERVAL_MS,
+    MAX_SAMPLE_INTERVAL_MS,
+  );
   let lastMs = -Infinity;
   return samples.filter((sample, index) => {
     const next = samples.at(index + 1);
     const canOmit =
       next !== undefined &&
-      next.t - lastMs <= MAX_SAMPLE_INTERVAL_MS &&
+      next.t - lastMs <= intervalMs &&
       next.distM > sample.distM &&
       sample.distM > samples[index - 1].distM;
     if (!canOmit) lastMs = sample.t;
@@ -72,7 +78,7 @@ export function createGhostTimeline(
 ): GhostTimeline {
   const { lengthM } = route;
   const tracker = new RaceTracker(route);
-  const records = trackProgress(tracker, thinSamples(keptSamples));
+  const records = trackProgress(tracker, thinSamples(keptSamples, raceMs));
   const paceMsPerM = tracker.attempt?.timer.getPaceMsPerM() ?? 0;
   if (paceMsPerM === 0 || raceMs <= 0) return createEvenPaceTimeline(lengthM, raceMs);
 

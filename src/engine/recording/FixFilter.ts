@@ -37,7 +37,7 @@ interface FixSink {
  * comes back within MAX_ERROR_MS, and accepted if it does not.
  */
 export class FixFilter {
-  withheldFixes: RunFix[] = [];
+  private withheldFixes: RunFix[] = [];
   private lastSpeedMps = 0;
   private usualSpeedMps = EASY_RUN_SPEED_MPS;
   private firstFixMs = -Infinity;
@@ -71,20 +71,24 @@ export class FixFilter {
     );
   }
 
-  /** At FINISH, no later fix can decide. Withheld fixes count unless they are far off at a run. */
   flushFixes(): void {
+    const fixes = this.listFinalFixes();
+    if (fixes.length > 0) this.acceptFixes(fixes);
+  }
+
+  /** At FINISH, no later fix can decide. Withheld fixes count unless they are far off at a run. */
+  listFinalFixes(): RunFix[] {
     const { lastFix, withheldFixes } = this;
     const fix = withheldFixes.at(-1);
-    if (lastFix === null || fix === undefined) return;
+    if (lastFix === null || fix === undefined) return [];
     const isInVehicle =
       withheldFixes.length >= MIN_RELOCATION_FIX_COUNT &&
       computeSpeedMps(withheldFixes[0], fix) > MAX_SUSTAINED_SPEED_MPS;
     const isFarOff =
       computeSpeedMps(lastFix, withheldFixes[0]) > MAX_SPRINT_SPEED_MPS &&
       this.measureLeadM(lastFix, fix) > MAX_FINAL_ERROR_M;
-    if (!isFarOff || isInVehicle || fix.deviceDistanceM !== null) {
-      this.acceptFixes(this.removeFadedError(lastFix));
-    }
+    const isError = isFarOff && !isInVehicle && fix.deviceDistanceM === null;
+    return isError ? [] : this.removeFadedError(lastFix);
   }
 
   private isJump(speedMps: number, durationMs: number): boolean {

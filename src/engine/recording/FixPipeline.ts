@@ -59,7 +59,7 @@ export class FixPipeline {
   }
 
   listWithheldFixes(): RunFix[] {
-    return this.recording.listWithheldFixes(this.filter.withheldFixes);
+    return this.recording.listWithheldFixes(this.filter.listFinalFixes());
   }
 
   getGapEvidence(timeMs: number): GapEvidence | null {
