@@ -42,8 +42,10 @@ describe('ANY PATH over 1 km of an earlier run, 50 s faster, and then 500 m of n
   });
 
   test('Finish gives the distance raced and the distance that was new', () => {
-    expect(screen.getByText(/^(0\.99|1\.0\d) KM RACED/)).toBeOnTheScreen();
-    expect(screen.getByText(/^0\.(49|5\d) KM NEW GROUND/)).toBeOnTheScreen();
+    const readKilometres = (text) => parseFloat(screen.getByText(text).props.children);
+
+    expect(readKilometres(/KM RACED/)).toBeCloseTo(1, 1);
+    expect(readKilometres(/KM NEW GROUND/)).toBeCloseTo(0.5, 1);
   });
 
   test('Run detail shows where time was won', async () => {
