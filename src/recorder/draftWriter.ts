@@ -41,7 +41,10 @@ export function createDraftWriter(dependencies: DraftWriterDependencies): Record
   async function flushDraft(run: LiveRun): Promise<void> {
     lastFlushAtMs = clock.now();
     try {
-      await drafts.writeDraft(createDraft(run, recorder, lastFlushAtMs));
+      await drafts.writeDraft(
+        createDraft(run, recorder, lastFlushAtMs),
+        recorder.getProvisionalSamples(),
+      );
       onFlushed();
     } catch (error) {
       lastFlushAtMs = -Infinity;

@@ -2,10 +2,11 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import type { Draft } from '../types/liveRun';
 import { DEVICES, RUN_MODES } from '../types/run';
+import type { Sample } from '../types/sample';
 import { createDraftFromSamples, joinChunks } from './damagedDrafts';
 import { InvalidValueError, type JsonStore, mapInvalidValueToNull } from './JsonStore';
 import { upgradeRecord } from './migrations';
-import { decodeChunk, sampleChunkSchema, SAMPLES_PER_CHUNK } from './sampleChunks';
+import { decodeChunk, encodeChunk, sampleChunkSchema, SAMPLES_PER_CHUNK } from './sampleChunks';
 import { countStoredChunks, type RecordingId, type SampleRepository } from './SampleRepository';
 import { commandsSchema, idSchema, raceReferenceSchema, timestampSchema } from './schemas';
 
@@ -24,6 +25,7 @@ const storedDraftSchema = z.object({
   lastFlushAt: timestampSchema,
   fullChunkCount: z.int().nonnegative(),
   lastChunk: sampleChunkSchema.nullable(),
+  provisionalChunk: sampleChunkSchema.nullable(),
 });
 
 export interface RecoveredDraft extends Draft {
@@ -62,23 +64,37 @@ export class DraftRepository {
       .catch(mapInvalidValueToNull);
     if (!storedDraft) return this.readWithoutHeader(runId);
 
-    const { fullChunkCount, lastChunk, ...header } = storedDraft;
+    const { fullChunkCount, lastChunk, provisionalChunk, ...header } = storedDraft;
     const chunks = await this.samples.reopenRecording(getRecordingId(runId), fullChunkCount);
     return {
       ...header,
-      samples: joinChunks([...chunks, lastChunk ? decodeChunk(lastChunk) : []]),
+      samples: joinChunks([
+        ...chunks,
+        ...[lastChunk, provisionalChunk].map((chunk) => (chunk ? decodeChunk(chunk) : [])),
+      ]),
       isDamaged: chunks.some((chunk) => chunk.length === 0),
     };
   }
 
-  writeDraft({ samples, ...header }: Draft): Promise<void> {
+  /** provisionalSamples stand for the fixes that the engine has not decided on. Each flush replaces them. */
+  writeDraft(
+    { samples, ...header }: Draft,
+    provisionalSamples: readonly Sample[] = [],
+  ): Promise<void> {
     // Encoded before any await, because samples grows while an earlier write is pending.
     const fullChunkCount = Math.floor(samples.length / SAMPLES_PER_CHUNK);
     const hasPartialChunk = samples.length % SAMPLES_PER_CHUNK > 0;
     const lastChunk = hasPartialChunk ? this.samples.encodeChunk(samples, fullChunkCount) : null;
+    const provisionalChunk =
+      provisionalSamples.length > 0 ? encodeChunk(provisionalSamples, 0) : null;
     return this.writeMutex.runExclusive(async () => {
       await this.samples.writeChunks(getRecordingId(header.runId), samples, fullChunkCount);
-      await this.store.write(KEY_PREFIX + header.runId, { ...header, fullChunkCount, lastChunk });
+      await this.store.write(KEY_PREFIX + header.runId, {
+        ...header,
+        fullChunkCount,
+        lastChunk,
+        provisionalChunk,
+      });
     });
   }
 

@@ -54,6 +54,7 @@ const FROM_VERSION_1: Migration = {
     ...draft,
     race: routeId === null ? null : { kind: 'route', routeId, ghost },
     commands: [],
+    provisionalChunk: null,
   }),
 };
 

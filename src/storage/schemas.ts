@@ -6,7 +6,6 @@ import {
   CUE_INTERVALS,
   EQUIPMENT_IDS,
   LIVE_STYLES,
-  type Preferences,
   type Profile,
   RACE_VIEWS,
   UNITS,
@@ -140,7 +139,7 @@ export const routeRecordSchema = z.object({
   updatedAt: timestampSchema,
 }) satisfies z.ZodType<RouteRecord>;
 
-export const preferencesSchema = z.object({
+export const profileSchema = z.object({
   units: z.enum(UNITS),
   autoPause: z.boolean(),
   mapTiles: z.boolean(),
@@ -152,9 +151,6 @@ export const preferencesSchema = z.object({
   haptics: z.boolean(),
   recordOnWatch: z.boolean(),
   equippedItemId: z.enum(EQUIPMENT_IDS).nullable(),
-}) satisfies z.ZodType<Preferences>;
-
-export const profileSchema = preferencesSchema.extend({
   healthExport: z.boolean(),
   heartRateDevice: z.object({ id: z.string(), name: z.string().nullable() }).nullable(),
   highestLevel: z.int().positive(),

@@ -5,7 +5,7 @@ export const LIVE_STYLES = ['pace', 'distance', 'trail', 'strip'] as const;
 type LiveStyle = (typeof LIVE_STYLES)[number];
 
 export const RACE_VIEWS = ['chase', 'map'] as const;
-export type RaceView = (typeof RACE_VIEWS)[number];
+type RaceView = (typeof RACE_VIEWS)[number];
 
 /** A unit is a kilometre or a mile. */
 export const CUE_INTERVALS = [
@@ -31,8 +31,8 @@ export interface BluetoothDevice {
   name: string | null;
 }
 
-/** The settings that are valid on any phone, which a backup holds. */
-export interface Preferences {
+/** The runner's settings and unlocks. Lifetime distance and level derive from the runs. */
+export interface Profile {
   units: Units;
   autoPause: boolean;
   mapTiles: boolean;
@@ -47,10 +47,6 @@ export interface Preferences {
   /** START on the phone also starts a workout on the watch. */
   recordOnWatch: boolean;
   equippedItemId: EquipmentId | null;
-}
-
-/** The runner's settings and unlocks. Lifetime distance and level derive from the runs. */
-export interface Profile extends Preferences {
   healthExport: boolean;
   heartRateDevice: BluetoothDevice | null;
   /** Keeps items unlocked after runs are deleted. */

@@ -23,8 +23,6 @@ export const portableProfileSchema = profileSchema.omit({
   dataDeletedAt: true,
 });
 
-export type PortableProfile = z.infer<typeof portableProfileSchema>;
-
 const backupRecordSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('profile'), profile: portableProfileSchema }),
   z.object({ type: z.literal('route'), route: routeRecordSchema }),

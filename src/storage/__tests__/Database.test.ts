@@ -100,6 +100,14 @@ describe('Drafts', () => {
     },
   );
 
+  test('provisional samples reopen after the others', async () => {
+    const samples = createSamples(370);
+
+    await database.drafts.writeDraft(createDraft(samples.slice(0, 350)), samples.slice(350));
+
+    expect((await reopenDatabase()).drafts[0].samples).toEqual(samples);
+  });
+
   test('a flush does not rewrite full chunks', async () => {
     const samples = createSamples(1010);
     await database.drafts.writeDraft(createDraft(samples.slice(0, 1000)));
