@@ -67,6 +67,27 @@ describe('with a record', () => {
     expect(screen.getByText('-0:20 BEHIND')).toBeOnTheScreen();
   });
 
+  test('running on during a crash keeps the race', async () => {
+    const crashedPhone = await raceKilometre(await launchWithRecord(), 400);
+    crashedPhone.services.clock.setTime(crashedPhone.services.clock.now() + 100_000);
+    const phone = await restartApp(crashedPhone);
+    await pressControl('RESUME');
+    await playScript(phone, new RunScript(800, 0).moveTo(1020, 0));
+
+    expect(screen.getByText('NEW RECORD 4:10')).toBeOnTheScreen();
+  });
+
+  test('a position error does not beat it', async () => {
+    const phone = await launchWithRecord();
+    await chooseDistance(phone, 'Race 1K');
+    await pressStart(phone);
+    await playScript(phone, new RunScript().moveTo(1020, 0, 1000 / 315), {
+      getErrorM: (elapsedS) => ({ x: 0, y: Math.max(0, 60 - 6 * Math.abs(elapsedS - 100)) }),
+    });
+
+    expect(screen.getByText(/^FINISHED 5:1[456]$/)).toBeOnTheScreen();
+  });
+
   test('the lock screen names the race and its result', async () => {
     const { services } = await raceKilometre(await launchWithRecord(), 1040);
 

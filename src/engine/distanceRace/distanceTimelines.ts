@@ -2,12 +2,8 @@ import type { GhostTimeline } from '../../types/race';
 import type { Sample } from '../../types/sample';
 import { createEvenPaceTimeline } from '../race/ghostTimeline';
 import { roundToSecond } from '../recording/rounding';
-import {
-  createDistanceProfile,
-  findFastestEffort,
-  type DistanceProfile,
-  type Effort,
-} from '../records/efforts';
+import { DistanceProfile } from '../records/DistanceProfile';
+import { findFastestEffort, type Effort } from '../records/efforts';
 
 /** Returns the pacing of effort, as a timeline that ends at distanceM and effort.durationMs. */
 function createEffortTimeline(
@@ -33,7 +29,7 @@ export function createRecordTimeline(
   distanceM: number,
   raceMs: number,
 ): GhostTimeline {
-  const profile = createDistanceProfile(samples);
+  const profile = DistanceProfile.fromSamples(samples);
   const effort = findFastestEffort(profile, distanceM);
   return effort && roundToSecond(effort.durationMs) === raceMs
     ? createEffortTimeline(profile, { ...effort, durationMs: raceMs }, distanceM)
@@ -46,10 +42,7 @@ export function createDistanceRaceTimeline(
   distanceM: number,
   raceMs: number,
 ): GhostTimeline {
-  const profile = {
-    progressM: keptSamples.map(({ distM }) => distM),
-    timeMs: keptSamples.map(({ t }) => t),
-  };
+  const profile = DistanceProfile.fromSamples(keptSamples);
   const startMs = profile.timeMs[profile.progressM.lastIndexOf(0)];
   return createEffortTimeline(profile, { startM: 0, startMs, durationMs: raceMs }, distanceM);
 }

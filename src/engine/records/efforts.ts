@@ -1,62 +1,12 @@
-import type { DistanceRange, GhostTimeline } from '../../types/race';
-import type { Sample } from '../../types/sample';
+import type { DistanceRange } from '../../types/race';
 import { findLowerBound, interpolateLinear } from '../interpolation';
-
-/** A speed above both of these, held for ERROR_WINDOW_MS, is a position error and not a sprint. */
-const MIN_ERROR_SPEED_MPS = 7;
-const MIN_ERROR_SPEED_RATIO = 2;
-const ERROR_WINDOW_MS = 5000;
-
-/** A run's distance against its elapsed time, as two non-decreasing arrays that begin at 0. */
-export type DistanceProfile = GhostTimeline;
+import type { DistanceProfile } from './DistanceProfile';
 
 /** A part of a DistanceProfile. */
 export interface Effort {
   startM: number;
   startMs: number;
   durationMs: number;
-}
-
-function computeSpeedMps(from: Sample, to: Sample): number {
-  return ((to.distM - from.distM) * 1000) / (to.t - from.t);
-}
-
-/** The higher speed of the two windows that begin and end with the interval before index. */
-function computeSustainedSpeedMps(samples: readonly Sample[], index: number): number {
-  const from = samples[index - 1];
-  const to = samples[index];
-  let firstIndex = index - 1;
-  while (firstIndex > 0 && to.t - samples[firstIndex].t < ERROR_WINDOW_MS) firstIndex -= 1;
-  let lastIndex = index;
-  while (lastIndex < samples.length - 1 && samples[lastIndex].t - from.t < ERROR_WINDOW_MS)
-    lastIndex += 1;
-  return Math.max(
-    computeSpeedMps(samples[firstIndex], to),
-    computeSpeedMps(from, samples[lastIndex]),
-  );
-}
-
-/**
- * A position error that is too slow for the recorder to reject still adds distance. Here it adds
- * only what the run's average speed covers in its time.
- */
-export function createDistanceProfile(samples: readonly Sample[]): DistanceProfile {
-  const profile = { progressM: [0], timeMs: [0] };
-  const lastSample = samples.at(-1);
-  if (!lastSample) return profile;
-  const averageSpeedMps = (lastSample.distM * 1000) / lastSample.movingMs;
-  const maxSpeedMps = Math.max(MIN_ERROR_SPEED_MPS, MIN_ERROR_SPEED_RATIO * averageSpeedMps);
-  let errorM = samples[0].distM;
-  for (let index = 1; index < samples.length; index += 1) {
-    const sample = samples[index];
-    const speedMps = computeSpeedMps(samples[index - 1], sample);
-    if (speedMps > maxSpeedMps && computeSustainedSpeedMps(samples, index) > maxSpeedMps) {
-      errorM += (sample.distM - samples[index - 1].distM) * (1 - averageSpeedMps / speedMps);
-    }
-    profile.progressM.push(sample.distM - errorM);
-    profile.timeMs.push(sample.t - samples[0].t);
-  }
-  return profile;
 }
 
 /**

@@ -1,8 +1,9 @@
 import type { RunSummary } from '../../types/run';
 import type { Sample } from '../../types/sample';
-import type { YieldControl } from '../forEachInSlices';
+import { forEachInSlices, type YieldControl } from '../forEachInSlices';
 import { roundToSecond } from '../recording/rounding';
-import { createDistanceProfile, findFastestEffort } from './efforts';
+import { DistanceProfile } from './DistanceProfile';
+import { findFastestEffort } from './efforts';
 
 /** Shortest first. Stored efforts depend on this order. */
 export const RECORD_DISTANCES = [
@@ -38,8 +39,9 @@ export async function findEffortsMs(
   samples: readonly Sample[],
   yieldControl: YieldControl,
 ): Promise<number[]> {
-  await yieldControl();
-  const profile = createDistanceProfile(samples);
+  const profile = new DistanceProfile();
+  await forEachInSlices(samples, (sample) => profile.addSample(sample), yieldControl);
+  profile.closeSurge();
   const effortsMs: number[] = [];
   for (const { distanceM } of RECORD_DISTANCES) {
     let minDurationMs = Infinity;

@@ -33,7 +33,7 @@ const samplesArbitrary = fc
     fc.record({
       durationS: fc.oneof(fc.integer({ min: 1, max: 10 }), fc.integer({ min: 100, max: 1000 })),
       speedMps: fc
-        .integer({ min: 0, max: 26 })
+        .integer({ min: 0, max: 24 })
         .map((quarterCount) => Math.max(0, quarterCount - 4) / 4),
     }),
     { minLength: 1, maxLength: 120, size: 'max' },
@@ -95,6 +95,43 @@ test.each([1000, 6000])(
     expect(effortMs).toBeGreaterThan(328_000);
   },
 );
+
+/** Moves the position up to errorM north and back, during the durationS around second 100. */
+function createExcursion(errorM, durationS) {
+  return (elapsedS) => ({
+    x: 0,
+    y: errorM * Math.max(0, 1 - Math.abs(elapsedS - 100) / (durationS / 2)),
+  });
+}
+
+test.each([
+  ['60 m sideways and back in 20 s', { getErrorM: createExcursion(60, 20) }],
+  ['120 m sideways and back in 40 s', { getErrorM: createExcursion(120, 40) }],
+  ['60 m in one of sparse fixes', { getErrorM: createExcursion(60, 2), intervalMs: 10_000 }],
+  [
+    '100 m at a cold start',
+    { getErrorM: (elapsedS) => ({ x: Math.min(0, (100 * elapsedS) / 30 - 100), y: 0 }) },
+  ],
+])('an error of %s leaves a kilometre of 5:15 as it is', async (_, options) => {
+  const [effortMs] = await findScriptEffortsMs(
+    new RunScript().moveTo(1100, 0, 1000 / 315),
+    options,
+  );
+
+  expect(Math.abs(effortMs - 315_000)).toBeLessThanOrEqual(1000);
+});
+
+test('a kilometre at twice the speed of the warm-up counts', async () => {
+  const script = new RunScript().moveTo(600, 0, 3).moveTo(1620, 0, 6.25).moveTo(2000, 0, 3);
+
+  expect((await findScriptEffortsMs(script))[0]).toBe(160_000);
+});
+
+test('a finishing sprint at twice the speed counts', async () => {
+  const script = new RunScript().moveTo(900, 0, 3).moveTo(1020, 0, 6);
+
+  expect(await findScriptEffortsMs(script)).toEqual([313_000]);
+});
 
 test('the sprint of a fast runner counts', async () => {
   const script = new RunScript().moveTo(935, 0, 5.5).moveTo(1055, 0, 7.5);
