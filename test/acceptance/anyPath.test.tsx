@@ -148,6 +148,7 @@ describe('after a crash', () => {
     // PAUSE flushes the Draft.
     await pressControl('PAUSE');
     gapMs = getGapMs(crashedPhone);
+    crashedPhone.services.clock.setTime(crashedPhone.services.clock.now() + 30_000);
     phone = await restartApp(crashedPhone);
     await pressControl('RESUME');
   });

@@ -1,6 +1,7 @@
 import type { GhostTrack } from '../../types/anyPath';
-import { findGhost, hasSimilarPace } from './findGhost';
+import { findGhost } from './findGhost';
 import { followTrack, type TrackMatch } from './followTrack';
+import { hasSimilarPace } from './hasSimilarPace';
 import type { RunnerStep } from './runnerSteps';
 
 /** The distances between two searches of the tracks, which cost far more than following one. */
@@ -78,7 +79,7 @@ export function reduceAnyPathState(
   if (!state.match && !isSearchDue(steps, NEW_GROUND_SEARCH_INTERVAL_M)) return state;
   const step = steps[steps.length - 1];
   const match =
-    state.match && hasSimilarPace(state.match.track, step) ? followTrack(state.match, step) : null;
+    state.match && hasSimilarPace(state.match, steps) ? followTrack(state.match, step) : null;
   const matches = match
     ? [match, ...findBetterGhost(match, tracks, steps)]
     : findGhost(tracks, steps);

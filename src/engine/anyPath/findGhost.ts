@@ -1,6 +1,7 @@
 import type { GhostTrack } from '../../types/anyPath';
 import { followTrack, matchStep, type TrackMatch } from './followTrack';
 import { findPassIndices } from './ghostTrack';
+import { hasSimilarPace } from './hasSimilarPace';
 import { STEP_LENGTH_M, type RunnerStep } from './runnerSteps';
 
 /** A track is found once it has stayed within SEARCH_RADIUS_M for the runner's last WINDOW_M. */
@@ -8,8 +9,6 @@ const WINDOW_M = 40;
 const SEARCH_RADIUS_M = 30;
 /** The part of the window that must be an advance along the track. */
 const MIN_ADVANCE_FRACTION = 0.7;
-/** A walk is no ghost for a run, and a run is none for a walk. */
-const MAX_PACE_RATIO = 1.6;
 
 /** Returns the steps up to lastIndex that span WINDOW_M, or none when the run is shorter. */
 export function getSearchWindow(steps: readonly RunnerStep[], lastIndex: number): RunnerStep[] {
@@ -64,13 +63,6 @@ export function matchWindow(track: GhostTrack, window: readonly RunnerStep[]): T
   return null;
 }
 
-/** Compares the average pace of the track with the runner's up to step. */
-export function hasSimilarPace({ points }: GhostTrack, step: RunnerStep): boolean {
-  const end = points[points.length - 1];
-  const ratio = end.movingMs / end.offsetM / (step.movingMs / step.offsetM);
-  return ratio <= MAX_PACE_RATIO && ratio >= 1 / MAX_PACE_RATIO;
-}
-
 /** Returns the matches of the runner's last steps on the first of tracks that covers them. */
 export function findGhost(
   tracks: readonly GhostTrack[],
@@ -80,7 +72,7 @@ export function findGhost(
   const window = getSearchWindow(steps, steps.length - 1);
   for (const track of tracks) {
     const matches = matchWindow(track, window);
-    if (matches && hasSimilarPace(track, steps[steps.length - 1])) return matches;
+    if (matches && hasSimilarPace(matches[matches.length - 1], steps)) return matches;
   }
   return [];
 }

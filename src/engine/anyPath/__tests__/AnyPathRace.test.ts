@@ -110,6 +110,24 @@ describe('the ghost', () => {
     expect(getTickAt(2000).ghostIndex).toBe(0);
   });
 
+  test('appears soon after a walk to its path', () => {
+    const script = new RunScript(-1000, 0).moveTo(0, 0, 1.3).moveTo(2000, 0);
+
+    expect(raceAnyPath([createGhost()], script).result.racedM).toBeGreaterThan(1950);
+  });
+
+  test('stays through a warm-up that its run walked too', () => {
+    const script = new RunScript().moveTo(500, 0, 1.4).moveTo(3000, 0);
+
+    expectWithin(raceAnyPath([script], script).result.racedM, 3000, 10);
+  });
+
+  test('of a walk leaves when the runner starts to run', () => {
+    const script = new RunScript().moveTo(1000, 0, 1.4).moveTo(2000, 0);
+
+    expect(raceAnyPath([followPath(LINE, 1.4)], script).getTickAt(1100).phase).toBe('newGround');
+  });
+
   test('runs the same lap as the runner', () => {
     const earlierScript = followPath(LOOP, 3).followPath(LOOP, 4).followPath(LOOP, 5);
     const { result } = raceAnyPath([earlierScript], followPath(repeatLaps(LOOP, 3)));
