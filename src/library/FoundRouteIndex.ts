@@ -1,7 +1,7 @@
 import { createGhostTrack } from '../engine/anyPath/ghostTrack';
 import { appendStep, type RunnerStep } from '../engine/anyPath/runnerSteps';
 import { forEachInSlices } from '../engine/forEachInSlices';
-import { isSamePath } from '../engine/foundRoutes/samePath';
+import { isMostlyRoute, isSamePath } from '../engine/foundRoutes/samePath';
 import { MIN_REPEAT_COUNT, selectRoute, type PathRun } from '../engine/foundRoutes/selectRoute';
 import type { RunSummary } from '../types/run';
 import type { FoundRoute } from '../types/runAnalysis';
@@ -98,6 +98,12 @@ export class FoundRouteIndex {
     const { sourceRun, geometry } = selection;
     // The source is a typical run of the path, so it resembles runs that the first one did not.
     const runs = [...repeats, ...(await this.findUnassignedRepeats(sourceRun))];
+    const coveringRunIds: string[] = [];
+    await forEachInSlices(
+      database.runs.getRecords(),
+      (run) => isMostlyRoute(run, geometry) && coveringRunIds.push(run.id),
+      yieldToEventLoop,
+    );
     const route = {
       id: createId(),
       ...geometry,
@@ -107,6 +113,7 @@ export class FoundRouteIndex {
         outline: sourceRun.outline,
       },
       runIds: [...new Set(runs.map(({ id }) => id))],
+      coveringRunIds,
     };
     await database.foundRoutes.put(route);
     return route;

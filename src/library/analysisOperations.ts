@@ -1,3 +1,4 @@
+import { isMostlyRoute } from '../engine/foundRoutes/samePath';
 import {
   findEffortsMs,
   listNewRecords,
@@ -7,11 +8,12 @@ import {
 } from '../engine/records/records';
 import { selectKeptSamples } from '../engine/samples/keptSamples';
 import type { Run, RunSummary } from '../types/run';
-import type { RunAnalysis } from '../types/runAnalysis';
+import type { FoundRoute, RunAnalysis } from '../types/runAnalysis';
+import type { Sample } from '../types/sample';
 import { FoundRouteIndex } from './FoundRouteIndex';
 import type { LibraryContext } from './LibraryContext';
 import { readSamplesOnFoot } from './readSamplesOnFoot';
-import { findAnalysis, getRecordingKey } from './runAnalyses';
+import { findAnalysis, getRecordingKey, listOutdatedRuns } from './runAnalyses';
 import { timeAttempt } from './timeAttempt';
 import { withLoggedError } from './withLoggedError';
 
@@ -42,18 +44,23 @@ export function createAnalysisOperations(context: LibraryContext): AnalysisOpera
   const foundRouteIndex = new FoundRouteIndex(context);
   const unreadableRunIds = new Set<string>();
 
-  function listPendingRuns(): RunSummary[] {
-    const listedRouteIds = new Map(
-      foundRoutes.getAll().flatMap(({ id, runIds }) => runIds.map((runId) => [runId, id] as const)),
-    );
-    return getContents().runs.filter((run) => {
-      if (unreadableRunIds.has(run.id)) return false;
-      const analysis = findAnalysis(database, run);
-      if (!analysis) return true;
-      const { foundRouteId } = analysis;
-      const isRouteRemoved = foundRouteId !== null && !foundRoutes.get(foundRouteId);
-      return isRouteRemoved || (listedRouteIds.get(run.id) ?? foundRouteId) !== foundRouteId;
-    });
+  /** Times the run on the route of its path, and on each other route that is most of the run. */
+  async function timeAttempts(
+    run: RunSummary,
+    samples: readonly Sample[],
+    pathRoute: FoundRoute | null,
+  ): Promise<RunAnalysis['attempts']> {
+    const storedAttempts = findAnalysis(database, run)?.attempts ?? {};
+    const attempts: RunAnalysis['attempts'] = {};
+    for (const route of foundRoutes.getAll()) {
+      const isListed = route.runIds.includes(run.id) || route.coveringRunIds.includes(run.id);
+      if (route.id in storedAttempts) {
+        attempts[route.id] = storedAttempts[route.id];
+      } else if (isListed || route.id === pathRoute?.id || isMostlyRoute(run, route)) {
+        attempts[route.id] = await timeAttempt(route, samples, yieldToEventLoop);
+      }
+    }
+    return attempts;
   }
 
   async function analyzeRun(run: RunSummary): Promise<RunAnalysis | null> {
@@ -69,7 +76,7 @@ export function createAnalysisOperations(context: LibraryContext): AnalysisOpera
       recordingKey: getRecordingKey(run),
       effortsMs,
       foundRouteId: route?.id ?? null,
-      attempt: route && (await timeAttempt(route, samples, yieldToEventLoop)),
+      attempts: await timeAttempts(run, samples, route),
     };
   }
 
@@ -88,7 +95,9 @@ export function createAnalysisOperations(context: LibraryContext): AnalysisOpera
     await foundRouteIndex.removeOutdatedRoutes();
     for (let doneCount = 0; !task.isCancelled(); doneCount += BATCH_RUN_COUNT) {
       await yieldToEventLoop();
-      const pendingRuns = listPendingRuns();
+      const pendingRuns = listOutdatedRuns(database, getContents().runs).filter(
+        ({ id }) => !unreadableRunIds.has(id),
+      );
       if (pendingRuns.length === 0) return;
       if (pendingRuns.length > 1) task.onProgress(doneCount / (doneCount + pendingRuns.length));
       await analyzeBatch(pendingRuns.slice(0, BATCH_RUN_COUNT), task);

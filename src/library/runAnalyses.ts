@@ -12,3 +12,22 @@ export function findAnalysis(database: Database, run: RunSummary): RunAnalysis |
   const analysis = database.runAnalyses.get(run.id);
   return analysis?.recordingKey === getRecordingKey(run) ? analysis : null;
 }
+
+/** Lists the runs that have no current analysis, or whose found routes have changed since. */
+export function listOutdatedRuns(database: Database, runs: readonly RunSummary[]): RunSummary[] {
+  const { runAnalyses, foundRoutes } = database;
+  const untimedRunIds = new Set(
+    foundRoutes
+      .getAll()
+      .flatMap(({ id, runIds, coveringRunIds }) =>
+        [...runIds, ...coveringRunIds].filter(
+          (runId) => !(id in (runAnalyses.get(runId)?.attempts ?? {})),
+        ),
+      ),
+  );
+  return runs.filter((run) => {
+    const analysis = findAnalysis(database, run);
+    if (!analysis || untimedRunIds.has(run.id)) return true;
+    return analysis.foundRouteId !== null && !foundRoutes.get(analysis.foundRouteId);
+  });
+}

@@ -9,7 +9,10 @@ export const runAnalysisSchema = z.object({
   recordingKey: z.string(),
   effortsMs: z.array(z.number()),
   foundRouteId: idSchema.nullable(),
-  attempt: z.object({ raceMs: z.number(), courseProgress: z.number() }).nullable(),
+  attempts: z.record(
+    idSchema,
+    z.object({ raceMs: z.number(), courseProgress: z.number() }).nullable(),
+  ),
 }) satisfies z.ZodType<RunAnalysis>;
 
 export const foundRouteSchema = routeRecordSchema
@@ -17,6 +20,7 @@ export const foundRouteSchema = routeRecordSchema
   .extend({
     source: z.object({ runId: idSchema, recordingKey: z.string(), outline: outlineSchema }),
     runIds: z.array(idSchema),
+    coveringRunIds: z.array(idSchema),
   }) satisfies z.ZodType<FoundRoute>;
 
 export const hiddenSuggestionSchema = z.discriminatedUnion('kind', [

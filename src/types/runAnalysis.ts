@@ -1,5 +1,10 @@
 import type { GeoPoint, Outline } from './geo';
 
+export interface CompletedAttempt {
+  raceMs: number;
+  courseProgress: number;
+}
+
 /** What the search for records and repeated paths found in one run. It is derived from samples. */
 export interface RunAnalysis {
   /** The id of the run. */
@@ -10,8 +15,8 @@ export interface RunAnalysis {
   effortsMs: number[];
   /** The found route whose path the run followed. */
   foundRouteId: string | null;
-  /** Null unless the run completes that route. */
-  attempt: { raceMs: number; courseProgress: number } | null;
+  /** By the id of each found route that the run was timed on. Null if it did not complete it. */
+  attempts: Record<string, CompletedAttempt | null>;
 }
 
 /** A route that was selected from runs of one path. It is derived from their samples. */
@@ -23,6 +28,8 @@ export interface FoundRoute {
   source: { runId: string; recordingKey: string; outline: Outline };
   /** The runs of the path when the route was selected. */
   runIds: string[];
+  /** The runs of any path that consisted mostly of the route when it was selected. */
+  coveringRunIds: string[];
 }
 
 /** An attempt offer or a found route on which the runner pressed HIDE. */

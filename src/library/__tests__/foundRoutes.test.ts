@@ -92,6 +92,30 @@ test('a detour in one run does not shorten the route', async () => {
   expect(route.lengthM).toBeGreaterThan(1900);
 });
 
+describe('runs of one road that go on to two different ends', () => {
+  const toEnd = (northM) => [
+    [0, 0],
+    [2100, 0],
+    [2100, northM],
+  ];
+  const paths = [
+    ...Array(3).fill(toEnd(-850)),
+    ...Array(4).fill(toEnd(0)),
+    ...Array(3).fill(toEnd(850)),
+  ];
+
+  test('are the attempts of one suggestion', async () => {
+    expect(await countSuggestedAttempts(await launchWithPaths(paths))).toEqual([10]);
+  });
+
+  test('give no other suggestion once that one is hidden', async () => {
+    const phone = await launchWithPaths(paths);
+    await phone.runtime.library.hideRouteSuggestion((await analyzeRuns(phone)).suggestions[0]);
+
+    expect(await countSuggestedAttempts(phone)).toEqual([]);
+  });
+});
+
 test('the third run of a path makes it a suggestion', async () => {
   const phone = await launchWithPaths([LOOP, LOOP]);
   await analyzeRuns(phone);
