@@ -8,7 +8,7 @@ import geoidGrid from './geoidGrid.json';
 const { stepDeg, heightsM } = geoidGrid;
 
 /** Returns the height of sea level above the WGS 84 ellipsoid. */
-export function computeGeoidHeightM({ lat, lon }: Coordinate): number {
+function computeGeoidHeightM({ lat, lon }: Coordinate): number {
   const row = (lat + 90) / stepDeg;
   const column = (lon + 180) / stepDeg;
   const interpolateRow = (rowHeightsM: number[]): number =>
