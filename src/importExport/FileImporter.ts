@@ -63,7 +63,7 @@ export class FileImporter {
     for (const file of this.temporaryFiles) file.deleteFile();
   }
 
-  /** A file that its list skipped unread has several activities. Each is judged by its own sport. */
+  /** For a file that was skipped unread and has several activities, each with its own sport. */
   private async expandResult(
     result: ImportResult,
     reportProgress: ProgressReporter,

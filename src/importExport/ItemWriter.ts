@@ -7,7 +7,7 @@ import { DuplicateIndex } from './DuplicateIndex';
 import { createPreview, type ImportItem } from './ImportItem';
 import type { ImportOutcome } from './ImportResult';
 
-/** Returns stored with the samples of fuller, and with its own id, mode, route and health status. */
+/** Gives stored the samples of fuller. It keeps its id, mode, route and health status. */
 function replaceRecording(stored: RunSummary, fuller: Run): Run {
   return {
     ...stored,

@@ -14,7 +14,7 @@ export class ResumableTask {
 
   constructor(private readonly task: (reportProgress: ProgressReporter) => Promise<void>) {}
 
-  /** Starts or continues the task. When reportProgress rejects, so does this, and the task waits. */
+  /** Starts or continues the task. Rejects when reportProgress does, and the task then waits. */
   run(reportProgress: ProgressReporter): Promise<void> {
     return new Promise((resolve, reject) => {
       this.caller = { reportProgress, resolve, reject };

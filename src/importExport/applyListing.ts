@@ -17,8 +17,9 @@ function hasOwnDistance({ points, totals }: Track): boolean {
 
 /** Completes the tracks of a file. Each of several keeps its own sport and totals. */
 export function applyListing(tracks: readonly Track[], listing: Listing): Track[] {
-  if (tracks.length > 1)
+  if (tracks.length > 1) {
     return tracks.map((track) => ({ ...track, name: listing.name || track.name }));
+  }
   const track = tracks.at(0) ?? createTrack('activity');
   return [
     {

@@ -48,7 +48,7 @@ export function isSameRun(left: Run, right: Run): boolean {
   return sharedMs > Math.min(sumDurationsMs(leftIntervals), sumDurationsMs(rightIntervals)) / 2;
 }
 
-/** Whether run has a part or a map that storedRuns, its other recordings, lack. It must lose no map. */
+/** Whether run adds a part or a map to storedRuns, its other recordings, and loses no map. */
 export function isFullerRecording(run: RunSummary, storedRuns: readonly RunSummary[]): boolean {
   // The runner made a trimmed run shorter on purpose.
   if (storedRuns.some(({ trim }) => trim !== null)) return false;

@@ -55,8 +55,9 @@ function createSource(
 }
 
 function createSourceWithoutFile({ listing, listPath }: ListedActivity): ActivitySource {
-  if (Object.values(listing.totals).every(Number.isFinite))
+  if (Object.values(listing.totals).every(Number.isFinite)) {
     return createSource(listPath, [], listing);
+  }
   return createFailedSource(listing.name || getFileName(listPath), new FileError('invalidListRow'));
 }
 

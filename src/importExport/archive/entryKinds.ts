@@ -39,8 +39,9 @@ export function selectCandidates(entries: readonly ZipEntry[]): Candidate[] {
 export async function identifyEntry(entry: Candidate): Promise<EntryKind> {
   if (entry.pathKind !== 'fit' && entry.pathKind !== 'text') return entry.pathKind;
   const header = await readEntryHeader(entry);
-  if (identifyFormat(header) === 'fit')
+  if (identifyFormat(header) === 'fit') {
     return (await isTrackFit(header)) ? 'activity' : 'unrelated';
+  }
   const text = decodeHeader(header);
   if (entry.pathKind === 'fit' || ACTIVITY_ROOT_PATTERN.test(text)) return 'activity';
   return HEALTH_ROOT_PATTERN.test(text) ? 'healthList' : 'unrelated';

@@ -28,7 +28,7 @@ function findMonthNumber(word: string): number {
   return 1 + NAMES_BY_MONTH.findIndex((names) => names.some((name) => name.startsWith(word)));
 }
 
-/** Returns the year, month and day, or nothing for a form such as 01/02/2024, which is ambiguous. */
+/** Returns the year, month and day, or nothing for an ambiguous form such as 01/02/2024. */
 function parseDay(text: string): number[] {
   const numbers = (text.match(/\d+/g) ?? []).map(Number);
   if (/^\d{4}/.test(text)) return numbers;

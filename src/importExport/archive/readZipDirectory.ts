@@ -137,8 +137,9 @@ export function readZipDirectory(
     const directory = await readView(zip, offset, length);
     const entries: ZipEntry[] = [];
     for (let start = 0; start < length;) {
-      if (directory.getUint32(start, true) !== ENTRY_RECORD.signature)
+      if (directory.getUint32(start, true) !== ENTRY_RECORD.signature) {
         throw new FileError('damaged');
+      }
       const { entry, end } = parseEntry(zip, directory, start);
       if (entries.push(entry) % ENTRIES_PER_YIELD === 0) await yieldControl();
       start = end;

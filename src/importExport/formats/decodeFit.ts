@@ -50,8 +50,9 @@ export async function decodeFitFiles(bytes: Uint8Array): Promise<DecodedFit[]> {
     const end = isPartial ? rest.length : rest[0] + dataLength;
     const file = rest.subarray(0, end);
     messageCount += countFitMessages(file, MAX_FIT_MESSAGE_COUNT);
-    if (messageCount >= MAX_FIT_MESSAGE_COUNT || files.length >= MAX_TRACK_COUNT)
+    if (messageCount >= MAX_FIT_MESSAGE_COUNT || files.length >= MAX_TRACK_COUNT) {
       throw new FileError('tooManyPoints');
+    }
     files.push(await decodeMessages(file, isPartial));
     rest = rest.subarray(end + CHECKSUM_BYTES);
   }

@@ -117,7 +117,8 @@ export async function parseFit(chunks: readonly Uint8Array[]): Promise<Track[]> 
   const tracks = fits.flatMap(listTracks);
   if (tracks.length === 0 && fits[0].isPartial) throw new FileError('truncated');
   const pointCount = tracks.reduce((total, { points }) => total + points.length, 0);
-  if (pointCount > MAX_POINT_COUNT || tracks.length > MAX_TRACK_COUNT)
+  if (pointCount > MAX_POINT_COUNT || tracks.length > MAX_TRACK_COUNT) {
     throw new FileError('tooManyPoints');
+  }
   return tracks;
 }

@@ -22,8 +22,9 @@ function keepRides(run: Run): Run {
 /** Judges an activity whose sport is missing or not understood by its speed. */
 function findSpeedErrorCode({ distanceM, movingMs, isIndoor, samples }: Run): FileErrorCode | null {
   const speedMps = (distanceM * millisecondsInSecond) / movingMs;
-  if (speedMps > LIKELY_RIDE_SPEED_MPS || findRides(samples).length > MAX_RIDE_COUNT)
+  if (speedMps > LIKELY_RIDE_SPEED_MPS || findRides(samples).length > MAX_RIDE_COUNT) {
     return 'likelyRide';
+  }
   return isIndoor && speedMps < MIN_INDOOR_RUN_SPEED_MPS ? 'otherSport' : null;
 }
 

@@ -66,11 +66,13 @@ export async function convertActivities(
 ): Promise<ImportItem[]> {
   const name = shortenName(track.name);
   const { sport, totals } = track;
-  if (isOtherSport(sport) && !context.isForced)
+  if (isOtherSport(sport) && !context.isForced) {
     return [{ kind: 'rejected', errorCode: sport, name }];
+  }
   const activities = splitActivities(track.points);
-  if (track.points.length > 0 && activities[0].length === 0)
+  if (track.points.length > 0 && activities[0].length === 0) {
     return [{ kind: 'rejected', errorCode: 'noDate', name }];
+  }
   // Totals describe the whole activity, and not a part of it.
   const hasTotals = activities.length === 1 && totals && areTotalsPlausible(totals);
   const items: ImportItem[] = [];

@@ -42,7 +42,7 @@ function removeSpikes(readings: readonly Reading[]): Reading[] {
   return keptReadings;
 }
 
-/** Returns null when the points have no usable distance. A restart from 0, as at a lap, is undone. */
+/** Returns null when the points have no usable distance. It counts on across a restart from 0. */
 export function readOdometer(points: readonly TimedPoint[]): Odometer | null {
   const readings = removeSpikes(listReadings(points));
   const distancesM = [0];

@@ -50,7 +50,7 @@ function findCatchUpEnd(steps: readonly Step[], { endIndex }: Stall): number {
   return catchUpEnd;
 }
 
-/** Spreads the jump after stall back over it. minSpeedMps keeps a short jump from filling a stop. */
+/** Spreads the jump after stall back over it, at minSpeedMps or more, so that a stop remains. */
 function spreadCatchUp(steps: readonly Step[], stall: Stall, minSpeedMps: number): void {
   const catchUpEnd = findCatchUpEnd(steps, stall);
   const catchUpSteps = steps.slice(stall.endIndex, catchUpEnd);

@@ -47,8 +47,8 @@ function estimateGapPosition(
 }
 
 /**
- * Returns a fix for each point that has a position or lies in a signal gap, with the cadence of both
- * legs. Any other point is a record of its own for a sensor, and its values go to the next fix.
+ * Returns a fix for each point that has a position or lies in a signal gap, with the cadence of
+ * both legs. Any other point is a sensor's own record, and its values go to the next fix.
  */
 export function listFixes(points: readonly TimedPoint[]): TrackFix[] {
   const cadenceFactor = getCadenceFactor(points);
