@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
 import { getLibrary, launchPhone, restartPhone } from '../support/launchPhone';
-import { performAction, pressControl } from '../support/renderApp';
+import { getOffers, OFFER, saveMatchingRuns } from '../support/offerFlow';
+import { pressControl } from '../support/renderApp';
 import { pressStart } from '../support/runFlow';
 import {
   createStraightRun,
@@ -16,30 +17,15 @@ import {
   trackSampleReads,
 } from '../support/reviewFlow';
 
-const OFFER = / as an attempt of /;
-
 let phone;
 
 beforeEach(async () => {
   phone = await launchPhone();
 });
 
-/** Returns the state and race time of each offer on the screen, such as `COUNT 1:20`. */
-function getOffers() {
-  return getLabels(OFFER).map((label) => label.split(' on ')[0]);
-}
-
 async function openRouteOffers() {
   await openRouteDetail(phone);
   await pressControl('ROUTE MATCH');
-}
-
-async function saveMatchingRuns(...durationsS) {
-  const runs = [];
-  for (const durationS of durationsS) {
-    runs.push(await saveRun(phone, createStraightRun(400, durationS)));
-  }
-  return runs;
 }
 
 test('a new route offers the earlier runs that complete it', async () => {
@@ -55,7 +41,7 @@ test('a new route offers the earlier runs that complete it', async () => {
 });
 
 test('a saved build shows its route and its offers above the map', async () => {
-  await saveMatchingRuns(80);
+  await saveMatchingRuns(phone, 80);
   await phone.buildRoute(createStraightRun(400, 100), 'Park Loop');
 
   await openRunDetail(phone, /^Park Loop/);
@@ -86,7 +72,7 @@ describe('with a saved route of 400 m in 1:40', () => {
   });
 
   test('REMOVE FROM ROUTE restores the earlier best and keeps the run', async () => {
-    await saveMatchingRuns(80);
+    await saveMatchingRuns(phone, 80);
     await openRunDetail(phone);
     await pressControl(/^COUNT 1:20/);
 
@@ -106,8 +92,18 @@ describe('with a saved route of 400 m in 1:40', () => {
     expect(screen.getByLabelText(/^1:30, BEST/)).toBeOnTheScreen();
   });
 
+  test('a build that is counted on another route keeps its build time', async () => {
+    const oldRoute = await phone.buildRoute(createStraightRun(800, 180), 'Old Loop');
+    await phone.runtime.library.deleteRoute(oldRoute.id);
+    await openRunDetail(phone, /^ROUTE BUILD/);
+
+    await pressControl(/^COUNT 1:30/);
+
+    expect(screen.getByLabelText('BUILD TIME 3:00')).toBeOnTheScreen();
+  });
+
   test('HIDE removes an offer at once', async () => {
-    await saveMatchingRuns(80);
+    await saveMatchingRuns(phone, 80);
     await openRunDetail(phone);
 
     await pressControl('HIDE');
@@ -116,7 +112,7 @@ describe('with a saved route of 400 m in 1:40', () => {
   });
 
   test("DON'T COUNT withdraws the run's offer", async () => {
-    await saveMatchingRuns(80);
+    await saveMatchingRuns(phone, 80);
     await openRunDetail(phone);
 
     await pressControl("DON'T COUNT");
@@ -125,7 +121,7 @@ describe('with a saved route of 400 m in 1:40', () => {
   });
 
   test('a hidden offer stays hidden after a restart', async () => {
-    await saveMatchingRuns(80, 90);
+    await saveMatchingRuns(phone, 80, 90);
     await openRunDetail(phone, /, 1:20, /);
     await pressControl('HIDE');
 
@@ -156,7 +152,7 @@ describe('with a saved route of 400 m in 1:40', () => {
 
   test('the samples of a run that its summary rules out are never read', async () => {
     await saveRun(phone, new RunScript(0, 2000).moveTo(400, 2000));
-    const [matchingRun] = await saveMatchingRuns(80);
+    const [matchingRun] = await saveMatchingRuns(phone, 80);
     // Home has searched every run for records by then.
     await openTab(phone, 'ROUTES');
     const readRunIds = trackSampleReads(phone);
@@ -167,7 +163,7 @@ describe('with a saved route of 400 m in 1:40', () => {
   });
 
   test('counting one run moves no other offer and reads no samples again', async () => {
-    await saveMatchingRuns(110, 120);
+    await saveMatchingRuns(phone, 110, 120);
     await openRouteOffers();
     const readRunIds = trackSampleReads(phone);
 
@@ -178,7 +174,7 @@ describe('with a saved route of 400 m in 1:40', () => {
   });
 
   test('Route detail shows only the number of offers until they are opened', async () => {
-    await saveMatchingRuns(80, 90);
+    await saveMatchingRuns(phone, 80, 90);
 
     await openRouteDetail(phone);
 
@@ -187,7 +183,7 @@ describe('with a saved route of 400 m in 1:40', () => {
   });
 
   test('offers are shown three at a time', async () => {
-    await saveMatchingRuns(80, 90, 110, 120);
+    await saveMatchingRuns(phone, 80, 90, 110, 120);
     await openRouteOffers();
     expect(getOffers()).toEqual(['COUNT 2:00', 'COUNT 1:50', 'COUNT 1:30']);
 
@@ -196,7 +192,7 @@ describe('with a saved route of 400 m in 1:40', () => {
   });
 
   test('COUNT ALL includes the offers on other pages', async () => {
-    await saveMatchingRuns(80, 90, 110, 120);
+    await saveMatchingRuns(phone, 80, 90, 110, 120);
     await openRouteOffers();
 
     await pressControl('COUNT ALL');
@@ -206,7 +202,7 @@ describe('with a saved route of 400 m in 1:40', () => {
   });
 
   test('a failed write is shown and the offer stays', async () => {
-    await saveMatchingRuns(80);
+    await saveMatchingRuns(phone, 80);
     await openRouteOffers();
     failNextWrite(phone);
 
@@ -217,56 +213,11 @@ describe('with a saved route of 400 m in 1:40', () => {
   });
 
   test('an unreadable run does not hide the other offers', async () => {
-    const [, unreadableRun] = await saveMatchingRuns(80, 90);
+    const [, unreadableRun] = await saveMatchingRuns(phone, 80, 90);
     failSampleReads(phone, unreadableRun.id);
 
     await openRouteOffers();
 
     expect(getOffers()).toEqual(['COUNT 1:20']);
-  });
-});
-
-describe('when reading a run takes longer than a frame', () => {
-  const MAX_FRAME_COUNT = 30;
-  let onRead;
-
-  async function passFrames(shouldStop = () => false) {
-    for (let index = 0; index < MAX_FRAME_COUNT && !shouldStop(); index += 1) {
-      await performAction(() => phone.services.clock.advanceTime(0));
-    }
-  }
-
-  beforeEach(async () => {
-    phone = await launchPhone({
-      yieldToEventLoop: () => new Promise((resolve) => phone.services.clock.setTimer(resolve, 0)),
-    });
-    const { clock, keyValueStore } = phone.services;
-    await phone.buildRoute(createStraightRun(400, 100), 'Park Loop');
-    await saveMatchingRuns(80, 90);
-    await openRouteDetail(phone);
-    onRead = jest.fn(() => clock.setTime(clock.now() + 20));
-    keyValueStore.onRead = onRead;
-    await passFrames(() => screen.queryByText('ROUTE MATCH') !== null);
-    await pressControl('ROUTE MATCH');
-  });
-
-  test('the first offer shows while the search continues', () => {
-    expect(getOffers()).toEqual(['COUNT 1:30']);
-    expect(screen.getByText('SEARCHING')).toBeOnTheScreen();
-  });
-
-  test('later frames add the next offer', async () => {
-    await passFrames();
-
-    expect(getOffers()).toEqual(['COUNT 1:30', 'COUNT 1:20']);
-  });
-
-  test('leaving the screen cancels the search', async () => {
-    await pressControl('Back');
-    onRead.mockClear();
-
-    await passFrames();
-
-    expect(onRead).not.toHaveBeenCalled();
   });
 });

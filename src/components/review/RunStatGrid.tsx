@@ -35,6 +35,8 @@ export default function RunStatGrid({
 }: RunStatGridProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'history.stats' });
   const units = useUnits();
+  // A build of a deleted route can have been counted on another route, with another time.
+  const buildMs = run.mode === 'build' ? (run.unlinkedRace ?? run).raceMs : null;
   const stats: (Stat | false)[] = [
     hasDistance && {
       label: t('distance'),
@@ -42,8 +44,7 @@ export default function RunStatGrid({
       unit: getDistanceUnitLabel(units),
     },
     { label: t('time'), value: formatDuration(run.movingMs) },
-    run.mode === 'build' &&
-      run.raceMs !== null && { label: t('buildTime'), value: formatDuration(run.raceMs) },
+    buildMs !== null && { label: t('buildTime'), value: formatDuration(buildMs) },
     {
       label: t('averagePace'),
       value: formatPace(computePaceSPerKm(run.movingMs, run.distanceM), units),
