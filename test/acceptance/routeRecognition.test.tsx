@@ -95,7 +95,7 @@ describe('with a saved route of 400 m in 1:40', () => {
   test('a build that is counted on another route keeps its build time', async () => {
     const oldRoute = await phone.buildRoute(createStraightRun(800, 180), 'Old Loop');
     await phone.runtime.library.deleteRoute(oldRoute.id);
-    await openRunDetail(phone, /^ROUTE BUILD/);
+    await openRunDetail(phone, /, 3:00, /);
 
     await pressControl(/^COUNT 1:30/);
 
