@@ -2,7 +2,7 @@
 export type Direction = 'ahead' | 'right' | 'behind' | 'left' | 'north' | 'east' | 'south' | 'west';
 
 export interface Turn {
-  direction: 'left' | 'right' | 'around';
+  direction: 'left' | 'right' | 'sharpLeft' | 'sharpRight' | 'around';
   /** The distance along the route. */
   offsetM: number;
 }
@@ -16,7 +16,7 @@ export interface ReturnVector {
 /** Directions for a runner on a route. They never affect timing. */
 export interface Guidance {
   isWrongWay: boolean;
-  /** Null unless the runner is off course. */
+  /** Null unless the runner is off course. A part of the route that is behind them is not. */
   returnVector: ReturnVector | null;
   /** Null after the last turn, and on a route that the runner has completed before. */
   nextTurn: Turn | null;

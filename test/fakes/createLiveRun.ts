@@ -16,7 +16,6 @@ export function createLiveRun(metricsOverrides = {}) {
       position: DEFAULT_ORIGIN,
       trail: [[DEFAULT_ORIGIN]],
       isRiding: false,
-      standstillMs: 0,
       race: null,
       ...metricsOverrides,
     },

@@ -15,7 +15,7 @@ function selectWarning({
 }: LiveRun): 'gpsLost' | 'wrongWay' | 'offCourse' | null {
   if (metrics.gpsState === 'lost') return 'gpsLost';
   if (guidance?.isWrongWay) return 'wrongWay';
-  return metrics.race?.isOffCourse ? 'offCourse' : null;
+  return guidance?.returnVector ? 'offCourse' : null;
 }
 
 /** One row over the road or the map's margin, so that nothing shifts and the hare stays visible. */

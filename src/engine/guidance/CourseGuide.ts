@@ -4,20 +4,17 @@ import type { RaceMetrics } from '../../types/race';
 import { computeDirection, computePlanarDistanceM } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
 import type { SegmentQuery } from '../geo/SegmentTree';
-import { Course } from '../race/Course';
+import { Course, MAX_LATERAL_M } from '../race/Course';
 import type { RouteGeometry } from '../race/routeGeometry';
-import { findNearestPoint } from './coursePoints';
-import { classifyDirection, computeAngleDeg } from './directions';
+import { findNearestPoint, findParallelLateralM } from './coursePoints';
+import { classifyDirection } from './directions';
 import { findTurns } from './findTurns';
 
 /** The heading is measured over at least this displacement, which GPS noise cannot reverse. */
 const STEP_LENGTH_M = 15;
-const MAX_PARALLEL_ANGLE_DEG = 60;
 const WRONG_WAY_DISTANCE_M = 55;
-/** Allows for a cut corner, when progress stalls while the runner follows the route. */
-const PROGRESS_TOLERANCE_M = 30;
-/** Before the race, going back along this first part of the route is the way to the start line. */
-const START_APPROACH_FRACTION = 0.25;
+/** A pass in the runner's direction counts unless an opposite one is this much nearer. */
+const LATERAL_TOLERANCE_M = 20;
 
 const NO_GUIDANCE: Guidance = { isWrongWay: false, returnVector: null, nextTurn: null };
 
@@ -32,6 +29,8 @@ export class CourseGuide {
   private detourM = 0;
   /** The distance moved against the route since the last step along it. */
   private wrongWayM = 0;
+  /** A runner who comes nearer to the start line than this is on the way to it. */
+  private minStartDistanceM: number | null = null;
   /** Searched once per step, when it is first needed. */
   private returnPoint: PlanarPoint | null = null;
 
@@ -40,8 +39,9 @@ export class CourseGuide {
     this.turns = bestMs === null ? findTurns(this.course, route.points) : [];
   }
 
-  updateGuidance({ race, position }: Pick<RunMetrics, 'race' | 'position'>): Guidance {
-    if (!position || (race?.phase !== 'racing' && race?.phase !== 'toStart')) return NO_GUIDANCE;
+  updateGuidance({ race, position, gpsState }: RunMetrics): Guidance {
+    if (!position || gpsState === 'lost') return NO_GUIDANCE;
+    if (race?.phase !== 'racing' && race?.phase !== 'toStart') return NO_GUIDANCE;
     const point = this.course.projection.toPlanar(position);
     this.updateStep(point, race);
     while (this.turns[this.turnIndex]?.offsetM < race.progressM) this.turnIndex += 1;
@@ -55,16 +55,21 @@ export class CourseGuide {
   private updateStep(point: PlanarPoint, race: RaceMetrics): void {
     const { progressM } = race;
     const start = (this.stepStart ??= { point, progressM });
+    this.minStartDistanceM ??= race.distanceToStartM ?? 0;
     const stepM = computePlanarDistanceM(start.point, point);
     if (stepM < STEP_LENGTH_M) return;
 
     const heading = computeDirection(start.point, point);
     const hasProgressed = progressM - start.progressM >= stepM / 2;
+    const startDistanceM = race.distanceToStartM ?? 0;
+    const isApproachingStart = startDistanceM < this.minStartDistanceM;
+    if (isApproachingStart) this.minStartDistanceM = startDistanceM;
     this.stepStart = { point, progressM };
     this.heading = heading;
     this.returnPoint = null;
     this.detourM = hasProgressed ? 0 : this.detourM + stepM;
-    this.wrongWayM = hasProgressed ? 0 : this.computeWrongWayM(point, heading, stepM, race);
+    this.wrongWayM =
+      hasProgressed || isApproachingStart ? 0 : this.computeWrongWayM(point, heading, stepM, race);
   }
 
   /** A step across the route, as at a sharp corner, leaves the distance unchanged. */
@@ -74,42 +79,33 @@ export class CourseGuide {
     stepM: number,
     { phase, progressM }: RaceMetrics,
   ): number {
-    const { lengthM } = this.course;
-    const isRacing = phase === 'racing';
+    const { course } = this;
+    const wholeRoute = { point, fromM: 0, toM: course.lengthM };
     // On an out-and-back, only the leg that the runner is on counts as the right way.
-    const forwardRange = isRacing
-      ? { fromM: progressM - this.detourM, toM: progressM + this.detourM + PROGRESS_TOLERANCE_M }
-      : { fromM: 0, toM: lengthM };
-    if (this.findMinAngleDeg({ point, ...forwardRange }, heading) <= MAX_PARALLEL_ANGLE_DEG) {
-      return 0;
-    }
-    const backwardAngleDeg = this.findMinAngleDeg(
-      { point, fromM: isRacing ? 0 : START_APPROACH_FRACTION * lengthM, toM: lengthM },
-      { x: -heading.x, y: -heading.y },
-    );
-    if (backwardAngleDeg === Infinity) return 0;
-    return this.wrongWayM + (backwardAngleDeg <= MAX_PARALLEL_ANGLE_DEG ? stepM : 0);
+    const forwardQuery = phase === 'racing' ? this.createReachQuery(point, progressM) : wholeRoute;
+    const forwardM = findParallelLateralM(course, forwardQuery, heading);
+    const backwardM = findParallelLateralM(course, wholeRoute, { x: -heading.x, y: -heading.y });
+    if (backwardM + LATERAL_TOLERANCE_M < forwardM) return this.wrongWayM + stepM;
+    const isAcross = forwardM === Infinity && course.findBestMatch(wholeRoute, () => 0) !== null;
+    return isAcross ? this.wrongWayM : 0;
   }
 
-  /** The smallest angle between heading and a nearby pass of the route. Infinity with no pass. */
-  private findMinAngleDeg(query: SegmentQuery, heading: PlanarPoint): number {
-    const measureAngleDeg = ({ direction }: { direction: PlanarPoint }): number =>
-      Math.abs(computeAngleDeg(heading, direction));
-    const match = this.course.findBestMatch(query, measureAngleDeg);
-    return match ? measureAngleDeg(match) : Infinity;
-  }
-
-  /** It never leads further along the route than the runner has moved, which would be a shortcut. */
-  private computeReturnVector(point: PlanarPoint, progressM: number): ReturnVector {
-    const { course, detourM } = this;
-    this.returnPoint ??= findNearestPoint(course, {
-      point,
-      fromM: Math.max(0, progressM - detourM),
-      toM: Math.min(course.lengthM, progressM + detourM),
-    });
+  /** The part of the route that the runner can have reached without a shortcut. */
+  private createReachQuery(point: PlanarPoint, progressM: number): SegmentQuery {
+    const reachM = this.detourM + 2 * STEP_LENGTH_M;
     return {
-      distanceM: computePlanarDistanceM(point, this.returnPoint),
-      direction: classifyDirection(computeDirection(point, this.returnPoint), this.heading),
+      point,
+      fromM: Math.max(0, progressM - reachM),
+      toM: Math.min(this.course.lengthM, progressM + reachM),
     };
+  }
+
+  /** Returns null for a runner who is on the route, but too far back for the race to match. */
+  private computeReturnVector(point: PlanarPoint, progressM: number): ReturnVector | null {
+    this.returnPoint ??= findNearestPoint(this.course, this.createReachQuery(point, progressM));
+    const distanceM = computePlanarDistanceM(point, this.returnPoint);
+    if (distanceM <= MAX_LATERAL_M) return null;
+    const direction = classifyDirection(computeDirection(point, this.returnPoint), this.heading);
+    return { distanceM, direction };
   }
 }

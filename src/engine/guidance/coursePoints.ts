@@ -1,7 +1,7 @@
 import { computePlanarDistanceM } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
 import type { SegmentQuery } from '../geo/SegmentTree';
-import type { Course } from '../race/Course';
+import { computeAlignment, type Course, MIN_ALIGNMENT } from '../race/Course';
 
 const SEARCH_INTERVAL_COUNT = 16;
 const SEARCH_RESOLUTION_M = 10;
@@ -23,4 +23,16 @@ export function findNearestPoint(course: Course, { point, fromM, toM }: SegmentQ
     fromM: Math.max(fromM, offsetM - intervalM),
     toM: Math.min(toM, offsetM + intervalM),
   });
+}
+
+/** The distance to the nearest pass that runs along heading. Infinity when none is near. */
+export function findParallelLateralM(
+  course: Course,
+  query: SegmentQuery,
+  heading: PlanarPoint,
+): number {
+  const match = course.findBestMatch(query, (pass) =>
+    computeAlignment(pass, heading) >= MIN_ALIGNMENT ? pass.lateralM : Infinity,
+  );
+  return match?.lateralM ?? Infinity;
 }

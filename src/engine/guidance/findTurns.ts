@@ -1,58 +1,80 @@
 import type { Coordinate } from '../../types/geo';
 import type { Turn } from '../../types/guidance';
 import { computeCumulativeDistancesM } from '../geo/distance';
-import { computeDirection } from '../geo/planar';
+import { computeDirection, computePlanarDistanceM } from '../geo/planar';
+import type { PlanarPoint } from '../geo/projection';
 import type { Course } from '../race/Course';
-import { getCoursePoint } from './coursePoints';
+import { findParallelLateralM, getCoursePoint } from './coursePoints';
 import { computeAngleDeg } from './directions';
 
 /** An angle is measured between chords of this length, so that GPS noise makes no turn. */
 const CHORD_LENGTH_M = 25;
-const MIN_TURN_ANGLE_DEG = 45;
-const MIN_TURNAROUND_ANGLE_DEG = 150;
-/** Vertices this close that turn to the same side are one bend. */
-const MAX_BEND_SPACING_M = 30;
+const MIN_TURN_ANGLE_DEG = 60;
+const MIN_SHARP_ANGLE_DEG = 120;
+/** Vertices this close that turn to the same side are one corner. */
+const MAX_CORNER_LENGTH_M = 30;
+/** Two passes this close are on the same path. */
+const SAME_PATH_WIDTH_M = 20;
+/** This far from its corner, the legs of a switchback have separated and a turnaround's have not. */
+const TURNAROUND_LEG_LENGTH_M = 100;
 
-interface Bend {
+interface Corner {
   offsetM: number;
   angleDeg: number;
 }
 
-function measureBend(course: Course, offsetM: number): Bend {
-  const vertex = getCoursePoint(course, offsetM);
-  const angleDeg = computeAngleDeg(
-    computeDirection(getCoursePoint(course, offsetM - CHORD_LENGTH_M), vertex),
-    computeDirection(vertex, getCoursePoint(course, offsetM + CHORD_LENGTH_M)),
-  );
-  return { offsetM, angleDeg };
+function getChordDirection(course: Course, fromM: number): PlanarPoint {
+  const to = getCoursePoint(course, fromM + CHORD_LENGTH_M);
+  return computeDirection(getCoursePoint(course, fromM), to);
 }
 
-/** Keeps the sharpest vertex of each bend. */
-function mergeBends(bends: readonly Bend[]): Bend[] {
-  const mergedBends: Bend[] = [];
-  for (const bend of bends) {
-    const last = mergedBends.at(-1);
-    const isSameBend =
-      last && bend.offsetM - last.offsetM < MAX_BEND_SPACING_M && bend.angleDeg * last.angleDeg > 0;
-    if (!isSameBend) mergedBends.push(bend);
-    else if (Math.abs(bend.angleDeg) > Math.abs(last.angleDeg)) mergedBends.splice(-1, 1, bend);
+function measureCorner(course: Course, offsetM: number): Corner {
+  const incoming = getChordDirection(course, offsetM - CHORD_LENGTH_M);
+  return { offsetM, angleDeg: computeAngleDeg(incoming, getChordDirection(course, offsetM)) };
+}
+
+/** Keeps the sharpest vertex of each corner. */
+function mergeCorners(corners: readonly Corner[]): Corner[] {
+  const merged: Corner[] = [];
+  for (const corner of corners) {
+    const last = merged.at(-1);
+    const isSameCorner =
+      last &&
+      corner.offsetM - last.offsetM < MAX_CORNER_LENGTH_M &&
+      corner.angleDeg * last.angleDeg > 0;
+    if (!isSameCorner) merged.push(corner);
+    else if (Math.abs(corner.angleDeg) > Math.abs(last.angleDeg)) merged.splice(-1, 1, corner);
   }
-  return mergedBends;
+  return merged;
 }
 
-function classifyTurn(angleDeg: number): Turn['direction'] {
-  if (Math.abs(angleDeg) >= MIN_TURNAROUND_ANGLE_DEG) return 'around';
-  return angleDeg > 0 ? 'right' : 'left';
+/** Whether an earlier lap entered and left the corner in the same way. */
+function isRepeated(course: Course, { offsetM }: Corner): boolean {
+  const toM = offsetM - TURNAROUND_LEG_LENGTH_M;
+  return [offsetM - CHORD_LENGTH_M, offsetM + CHORD_LENGTH_M].every((chordOffsetM) => {
+    const query = { point: getCoursePoint(course, chordOffsetM), fromM: 0, toM };
+    const heading = getChordDirection(course, chordOffsetM);
+    return findParallelLateralM(course, query, heading) <= SAME_PATH_WIDTH_M;
+  });
+}
+
+function classifyTurn(course: Course, { offsetM, angleDeg }: Corner): Turn['direction'] {
+  if (Math.abs(angleDeg) < MIN_SHARP_ANGLE_DEG) return angleDeg > 0 ? 'right' : 'left';
+  const separationM = computePlanarDistanceM(
+    getCoursePoint(course, offsetM - TURNAROUND_LEG_LENGTH_M),
+    getCoursePoint(course, offsetM + TURNAROUND_LEG_LENGTH_M),
+  );
+  if (separationM <= SAME_PATH_WIDTH_M) return 'around';
+  return angleDeg > 0 ? 'sharpRight' : 'sharpLeft';
 }
 
 /** Returns the turns of the course that was built from points, in running order. */
 export function findTurns(course: Course, points: readonly Coordinate[]): Turn[] {
-  const bends = computeCumulativeDistancesM(points)
+  const corners = computeCumulativeDistancesM(points)
     .filter((offsetM) => offsetM >= CHORD_LENGTH_M && offsetM <= course.lengthM - CHORD_LENGTH_M)
-    .map((offsetM) => measureBend(course, offsetM))
+    .map((offsetM) => measureCorner(course, offsetM))
     .filter(({ angleDeg }) => Math.abs(angleDeg) >= MIN_TURN_ANGLE_DEG);
-  return mergeBends(bends).map(({ offsetM, angleDeg }) => ({
-    offsetM,
-    direction: classifyTurn(angleDeg),
-  }));
+  return mergeCorners(corners)
+    .filter((corner) => !isRepeated(course, corner))
+    .map((corner) => ({ offsetM: corner.offsetM, direction: classifyTurn(course, corner) }));
 }

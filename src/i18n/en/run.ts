@@ -38,6 +38,8 @@ export const run = {
     turns: {
       left: '← LEFT IN {{distance}}',
       right: 'RIGHT IN {{distance}} →',
+      sharpLeft: '← SHARP LEFT {{distance}}',
+      sharpRight: 'SHARP RIGHT {{distance}} →',
       around: 'U-TURN IN {{distance}}',
     },
     arrows: {

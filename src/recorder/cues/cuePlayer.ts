@@ -1,3 +1,4 @@
+import type { Clock } from '../../services/clock/Clock';
 import type { HapticIntent } from '../../services/haptics/Haptics';
 import type { Speech } from '../../services/speech/Speech';
 import type { Profile } from '../../types/profile';
@@ -37,6 +38,7 @@ const HAPTIC_INTENTS: Record<Cue['kind'], HapticIntent> = {
 
 interface CueDependencies {
   recorder: RunRecorder;
+  clock: Clock;
   speech: Speech;
   getProfile: () => Profile;
   playHaptic: (intent: HapticIntent) => void;
@@ -45,8 +47,8 @@ interface CueDependencies {
 
 /** Plays each cue by voice and by vibration, as the settings allow. The recorder never waits. */
 export function createCuePlayer(dependencies: CueDependencies): RecorderListener {
-  const { recorder, speech, getProfile, playHaptic, logError } = dependencies;
-  const context: CueContext = { getProfile, getSamples: () => recorder.getSamples() };
+  const { recorder, clock, speech, getProfile, playHaptic, logError } = dependencies;
+  const context: CueContext = { clock, getProfile, getSamples: () => recorder.getSamples() };
   let selectCues: CueSelector | null = null;
 
   function playCues(cues: readonly Cue[]): void {

@@ -2,9 +2,10 @@ import type { LiveRun } from '../../types/liveRun';
 import type { RacePlan } from '../../types/race';
 import type { Cue } from './Cue';
 import type { CueContext, CueRuleFactory } from './CueRule';
+import { INTERVAL_RULES } from './intervalRules';
 import { createLeadRule, createPathGhostRule, createToGoRule, selectResultCue } from './raceRules';
 import { ROUTE_RULES } from './routeRules';
-import { INTERVAL_RULES, STATUS_RULES } from './runRules';
+import { STATUS_RULES } from './statusRules';
 
 /** Returns the cues for the change between two consecutive snapshots, in speaking order. */
 export type CueSelector = (run: LiveRun, previousRun: LiveRun) => Cue[];

@@ -6,8 +6,8 @@ import { type CueRule, type CueRuleFactory, getRacingGapMs } from './CueRule';
 
 /** A gap this close to zero does not change the lead. */
 const LEAD_DEAD_BAND_MS = 3000;
-/** The moving time between lead cues, and between the race start and the first one. */
-const LEAD_COOLDOWN_MS = 30_000;
+/** A new lead is announced once it has held for this much moving time. */
+const LEAD_HOLD_MS = 20_000;
 /** Limits the cues of a runner who crosses many earlier runs. */
 const PATH_GHOST_COOLDOWN_MS = 60_000;
 /** Descending. */
@@ -20,17 +20,15 @@ function getLead(metrics: RunMetrics): 'leadTaken' | 'leadLost' | null {
   return gapMs > 0 ? 'leadTaken' : 'leadLost';
 }
 
-/** A change during the cooldown is announced after it, if it lasts. */
 export const createLeadRule: CueRuleFactory = (firstRun) => {
   let announcedLead = getLead(firstRun.metrics);
-  let cooldownStartMs = firstRun.metrics.movingMs;
-  return ({ metrics }, previousRun) => {
-    if (previousRun.metrics.race?.phase === 'toStart') cooldownStartMs = metrics.movingMs;
+  let current = { lead: announcedLead, sinceMs: 0 };
+  return ({ metrics }) => {
     const lead = getLead(metrics);
+    if (lead !== current.lead) current = { lead, sinceMs: metrics.movingMs };
     if (lead === null || lead === announcedLead) return null;
-    if (metrics.movingMs - cooldownStartMs < LEAD_COOLDOWN_MS) return null;
+    if (metrics.movingMs - current.sinceMs < LEAD_HOLD_MS) return null;
     announcedLead = lead;
-    cooldownStartMs = metrics.movingMs;
     return { kind: lead };
   };
 };

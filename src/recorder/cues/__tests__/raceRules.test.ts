@@ -14,19 +14,14 @@ function createRaceAt(movingS, raceOverrides) {
 
 describe('lead', () => {
   test.each([
-    ['ignores a gap inside the dead band', { 0: 0, 60: 2900, 120: -2900 }, []],
-    ['announces each change', { 0: 0, 60: 3000, 120: -3000 }, ['leadTaken', 'leadLost']],
+    ['ignores a gap inside the dead band', { 0: 0, 60: 2900, 120: 2900 }, []],
     [
-      'does not repeat a lead that dipped',
-      { 0: 0, 60: 4000, 120: -1000, 180: 4000 },
-      ['leadTaken'],
+      'announces each change that holds for 20 s',
+      { 0: 0, 10: 3000, 30: 3000, 40: -3000, 60: -3000 },
+      ['leadTaken', 'leadLost'],
     ],
-    [
-      'drops a change that ends in the cooldown',
-      { 0: 0, 60: 4000, 89: -4000, 90: 4000 },
-      ['leadTaken'],
-    ],
-    ['delays a change that outlasts the cooldown', { 0: 4000, 10: -4000, 30: -4000 }, ['leadLost']],
+    ['drops a change that ends sooner', { 0: 4000, 10: -4000, 29: -4000, 30: 0, 60: -4000 }, []],
+    ['does not repeat a lead that dipped', { 0: 4000, 10: -1000, 60: 4000, 90: 4000 }, []],
     ['does not announce the lead of a resumed run', { 600: 9000, 700: 9000 }, []],
   ])('%s', (_, gapMsByMovingS, expectedKinds) => {
     const runs = Object.entries(gapMsByMovingS).map(([movingS, gapMs]) =>
@@ -36,20 +31,12 @@ describe('lead', () => {
     expect(listKinds(...runs)).toEqual(expectedKinds);
   });
 
-  test('waits for the cooldown after the race start', () => {
-    const runs = [
-      createRaceAt(0, { phase: 'toStart' }),
-      createRaceAt(300, { gapMs: 0 }),
-      createRaceAt(310, { gapMs: -4000 }),
-    ];
-
-    expect(listKinds(...runs)).toEqual(['raceStart']);
-  });
-
   test('is not announced off course', () => {
-    expect(
-      listKinds(createRaceAt(0), createRaceAt(60, { gapMs: -9000, isOffCourse: true })),
-    ).toEqual([]);
+    const runs = [60, 120].map((movingS) =>
+      createRaceAt(movingS, { gapMs: -9000, isOffCourse: true }),
+    );
+
+    expect(listKinds(createRaceAt(0), ...runs)).toEqual([]);
   });
 });
 

@@ -12,6 +12,7 @@ function createSamples(distanceM) {
 export function replaySnapshots(runs, profileOverrides = {}) {
   let currentRun = runs[0];
   const selectCues = createCueSelector(currentRun, {
+    clock: { now: () => 0 },
     getSamples: () => createSamples(currentRun.metrics.distanceM),
     getProfile: () => ({ units: 'km', cueInterval: 'oneUnit', ...profileOverrides }),
   });

@@ -17,10 +17,27 @@ test('announces the race start once', () => {
   ).toEqual(['raceStart']);
 });
 
-test('announces the course at most every 10 s at the edge of its corridor', () => {
-  const runs = createRuns(16, (movingS) => (movingS % 2 === 1 ? OFF_COURSE : {}));
+test('a warning that comes and goes with no progress is announced once', () => {
+  const runs = createRuns(30, (movingS) => (movingS % 2 === 1 ? OFF_COURSE : {}));
 
-  expect(listKinds(...runs)).toEqual(['offCourse', 'backOnCourse']);
+  expect(listKinds(...runs)).toEqual(['offCourse']);
+});
+
+test.each([
+  [29, ['offCourse']],
+  [30, ['offCourse', 'backOnCourse']],
+])('%i m of progress after a warning gives %j', (progressM, expectedKinds) => {
+  const offCourseRun = createGuidedRace(OFF_COURSE, { progressM: 0 });
+
+  expect(listKinds(offCourseRun, offCourseRun, createGuidedRace({}, { progressM }))).toEqual(
+    expectedKinds,
+  );
+});
+
+test('a false start after the wrong way is not announced', () => {
+  const wrongWayRun = createGuidedRace(WRONG_WAY, { phase: 'toStart' });
+
+  expect(listKinds(wrongWayRun, wrongWayRun, createGuidedRace({}))).toEqual(['wrongWay']);
 });
 
 test.each([
@@ -32,7 +49,7 @@ test.each([
   );
 });
 
-test('announces the wrong way during the cooldown of another warning', () => {
+test('announces the wrong way at once after another warning', () => {
   const runs = createRuns(3, (movingS) => (movingS < 2 ? OFF_COURSE : WRONG_WAY));
 
   expect(listKinds(...runs)).toEqual(['offCourse', 'wrongWay']);
@@ -62,4 +79,11 @@ test('announces a turn on approach and on arrival', () => {
     { kind: 'turn', direction: 'left', distanceM: 98 },
     { kind: 'turn', direction: 'left', distanceM: null },
   ]);
+});
+
+test('announces a turn that follows closely on another only on arrival', () => {
+  const nextTurn = { direction: 'left', offsetM: 500 };
+  const runs = [450, 460, 480].map((progressM) => createGuidedRace({ nextTurn }, { progressM }));
+
+  expect(replaySnapshots(runs)).toMatchObject([{ kind: 'turn', distanceM: null }]);
 });

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { computeSplitDurationMs } from '../../engine/stats/splits';
 import type { CueInterval } from '../../types/profile';
 import { getUnitLengthM } from '../../utils/units';
-import { type CueContext, type CueRuleFactory, getRacingGapMs } from './CueRule';
+import { type CueRuleFactory, getRacingGapMs, getSampledDistanceM } from './CueRule';
 
 const INTERVAL_UNIT_COUNTS: Partial<Record<CueInterval, number>> = {
   halfUnit: 0.5,
@@ -13,32 +13,6 @@ const INTERVAL_DURATIONS_MS: Partial<Record<CueInterval, number>> = {
   oneMinute: millisecondsInMinute,
   twoMinutes: 2 * millisecondsInMinute,
   fiveMinutes: 5 * millisecondsInMinute,
-};
-const REMINDER_STANDSTILL_MS = 10 * millisecondsInMinute;
-/** A runner who goes on this far after the reminder can be reminded again. */
-const REMINDER_RESET_DISTANCE_M = 500;
-
-/** Unlike metrics.distanceM, it is final: no stop or ride takes it back. */
-function getSampledDistanceM({ getSamples }: CueContext): number {
-  const samples = getSamples();
-  return samples[samples.length - 1]?.distM ?? 0;
-}
-
-const createPauseRule: CueRuleFactory = () => (run, previousRun) => {
-  const { status } = run.metrics;
-  if (status === previousRun.metrics.status || status === 'finishing') return null;
-  return { kind: status === 'recording' ? 'resumed' : status };
-};
-
-/** A runner who has paused may be indoors, and needs no signal. */
-const createGpsRule: CueRuleFactory = (firstRun) => {
-  let wasLost = firstRun.metrics.gpsState === 'lost';
-  return ({ metrics }) => {
-    const isLost = metrics.gpsState === 'lost';
-    if (isLost === wasLost || metrics.status === 'paused') return null;
-    wasLost = isLost;
-    return { kind: isLost ? 'gpsLost' : 'gpsRestored' };
-  };
 };
 
 /** When a signal gap spans several intervals, only the last one is announced. */
@@ -78,16 +52,4 @@ const createTimeIntervalRule: CueRuleFactory = (firstRun, { getProfile }) => {
   };
 };
 
-const createFinishReminderRule: CueRuleFactory = (_, context) => {
-  let remindedAtM = -Infinity;
-  return ({ metrics }) => {
-    if (!metrics.isRiding && metrics.standstillMs < REMINDER_STANDSTILL_MS) return null;
-    const distanceM = getSampledDistanceM(context);
-    if (distanceM - remindedAtM < REMINDER_RESET_DISTANCE_M) return null;
-    remindedAtM = distanceM;
-    return { kind: 'finishReminder' };
-  };
-};
-
-export const STATUS_RULES = [createPauseRule, createGpsRule, createFinishReminderRule];
 export const INTERVAL_RULES = [createDistanceIntervalRule, createTimeIntervalRule];
