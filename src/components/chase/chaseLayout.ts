@@ -18,7 +18,7 @@ const LOG_SCALE = 11;
 const LOG_UNIT_M = 6;
 
 /** Horizontal positions relative to the hare, which is in the centre. */
-export interface ChaseLayout {
+interface ChaseLayout {
   ghostOffset: number | null;
   /** Null when no label is shown. */
   ghostDistanceM: number | null;
