@@ -71,7 +71,7 @@ test('each member of Core that an uncompiled file uses exists', () => {
       getBody(coreTypes, typeName),
     );
 
-  expect(references).toContainEqual({ typeName: 'AppViewModel', memberName: 'saveRun' });
+  expect(references).toContainEqual({ typeName: 'AppViewModel', memberName: 'requestSave' });
   expect(references.filter((reference) => !isDeclared(reference))).toEqual([]);
 });
 

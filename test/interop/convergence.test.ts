@@ -28,7 +28,6 @@ function listSortedIds(records) {
 
 /** Saves whatever the watch is recording or has recovered, and waits out a failed write. */
 async function saveOnWatch(devices) {
-  devices.watch.performAction('saveDraft');
   devices.watch.pressCommand('finish');
   devices.watch.saveRun();
   await devices.advanceTime(SAVE_RETRY_DELAY_MS);
