@@ -1,6 +1,12 @@
 import type { Clock } from '../../src/services/clock/Clock';
 import { countChunks, encodeChunk } from '../../src/storage/sampleChunks';
-import type { MessageHeader, MessageToPhone, ToPhone, ToWatch } from '../../src/sync/messages';
+import type {
+  MessageHeader,
+  MessageToPhone,
+  PayloadToWatch,
+  ToPhone,
+  ToWatch,
+} from '../../src/sync/messages';
 import type { MessageSender } from '../../src/sync/MessageSender';
 import { recordedRunPayloadSchema } from '../../src/sync/payloads';
 import { PROFILE_ENTITY_ID } from '../../src/sync/replica';
@@ -37,12 +43,12 @@ export class SimulatedWatchSync {
     storage.outbox.set(header.entityId, { type: 'hello', ...header, payload: {} });
   }
 
-  findProfile(): ToWatch<'profileUpsert'>['payload'] | undefined {
+  findProfile(): PayloadToWatch<'profileUpsert'> | undefined {
     const message = this.storage.replica.get(PROFILE_ENTITY_ID);
     return message?.type === 'profileUpsert' ? message.payload : undefined;
   }
 
-  findRoute(routeId: string): ToWatch<'routeUpsert'>['payload'] | undefined {
+  findRoute(routeId: string): PayloadToWatch<'routeUpsert'> | undefined {
     const message = this.storage.replica.get(routeId);
     return message?.type === 'routeUpsert' ? message.payload : undefined;
   }
