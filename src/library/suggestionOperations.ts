@@ -57,12 +57,10 @@ export function createSuggestionOperations(context: LibraryContext): SuggestionO
     const candidates = new Map<string, RouteSuggestion>(
       foundRoutes.getAll().map((route) => [route.id, { route, attempts: [] }]),
     );
-    for (const run of getContents().runs.filter(
-      ({ routeId, isCounted }) => routeId === null && isCounted,
-    )) {
-      for (const [routeId, attempt] of Object.entries(
-        findAnalysis(database, run)?.attempts ?? {},
-      )) {
+    for (const run of getContents().runs) {
+      const analysis = findAnalysis(database, run);
+      if (!analysis || run.routeId !== null || !run.isCounted) continue;
+      for (const [routeId, attempt] of Object.entries(analysis.attempts)) {
         if (attempt) candidates.get(routeId)?.attempts.push({ runId: run.id, routeId, ...attempt });
       }
     }

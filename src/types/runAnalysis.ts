@@ -32,6 +32,6 @@ export interface FoundRoute {
   coveringRunIds: string[];
 }
 
-/** An attempt offer or a found route on which the runner pressed HIDE. */
+/** What the runner hid. id is `runId/routeId` for an offer, and one of its runs for a route. */
 export type HiddenSuggestion =
   { kind: 'attemptOffer'; id: string } | { kind: 'foundRoute'; id: string; outline: Outline };

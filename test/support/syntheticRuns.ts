@@ -1,5 +1,6 @@
 import { DEFAULT_START_MS, generateEvents } from '../../dev/synthetic/generateEvents';
 import { createRunPlan, recordRun } from '../../dev/synthetic/plans';
+import { RunScript } from '../../dev/synthetic/RunScript';
 import { createTimestamp } from '../../src/utils/timestamps';
 import { flushPromises } from './launchPhone';
 
@@ -7,19 +8,17 @@ const DAY_MS = 86_400_000;
 /** Leaves room for years of daily runs before any test phone's clock. */
 const FIRST_DAY_MS = DEFAULT_START_MS - 1000 * DAY_MS;
 
-/** Returns the plan and the events of script as the run `run-<dayIndex>`, with its own noise. */
-export function planRun(script, dayIndex, { race = null, autoPause = true, ...signal } = {}) {
-  const startMs = FIRST_DAY_MS + dayIndex * DAY_MS;
-  const startedAt = createTimestamp(startMs);
-  return {
-    plan: createRunPlan({ runId: `run-${dayIndex}`, startedAt, race, autoPause }),
-    events: generateEvents(script, { seed: dayIndex + 1, ...signal, startMs }),
-  };
+export function followPath(path, speedMps = 4) {
+  return new RunScript(...path[0]).followPath(path, speedMps);
 }
 
-export function recordScript(script, dayIndex = 0, options = {}) {
-  const { plan, events } = planRun(script, dayIndex, options);
-  return recordRun(plan, events);
+/** Records script as the run `run-<dayIndex>`, with its own noise. */
+export function recordScript(script, dayIndex = 0, signal = {}) {
+  const startMs = FIRST_DAY_MS + dayIndex * DAY_MS;
+  return recordRun(
+    createRunPlan({ runId: `run-${dayIndex}`, startedAt: createTimestamp(startMs) }),
+    generateEvents(script, { seed: dayIndex + 1, ...signal, startMs }),
+  );
 }
 
 /** Stores runs as an import does. */

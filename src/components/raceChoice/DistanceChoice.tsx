@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { findRecord, RECORD_DISTANCES } from '../../engine/records/records';
+import { RECORD_DISTANCES, type RecordDistance } from '../../engine/records/records';
 import { useAnalysis } from '../../hooks/useAnalysis';
-import { formatDuration } from '../../utils/format';
 import Section from '../common/Section';
 import DistanceGrid, { type DistanceCell } from '../records/DistanceGrid';
+import { formatRecord } from '../records/formatRecord';
 import DistanceDialog from './DistanceDialog';
 
 /** The other record distances are behind MORE. */
@@ -24,17 +24,13 @@ export default function DistanceChoice({ onSelect }: DistanceChoiceProps): React
     onSelect(distanceM);
   }
 
-  function createCell({ id, distanceM }: (typeof RECORD_DISTANCES)[number]): DistanceCell {
-    const record = findRecord(records, distanceM);
-    const text = {
-      distance: t(`records.distances.${id}`),
-      time: formatDuration(record?.durationMs ?? null),
-    };
+  function createCell(distance: RecordDistance): DistanceCell {
+    const text = formatRecord(records, distance);
     return {
       ...text,
-      accessibilityLabel: t('raceChoice.distance.raceLabel', text),
-      accessibilityHint: t(record ? 'records.recordLabel' : 'records.noRecordLabel', text),
-      onPress: () => selectDistance(distanceM),
+      accessibilityLabel: t('raceChoice.distance.raceLabel', { distance: text.distance }),
+      accessibilityHint: text.accessibilityLabel,
+      onPress: () => selectDistance(distance.distanceM),
     };
   }
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { findRecord, RECORD_DISTANCES } from '../../engine/records/records';
 import { useAnalysis } from '../../hooks/useAnalysis';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { formatDuration } from '../../utils/format';
 import Section from '../common/Section';
 import AnalysisProgress from './AnalysisProgress';
 import DistanceGrid, { type DistanceCell } from './DistanceGrid';
+import { formatRecord } from './formatRecord';
 
 const COLUMN_COUNT = 3;
 
@@ -16,15 +16,10 @@ export default function RecordsCard(): ReactElement {
   const navigation = useRootNavigation();
   const records = useAnalysis((state) => state.records);
 
-  const cells = RECORD_DISTANCES.map(({ id, distanceM }): DistanceCell => {
-    const record = findRecord(records, distanceM);
-    const text = {
-      distance: t(`records.distances.${id}`),
-      time: formatDuration(record?.durationMs ?? null),
-    };
+  const cells = RECORD_DISTANCES.map((distance): DistanceCell => {
+    const record = findRecord(records, distance.distanceM);
     return {
-      ...text,
-      accessibilityLabel: t(record ? 'records.recordLabel' : 'records.noRecordLabel', text),
+      ...formatRecord(records, distance),
       disabled: !record,
       onPress: () => record && navigation.navigate('RunDetail', { runId: record.runId }),
     };

@@ -14,6 +14,7 @@ export const RECORD_DISTANCES = [
   { id: 'half', distanceM: 21_097.5 },
   { id: 'marathon', distanceM: 42_195 },
 ] as const;
+export type RecordDistance = (typeof RECORD_DISTANCES)[number];
 
 /** The range of starts that is searched in one time slice. */
 const SLICE_LENGTH_M = 10_000;

@@ -1,9 +1,9 @@
 import { createLoop, repeatLaps } from '../../../dev/synthetic/courses';
 import { createRandom } from '../../../dev/synthetic/noise';
-import { RunScript } from '../../../dev/synthetic/RunScript';
 import { getLibrary, launchPhone, restartPhone } from '../../../test/support/launchPhone';
 import {
   analyzeRuns,
+  followPath,
   importRuns,
   importScripts,
   recordScript,
@@ -12,10 +12,6 @@ import {
 const SIGNAL = { intervalMs: 5000, noiseM: 3 };
 /** 2 km. */
 const LOOP = createLoop(600, 400);
-
-function followPath(path, speedMps = 4) {
-  return new RunScript(...path[0]).followPath(path, speedMps);
-}
 
 /** Follows a loop from createLoop, but starts startM into it and stops endM before its end. */
 function shortenLoop(loop, startM, endM) {

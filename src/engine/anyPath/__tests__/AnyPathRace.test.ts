@@ -9,9 +9,10 @@ import {
   repeatLaps,
 } from '../../../../dev/synthetic/courses';
 import { RunScript } from '../../../../dev/synthetic/RunScript';
-import { expectWithin } from '../../__tests__/engineTestKit';
+import { followPath } from '../../../../test/support/syntheticRuns';
+import { expectWithin } from '../../__tests__/assertions';
 import { computeDistanceM } from '../../geo/distance';
-import { followPath, GHOST_SPEED_MPS, raceAnyPath } from './raceAnyPath';
+import { GHOST_SPEED_MPS, raceAnyPath } from './raceAnyPath';
 
 const LINE = createLine(2000);
 /** 1 km. */

@@ -1,15 +1,10 @@
 import { ReplayHistory } from '../../../../dev/anyPath/ReplayHistory';
-import { RunScript } from '../../../../dev/synthetic/RunScript';
 import { recordScript } from '../../../../test/support/syntheticRuns';
 import { selectKeptSamples } from '../../samples/keptSamples';
 import { AnyPathRace } from '../AnyPathRace';
 
 /** At the scripts' default of 4 m/s, the runner gains 50 s per kilometre on this speed. */
 export const GHOST_SPEED_MPS = 10 / 3;
-
-export function followPath(path, speedMps = 4) {
-  return new RunScript(...path[0]).followPath(path, speedMps);
-}
 
 /** Races script against earlierScripts, oldest first. `ticks` has one entry for each sample. */
 export function raceAnyPath(earlierScripts, script, signal = {}, earlierSignal = signal) {

@@ -1,5 +1,5 @@
 import { RunScript } from '../../../../dev/synthetic/RunScript';
-import { expectWithin } from '../../__tests__/engineTestKit';
+import { expectWithin } from '../../__tests__/assertions';
 import { interpolateGhostTimeMs } from '../../race/ghostTimeline';
 import { retimeRoutelessRace } from '../../retimeRoutelessRace';
 import { AnyPathRace } from '../AnyPathRace';

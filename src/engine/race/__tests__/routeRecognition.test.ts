@@ -1,7 +1,7 @@
 import { createLoop, repeatLaps } from '../../../../dev/synthetic/courses';
 import { createCourseRacePlan } from '../../../../dev/synthetic/plans';
 import { RunScript } from '../../../../dev/synthetic/RunScript';
-import { replayScript } from '../../__tests__/engineTestKit';
+import { replayScript } from '../../__tests__/replay';
 import { evaluateAttempt } from '../evaluateAttempt';
 import { mayCompleteRoute } from '../routeRecognition';
 
