@@ -10,6 +10,9 @@ import { measureRange, type PathRange } from './simplify';
 const MAX_POINT_COUNT = 64;
 const MAX_POLYLINE_COUNT = 8;
 const MIN_ERROR_M = 3;
+/** A run is thinned to about this many samples first, at a spacing of at most MAX_SPACING_M. */
+const MAX_SAMPLE_COUNT = 600;
+const MAX_SPACING_M = 15;
 /** Encoded polylines have five decimal places. */
 const ENCODING_ERROR_M = 1;
 
@@ -65,8 +68,7 @@ function fitOutline(samples: readonly Sample[], path: readonly PlanarPoint[]): O
   };
 }
 
-export function createOutline(samples: readonly Sample[]): Outline {
-  if (samples.length === 0) return { polylines: [], toleranceM: 0 };
+function chooseOutline(samples: readonly Sample[]): Outline {
   const projection = createProjection(samples[0]);
   const path = samples.map((sample) => projection.toPlanar(sample));
   const outline = fitOutline(samples, path);
@@ -80,6 +82,32 @@ export function createOutline(samples: readonly Sample[]): Outline {
   );
   const toleranceM = Math.ceil(singleLap.toleranceM + LAP_TOLERANCE_M);
   return toleranceM < outline.toleranceM ? { polylines: singleLap.polylines, toleranceM } : outline;
+}
+
+/** Keeps both ends of each segment. An omitted sample is within spacingM of a kept one. */
+function thinSamples(samples: readonly Sample[], spacingM: number): Sample[] {
+  const thinnedSamples = [samples[0]];
+  let last = samples[0];
+  for (let index = 1; index < samples.length; index += 1) {
+    const sample = samples[index];
+    const isInside =
+      index + 1 < samples.length && samples[index + 1].segmentIndex === last.segmentIndex;
+    if (isInside && sample.distM - last.distM < spacingM) continue;
+    thinnedSamples.push(sample);
+    last = sample;
+  }
+  return thinnedSamples;
+}
+
+export function createOutline(samples: readonly Sample[]): Outline {
+  if (samples.length === 0) return { polylines: [], toleranceM: 0 };
+  if (samples.length <= MAX_SAMPLE_COUNT) return chooseOutline(samples);
+  const spacingM = Math.min(
+    MAX_SPACING_M,
+    Math.ceil(samples[samples.length - 1].distM / MAX_SAMPLE_COUNT),
+  );
+  const { polylines, toleranceM } = chooseOutline(thinSamples(samples, spacingM));
+  return { polylines, toleranceM: toleranceM + spacingM };
 }
 
 export function decodeOutline(outline: Outline): Trail {

@@ -111,12 +111,18 @@ export class Attempt {
     const isNearEnd =
       timer.progressM >= MIN_COMPLETE_FRACTION * course.lengthM &&
       (this.isFinal || computePlanarDistanceM(to.point, course.endPoint) <= MAX_LATERAL_M);
-    // The race's own speed is known only at its end.
-    const speedMps = isNearEnd ? 1000 / timer.getPaceMsPerM() : Infinity;
-    const { offsetM, leadInMs } = timer.start;
-    const leadInM = computeReachM(Math.min(speedMps, MAX_SUSTAINED_SPEED_MPS), leadInMs);
-    const skippedM = timer.skippedDistanceM + Math.max(0, offsetM - leadInM);
+    const skippedM = timer.skippedDistanceM + this.measureLateStartM(isNearEnd);
     if (skippedM > course.maxSkippedM) this.phase = 'incomplete';
     else if (isNearEnd) this.phase = 'complete';
+  }
+
+  /** The part of a late start that the time before the first fix does not explain. */
+  private measureLateStartM(isNearEnd: boolean): number {
+    const { offsetM, leadInMs } = this.timer.start;
+    if (offsetM === 0) return 0;
+    // The race's own speed is known only at its end.
+    const speedMps = isNearEnd ? 1000 / this.timer.getPaceMsPerM() : Infinity;
+    const leadInM = computeReachM(Math.min(speedMps, MAX_SUSTAINED_SPEED_MPS), leadInMs);
+    return Math.max(0, offsetM - leadInM);
   }
 }

@@ -100,8 +100,8 @@ export class Recording {
       return this.samples[this.samples.length - 1].movingMs;
     }
     let { movingMs } = this;
-    for (const period of this.periods) {
-      movingMs += this.estimateMovingMs(period, timeMs, gap && gap.movingMs);
+    for (let index = 0; index < this.periods.length; index += 1) {
+      movingMs += this.estimateMovingMs(index, timeMs, gap && gap.movingMs);
     }
     return movingMs;
   }
@@ -120,13 +120,14 @@ export class Recording {
     return Math.max(WALKING_SPEED_MPS, speedMps);
   }
 
-  /** The moving time in `period`, up to timeMs, that no sample includes. */
+  /** The moving time in a period, up to timeMs, that no sample includes. */
   private estimateMovingMs(
-    period: ActivePeriod,
+    periodIndex: number,
     timeMs: number,
     gapMovingMs: number | null,
   ): number {
-    const detector = period === this.periods[0] ? this.detector : null;
+    const period = this.periods[periodIndex];
+    const detector = periodIndex === 0 ? this.detector : null;
     const endMs = Math.min(timeMs, period.endMs);
     const durationMs = endMs - (detector === null ? period.startMs : detector.lastFix.t);
     if (!this.plan.autoPause) return durationMs;
@@ -138,7 +139,7 @@ export class Recording {
 
   private closePeriod(gapMovingMs: number | null): void {
     this.flushFixes();
-    this.movingMs += this.estimateMovingMs(this.periods[0], Infinity, gapMovingMs);
+    this.movingMs += this.estimateMovingMs(0, Infinity, gapMovingMs);
     if (this.detector !== null) this.odometer.beginPause(this.detector.lastFix);
     this.detector = null;
     this.periods.shift();
@@ -146,7 +147,7 @@ export class Recording {
 
   private openSegment(fix: RunFix): void {
     this.segmentIndex = (this.samples.at(-1)?.segmentIndex ?? -1) + 1;
-    this.movingMs += this.estimateMovingMs(this.periods[0], fix.t, fix.gapMovingMs);
+    this.movingMs += this.estimateMovingMs(0, fix.t, fix.gapMovingMs);
     // A route begins at the first fix, and so does the time of its build.
     if (this.plan.mode === 'build' && this.segmentIndex === 0) this.movingMs = 0;
     this.stoppedMs = 0;
