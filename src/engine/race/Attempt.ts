@@ -53,7 +53,7 @@ export class Attempt {
     // The drift at a stop is not progress.
     if (step.kind !== 'stopped') this.matcher.addStep(step);
     if (this.hasAdvanced(step)) this.recordProgress(step);
-    else if (this.phase === 'complete') this.isFinal = this.hasStoppedRacing(step);
+    else if (this.phase === 'complete') this.isFinal = this.hasStoppedRacing(step.to.sample);
     if (this.phase === 'racing') this.updatePhase(step);
   }
 
@@ -68,6 +68,13 @@ export class Attempt {
     }
     const backM = computePlanarDistanceM(matcher.progressPoint, to.point);
     return fromStartM <= LINE_TOLERANCE_M && backM >= LINE_TOLERANCE_M;
+  }
+
+  /** A runner who stops just short of the end has finished, and may walk over the line later. */
+  hasStoppedRacing({ t, movingMs }: Pick<Sample, 't' | 'movingMs'>): boolean {
+    const isAtLine = this.course.lengthM - this.timer.progressM <= LINE_TOLERANCE_M;
+    const waitMs = isAtLine ? t - this.progressSample.t : movingMs - this.progressSample.movingMs;
+    return waitMs >= FINISH_TIMEOUT_MS;
   }
 
   /** The timed and the estimated distance together are the whole route at the average pace. */
@@ -97,13 +104,6 @@ export class Attempt {
     }
     this.timer.recordProgress(matcher.progressM, movingMs);
     this.progressSample = to.sample;
-  }
-
-  /** A runner who stops just short of the end has finished, and may walk over the line later. */
-  private hasStoppedRacing({ to: { sample } }: RaceStep): boolean {
-    const isAtLine = this.course.lengthM - this.timer.progressM <= LINE_TOLERANCE_M;
-    const field = isAtLine ? 't' : 'movingMs';
-    return sample[field] - this.progressSample[field] >= FINISH_TIMEOUT_MS;
   }
 
   private updatePhase({ to }: RaceStep): void {

@@ -98,7 +98,7 @@ export class CourseMatcher {
     this.headingOrigin = point;
   }
 
-  /** Returns the runner's offset: null off course, and progressM while a jump is unconfirmed. */
+  /** Returns the runner's offset: null off course. An unconfirmed jump changes nothing. */
   private matchStep(step: RaceStep): number | null {
     const displacementM = computePlanarDistanceM(this.progressPoint, step.to.point);
     const match = this.findMatch(step.to.point, displacementM);
@@ -106,12 +106,13 @@ export class CourseMatcher {
 
     const explainedM = displacementM + Math.min(this.expectedExtraM, MAX_TRUSTED_EXTRA_M);
     this.isJump = match.offsetM - this.progressM > explainedM + JUMP_THRESHOLD_M;
-    if (this.isJump && displacementM < JUMP_CONFIRMATION_M) return this.progressM;
+    const unchangedM = this.isOffCourse ? null : this.progressM;
+    if (this.isJump && displacementM < JUMP_CONFIRMATION_M) return unchangedM;
     const needsAlignment = this.isJump || match.offsetM === this.course.lengthM;
     if (!needsAlignment || computeAlignment(match, this.heading) >= MIN_ALIGNMENT)
       return match.offsetM;
     const isNearEnd = match.offsetM >= this.course.lengthM - MAX_LATERAL_M;
-    return (isNearEnd ? this.matchFinish(step) : null) ?? this.progressM;
+    return (isNearEnd ? this.matchFinish(step) : null) ?? unchangedM;
   }
 
   private findMatch(point: PlanarPoint, displacementM: number): CourseMatch | null {

@@ -24,7 +24,7 @@ export class RouteRace implements Race {
     this.times = null;
   }
 
-  getMetrics({ movingMs, position, lastRide, hasFinishedRun }: RunnerState): RaceMetrics {
+  getMetrics({ timeMs, movingMs, position, lastRide, hasFinishedRun }: RunnerState): RaceMetrics {
     const { tracker } = this;
     const { attempt, progressM } = tracker;
     const { route, ghost } = this.plan;
@@ -40,7 +40,7 @@ export class RouteRace implements Race {
       remainingM: route.lengthM - progressM,
       isOffCourse: phase === 'racing' && attempt?.matcher.isOffCourse === true,
       raceMs,
-      isRaceTimeFinal: hasFinishedRun || attempt?.isFinal === true,
+      isRaceTimeFinal: hasFinishedRun || this.isFinal(timeMs),
       gapMs: phase === 'incomplete' ? null : times.gapMs,
       projectedRaceMs: phase === 'incomplete' ? null : times.projectedRaceMs,
       ghostProgress: ghost && interpolateGhostProgressM(ghost.timeline, raceMs) / route.lengthM,
@@ -69,6 +69,16 @@ export class RouteRace implements Race {
       routeId: route.id,
       ghost: ghost && { kind: ghost.kind, runId: ghost.runId, raceMs: ghost.raceMs },
     };
+  }
+
+  /** The samples of a stop can be withheld, so a wait at the line is also measured by the clock. */
+  private isFinal(timeMs: number): boolean {
+    const { attempt, movingMs } = this.tracker;
+    if (attempt === null) return false;
+    return (
+      attempt.isFinal ||
+      (attempt.phase === 'complete' && attempt.hasStoppedRacing({ t: timeMs, movingMs }))
+    );
   }
 
   /** A ride adds no sample until it ends, so one that is too long is reported from its distance. */

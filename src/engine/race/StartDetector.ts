@@ -13,6 +13,8 @@ const MIN_START_STEP_M = 5;
 const MAX_FIRST_FIX_DISTANCE_M = 50;
 /** No race begins, and no detour from the start line ends, beyond this fraction of the route. */
 const MAX_JOIN_FRACTION = 0.5;
+/** Two passes of a route that are this close to each other can be the same path. */
+const SAME_PATH_M = 20;
 const START_LINE_RADIUS_M = 25;
 /** A runner who follows the route this far beyond the start zone has missed the start. */
 const MISSED_START_M = 100;
@@ -104,7 +106,14 @@ export class StartDetector {
       { point: to.point, fromM: 0, toM: this.course.lengthM * MAX_JOIN_FRACTION + pathM },
       (pass) => (isAligned(pass) ? pass.lateralM + OFFSET_COST_PER_M * pass.offsetM : Infinity),
     );
-    return match && match.offsetM;
+    return match === null || this.isNearerToOtherPass(to, match) ? null : match.offsetM;
+  }
+
+  /** A runner who goes round a small loop backwards heads along its far side. */
+  private isNearerToOtherPass({ point }: RacePosition, { lateralM }: CourseMatch): boolean {
+    const query = { point, fromM: 0, toM: this.course.lengthM };
+    const nearest = this.course.findBestMatch(query, (pass) => pass.lateralM);
+    return nearest !== null && lateralM - nearest.lateralM > SAME_PATH_M;
   }
 
   private findOriginOffsetM({ from, pathM }: RaceStep, endM: number): number {

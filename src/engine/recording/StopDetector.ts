@@ -18,6 +18,11 @@ const MIN_MOVING_SPEED_MPS = 0.3;
 const DEPARTURE_M = 10;
 /** Below STOP_SPEED_MPS, it takes this distance. */
 const SLOW_DEPARTURE_M = 15;
+/** A departure must exceed the widest recent drift by this factor, up to MAX_DEPARTURE_M. */
+const DRIFT_FACTOR = 2.5;
+const MAX_DEPARTURE_M = 30;
+/** The fraction of the distance moved by which that drift is forgotten. */
+const DRIFT_DECAY = 0.05;
 
 type IntervalListener = (from: RunFix, to: RunFix, isStopped: boolean) => void;
 
@@ -28,6 +33,9 @@ export class StopDetector {
   /** During a stop, the fix from which the runner seems to move. Null at a standstill. */
   resumeFix: RunFix | null = null;
   readonly withheldFixes: RunFix[] = [];
+  /** The widest excursion that turned out to be a part of a stop, and that of withheldFixes. */
+  private driftM = 0;
+  private excursionM = 0;
   private hasEnded = false;
   /** The fix before lastFix. Null until an interval has been classified. */
   private previousFix: RunFix | null = null;
@@ -102,8 +110,11 @@ export class StopDetector {
     const isConfirmedStop = lastFix.t !== this.stoppedSinceMs;
     const marginM = isConfirmedStop ? 0 : computeNoiseMarginM(this.withheldFixes, distanceM);
     if (distanceM + marginM < computeReachM(MIN_MOVING_SPEED_MPS, durationMs)) {
+      this.driftM = Math.max(this.driftM, this.excursionM);
       return this.releaseUpTo(fix, true);
     }
+    this.excursionM = Math.max(this.excursionM, distanceM);
+    if (distanceM < Math.min(MAX_DEPARTURE_M, DRIFT_FACTOR * this.driftM)) return;
     const fixes = [lastFix, ...this.withheldFixes];
     this.resumeFix = findStopWindow(fixes) ? null : (this.resumeFix ?? findResumeFix(fixes));
     const isSlow = distanceM < computeReachM(STOP_SPEED_MPS, durationMs);
@@ -144,6 +155,8 @@ export class StopDetector {
     const from = this.lastFix;
     this.stoppedSinceMs = isStopped ? (this.stoppedSinceMs ?? from.t) : null;
     this.resumeFix = null;
+    this.excursionM = 0;
+    if (!isStopped) this.driftM -= DRIFT_DECAY * fix.stepM;
     this.previousFix = from;
     this.lastFix = fix;
     this.onInterval(from, fix, isStopped);

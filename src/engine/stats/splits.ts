@@ -15,16 +15,16 @@ export function computeSplitEndsM(totalM: number, splitLengthM: number): number[
   return [...Array.from({ length: fullCount }, (_, index) => (index + 1) * splitLengthM), totalM];
 }
 
-function interpolateMovingMs(run: SampledRun, distM: number): number {
-  if (distM === 0) return 0;
+function interpolateMovingMs(run: SampledRun, distanceM: number): number {
+  if (distanceM === 0) return 0;
   const { samples } = run;
-  const nextIndex = findSampleIndex(samples, 'distM', distM);
+  const nextIndex = findSampleIndex(samples, 'distM', distanceM);
   const from = nextIndex > 0 ? samples[nextIndex - 1] : { distM: 0, movingMs: 0 };
   const to =
     nextIndex < samples.length
       ? samples[nextIndex]
       : { distM: run.distanceM, movingMs: run.movingMs };
-  const fraction = (distM - from.distM) / (to.distM - from.distM);
+  const fraction = (distanceM - from.distM) / (to.distM - from.distM);
   return Math.round(interpolateLinear(from.movingMs, to.movingMs, fraction));
 }
 
@@ -43,18 +43,18 @@ export function computeSplits(run: Run, splitLengthM: number): Split[] {
   if (run.distanceM === 0 && run.movingMs === 0) return [];
   const { samples } = run;
   const splits: Split[] = [];
-  let start = { distM: 0, movingMs: 0, sampleIndex: 0 };
-  for (const distM of computeSplitEndsM(run.distanceM, splitLengthM)) {
-    const isLast = distM === run.distanceM;
-    const sampleIndex = isLast ? samples.length : findSampleIndex(samples, 'distM', distM);
-    const movingMs = isLast ? run.movingMs : interpolateMovingMs(run, distM);
+  let start = { distanceM: 0, movingMs: 0, sampleIndex: 0 };
+  for (const distanceM of computeSplitEndsM(run.distanceM, splitLengthM)) {
+    const isLast = distanceM === run.distanceM;
+    const sampleIndex = isLast ? samples.length : findSampleIndex(samples, 'distM', distanceM);
+    const movingMs = isLast ? run.movingMs : interpolateMovingMs(run, distanceM);
     splits.push({
       index: splits.length,
-      distM: distM - start.distM,
+      distM: distanceM - start.distanceM,
       durationMs: movingMs - start.movingMs,
       avgHr: computeSensorAverage(samples.slice(start.sampleIndex, sampleIndex + 1), 'hr'),
     });
-    start = { distM, movingMs, sampleIndex };
+    start = { distanceM, movingMs, sampleIndex };
   }
   return splits;
 }

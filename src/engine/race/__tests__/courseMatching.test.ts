@@ -64,6 +64,11 @@ describe('off course', () => {
     expectWithin(ticks[178].progressM, 600, 0.1);
   });
 
+  test('lasts until the jump of a shortcut is confirmed', () => {
+    const script = new RunScript().moveTo(220, 0).moveTo(220, 200);
+    expect(replayRace(createLoop(300, 200), script).ticks.at(-1).isOffCourse).toBe(true);
+  });
+
   test('costs only the time of the detour', () => {
     expectWithin(replayRace(LINE, detour).run.raceMs, 290_000, 100);
   });
@@ -143,6 +148,13 @@ describe('choice between passes', () => {
       .moveTo(40, 0);
     expectWithin(getFinalProgressM(repeatLaps(SHORT_LOOP, 4), script, { noiseM: 4 }), 240, 12);
   });
+});
+
+test('a track that is run backwards starts no race', () => {
+  const course = repeatLaps(TRACK, 10);
+  const script = new RunScript().followPath(repeatLaps([...TRACK].reverse(), 2));
+  const phases = replayRace(course, script, { noiseM: 3 }).ticks.map(({ phase }) => phase);
+  expect(new Set(phases)).toEqual(new Set(['toStart']));
 });
 
 test('matches a course across the antimeridian', () => {

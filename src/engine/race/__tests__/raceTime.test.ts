@@ -182,6 +182,11 @@ describe('completion', () => {
     expect(ticks[250].isRaceTimeFinal).toBe(true);
   });
 
+  test('is final 10 s into a stop at the line, also under GPS noise', () => {
+    const script = new RunScript().moveTo(992, 0).standStill(15);
+    expect(replayRace(LINE, script, { noiseM: 3 }).ticks.at(-2).isRaceTimeFinal).toBe(true);
+  });
+
   test('is not changed by a cool-down', () => {
     const { ticks } = replayRace(LINE, new RunScript().moveTo(1000, 0).moveTo(1000, 300, 2));
     expect(ticks.at(-1)).toEqual(ticks[250]);
