@@ -38,9 +38,8 @@ export class RunEngine {
     readonly plan: RunPlan,
     checkpoint?: RunCheckpoint,
   ) {
-    const startedAtMs = Date.parse(plan.startedAt);
     this.recording = new Recording(plan, checkpoint?.samples ?? []);
-    this.clock = new RunClock(startedAtMs, checkpoint ? null : startedAtMs - 1);
+    this.clock = new RunClock(Date.parse(plan.startedAt));
     this.pipeline = new FixPipeline(this.clock, this.recording);
     this.stream = new KeptSampleStream(this.recording.samples, plan.race);
     if (checkpoint) this.restoreCheckpoint(checkpoint);
@@ -150,7 +149,7 @@ export class RunEngine {
     const endMs = lastCommand?.command === 'finish' ? lastCommand.t : Date.parse(lastFlushAt);
     const timeMs = Math.max(t, endMs);
     this.commands = commands;
-    this.clock.recordCommand(timeMs);
+    this.clock.recordCrash(timeMs);
     this.stream.readNewSamples(true);
     const afterLastSampleMs = movingMs - this.stream.rideFilter.getMovingMs(storedMs);
     const wasPaused = lastCommand !== undefined && lastCommand.command !== 'resume';

@@ -1,6 +1,7 @@
 import type { RunPlan } from '../types/liveRun';
 import { NEW_RUN_DEFAULTS, type Run } from '../types/run';
 import type { Sample } from '../types/sample';
+import { NO_ROUTE_RACE } from './history/attemptOffers';
 import { hasPosition } from './samples/intervals';
 import { computeRunTotals } from './samples/runTotals';
 
@@ -19,6 +20,7 @@ export function createRun(
   const endedAt = new Date(endedAtMs).toISOString();
   return {
     ...NEW_RUN_DEFAULTS,
+    ...NO_ROUTE_RACE,
     ...computeRunTotals(keptSamples),
     ...recordedFields,
     id: plan.runId,
@@ -28,14 +30,6 @@ export function createRun(
     utcOffsetMinutes: plan.utcOffsetMinutes,
     isIndoor: keptSamples.length > 0 && !keptSamples.some(hasPosition),
     routeId: null,
-    courseProgress: null,
-    raceMs: null,
-    result: null,
-    incompleteReason: null,
-    previousBestMs: null,
-    ghostKind: null,
-    ghostRunId: null,
-    ghostMs: null,
     originDevice: plan.originDevice,
     updatedAt: endedAt,
   };

@@ -3,7 +3,7 @@ import type { SensorReadings } from '../types/sample';
 import type { InputFix } from './recording/RunFix';
 import type { RunEngine } from './RunEngine';
 
-export interface FixEvent extends InputFix, Partial<SensorReadings> {
+interface FixEvent extends InputFix, Partial<SensorReadings> {
   /** The system's time at delivery. It defaults to `t`. */
   receivedAtMs?: number;
 }

@@ -5,8 +5,7 @@ import type { Device, RunMode } from './run';
 import type { Sample, SensorReadings } from './sample';
 
 /** A run is `finishing` from FINISH until it is saved or discarded. */
-export const RUN_STATUSES = ['recording', 'paused', 'autoPaused', 'finishing'] as const;
-export type RunStatus = (typeof RUN_STATUSES)[number];
+export type RunStatus = 'recording' | 'paused' | 'autoPaused' | 'finishing';
 
 export const RUN_COMMANDS = ['pause', 'resume', 'finish'] as const;
 export type RunCommand = (typeof RUN_COMMANDS)[number];

@@ -13,7 +13,7 @@ import {
 import { RunScript } from '../../../dev/synthetic/RunScript';
 import { RunEngine } from '../RunEngine';
 import { expectWithin } from './assertions';
-import { replayEvents } from './replay';
+import { replayCrashedRace, replayEvents } from './replay';
 
 const formatTime = (elapsedMs) => new Date(DEFAULT_START_MS + elapsedMs).toISOString();
 
@@ -65,6 +65,11 @@ describe('restore', () => {
     const restored = new RunEngine(engine.plan, createCheckpoint(engine, fixes.at(-1).t));
     expect(engine.samples.length).toBeLessThan(fixes.length - 10);
     expect(restored.samples).toHaveLength(fixes.length);
+  });
+
+  test('drops a fix that repeats the time of the last stored sample', () => {
+    const { run } = replayCrashedRace(createLine(1000), new RunScript().moveTo(1000, 0), 100, 100);
+    expect(run.samples).toHaveLength(251);
   });
 
   test('followed by FINISH ends the run at the last flush', () => {

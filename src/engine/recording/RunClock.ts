@@ -16,19 +16,21 @@ interface DeliveredFix {
 
 /** Converts system times and fix times to run time: the system's clock, never set back. */
 export class RunClock {
+  lastEventMs: number;
   /** The time of START or of the last command. */
   lastCommandMs: number;
+  /** A fix must be later than this. */
+  private lastFixMs: number;
+  private isInterrupted = false;
   private systemOffsetMs = 0;
   private fixOffsetMs = 0;
   /** Consecutive fixes whose times do not fit. */
   private misfits: DeliveredFix[] = [];
 
-  /** With a null lastFixMs, the first fix must not be older than the last command. */
-  constructor(
-    public lastEventMs: number,
-    private lastFixMs: number | null,
-  ) {
-    this.lastCommandMs = lastEventMs;
+  constructor(startedAtMs: number) {
+    this.lastEventMs = startedAtMs;
+    this.lastCommandMs = startedAtMs;
+    this.lastFixMs = startedAtMs - 1;
   }
 
   convertSystemTime(systemMs: number): number {
@@ -50,15 +52,20 @@ export class RunClock {
   recordCommand(timeMs: number): void {
     this.lastEventMs = timeMs;
     this.lastCommandMs = timeMs;
+    if (this.isInterrupted) this.lastFixMs = Math.max(this.lastFixMs, timeMs - 1);
+    this.isInterrupted = false;
     this.misfits = [];
   }
 
-  private getLastFixMs(): number {
-    return this.lastFixMs ?? this.lastCommandMs - 1;
+  /** No fix is taken between a crash and the next command, so an older one is cached or wrong. */
+  recordCrash(timeMs: number): void {
+    this.recordCommand(timeMs);
+    this.lastFixMs = timeMs;
+    this.isInterrupted = true;
   }
 
   private isOnTime(timeMs: number, deliveryMs: number): boolean {
-    const intervalMs = timeMs - this.getLastFixMs();
+    const intervalMs = timeMs - this.lastFixMs;
     if (intervalMs <= 0 || timeMs > deliveryMs + MAX_CLOCK_SKEW_MS) return false;
     return intervalMs < SIGNAL_GAP_MS || deliveryMs - timeMs <= MAX_FRESH_DELAY_MS;
   }
@@ -89,7 +96,7 @@ export class RunClock {
   /** Releases the misfits that are new and stamped no later than maxStampMs, and drops the rest. */
   private releaseMisfits(maxStampMs: number, onFix: (fix: RunFix) => void): void {
     for (const { fix } of this.misfits.splice(0)) {
-      const isNew = fix.t + this.fixOffsetMs > this.getLastFixMs();
+      const isNew = fix.t + this.fixOffsetMs > this.lastFixMs;
       if (isNew && fix.t <= maxStampMs) this.releaseFix(fix, onFix);
     }
   }

@@ -19,7 +19,7 @@ const DEPARTURE_M = 10;
 /** Below STOP_SPEED_MPS, it takes this distance. */
 const SLOW_DEPARTURE_M = 15;
 /** A departure must exceed the widest recent drift by this factor, up to MAX_DEPARTURE_M. */
-const DRIFT_FACTOR = 2.5;
+const DRIFT_FACTOR = 4;
 const MAX_DEPARTURE_M = 30;
 /** The fraction of the distance moved by which that drift is forgotten. */
 const DRIFT_DECAY = 0.05;
@@ -33,7 +33,7 @@ export class StopDetector {
   /** During a stop, the fix from which the runner seems to move. Null at a standstill. */
   resumeFix: RunFix | null = null;
   readonly withheldFixes: RunFix[] = [];
-  /** The widest excursion that turned out to be a part of a stop, and that of withheldFixes. */
+  /** The furthest that the fixes of a stop went and came back, and that withheldFixes went. */
   private driftM = 0;
   private excursionM = 0;
   private hasEnded = false;
@@ -110,7 +110,7 @@ export class StopDetector {
     const isConfirmedStop = lastFix.t !== this.stoppedSinceMs;
     const marginM = isConfirmedStop ? 0 : computeNoiseMarginM(this.withheldFixes, distanceM);
     if (distanceM + marginM < computeReachM(MIN_MOVING_SPEED_MPS, durationMs)) {
-      this.driftM = Math.max(this.driftM, this.excursionM);
+      this.driftM = Math.max(this.driftM, this.excursionM - distanceM);
       return this.releaseUpTo(fix, true);
     }
     this.excursionM = Math.max(this.excursionM, distanceM);

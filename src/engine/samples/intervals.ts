@@ -9,7 +9,7 @@ export const NO_POSITION_ACCURACY_M = -1;
 export const MIN_STOP_MS = 4000;
 
 /** `paused` is a manual pause, a crash or a ride that was left out. Only `moving` adds distance. */
-export type IntervalClass = 'moving' | 'stopped' | 'paused' | 'positionError';
+type IntervalClass = 'moving' | 'stopped' | 'paused' | 'positionError';
 
 export function hasPosition(point: Pick<GeoPoint, 'accuracyM'>): boolean {
   return point.accuracyM >= 0;

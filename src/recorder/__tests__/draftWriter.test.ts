@@ -18,13 +18,13 @@ beforeEach(async () => {
   phone = await launchPhone();
 });
 
-test('flushes at START and then every 9 s', async () => {
-  expect(await collectFlushTimesS(new RunScript().moveTo(100, 0))).toEqual([0, 9, 18]);
+test('flushes at START and then every 8 s', async () => {
+  expect(await collectFlushTimesS(new RunScript().moveTo(100, 0))).toEqual([0, 8, 16, 24]);
 });
 
 test('flushes while no timer fires', async () => {
   phone.services.clock.areTimersSuspended = true;
-  expect(await collectFlushTimesS(new RunScript().moveTo(100, 0))).toEqual([0, 9, 18]);
+  expect(await collectFlushTimesS(new RunScript().moveTo(100, 0))).toEqual([0, 8, 16, 24]);
 });
 
 test('flushes at each change of status', async () => {
