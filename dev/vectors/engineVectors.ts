@@ -20,7 +20,6 @@ const PHONE_ONLY_FIELDS = new Set([
   'outline',
   'trail',
   'isRiding',
-  'standstillMs',
   'pathGhost',
 ]);
 

@@ -80,8 +80,7 @@ export class RunEngine {
     const { recording, pipeline, stream } = this;
     const timeMs = this.finishedAtMs ?? this.clock.convertSystemTime(nowMs);
     const gap = pipeline.getGapEvidence(timeMs);
-    const standstillStartMs = recording.getStandstillStartMs(gap);
-    const isAutoPaused = this.plan.autoPause && standstillStartMs !== null;
+    const isAutoPaused = this.plan.autoPause && recording.isStandstill(gap);
     const status = isAutoPaused ? 'autoPaused' : recording.status;
     const { isRiding, lastRide } = stream.rideFilter;
     const movingMs = this.getMovingMs(timeMs, gap);
@@ -97,7 +96,6 @@ export class RunEngine {
       currentPaceSPerKm: hasCurrentPace ? stream.paceWindow.getPaceSPerKm() : null,
       averagePaceSPerKm: computePaceSPerKm(movingMs, distanceM),
       isRiding,
-      standstillMs: standstillStartMs === null ? 0 : timeMs - standstillStartMs,
       gpsState,
       position,
       trail: stream.getTrail(),

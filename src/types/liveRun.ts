@@ -47,8 +47,6 @@ export interface RunMetrics {
   averagePaceSPerKm: number | null;
   /** True from the recognition of a ride until the runner is on foot again. The totals hold. */
   isRiding: boolean;
-  /** The clock time of the current stop, also with auto-pause off. 0 while moving or paused. */
-  standstillMs: number;
   gpsState: GpsState;
   position: Coordinate | null;
   /** Has a bounded number of points, and a new identity only when its points change. */

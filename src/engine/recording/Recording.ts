@@ -106,13 +106,12 @@ export class Recording {
     return movingMs;
   }
 
-  /** The beginning of the standstill that is displayed, or null when there is none. */
-  getStandstillStartMs(gap: GapEvidence | null): number | null {
-    if (this.status !== 'recording') return null;
+  /** Whether a standstill is displayed. */
+  isStandstill(gap: GapEvidence | null): boolean {
+    if (this.status !== 'recording') return false;
+    if (gap !== null) return gap.endsInStop;
     const detector = this.periods.length === 1 ? this.detector : null;
-    const startMs = detector?.resumeFix === null ? detector.stoppedSinceMs : null;
-    if (gap === null) return startMs;
-    return gap.movingMs === 0 ? (startMs ?? gap.stoppedSinceMs) : gap.stoppedSinceMs;
+    return detector !== null && detector.stoppedSinceMs !== null && detector.resumeFix === null;
   }
 
   getAverageSpeedMps(): number {

@@ -16,8 +16,7 @@ export interface GapEvidence {
   movingMs: number;
   /** The average, in steps per minute. */
   cadence: number;
-  /** Null unless the gap ends in a stop. */
-  stoppedSinceMs: number | null;
+  endsInStop: boolean;
 }
 
 /** Collects the steps and the weak fixes since the last accurate fix, or since START. */
@@ -81,7 +80,7 @@ export class SignalGap {
     const hasWeakFixes = this.weakCoverageMs >= durationMs / 2;
     if (cadence >= MIN_RUNNING_CADENCE || !hasWeakFixes || !this.legOrigin || !position) {
       return cadence >= MIN_WALKING_CADENCE
-        ? { movingMs: durationMs, cadence, stoppedSinceMs: null }
+        ? { movingMs: durationMs, cadence, endsInStop: false }
         : null;
     }
     const legM = computeDistanceM(this.legOrigin, position);
@@ -92,7 +91,7 @@ export class SignalGap {
         ? Math.min(durationMs, this.earlierLegsMovingMs + this.measureLegMs(legM, endMs))
         : 0,
       cadence,
-      stoppedSinceMs: endsInStop ? this.legStartMs : null,
+      endsInStop,
     };
   }
 

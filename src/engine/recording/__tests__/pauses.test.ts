@@ -63,10 +63,6 @@ describe('auto-pause', () => {
     expect(replayScript(script, { intervalMs: 5000 }).run.movingMs).toBe(25_000);
   });
 
-  test.each([true, false])('reports the length of a standstill when it is %p', (autoPause) => {
-    expect(replayScript(runAndStop(60), { autoPause }).ticks[160].standstillMs).toBe(60_000);
-  });
-
   test('does not start at 0.6 m/s', () => {
     expect(hasAutoPaused(replayScript(new RunScript().moveTo(60, 0, 0.6)))).toBe(false);
   });

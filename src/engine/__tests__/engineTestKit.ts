@@ -1,2 +1,0 @@
-export * from './assertions';
-export * from './replay';
