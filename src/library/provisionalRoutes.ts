@@ -1,4 +1,5 @@
 import type { Database, StoredRoute } from '../storage/Database';
+import type { RouteRecord } from '../types/route';
 
 // A route and its source run are two writes. The route is written first, as provisional, and exists
 // only once the run refers to it, so the second write commits both.
@@ -7,14 +8,19 @@ function isCommitted(route: StoredRoute, { runs }: Database): boolean {
   return !route.isProvisional || runs.findRecord(route.sourceRunId ?? '')?.routeId === route.id;
 }
 
-export function listCommittedRoutes(database: Database): StoredRoute[] {
-  return database.routes.getRecords().filter((route) => isCommitted(route, database));
+export function listCommittedRoutes(database: Database): RouteRecord[] {
+  return database.routes
+    .getRecords()
+    .filter((route) => isCommitted(route, database))
+    .map(({ isProvisional: _, ...route }) => route);
 }
 
 /** Precedes every change, so that a committed route outlives its link to the source run. */
 export async function confirmCommittedRoutes(database: Database): Promise<void> {
-  for (const route of listCommittedRoutes(database)) {
-    if (route.isProvisional) await database.routes.put({ ...route, isProvisional: false });
+  for (const route of database.routes.getRecords()) {
+    if (route.isProvisional && isCommitted(route, database)) {
+      await database.routes.put({ ...route, isProvisional: false });
+    }
   }
 }
 

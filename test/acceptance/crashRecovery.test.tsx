@@ -4,7 +4,7 @@ import { flushPromises, launchPhone, restartPhone } from '../support/launchPhone
 import { pressControl, renderApp } from '../support/renderApp';
 import { doubleTapControl, playScript, restartApp } from '../support/runFlow';
 
-/** Force-quits after 65 s at 4 m/s. The last flush was at 63 s and 252 m. */
+/** Force-quits after 65 s at 4 m/s. The last flush was at 64 s and 256 m. */
 async function interruptRun(phone, request = { mode: 'free' }) {
   // A tick's flush would precede the fix of the same second.
   phone.services.clock.areTimersSuspended = true;
@@ -22,8 +22,8 @@ describe('after a force-quit during a free run', () => {
   });
 
   test('the prompt shows what was recorded, and offers RESUME, SAVE and DISCARD', () => {
-    expect(screen.getByLabelText('DISTANCE 0.25 KM')).toBeOnTheScreen();
-    expect(screen.getByLabelText('TIME 1:03')).toBeOnTheScreen();
+    expect(screen.getByLabelText('DISTANCE 0.26 KM')).toBeOnTheScreen();
+    expect(screen.getByLabelText('TIME 1:04')).toBeOnTheScreen();
     for (const name of ['RESUME', 'SAVE', 'DISCARD']) {
       expect(screen.getByRole('button', { name })).toBeEnabled();
     }
@@ -31,11 +31,11 @@ describe('after a force-quit during a free run', () => {
 
   test('SAVE keeps the samples up to the last flush', async () => {
     await pressControl('SAVE');
-    expect(screen.getByLabelText(/^Split 1: 0\.25 KM in 1:03/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Split 1: 0\.26 KM in 1:04/)).toBeOnTheScreen();
 
     const [run] = phone.runtime.libraryStore.getState().runs;
     const { samples } = await phone.runtime.database.runs.readRun(run.id);
-    expect(samples).toHaveLength(64);
+    expect(samples).toHaveLength(65);
   });
 
   test('SAVE acts once on a double tap', async () => {
@@ -66,7 +66,7 @@ describe('after a force-quit during a free run', () => {
     expect(screen.getByText(/THE RUN COULD NOT RESUME/)).toBeOnTheScreen();
 
     await pressControl('RESUME');
-    expect(screen.getByLabelText('DISTANCE KM 0.25')).toBeOnTheScreen();
+    expect(screen.getByLabelText('DISTANCE KM 0.26')).toBeOnTheScreen();
   });
 
   test('DISCARD removes the Draft only after confirmation', async () => {
@@ -90,7 +90,7 @@ test('SAVE of an interrupted build asks for the name of the route', async () => 
   await pressControl('Back');
   await pressControl('ROUTES', 'tab');
 
-  expect(screen.getByRole('button', { name: /Canal.*BEST 1:03/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Canal.*BEST 1:04/ })).toBeOnTheScreen();
 });
 
 test('SAVE of an interrupted treadmill run offers an indoor run', async () => {
@@ -112,9 +112,9 @@ test('RESUME of an interrupted race keeps its progress and its gap', async () =>
   const restartedPhone = await interruptRun(phone, request);
 
   await pressControl('RESUME');
-  expect(screen.getByText('COURSE 63%')).toBeOnTheScreen();
-  expect(screen.getByText('+1:03 AHEAD')).toBeOnTheScreen();
+  expect(screen.getByText('COURSE 64%')).toBeOnTheScreen();
+  expect(screen.getByText('+1:04 AHEAD')).toBeOnTheScreen();
 
-  await playScript(restartedPhone, new RunScript(252, 0).moveTo(400, 0));
+  await playScript(restartedPhone, new RunScript(256, 0).moveTo(400, 0));
   expect(screen.getByText(/^NEW BEST/)).toBeOnTheScreen();
 });

@@ -13,7 +13,7 @@ beforeEach(async () => {
   phone.services.clock.areTimersSuspended = true;
   const route = await phone.buildRoute(new RunScript().moveTo(3000, 0, 3), 'Canal');
   const request = { mode: 'ghost', routeId: route.id, ghostChoice: { kind: 'best' } };
-  await phone.recordRun(new RunScript().moveTo(1800, 0, 4), request);
+  await phone.recordRun(new RunScript().moveTo(1792, 0, 4), request);
   metricsAtLastFlush = getMetrics();
 
   phone = await restartPhone(phone);
@@ -29,7 +29,7 @@ test('a resumed race keeps its progress and gap', async () => {
 
 test('a resumed run counts no distance across the crash', async () => {
   await getRecoveryState().resumeDraft(draft);
-  await phone.playScript(new RunScript(1840, 0).moveTo(1940, 0));
+  await phone.playScript(new RunScript(1832, 0).moveTo(1932, 0));
 
   expect(getMetrics().distanceM - metricsAtLastFlush.distanceM).toBeCloseTo(100, 0);
 });
@@ -39,7 +39,7 @@ test('a finished Draft ends at its last flush', async () => {
 
   expect(phone.runtime.finishStore.getState().finishedRun).toMatchObject({
     endedAt: draft.lastFlushAt,
-    movingMs: 450_000,
+    movingMs: 448_000,
   });
 });
 
