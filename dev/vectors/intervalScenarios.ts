@@ -41,6 +41,10 @@ export function createIntervalScenarios(): Record<string, EngineScenario> {
       runLine(240),
       displaceFixes(40, Infinity, 200, 0),
     ),
+    'position-error-in-final-stop': createScenario(
+      runLine(200).standStill(20),
+      displaceFixes(45, Infinity, 70, 0),
+    ),
     'frozen-position': createScenario(runLine(240), {
       intervalMs: 2000,
       getErrorM: (elapsedS) => ({

@@ -8,6 +8,7 @@ import {
   MAX_SUSTAINED_SPEED_MPS,
 } from '../samples/speed';
 import { measureDisplacementM, type RunFix } from './RunFix';
+import { findStopWindow } from './stopWindows';
 
 /** A position error lasts up to 30 s. The rest allows for the intervals around it. */
 const MAX_ERROR_MS = 35_000;
@@ -84,9 +85,11 @@ export class FixFilter {
     const isInVehicle =
       withheldFixes.length >= MIN_RELOCATION_FIX_COUNT &&
       computeSpeedMps(withheldFixes[0], fix) > MAX_SUSTAINED_SPEED_MPS;
+    // A runner who stands does not catch up with the error, so it keeps its first size.
+    const errorFix = findStopWindow(withheldFixes) ? withheldFixes[0] : fix;
     const isFarOff =
       computeSpeedMps(lastFix, withheldFixes[0]) > MAX_SPRINT_SPEED_MPS &&
-      this.measureLeadM(lastFix, fix) > MAX_FINAL_ERROR_M;
+      this.measureLeadM(lastFix, errorFix) > MAX_FINAL_ERROR_M;
     const isError = isFarOff && !isInVehicle && fix.deviceDistanceM === null;
     return isError ? [] : this.removeFadedError(lastFix);
   }

@@ -166,10 +166,16 @@ describe('completion', () => {
     expect(replayRace(LINE, new RunScript().followPath(LINE), signal).run.raceMs).toBe(RACE_MS);
   });
 
-  test('is not reached by a position error that lasts until FINISH', () => {
-    const signal = displaceFixes(205, Infinity, 90, 0);
-    expect(replayRace(LINE, new RunScript().moveTo(920, 0), signal).run.result).toBe('incomplete');
-  });
+  test.each([
+    ['runs', new RunScript().moveTo(920, 0), 205],
+    ['stands', new RunScript().moveTo(920, 0).standStill(20), 225],
+  ])(
+    'is not reached by a position error in which the runner %s until FINISH',
+    (_, script, fromS) => {
+      const signal = displaceFixes(fromS, Infinity, 90, 0);
+      expect(replayRace(LINE, script, signal).run.result).toBe('incomplete');
+    },
+  );
 
   test('fails on half of an out-and-back', () => {
     const script = new RunScript().moveTo(500, 0).moveTo(0, 0);
