@@ -112,7 +112,7 @@ test('RESUME of an interrupted race keeps its progress and its gap', async () =>
   const restartedPhone = await interruptRun(phone, request);
 
   await pressControl('RESUME');
-  expect(screen.getByText('COURSE 64%')).toBeOnTheScreen();
+  expect(screen.getByText('140 M TO GO')).toBeOnTheScreen();
   expect(screen.getByText('+1:04 AHEAD')).toBeOnTheScreen();
 
   await playScript(restartedPhone, new RunScript(256, 0).moveTo(400, 0));
