@@ -58,7 +58,7 @@ export class WatchRunSession extends LiveSession {
     this.acceptTick(tick);
     const race = this.plan.race && metrics.race && { ...metrics.race, pathGhost: null };
     const trail = this.trail.segments;
-    const runMetrics = { ...metrics, race, trail, isRiding: false, standstillMs: 0 };
+    const runMetrics = { ...metrics, race, trail, isRiding: false };
     const guidance = this.guide?.updateGuidance(runMetrics);
     return { plan: this.plan, metrics: runMetrics, sensors, guidance };
   }
