@@ -48,3 +48,11 @@ test('choosing 1 MIN reports the totals every minute', async () => {
     '0.48 kilometres in 2 minutes.',
   ]);
 });
+
+test('an interval that is chosen during a run applies at once', async () => {
+  await performAction(() => phone.recordRun(new RunScript().moveTo(300, 0)));
+  await pressControl('1 MIN', 'radio');
+  await performAction(() => phone.playScript(new RunScript(300, 0).moveTo(500, 0)));
+
+  expect(phone.services.speech.spokenTexts).toEqual(['0.48 kilometres in 2 minutes.']);
+});

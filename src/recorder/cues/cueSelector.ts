@@ -2,7 +2,7 @@ import type { LiveRun } from '../../types/liveRun';
 import type { RacePlan } from '../../types/race';
 import type { Cue } from './Cue';
 import type { CueContext, CueRuleFactory } from './CueRule';
-import { INTERVAL_RULES } from './intervalRules';
+import { createIntervalRule } from './intervalRule';
 import { createLeadRule, createPathGhostRule, createToGoRule, selectResultCue } from './raceRules';
 import { ROUTE_RULES } from './routeRules';
 import { STATUS_RULES } from './statusRules';
@@ -27,7 +27,7 @@ function selectFinishCues(run: LiveRun, previousRun: LiveRun): Cue[] {
 /** Creates the selector for the run whose first snapshot is firstRun. */
 export function createCueSelector(firstRun: LiveRun, context: CueContext): CueSelector {
   const raceRules = firstRun.plan.race ? RACE_RULES[firstRun.plan.race.kind] : [];
-  const rules = [...STATUS_RULES, ...raceRules, ...INTERVAL_RULES]
+  const rules = [...STATUS_RULES, ...raceRules, createIntervalRule]
     .map((createRule) => createRule(firstRun, context))
     .concat(selectResultCue);
 

@@ -17,9 +17,9 @@ const SIZE = { columnCount: 48, rowCount: 48 };
 const MARKER_RADIUS = 2;
 const MARKER = listRectCells(-MARKER_RADIUS, -MARKER_RADIUS, 5, 5);
 /** The trail can grow by the difference to MARKER_RADIUS before it is fitted again. */
-const MARGIN = 4;
-/** About one point per pixel of a loop that fills the bitmap. */
-const MAX_POINT_COUNT = 160;
+const MARGIN = 5;
+/** About one point per two pixels of a loop that fills the bitmap. */
+const MAX_POINT_COUNT = 80;
 
 interface Drawing {
   viewport: Viewport;

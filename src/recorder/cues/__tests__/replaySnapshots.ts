@@ -10,11 +10,12 @@ function createSamples(distanceM) {
 
 /** Returns the cues for consecutive snapshots of one run, each with the movingS of its snapshot. */
 export function replaySnapshots(runs, profileOverrides = {}) {
+  const profile = { units: 'km', cueInterval: 'oneUnit', ...profileOverrides };
   let currentRun = runs[0];
   const selectCues = createCueSelector(currentRun, {
     clock: { now: () => 0 },
     getSamples: () => createSamples(currentRun.metrics.distanceM),
-    getProfile: () => ({ units: 'km', cueInterval: 'oneUnit', ...profileOverrides }),
+    getProfile: () => profile,
   });
   return runs.slice(1).flatMap((run, index) => {
     currentRun = run;

@@ -29,8 +29,8 @@ test('keeps both ends of a segment that it downsamples', () => {
 test('fits the trail inside the margin and marks the position', () => {
   const columns = listColumns(drawTrail([createEquatorLine(0, 0.01)]));
 
-  expect(computeRange(columns)).toEqual({ min: 4, max: 45 });
-  expect(columns.filter((x) => x >= 41)).toHaveLength(25);
+  expect(computeRange(columns)).toEqual({ min: 5, max: 44 });
+  expect(columns.filter((x) => x >= 40)).toHaveLength(25);
 });
 
 test('draws no line across a pause', () => {
