@@ -10,6 +10,9 @@ export const MISSING_VALUE = '–';
 const MIN_PACE_S_PER_KM = 60;
 const MAX_PACE_S_PER_KM = 3600;
 
+/** Translated once, because distances are formatted at every fix. */
+const UNIT_LABELS = t('common.units', { returnObjects: true });
+
 function isPresent(value: number | null): value is number {
   return Number.isFinite(value);
 }
@@ -24,17 +27,17 @@ function appendUnit(value: string, suffix: string): string {
 
 /** Returns `KM` or `MI`. */
 export function getDistanceUnitLabel(units: Units): string {
-  return t(`common.units.${units}.distance`);
+  return UNIT_LABELS[units].distance;
 }
 
 /** Returns `/KM` or `/MI`. */
 export function getPaceUnitLabel(units: Units): string {
-  return t(`common.units.${units}.pace`);
+  return UNIT_LABELS[units].pace;
 }
 
 /** Returns `M` or `FT`. */
 export function getShortDistanceUnitLabel(units: Units): string {
-  return t(`common.units.${units}.shortDistance`);
+  return UNIT_LABELS[units].shortDistance;
 }
 
 /** Formats a heart rate, a cadence or any other whole number. */
