@@ -35,7 +35,7 @@ export class XmlTokenizer {
   /** Null until the root element has opened. */
   reader: XmlTrackReader | null = null;
   private readonly parser = new Parser();
-  /** The text from the last `<` on, which can be half a tag. */
+  /** The text after the last `>`, which can be half a tag. */
   private pendingXml = '';
   private lengthSinceLastElement = 0;
 
@@ -71,9 +71,9 @@ export class XmlTokenizer {
     }
     this.lengthSinceLastElement += text.length;
     const xml = this.pendingXml + text;
-    const lastTagIndex = Math.max(0, xml.lastIndexOf('<'));
-    this.pendingXml = xml.slice(lastTagIndex);
-    this.parser.write(unpairSegmentTags(xml.slice(0, lastTagIndex)));
+    const lastTagEnd = xml.lastIndexOf('>') + 1;
+    this.pendingXml = xml.slice(lastTagEnd);
+    this.parser.write(unpairSegmentTags(xml.slice(0, lastTagEnd)));
   }
 
   endDocument(): void {
