@@ -15,8 +15,11 @@ import type { Sample } from '../types/sample';
 import type { SensorCache } from './SensorCache';
 import { TrackingSession, type TrackingDependencies } from './TrackingSession';
 
+/** In the background, every fix is recorded, but only every second one is published. */
+const BACKGROUND_INTERVAL_MS = 1500;
+
 /**
- * Called after each batch of fixes, command and tick, and once more, with a null run and its
+ * Called after each command and published fix or tick, and once more, with a null run and its
  * outcome, when it is closed. The background task awaits the result. An error affects no other
  * listener.
  */
@@ -43,6 +46,7 @@ export class RunRecorder {
   private liveRun: LiveRun | null = null;
   private readonly session: TrackingSession;
   private hasFixSinceTick = false;
+  private publishedAtMs = -Infinity;
   private readonly listeners: RecorderListener[] = [];
 
   constructor(private readonly dependencies: RecorderDependencies) {
@@ -131,7 +135,10 @@ export class RunRecorder {
   private handleFixes(fixes: readonly GeoPoint[]): Promise<void> {
     this.hasFixSinceTick = true;
     this.addFixes(this.getEngine(), fixes);
-    return this.publishSnapshot();
+    const { appLifecycle, clock } = this.dependencies;
+    // The absolute value keeps snapshots coming when the clock is set back.
+    const isDue = Math.abs(clock.now() - this.publishedAtMs) >= BACKGROUND_INTERVAL_MS;
+    return isDue || appLifecycle.isInForeground() ? this.publishSnapshot() : Promise.resolve();
   }
 
   /** A fix from before FINISH can still arrive. The system also restarts tracking after a crash. */
@@ -145,8 +152,8 @@ export class RunRecorder {
   private addFixes(engine: RunEngine, fixes: readonly GeoPoint[]): void {
     const sensors = this.dependencies.sensorCache.getReadings();
     const receivedAtMs = this.dependencies.clock.now();
-    const sortedFixes =
-      fixes.length > 1 ? [...fixes].sort((left, right) => left.t - right.t) : fixes;
+    if (fixes.length === 1) return engine.addFix(fixes[0], sensors, receivedAtMs);
+    const sortedFixes = [...fixes].sort((left, right) => left.t - right.t);
     for (const fix of sortedFixes) engine.addFix(fix, sensors, receivedAtMs);
   }
 
@@ -167,21 +174,22 @@ export class RunRecorder {
     const run = this.engine && this.createSnapshot(this.engine);
     this.liveRun = run;
 
-    const pendingResults: Promise<void>[] = [];
-    for (const listener of this.listeners) {
+    let pendingResults: Promise<void>[] | undefined;
+    for (let index = 0; index < this.listeners.length; index += 1) {
       try {
-        const result = listener(run, previousRun, outcome);
-        if (result) pendingResults.push(result.catch(logError));
+        const result = this.listeners[index](run, previousRun, outcome);
+        if (result) (pendingResults ??= []).push(result.catch(logError));
       } catch (error) {
         logError(error);
       }
     }
-    if (pendingResults.length > 0) await Promise.all(pendingResults);
+    if (pendingResults) await Promise.all(pendingResults);
   }
 
   private createSnapshot(engine: RunEngine): LiveRun {
     const { clock, sensorCache } = this.dependencies;
-    const metrics = engine.getMetrics(clock.now());
+    this.publishedAtMs = clock.now();
+    const metrics = engine.getMetrics(this.publishedAtMs);
     const guidance = this.guide?.updateGuidance(metrics);
     return { plan: engine.plan, metrics, sensors: sensorCache.getReadings(), guidance };
   }

@@ -4,8 +4,8 @@ import type { Draft, LiveRun } from '../types/liveRun';
 import { createTimestamp } from '../utils/timestamps';
 import { isRunActive, type RecorderListener, type RunRecorder } from './RunRecorder';
 
-/** A crash must lose at most 10 s. The last fix can be 1 s old, and the next update 1 s away. */
-const FLUSH_INTERVAL_MS = 8000;
+/** A crash must lose at most 10 s, and a flush can wait up to 2.5 s for the next update. */
+const FLUSH_INTERVAL_MS = 7500;
 
 interface DraftWriterDependencies {
   recorder: RunRecorder;

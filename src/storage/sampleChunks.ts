@@ -85,8 +85,9 @@ export class SampleChunkEncoder {
   }
 
   getChunk(): SampleChunk {
-    const columns = this.columnEncoders.map((encoder) => [encoder.field, encoder.getColumn()]);
-    return { count: this.count, ...Object.fromEntries(columns) } as SampleChunk;
+    const chunk = { count: this.count } as SampleChunk;
+    for (const encoder of this.columnEncoders) chunk[encoder.field] = encoder.getColumn();
+    return chunk;
   }
 }
 

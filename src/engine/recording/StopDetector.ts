@@ -55,7 +55,10 @@ export class StopDetector {
     } else if (this.stoppedSinceMs !== null) {
       this.withheldFixes.push(fix);
       this.detectDeparture(fix);
-    } else if (this.withheldFixes.length === 0 && this.isFasterThan(fix, RUNNING_SPEED_MPS)) {
+    } else if (
+      this.withheldFixes.length === 0 &&
+      (this.isFasterThan(fix, RUNNING_SPEED_MPS) || this.continuesMovement(fix))
+    ) {
       this.releaseFix(fix, false);
     } else {
       this.withheldFixes.push(fix);
@@ -88,7 +91,7 @@ export class StopDetector {
       this.resumeFix = lastFix;
       return this.beginStop(lastFix, fix);
     }
-    if (this.continuesMovement(previousFix, fix)) return this.releaseUpTo(fix, false);
+    if (this.continuesMovement(fix)) return this.releaseUpTo(fix, false);
     const window = findStopWindow([lastFix, ...this.withheldFixes]);
     if (window !== null) return this.beginStop(window[0], fix);
     if (measureDisplacementM(lastFix, fix) >= DEPARTURE_M) return this.releaseUpTo(fix, false);
@@ -132,7 +135,9 @@ export class StopDetector {
   }
 
   /** Whether the runner has gone on in the same direction, at no less than half the speed. */
-  private continuesMovement(previousFix: RunFix, fix: RunFix): boolean {
+  private continuesMovement(fix: RunFix): boolean {
+    const { previousFix } = this;
+    if (previousFix === null) return false;
     const { stepM, t } = this.lastFix;
     const lastSpeedMps = (stepM * 1000) / (t - previousFix.t);
     const speedMps = ((measureDisplacementM(previousFix, fix) - stepM) * 1000) / (fix.t - t);

@@ -86,6 +86,18 @@ test('in the background, publishes only the ticks that no fix precedes', async (
   expect(listener).toHaveBeenCalledTimes(2);
 });
 
+test('in the background, records every fix and publishes every second one', async () => {
+  await phone.recordRun(new RunScript().moveTo(100, 0));
+  phone.services.appLifecycle.setState('background');
+  const listener = jest.fn();
+  phone.runtime.recorder.addListener(listener);
+
+  await phone.playScript(new RunScript(100, 0).moveTo(140, 0));
+
+  expect(phone.runtime.recorder.getSamples()).toHaveLength(36);
+  expect(listener).toHaveBeenCalledTimes(5);
+});
+
 test('stops tracking when the system delivers fixes and no run is in progress', async () => {
   const { location } = phone.services;
   location.isTracking = true;

@@ -27,6 +27,11 @@ test('flushes while no timer fires', async () => {
   expect(await collectFlushTimesS(new RunScript().moveTo(100, 0))).toEqual([0, 8, 16, 24]);
 });
 
+test('flushes as often in the background', async () => {
+  phone.services.appLifecycle.setState('background');
+  expect(await collectFlushTimesS(new RunScript().moveTo(100, 0))).toEqual([0, 8, 16, 24]);
+});
+
 test('flushes at each change of status', async () => {
   const script = new RunScript()
     .moveTo(12, 0)
