@@ -29,9 +29,10 @@ interface AnalysisTask {
 export interface AnalysisOperations {
   /**
    * Searches each new or changed run for records and repeated paths, in short time slices. An
-   * unreadable run is skipped until the next launch. Calls must not overlap.
+   * unreadable run is skipped until the next launch. Calls must not overlap. Resolves to false
+   * when no run needed a search.
    */
-  analyzeRuns: (task: AnalysisTask) => Promise<void>;
+  analyzeRuns: (task: AnalysisTask) => Promise<boolean>;
   /** Returns the records of the runs that are analysed so far, shortest distance first. */
   getDistanceRecords: () => DistanceRecord[];
   /** Returns the records that run sets against the other runs that are analysed so far. */
@@ -91,17 +92,18 @@ export function createAnalysisOperations(context: LibraryContext): AnalysisOpera
     await runAnalyses.putAll(analyses);
   }
 
-  async function analyzePendingRuns(task: AnalysisTask): Promise<void> {
+  async function analyzePendingRuns(task: AnalysisTask): Promise<boolean> {
     await foundRouteIndex.removeOutdatedRoutes();
     for (let doneCount = 0; !task.isCancelled(); doneCount += BATCH_RUN_COUNT) {
       await yieldToEventLoop();
       const pendingRuns = listOutdatedRuns(database, getContents().runs).filter(
         ({ id }) => !unreadableRunIds.has(id),
       );
-      if (pendingRuns.length === 0) return;
+      if (pendingRuns.length === 0) return doneCount > 0;
       if (pendingRuns.length > 1) task.onProgress(doneCount / (doneCount + pendingRuns.length));
       await analyzeBatch(pendingRuns.slice(0, BATCH_RUN_COUNT), task);
     }
+    return true;
   }
 
   function selectAnalyzedRecords(runs: readonly RunSummary[]): DistanceRecord[] {
@@ -112,9 +114,10 @@ export function createAnalysisOperations(context: LibraryContext): AnalysisOpera
     analyzeRuns: async (task) => {
       const runIds = runAnalyses.getAll().map(({ id }) => id);
       await runAnalyses.remove(runIds.filter((runId) => database.runs.isDeleted(runId)));
-      await analyzePendingRuns(task);
+      const hasSearched = await analyzePendingRuns(task);
       // The new runs can have outdated a found route.
-      await analyzePendingRuns(task);
+      if (hasSearched) await analyzePendingRuns(task);
+      return hasSearched;
     },
     getDistanceRecords: () => selectAnalyzedRecords(getContents().runs),
     findNewRecords: async (run) => {

@@ -44,22 +44,25 @@ export function createAnalysisStore({ library, logError }: AnalysisDependencies)
     },
   }));
 
-  async function publishResults(contents: History, isComplete: boolean): Promise<void> {
+  async function publishSuggestions(contents: History): Promise<void> {
     const suggestions = await library.listRouteSuggestions();
-    if (library.getContents() !== contents) return;
-    store.setState({ records: library.getDistanceRecords(), suggestions, isComplete });
+    if (library.getContents() === contents) store.setState({ suggestions });
   }
 
   async function analyzeContents(contents: History): Promise<void> {
     // A suggestion that was hidden or accepted must not wait for a long search.
-    await publishResults(contents, false);
+    await publishSuggestions(contents);
     let isCancelled = false;
-    await library.analyzeRuns({
+    const hasSearched = await library.analyzeRuns({
       isCancelled: () =>
         (isCancelled ||= consumerCount === 0 || library.getContents() !== contents),
       onProgress: (progress) => store.setState({ progress, records: library.getDistanceRecords() }),
     });
-    await publishResults(contents, !isCancelled);
+    if (hasSearched) {
+      store.setState({ records: library.getDistanceRecords() });
+      await publishSuggestions(contents);
+    }
+    store.setState({ isComplete: !isCancelled && library.getContents() === contents });
   }
 
   /** A failure is only logged, because the next request continues where it ended. */
