@@ -9,7 +9,7 @@ import { locateGhost } from './locateGhost';
 import { createStep, STEP_LENGTH_M, type RunnerStep } from './runnerSteps';
 
 /** Encoding the log costs as much as several fixes, and only the gap chart depends on it. */
-const DRAFT_LOG_INTERVAL_MS = 120_000;
+const DRAFT_LOG_INTERVAL_MS = 300_000;
 
 /** A race against whichever earlier run went the runner's way most recently. */
 export class AnyPathRace implements Race {

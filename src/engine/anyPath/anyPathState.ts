@@ -7,6 +7,7 @@ import type { RunnerStep } from './runnerSteps';
 /** The distances between two searches of the tracks, which cost far more than following one. */
 const NEW_GROUND_SEARCH_INTERVAL_M = 20;
 const BETTER_GHOST_SEARCH_INTERVAL_M = 100;
+const MIN_LAP_LENGTH_M = 200;
 /** Beyond this difference in length, a detour or a shortcut makes two stretches incomparable. */
 const MAX_LENGTH_ERROR_M = 20;
 const MAX_LENGTH_ERROR_FRACTION = 0.2;
@@ -65,7 +66,8 @@ function findBetterGhost(
 ): TrackMatch[] {
   if (!isSearchDue(steps, BETTER_GHOST_SEARCH_INTERVAL_M)) return [];
   const rank = tracks.indexOf(match.track);
-  return findGhost(rank === -1 ? tracks : tracks.slice(0, rank + 1), steps).filter(
+  const endRank = getLapErrorM(match) < MIN_LAP_LENGTH_M / 2 ? rank : rank + 1;
+  return findGhost(rank === -1 ? tracks : tracks.slice(0, endRank), steps).filter(
     (found) => found.track !== match.track || getLapErrorM(found) < getLapErrorM(match),
   );
 }

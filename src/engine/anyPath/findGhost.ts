@@ -1,19 +1,21 @@
 import type { GhostTrack } from '../../types/anyPath';
 import { followTrack, matchStep, type TrackMatch } from './followTrack';
-import { findPassIndices } from './ghostTrack';
 import { hasSimilarPace } from './hasSimilarPace';
 import { STEP_LENGTH_M, type RunnerStep } from './runnerSteps';
+import { findPassIndices, hasAnyCell, listCellKeys } from './trackGrid';
 
 /** A track is found once it has stayed within SEARCH_RADIUS_M for the runner's last WINDOW_M. */
 const WINDOW_M = 40;
 const SEARCH_RADIUS_M = 30;
+/** A run begins on known ground far more often than not, so less evidence is needed there. */
+const FIRST_WINDOW_M = 20;
 /** The part of the window that must be an advance along the track. */
 const MIN_ADVANCE_FRACTION = 0.7;
 
-/** Returns the steps up to lastIndex that span WINDOW_M, or none when the run is shorter. */
+/** Returns the steps up to lastIndex that span WINDOW_M, or none before FIRST_WINDOW_M. */
 export function getSearchWindow(steps: readonly RunnerStep[], lastIndex: number): RunnerStep[] {
-  const startOffsetM = steps[lastIndex].offsetM - WINDOW_M;
-  if (startOffsetM < 0) return [];
+  if (steps[lastIndex].offsetM < FIRST_WINDOW_M) return [];
+  const startOffsetM = Math.max(0, steps[lastIndex].offsetM - WINDOW_M);
   let firstIndex = lastIndex;
   while (steps[firstIndex].offsetM > startOffsetM) firstIndex -= 1;
   // The direction in which the runner arrived at the window is not part of it.
@@ -68,9 +70,12 @@ export function findGhost(
   tracks: readonly GhostTrack[],
   steps: readonly RunnerStep[],
 ): TrackMatch[] {
-  if (tracks.length === 0) return [];
   const window = getSearchWindow(steps, steps.length - 1);
+  if (window.length === 0) return [];
+  const firstKeys = listCellKeys(window[0]);
+  const lastKeys = listCellKeys(window[window.length - 1]);
   for (const track of tracks) {
+    if (!hasAnyCell(track, firstKeys) || !hasAnyCell(track, lastKeys)) continue;
     const matches = matchWindow(track, window);
     if (matches && hasSimilarPace(matches[matches.length - 1], steps)) return matches;
   }

@@ -69,6 +69,10 @@ export function getOutlineShape(outline: Outline): PathShape | null {
   );
 }
 
+export function isOutlineDecoded(outline: Outline): boolean {
+  return outline.polylines.length === 0 || shapeCache.has(outline);
+}
+
 export function getRouteShape(points: readonly Coordinate[]): PathShape {
   return shapeCache.get(points) ?? cacheShape(points, new PathShape([points], 0));
 }

@@ -129,6 +129,16 @@ describe('the ghost', () => {
     expect(raceAnyPath([followPath(LINE, 1.4)], script).getTickAt(1100).phase).toBe('newGround');
   });
 
+  test.each([
+    { lat: -33.9, lon: 151.2 },
+    { lat: 69.6, lon: -133 },
+    { lat: 0, lon: 179.995 },
+  ])('stays from the first 40 m on at %j', (origin) => {
+    const { ticks } = raceAnyPath([createGhost()], followPath(LINE), { origin });
+
+    expect(ticks.slice(10).filter(({ phase }) => phase !== 'racing')).toEqual([]);
+  });
+
   test('runs the same lap as the runner', () => {
     const earlierScript = followPath(LOOP, 3).followPath(LOOP, 4).followPath(LOOP, 5);
     const { result } = raceAnyPath([earlierScript], followPath(repeatLaps(LOOP, 3)));
