@@ -45,6 +45,19 @@ export function createIntervalScenarios(): Record<string, EngineScenario> {
       runLine(200).standStill(20),
       displaceFixes(45, Infinity, 70, 0),
     ),
+    'rest-in-gap': createScenario(
+      runLine(80)
+        .moveTo(100, 0, 1 / 3)
+        .moveTo(180, 0),
+      overrideFixes(20, 80, null),
+    ),
+    'jump-after-lag': createScenario(runLine(480), {
+      intervalMs: 4000,
+      getErrorM: (elapsedS) => ({
+        x: elapsedS > 40 && elapsedS < 76 ? 2.5 * (40 - elapsedS) : 0,
+        y: 0,
+      }),
+    }),
     'frozen-position': createScenario(runLine(240), {
       intervalMs: 2000,
       getErrorM: (elapsedS) => ({

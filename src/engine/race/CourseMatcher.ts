@@ -12,7 +12,7 @@ import {
   type Course,
   type CourseMatch,
 } from './Course';
-import { findHiddenLapsM } from './hiddenLaps';
+import { estimateHiddenM } from './hiddenLaps';
 import type { RaceStep } from './raceStep';
 
 const WINDOW_GROWTH_FACTOR = 1.5;
@@ -70,10 +70,10 @@ export class CourseMatcher {
 
   addStep(step: RaceStep): void {
     this.pathM += step.pathM;
-    this.expectedExtraM += step.expectedExtraM;
-    if (step.kind === 'unobserved' && step.expectedExtraM === 0) {
-      this.expectedExtraM += findHiddenLapsM(this.course, this.progressM, this.lastStep, step);
-    }
+    this.expectedExtraM +=
+      step.kind === 'unobserved'
+        ? estimateHiddenM(this.course, this.progressM, this.lastStep, step)
+        : step.expectedExtraM;
     this.lastStep = step;
     const reachM = this.progressM + WINDOW_GROWTH_FACTOR * this.pathM + WINDOW_AHEAD_M;
     this.windowEndM = Math.max(this.windowEndM, reachM);

@@ -7,20 +7,25 @@ const MIN_LAP_M = 200;
 const SPEED_TOLERANCE = 0.2;
 /** Two laps follow the same line to within this distance. */
 const MAX_LAP_LATERAL_M = 15;
+/** A recorder that writes by distance has longer intervals, and writes nothing during a rest. */
+const MAX_DENSE_INTERVAL_MS = 1500;
 
 /**
- * An unobserved step that ends where it began is a stop, unless the runner entered it on the run
- * and its duration fits whole laps. Returns the length of those laps, or 0.
+ * Returns how much further than its straight line an unobserved step is expected to lead. It is a
+ * rest, unless the runner entered it on the run and it leads elsewhere or fits whole laps.
  */
-export function findHiddenLapsM(
+export function estimateHiddenM(
   course: Course,
   progressM: number,
   lastStep: RaceStep,
-  { from, to, durationMs, straightM, pathM }: RaceStep,
+  { from, to, durationMs, straightM, pathM, expectedExtraM }: RaceStep,
 ): number {
+  const isCrash = to.sample.segmentIndex !== from.sample.segmentIndex;
+  if (isCrash && expectedExtraM > 0) return expectedExtraM;
   const wasRunning =
     lastStep.to === from && lastStep.straightM / lastStep.durationMs >= pathM / durationMs / 2;
-  if (!wasRunning || pathM < MIN_LAP_M) return 0;
+  if (!wasRunning || (!isCrash && lastStep.durationMs > MAX_DENSE_INTERVAL_MS)) return 0;
+  if (expectedExtraM > 0 || pathM < MIN_LAP_M) return expectedExtraM;
 
   const heading = computeDirection(lastStep.from.point, from.point);
   const isLap = (pass: CourseMatch): boolean =>

@@ -120,13 +120,15 @@ export class FixFilter {
     }
   }
 
-  /** At the start of a run, the position that lasts longer is the right one. */
+  /** The first fixes were cached if a jump outlasts them, and exceeds the distance they can hold. */
   private outlastsFirstFixes(lastFix: RunFix, fix: RunFix): boolean {
     const jumpFix = this.withheldFixes[0];
+    const firstFixesMs = lastFix.t - this.firstFixMs;
     return (
       jumpFix.t - this.firstFixMs <= MAX_ERROR_MS &&
-      fix.t - jumpFix.t >= lastFix.t - this.firstFixMs &&
-      computeSpeedMps(lastFix, jumpFix) > MAX_SPEED_MPS
+      fix.t - jumpFix.t >= firstFixesMs &&
+      computeSpeedMps(lastFix, jumpFix) > MAX_SPEED_MPS &&
+      this.measureLeadM(lastFix, jumpFix) > computeReachM(this.usualSpeedMps, firstFixesMs)
     );
   }
 

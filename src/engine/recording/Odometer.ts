@@ -4,10 +4,17 @@ import { MAX_SPEED_MPS } from '../samples/speed';
 import { MAX_ACCURACY_M } from './gpsState';
 import type { RunFix } from './RunFix';
 
+/** A receiver that lags catches up within about this time. */
+const LAG_MEMORY_MS = 120_000;
+/** GPS error can put a position this far ahead of where the usual speed leads. */
+const MAX_LEAD_M = 40;
+
 /** Sums the distance of a run, and separately the distance that is moved during its pauses. */
 export class Odometer {
   /** Where pausedDistanceM was last measured. Null while nothing is known, as after a crash. */
   private pausePosition: Coordinate | null = null;
+  /** How far the recent positions are behind the usual speed. */
+  private lagM = 0;
   private firstDeviceDistanceM: number | null = null;
 
   constructor(
@@ -15,9 +22,15 @@ export class Odometer {
     public pausedDistanceM: number,
   ) {}
 
-  addMovement(to: RunFix, durationMs: number): void {
-    if (to.deviceDistanceM !== null) this.readDeviceDistance(to.deviceDistanceM);
-    else if (to.stepM * 1000 <= MAX_SPEED_MPS * durationMs) this.distanceM += to.stepM;
+  /** A jump counts only if the lag of the positions before it, behind usualSpeedMps, explains it. */
+  addMovement(to: RunFix, durationMs: number, usualSpeedMps: number): void {
+    if (to.deviceDistanceM !== null) return this.readDeviceDistance(to.deviceDistanceM);
+    const remainingLagM = (this.lagM * LAG_MEMORY_MS) / (LAG_MEMORY_MS + durationMs);
+    const expectedM = remainingLagM + (usualSpeedMps * durationMs) / 1000;
+    const isJump = to.stepM * 1000 > MAX_SPEED_MPS * durationMs;
+    if (!isJump || to.stepM <= expectedM + MAX_LEAD_M) this.distanceM += to.stepM;
+    // Consecutive jumps share one MAX_LEAD_M, so a vehicle's do not count.
+    this.lagM = Math.max(isJump ? -MAX_LEAD_M : 0, expectedM - to.stepM);
   }
 
   beginPause(position: Coordinate): void {

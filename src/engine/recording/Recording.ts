@@ -162,7 +162,8 @@ export class Recording {
       : (to.gapMovingMs ?? durationMs + this.measureCatchUpMs(to, durationMs));
     this.stoppedMs = isStopped ? this.stoppedMs + durationMs : 0;
     this.movingMs += this.plan.autoPause ? movingMs : durationMs;
-    if (!isStopped) this.odometer.addMovement(to, Math.max(movingMs, durationMs));
+    if (!isStopped)
+      this.odometer.addMovement(to, Math.max(movingMs, durationMs), this.getAverageSpeedMps());
     this.appendSample(to);
   };
 

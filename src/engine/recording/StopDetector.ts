@@ -7,6 +7,7 @@ import {
   findSetOffIndex,
   findStopWindow,
   MAX_STOP_RADIUS_M,
+  RESUME_SPEED_MPS,
   RESUME_WINDOW_MS,
 } from './stopWindows';
 
@@ -36,6 +37,8 @@ export class StopDetector {
   /** The furthest that the fixes of a stop went and came back, and that withheldFixes went. */
   private driftM = 0;
   private excursionM = 0;
+  /** The speed of the last moving interval. */
+  private lastSpeedMps = 0;
   private hasEnded = false;
   /** The fix before lastFix. Null until an interval has been classified. */
   private previousFix: RunFix | null = null;
@@ -124,10 +127,21 @@ export class StopDetector {
     if (distanceM < (isSlow ? SLOW_DEPARTURE_M : DEPARTURE_M) || durationMs < RESUME_WINDOW_MS)
       return;
 
+    if (this.isRestInGap(fixes[fixes.length - 2], fix)) {
+      this.lastSpeedMps = 0;
+      return this.releaseUpTo(fix, true);
+    }
     const setOffIndex = findSetOffIndex(fixes, marginM);
     const isTurnaround = !isConfirmedStop && setOffIndex === 1 && this.isTurnaround(fixes[1], fix);
     if (!isTurnaround) this.releaseUpTo(fixes[setOffIndex], true);
     this.releaseUpTo(fix, false);
+  }
+
+  /** One long, slow interval after a brisk pace is a rest. A second one is a slow climb. */
+  private isRestInGap(from: RunFix, to: RunFix): boolean {
+    const durationMs = to.t - from.t;
+    const isSlow = to.stepM < computeReachM(STOP_SPEED_MPS, durationMs);
+    return durationMs >= SIGNAL_GAP_MS && isSlow && this.lastSpeedMps >= RESUME_SPEED_MPS;
   }
 
   private isFasterThan(fix: RunFix, speedMps: number): boolean {
@@ -139,9 +153,8 @@ export class StopDetector {
     const { previousFix } = this;
     if (previousFix === null) return false;
     const { stepM, t } = this.lastFix;
-    const lastSpeedMps = (stepM * 1000) / (t - previousFix.t);
     const speedMps = ((measureDisplacementM(previousFix, fix) - stepM) * 1000) / (fix.t - t);
-    return speedMps >= lastSpeedMps / 2 && speedMps >= MIN_MOVING_SPEED_MPS;
+    return speedMps >= this.lastSpeedMps / 2 && speedMps >= MIN_MOVING_SPEED_MPS;
   }
 
   /** A turnaround midway between two sparse fixes looks like a stop of one interval. */
@@ -161,7 +174,10 @@ export class StopDetector {
     this.stoppedSinceMs = isStopped ? (this.stoppedSinceMs ?? from.t) : null;
     this.resumeFix = null;
     this.excursionM = 0;
-    if (!isStopped) this.driftM -= DRIFT_DECAY * fix.stepM;
+    if (!isStopped) {
+      this.driftM -= DRIFT_DECAY * fix.stepM;
+      this.lastSpeedMps = (fix.stepM * 1000) / (fix.t - from.t);
+    }
     this.previousFix = from;
     this.lastFix = fix;
     this.onInterval(from, fix, isStopped);

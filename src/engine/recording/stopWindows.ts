@@ -5,7 +5,7 @@ const STOP_WINDOW_MS = 5000;
 /** A turnaround has no displacement either, but its apex is further away than this. */
 export const MAX_STOP_RADIUS_M = 4;
 export const RESUME_WINDOW_MS = 3000;
-const RESUME_SPEED_MPS = 1;
+export const RESUME_SPEED_MPS = 1;
 const MIN_NOISE_MARGIN_M = 2;
 const MAX_NOISE_MARGIN_M = 8;
 const NOISE_MARGIN_PER_JITTER_M = 0.3;

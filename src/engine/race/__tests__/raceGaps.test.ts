@@ -32,6 +32,12 @@ describe('a signal gap', () => {
     expect(run.raceMs).toBe(501_000);
   });
 
+  test('hides no lap on a track when the recorder writes nothing during a rest', () => {
+    const script = followCourse(createTrack()).standStill(100).moveTo(60, 0);
+    const signal = { intervalMs: 4000, ...overrideFixes(100, 200, null) };
+    expectWithin(replayRace(TRACK_LAPS, script, signal).ticks.at(-1).progressM, 455, 10);
+  });
+
   test('hides no turnaround when its weak fixes show a stop', () => {
     const script = new RunScript().moveTo(680, 0).standStill(160).moveTo(0, 0);
     const signal = overrideFixes(170, 330, { accuracyM: 65 });

@@ -83,6 +83,19 @@ describe('fix acceptance', () => {
     expectWithin(run.distanceM, 996, 0.1);
   });
 
+  test('a jump that catches up with a lag adds its distance', () => {
+    const getErrorM = (elapsedS) => ({
+      x: elapsedS > 100 && elapsedS < 140 ? 2.5 * (100 - elapsedS) : 0,
+      y: 0,
+    });
+    expectWithin(replayScript(createKilometre(), { getErrorM }).run.distanceM, 1000, 0.1);
+  });
+
+  test('a small early jump does not replace the first fixes', () => {
+    const { run } = replayScript(createKilometre(), displaceFixes(25, Infinity, 30, 0));
+    expect(run.samples[0].t).toBe(DEFAULT_START_MS);
+  });
+
   test('keeps every fix of a sprint through a signal gap', () => {
     const overrideFix = (elapsedS) => (elapsedS > 10 && elapsedS <= 30 ? null : {});
     const { run } = replayScript(new RunScript().moveTo(400, 0, 8), { overrideFix });

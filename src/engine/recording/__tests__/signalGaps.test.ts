@@ -22,6 +22,14 @@ test('a gap that begins in an auto-pause keeps its time', () => {
   expect(replayScript(script, overrideFixes(120, 370, null)).run.movingMs).toBe(400_000);
 });
 
+test('a minute without fixes whose ends are 20 m apart is a rest', () => {
+  const script = new RunScript()
+    .moveTo(400, 0)
+    .moveTo(420, 0, 1 / 3)
+    .moveTo(820, 0);
+  expect(replayScript(script, overrideFixes(100, 160, null)).run.movingMs).toBe(200_000);
+});
+
 describe('a gap that ends where it began', () => {
   test('is a stop when nothing else is known', () => {
     expect(replayScript(createTurnaround(), overrideFixes(100, 200, null)).run.movingMs).toBe(
