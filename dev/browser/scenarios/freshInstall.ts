@@ -3,9 +3,6 @@ import { type Capture, captureTabs } from '../captureSteps';
 
 export async function captureScreens(app: AppDriver, capture: Capture): Promise<void> {
   await captureTabs(app, capture, '-empty');
-  await app.pressControl('RACE GHOST');
-  await capture('route-choice-empty');
-  await app.pressControl('Back');
 
   await app.pressSimulatorControl('DENIED');
   await app.pressControl('FREE RUN');

@@ -14,7 +14,6 @@ export async function captureScreens(app: AppDriver, capture: Capture): Promise<
   await app.pressControl('Back');
 
   await app.pressControl('RACE GHOST');
-  await capture('route-choice');
   await app.pressControl(/Lake 5K/);
   await app.waitForText('GPS GOOD');
   await capture('pre-run');

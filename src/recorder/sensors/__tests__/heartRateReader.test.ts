@@ -1,6 +1,6 @@
 import { SIMULATED_STRAP } from '../../../../dev/fakes/FakeHeartRateMonitor';
 import { RunScript } from '../../../../dev/synthetic/RunScript';
-import { flushPromises, launchPhone, restartPhone } from '../../../../test/support/launchPhone';
+import { launchPhone, restartPhone } from '../../../../test/support/launchPhone';
 
 const STANDSTILL = new RunScript().standStill(12);
 
