@@ -18,7 +18,10 @@ let rejectedExpressions;
 // One call for all expressions, because each call type-checks the project.
 beforeAll(async () => {
   const expressions = [...UNSUPPORTED_EXPRESSIONS, SUPPORTED_EXPRESSION];
-  const eslint = new ESLint({ overrideConfigFile: true, overrideConfig: eslintConfig });
+  // With CI=true, the parser would otherwise read filePath from the disk instead of the text.
+  const parserOptions = { disallowAutomaticSingleRunInference: true };
+  const overrideConfig = [...eslintConfig, { languageOptions: { parserOptions } }];
+  const eslint = new ESLint({ overrideConfigFile: true, overrideConfig });
   const [{ messages }] = await eslint.lintText(expressions.join(';\n'), { filePath: 'index.ts' });
   rejectedExpressions = messages
     .filter(({ ruleId }) => ruleId.startsWith('es-x/'))
