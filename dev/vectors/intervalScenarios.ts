@@ -6,6 +6,7 @@ const WEAK_FIX = { accuracyM: 65 };
 
 export function createIntervalScenarios(): Record<string, EngineScenario> {
   const runLine = (lengthM: number): RunScript => new RunScript().moveTo(lengthM, 0);
+  const earlySteps = { intervalMs: 10_000, ...overrideFixes(0, 70, { cadence: 170 }) };
   const turnaround = runLine(200).moveTo(0, 0);
   return {
     'slow-crawl': createScenario(runLine(40).standStill(20).moveTo(80, 0, 0.4), {}),
@@ -13,6 +14,14 @@ export function createIntervalScenarios(): Record<string, EngineScenario> {
       new RunScript().moveTo(30, 0, 1).standStill(40).moveTo(60, 0),
       { intervalMs: 1000, noiseM: 3 },
     ),
+    'noisy-climb': createScenario(runLine(20).moveTo(65, 0, 0.43).moveTo(85, 0), {
+      intervalMs: 2000,
+      noiseM: 2,
+    }),
+    'wait-in-sparse-interval': createScenario(runLine(54).standStill(27).moveTo(108, 0), {
+      intervalMs: 3000,
+      ...overrideFixes(12, 42, null),
+    }),
     'turnaround-between-fixes': createScenario(runLine(50).moveTo(0, 0), {}),
     'weak-fixes-in-one-place': createScenario(
       runLine(40).standStill(60).moveTo(80, 0),
@@ -65,10 +74,14 @@ export function createIntervalScenarios(): Record<string, EngineScenario> {
         y: 0,
       }),
     }),
-    'ride-after-steps-cease': createScenario(runLine(240).moveTo(300, 0, 1).moveTo(2500, 0, 6.2), {
-      intervalMs: 10_000,
-      ...overrideFixes(0, 70, { cadence: 170 }),
-    }),
+    'ride-after-steps-cease': createScenario(
+      runLine(280).moveTo(730, 0, 4.5).moveTo(2030, 0, 5.4).moveTo(2300, 0, 3),
+      earlySteps,
+    ),
+    'sprints-after-steps-cease': createScenario(
+      runLine(280).standStill(40).moveTo(490, 0, 7).standStill(20).moveTo(700, 0, 7),
+      earlySteps,
+    ),
     'short-ride': createScenario(runLine(160).moveTo(600, 0, 11).moveTo(900, 0), {}),
     'ride-with-stops': createScenario(
       runLine(160).moveTo(1360, 0, 15).standStill(20).moveTo(1660, 0, 10).moveTo(1960, 0),

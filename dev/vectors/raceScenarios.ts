@@ -67,6 +67,10 @@ export function createRaceScenarios(): Record<string, EngineScenario> {
       {},
       false,
     ),
+    'race-start-on-first-lap': createRace(
+      repeatLaps(LOOP, 10),
+      new RunScript(0, 40).followPath(LOOP),
+    ),
     'race-not-started': createRace(LINE, new RunScript(120, 0).moveTo(0, 0)),
     'race-figure-eight': createRace(figureEight, followCourse(figureEight), {
       intervalMs: 3000,

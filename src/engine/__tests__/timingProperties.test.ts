@@ -14,7 +14,7 @@ const legArbitrary = fc.record({
   turnDeg: fc.integer({ min: -150, max: 150 }),
   speedPercent: fc.integer({ min: 70, max: 100 }),
 });
-const speedArbitrary = fc.constantFrom(1.4, 2.5, 3.3, 4.4);
+const speedArbitrary = fc.constantFrom(0.8, 1.4, 2.5, 3.3, 4.4);
 
 /** A stop before the leg, and the signal during it. */
 const interruptedLegArbitrary = fc

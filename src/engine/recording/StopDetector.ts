@@ -1,20 +1,14 @@
 import { computeReachM, STOP_SPEED_MPS } from '../samples/speed';
-import { SIGNAL_GAP_MS } from './gpsState';
+import { MIN_MOVING_SPEED_MPS, RecentMotion, RUNNING_SPEED_MPS } from './RecentMotion';
 import { measureDisplacementM, type RunFix } from './RunFix';
 import {
   computeNoiseMarginM,
-  findResumeFix,
+  findArrivalIndex,
   findSetOffIndex,
-  findStopWindow,
-  MAX_STOP_RADIUS_M,
-  RESUME_SPEED_MPS,
-  RESUME_WINDOW_MS,
-} from './stopWindows';
+  measureEndSpeedMps,
+} from './stopBounds';
+import { findResumeFix, findStopWindow, MAX_STOP_RADIUS_M, RESUME_WINDOW_MS } from './stopWindows';
 
-/** GPS jitter is seldom this fast. */
-const RUNNING_SPEED_MPS = 2.5;
-/** A slower advance is GPS drift, however far it leads. */
-const MIN_MOVING_SPEED_MPS = 0.3;
 /** The runner has left a position at this distance, which GPS drift seldom covers quickly. */
 const DEPARTURE_M = 10;
 /** Below STOP_SPEED_MPS, it takes this distance. */
@@ -24,6 +18,7 @@ const DRIFT_FACTOR = 4;
 const MAX_DEPARTURE_M = 30;
 /** The fraction of the distance moved by which that drift is forgotten. */
 const DRIFT_DECAY = 0.05;
+const RECENT_SPEED_WINDOW_MS = 15_000;
 
 type IntervalListener = (from: RunFix, to: RunFix, isStopped: boolean) => void;
 
@@ -37,31 +32,36 @@ export class StopDetector {
   /** The furthest that the fixes of a stop went and came back, and that withheldFixes went. */
   private driftM = 0;
   private excursionM = 0;
-  /** The speed of the last moving interval. */
-  private lastSpeedMps = 0;
   private hasEnded = false;
-  /** The fix before lastFix. Null until an interval has been classified. */
-  private previousFix: RunFix | null = null;
+  private readonly motion: RecentMotion;
 
-  /** lastFix is the end of the last classified interval. */
   constructor(
-    public lastFix: RunFix,
+    firstFix: RunFix,
     private readonly onInterval: IntervalListener,
-  ) {}
+  ) {
+    this.motion = new RecentMotion(firstFix);
+  }
+
+  /** The end of the last classified interval. */
+  get lastFix(): RunFix {
+    return this.motion.lastFix;
+  }
 
   addFix(fix: RunFix): void {
+    const { motion } = this;
     if (fix.gapMovingMs !== null) {
       this.releaseWithheldFixes();
       this.releaseFix(fix, fix.gapMovingMs === 0);
     } else if (this.hasEnded) {
-      this.releaseFix(fix, !this.isFasterThan(fix, STOP_SPEED_MPS));
+      this.releaseFix(fix, !motion.isFasterThan(fix, STOP_SPEED_MPS));
     } else if (this.stoppedSinceMs !== null) {
       this.withheldFixes.push(fix);
       this.detectDeparture(fix);
     } else if (
       this.withheldFixes.length === 0 &&
-      (this.isFasterThan(fix, RUNNING_SPEED_MPS) || this.continuesMovement(fix))
+      (motion.isFasterThan(fix, RUNNING_SPEED_MPS) || motion.continuesMovement(fix))
     ) {
+      motion.updateAverageSpeed(fix, fix.stepM);
       this.releaseFix(fix, false);
     } else {
       this.withheldFixes.push(fix);
@@ -88,80 +88,85 @@ export class StopDetector {
   }
 
   private detectStop(fix: RunFix): void {
-    const { lastFix, previousFix } = this;
+    const { lastFix, previousFix } = this.motion;
     if (previousFix === null) {
       // A segment that does not begin at a run begins with a stop, which is not displayed yet.
       this.resumeFix = lastFix;
       return this.beginStop(lastFix, fix);
     }
-    if (this.continuesMovement(fix)) return this.releaseUpTo(fix, false);
+    if (this.motion.continuesMovement(fix)) return this.releaseMovement(fix);
     const window = findStopWindow([lastFix, ...this.withheldFixes]);
     if (window !== null) return this.beginStop(window[0], fix);
-    if (measureDisplacementM(lastFix, fix) >= DEPARTURE_M) return this.releaseUpTo(fix, false);
+    if (measureDisplacementM(lastFix, fix) >= DEPARTURE_M) return this.releaseMovement(fix);
     // Jitter can be too wide for any window, and still lead nowhere.
     const isOverdue = computeReachM(MIN_MOVING_SPEED_MPS, fix.t - lastFix.t) >= DEPARTURE_M;
     if (isOverdue) this.beginStop(lastFix, fix);
   }
 
   private beginStop(arrivalFix: RunFix, fix: RunFix): void {
-    this.releaseUpTo(arrivalFix, false);
+    this.releaseMovement(arrivalFix);
     this.stoppedSinceMs = arrivalFix.t;
     this.detectDeparture(fix);
   }
 
   private detectDeparture(fix: RunFix): void {
     const { lastFix } = this;
+    const fixes = [lastFix, ...this.withheldFixes];
     const distanceM = measureDisplacementM(lastFix, fix);
     const durationMs = fix.t - lastFix.t;
-    const isConfirmedStop = lastFix.t !== this.stoppedSinceMs;
-    const marginM = isConfirmedStop ? 0 : computeNoiseMarginM(this.withheldFixes, distanceM);
+    const marginM = computeNoiseMarginM(this.withheldFixes, distanceM);
     if (distanceM + marginM < computeReachM(MIN_MOVING_SPEED_MPS, durationMs)) {
       this.driftM = Math.max(this.driftM, this.excursionM - distanceM);
-      return this.releaseUpTo(fix, true);
+      return this.releaseStop(fixes);
     }
     this.excursionM = Math.max(this.excursionM, distanceM);
     if (distanceM < Math.min(MAX_DEPARTURE_M, DRIFT_FACTOR * this.driftM)) return;
-    const fixes = [lastFix, ...this.withheldFixes];
     this.resumeFix = findStopWindow(fixes) ? null : (this.resumeFix ?? findResumeFix(fixes));
     const isSlow = distanceM < computeReachM(STOP_SPEED_MPS, durationMs);
-    if (distanceM < (isSlow ? SLOW_DEPARTURE_M : DEPARTURE_M) || durationMs < RESUME_WINDOW_MS)
-      return;
+    const hasLeft = distanceM >= (isSlow ? SLOW_DEPARTURE_M : DEPARTURE_M);
+    if (hasLeft && durationMs >= RESUME_WINDOW_MS) this.releaseDeparture(fixes, marginM);
+  }
 
-    if (this.isRestInGap(fixes[fixes.length - 2], fix)) {
-      this.lastSpeedMps = 0;
+  /** A stop that is not confirmed yet must have held the runner back by marginM. */
+  private releaseDeparture(fixes: readonly RunFix[], marginM: number): void {
+    const { motion } = this;
+    const fix = fixes[fixes.length - 1];
+    if (motion.isRestInGap(fixes[fixes.length - 2], fix)) {
+      motion.lastSpeedMps = 0;
       return this.releaseUpTo(fix, true);
     }
-    const setOffIndex = findSetOffIndex(fixes, marginM);
-    const isTurnaround = !isConfirmedStop && setOffIndex === 1 && this.isTurnaround(fixes[1], fix);
-    if (!isTurnaround) this.releaseUpTo(fixes[setOffIndex], true);
-    this.releaseUpTo(fix, false);
+    const isConfirmed = this.isStopConfirmed();
+    const speedMps = motion.discountJitter(measureEndSpeedMps(fixes));
+    const setOffIndex = findSetOffIndex(fixes, speedMps, isConfirmed ? 0 : marginM);
+    const isTurnaround = !isConfirmed && setOffIndex === 1 && motion.isTurnaround(fixes[1], fix);
+    if (!isTurnaround) this.releaseStop(fixes.slice(0, setOffIndex + 1));
+    this.releaseMovement(fix);
   }
 
-  /** One long, slow interval after a brisk pace is a rest. A second one is a slow climb. */
-  private isRestInGap(from: RunFix, to: RunFix): boolean {
-    const durationMs = to.t - from.t;
-    const isSlow = to.stepM < computeReachM(STOP_SPEED_MPS, durationMs);
-    return durationMs >= SIGNAL_GAP_MS && isSlow && this.lastSpeedMps >= RESUME_SPEED_MPS;
+  /** Whether an interval of the current stop has been released. */
+  private isStopConfirmed(): boolean {
+    return this.lastFix.t !== this.stoppedSinceMs;
   }
 
-  private isFasterThan(fix: RunFix, speedMps: number): boolean {
-    return fix.stepM * 1000 >= speedMps * (fix.t - this.lastFix.t);
+  /** `fixes` begin with lastFix. Those before the runner's arrival are moving. */
+  private releaseStop(fixes: readonly RunFix[]): void {
+    if (!this.isStopConfirmed()) {
+      this.releaseMovement(fixes[findArrivalIndex(fixes, this.motion.averageSpeedMps)]);
+    }
+    this.releaseUpTo(fixes[fixes.length - 1], true);
   }
 
-  /** Whether the runner has gone on in the same direction, at no less than half the speed. */
-  private continuesMovement(fix: RunFix): boolean {
-    const { previousFix } = this;
-    if (previousFix === null) return false;
-    const { stepM, t } = this.lastFix;
-    const speedMps = ((measureDisplacementM(previousFix, fix) - stepM) * 1000) / (fix.t - t);
-    return speedMps >= this.lastSpeedMps / 2 && speedMps >= MIN_MOVING_SPEED_MPS;
+  private releaseMovement(endFix: RunFix): void {
+    const { lastFix } = this;
+    if (endFix === lastFix) return;
+    this.motion.updateAverageSpeed(endFix, measureDisplacementM(lastFix, endFix));
+    this.releaseUpTo(endFix, false);
   }
 
-  /** A turnaround midway between two sparse fixes looks like a stop of one interval. */
-  private isTurnaround(setOffFix: RunFix, fix: RunFix): boolean {
-    const { previousFix, lastFix } = this;
-    if (previousFix === null || setOffFix.t - lastFix.t >= SIGNAL_GAP_MS) return false;
-    return measureDisplacementM(previousFix, fix) < measureDisplacementM(lastFix, fix);
+  private updateRecentSpeed(displacementM: number, durationMs: number): void {
+    const weight = Math.min(1, durationMs / RECENT_SPEED_WINDOW_MS);
+    this.motion.averageSpeedMps +=
+      ((displacementM * 1000) / durationMs - this.motion.averageSpeedMps) * weight;
   }
 
   private releaseUpTo(endFix: RunFix, isStopped: boolean): void {
@@ -170,16 +175,12 @@ export class StopDetector {
   }
 
   private releaseFix(fix: RunFix, isStopped: boolean): void {
-    const from = this.lastFix;
+    const from = this.motion.lastFix;
     this.stoppedSinceMs = isStopped ? (this.stoppedSinceMs ?? from.t) : null;
     this.resumeFix = null;
     this.excursionM = 0;
-    if (!isStopped) {
-      this.driftM -= DRIFT_DECAY * fix.stepM;
-      this.lastSpeedMps = (fix.stepM * 1000) / (fix.t - from.t);
-    }
-    this.previousFix = from;
-    this.lastFix = fix;
+    if (!isStopped) this.driftM -= DRIFT_DECAY * fix.stepM;
+    this.motion.addFix(fix, isStopped);
     this.onInterval(from, fix, isStopped);
   }
 }

@@ -5,8 +5,8 @@ import { RunnerSpeed } from './RunnerSpeed';
 import { computeReachM, MAX_SPEED_MPS } from './speed';
 
 const MIN_RIDE_MS = 60_000;
-/** No runner gets further than this ahead of the speed limit, over any duration. */
-const MAX_SURPLUS_M = 150;
+/** Only a world-class race gets further than this ahead of the speed limit, over any duration. */
+const MAX_SURPLUS_M = 100;
 /** GPS noise and an ordinary sprint give a smaller surplus than this. */
 const SIGNIFICANT_SURPLUS_M = 25;
 /** A runner recovers from such a surplus this slowly. A bus sets off again sooner. */
@@ -79,7 +79,7 @@ export class RideDetector {
     const distanceM = isCounted ? countedM : Math.max(countedM, computeDistanceM(from, to));
     // The cap keeps one position error from counting as a long fast stretch.
     const speedMps = Math.min(MAX_SPEED_MPS, (distanceM * 1000) / durationMs);
-    const excessMps = speedMps - this.runnerSpeed.readLimitMps(to, durationMs);
+    const excessMps = speedMps - this.runnerSpeed.readLimitMps(from, to, durationMs, this.isRiding);
     return { from, to, distanceM, durationMs, excessMps };
   }
 
@@ -106,8 +106,9 @@ export class RideDetector {
   }
 
   private releaseOnFoot(interval: TravelInterval): void {
-    const distanceM = interval.to.distM - interval.from.distM;
-    if (distanceM > 0) this.runnerSpeed.addMovement(distanceM, interval.durationMs);
+    const { from, to, durationMs } = interval;
+    const distanceM = to.distM - from.distM;
+    if (distanceM > 0) this.runnerSpeed.addMovement(distanceM, durationMs, to.t);
     this.onInterval(interval, 'onFoot');
   }
 

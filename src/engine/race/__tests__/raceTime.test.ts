@@ -1,4 +1,9 @@
-import { createLine, createLoop, createOutAndBack } from '../../../../dev/synthetic/courses';
+import {
+  createLine,
+  createLoop,
+  createOutAndBack,
+  repeatLaps,
+} from '../../../../dev/synthetic/courses';
 import { displaceFixes, overrideFixes } from '../../../../dev/synthetic/generateEvents';
 import { RunScript } from '../../../../dev/synthetic/RunScript';
 import { expectWithin } from '../../__tests__/assertions';
@@ -65,6 +70,12 @@ describe('start', () => {
       [1000, 4],
     ];
     expect(replayRace(course, new RunScript(-16, 4).moveTo(1000, 4)).run.result).toBe('newBest');
+  });
+
+  test('happens on the first of many laps for a runner who steps up to the line', () => {
+    const course = repeatLaps(createLoop(120, 80), 12);
+    const { ticks } = replayRace(course, new RunScript(0, 40).moveTo(0, 0).moveTo(100, 0));
+    expectWithin(ticks.at(-1).progressM, 100, 1);
   });
 
   test('happens beyond 10% when weak first fixes explain it', () => {
