@@ -75,13 +75,21 @@ export function createIntervalScenarios(): Record<string, EngineScenario> {
       }),
     }),
     'ride-after-steps-cease': createScenario(
-      runLine(280).moveTo(730, 0, 4.5).moveTo(2030, 0, 5.4).moveTo(2300, 0, 3),
+      runLine(280).moveTo(780, 0, 5).moveTo(2500, 0, 6.2),
       earlySteps,
     ),
     'sprints-after-steps-cease': createScenario(
-      runLine(280).standStill(40).moveTo(490, 0, 7).standStill(20).moveTo(700, 0, 7),
+      runLine(280).standStill(40).moveTo(460, 0, 9).standStill(20).moveTo(640, 0, 9),
       earlySteps,
     ),
+    'undercounted-steps': createScenario(runLine(280).moveTo(1800, 0, 6.2), {
+      intervalMs: 10_000,
+      overrideFix: (elapsedS) => ({ cadence: elapsedS < 70 ? 170 : 120 }),
+    }),
+    'fast-run-with-steps': createScenario(new RunScript().moveTo(1400, 0, 7), {
+      intervalMs: 10_000,
+      overrideFix: () => ({ cadence: 190 }),
+    }),
     'short-ride': createScenario(runLine(160).moveTo(600, 0, 11).moveTo(900, 0), {}),
     'ride-with-stops': createScenario(
       runLine(160).moveTo(1360, 0, 15).standStill(20).moveTo(1660, 0, 10).moveTo(1960, 0),

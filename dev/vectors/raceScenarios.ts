@@ -69,7 +69,7 @@ export function createRaceScenarios(): Record<string, EngineScenario> {
     ),
     'race-start-on-first-lap': createRace(
       repeatLaps(LOOP, 10),
-      new RunScript(0, 40).followPath(LOOP),
+      new RunScript(40, 50).moveTo(0, 50).followPath(LOOP),
     ),
     'race-not-started': createRace(LINE, new RunScript(120, 0).moveTo(0, 0)),
     'race-figure-eight': createRace(figureEight, followCourse(figureEight), {

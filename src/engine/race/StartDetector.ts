@@ -4,15 +4,9 @@ import { clamp, interpolateLinear } from '../interpolation';
 import { SIGNAL_GAP_MS } from '../recording/gpsState';
 import { MIN_STOP_MS } from '../samples/intervals';
 import { computeReachM, MAX_SUSTAINED_SPEED_MPS } from '../samples/speed';
-import {
-  computeAlignment,
-  MAX_LATERAL_M,
-  MIN_ALIGNMENT,
-  type Course,
-  type CourseMatch,
-} from './Course';
+import { computeAlignment, MIN_ALIGNMENT, type Course, type CourseMatch } from './Course';
 import { OFFSET_COST_PER_M } from './CourseMatcher';
-import { MIN_LAP_M } from './hiddenLaps';
+import { isApproachingLine, START_LINE_RADIUS_M } from './isApproachingLine';
 import { createRaceStep, type RacePosition, type RaceStep } from './raceStep';
 
 const MIN_START_STEP_M = 5;
@@ -22,7 +16,6 @@ const MAX_FIRST_FIX_DISTANCE_M = 50;
 const MAX_JOIN_FRACTION = 0.5;
 /** Two passes of a route that are this close to each other can be the same path. */
 const SAME_PATH_M = 20;
-const START_LINE_RADIUS_M = 25;
 /** A runner who follows the route this far beyond the start zone has missed the start. */
 const MISSED_START_M = 100;
 
@@ -69,18 +62,14 @@ export class StartDetector {
     const isFirstStep = origin.sample.distM - firstSample.distM <= MAX_FIRST_FIX_DISTANCE_M;
     const leadInMs = isFirstStep ? firstSample.movingMs : 0;
     const offsetM = this.findOriginOffsetM(step, endM);
-    if (offsetM >= endM || this.isLaterLapAtLine(step, offsetM)) return null;
-    const zoneM = this.course.maxSkippedM + computeReachM(MAX_SUSTAINED_SPEED_MPS, leadInMs);
-    if (offsetM <= zoneM) return this.createStart(step, offsetM, leadInMs);
-
-    this.missedM += step.straightM;
+    if (offsetM >= endM) return null;
+    const leadInM = computeReachM(MAX_SUSTAINED_SPEED_MPS, leadInMs);
+    if (offsetM <= leadInM || !isApproachingLine(this.course, offsetM)) {
+      const zoneM = this.course.maxSkippedM + leadInM;
+      if (offsetM <= zoneM) return this.createStart(step, offsetM, leadInMs);
+      this.missedM += step.straightM;
+    }
     return this.detectDetour(to, endM, firstSample);
-  }
-
-  /** Near the line, the end of a lap can fit the runner's first steps better than the start does. */
-  private isLaterLapAtLine({ from }: RaceStep, offsetM: number): boolean {
-    const lineM = computePlanarDistanceM(from.point, this.course.startPoint);
-    return offsetM >= MIN_LAP_M && lineM <= MAX_LATERAL_M;
   }
 
   /** A runner who left from the start line, and has run at least offsetM since, started there. */

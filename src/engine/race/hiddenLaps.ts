@@ -2,7 +2,7 @@ import { computeDirection } from '../geo/planar';
 import { computeAlignment, type Course, type CourseMatch } from './Course';
 import type { RaceStep } from './raceStep';
 
-export const MIN_LAP_M = 200;
+const MIN_LAP_M = 200;
 /** A runner who runs on keeps their average speed to within this fraction. */
 const SPEED_TOLERANCE = 0.2;
 /** Two laps follow the same line to within this distance. */

@@ -18,7 +18,6 @@ const DRIFT_FACTOR = 4;
 const MAX_DEPARTURE_M = 30;
 /** The fraction of the distance moved by which that drift is forgotten. */
 const DRIFT_DECAY = 0.05;
-const RECENT_SPEED_WINDOW_MS = 15_000;
 
 type IntervalListener = (from: RunFix, to: RunFix, isStopped: boolean) => void;
 
@@ -161,12 +160,6 @@ export class StopDetector {
     if (endFix === lastFix) return;
     this.motion.updateAverageSpeed(endFix, measureDisplacementM(lastFix, endFix));
     this.releaseUpTo(endFix, false);
-  }
-
-  private updateRecentSpeed(displacementM: number, durationMs: number): void {
-    const weight = Math.min(1, durationMs / RECENT_SPEED_WINDOW_MS);
-    this.motion.averageSpeedMps +=
-      ((displacementM * 1000) / durationMs - this.motion.averageSpeedMps) * weight;
   }
 
   private releaseUpTo(endFix: RunFix, isStopped: boolean): void {

@@ -79,7 +79,7 @@ export class RideDetector {
     const distanceM = isCounted ? countedM : Math.max(countedM, computeDistanceM(from, to));
     // The cap keeps one position error from counting as a long fast stretch.
     const speedMps = Math.min(MAX_SPEED_MPS, (distanceM * 1000) / durationMs);
-    const excessMps = speedMps - this.runnerSpeed.readLimitMps(from, to, durationMs, this.isRiding);
+    const excessMps = speedMps - this.runnerSpeed.readLimitMps(from, to, durationMs);
     return { from, to, distanceM, durationMs, excessMps };
   }
 
@@ -107,8 +107,7 @@ export class RideDetector {
 
   private releaseOnFoot(interval: TravelInterval): void {
     const { from, to, durationMs } = interval;
-    const distanceM = to.distM - from.distM;
-    if (distanceM > 0) this.runnerSpeed.addMovement(distanceM, durationMs, to.t);
+    if (to.distM > from.distM) this.runnerSpeed.addMovement(from, to, durationMs);
     this.onInterval(interval, 'onFoot');
   }
 

@@ -11,6 +11,7 @@ import { replayRace } from '../../__tests__/replay';
 
 const LINE = createLine(1000);
 const LOOP = createLoop(300, 200);
+const LAPS = repeatLaps(createLoop(120, 80), 12);
 /** Either course at the scripts' default speed. The ghost needs 300 s. */
 const RACE_MS = 250_000;
 
@@ -72,10 +73,17 @@ describe('start', () => {
     expect(replayRace(course, new RunScript(-16, 4).moveTo(1000, 4)).run.result).toBe('newBest');
   });
 
-  test('happens on the first of many laps for a runner who steps up to the line', () => {
-    const course = repeatLaps(createLoop(120, 80), 12);
-    const { ticks } = replayRace(course, new RunScript(0, 40).moveTo(0, 0).moveTo(100, 0));
-    expectWithin(ticks.at(-1).progressM, 100, 1);
+  test.each([20, 70])(
+    'happens at the line of many laps, for a runner %i m before it',
+    (distanceM) => {
+      const script = new RunScript(0, distanceM).moveTo(0, 0, 1.4).standStill(30).moveTo(100, 0);
+      expectWithin(replayRace(LAPS, script).ticks.at(-1).progressM, 100, 1);
+    },
+  );
+
+  test('happens late in the first half of a lap', () => {
+    const script = new RunScript(80, 0).moveTo(110, 0);
+    expectWithin(replayRace(LAPS, script).ticks.at(-1).progressM, 110, 1);
   });
 
   test('happens beyond 10% when weak first fixes explain it', () => {

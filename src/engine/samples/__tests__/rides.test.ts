@@ -86,38 +86,49 @@ describe("a speed far above the runner's own is a ride", () => {
   });
 });
 
+test('keeps a downhill mile in 3:55 that has running steps', () => {
+  const signal = overrideFixes(0, Infinity, { cadence: 190 });
+  expectWithin(replayScript(createScript([1609, 6.85]), signal).run.distanceM, 2609, 1);
+});
+
 describe('after the running steps have ceased', () => {
-  const replayWithSteps = (...legs) =>
-    replayScript(createScript(...legs), overrideFixes(0, 250, { cadence: 170 })).run;
+  function replayWithEarlySteps(legs, laterCadence = null) {
+    const overrideFix = (elapsedS) => ({ cadence: elapsedS <= 250 ? 170 : laterCadence });
+    return replayScript(createScript(...legs), { overrideFix }).run;
+  }
 
   test.each([
-    ['a bicycle at 5 m/s', [[4000, 5]], 1150],
+    ['a bicycle, from its 30th second', [[4000, 6]], 1180],
     [
       'a bicycle that gathers speed',
       [
-        [540, 4.5],
-        [3000, 5.2],
+        [600, 5],
+        [3000, 6],
       ],
-      1540,
+      1600,
     ],
-    [
-      'a traffic jam in a drive',
-      [
-        [3000, 15],
-        [1500, 3],
-        [3000, 15],
-      ],
-      1000,
-    ],
+    ['a car that stops every 30 s, from its third start', repeatLegs(20, [210, 7, 25]), 1420],
   ])('leaves out %s', (_, legs, expectedM) => {
-    expectWithin(replayWithSteps(...legs).distanceM, expectedM, 10);
+    expectWithin(replayWithEarlySteps([[0, 1, 20], ...legs]).distanceM, expectedM, 1);
   });
 
   test('keeps sprints that end before the step counter reports them', () => {
-    expectWithin(replayWithSteps([0, 1, 60], ...repeatLegs(12, [175, 7, 60])).distanceM, 3100, 1);
+    const legs = [[0, 1, 20], ...repeatLegs(12, [140, 7, 20])];
+    expectWithin(replayWithEarlySteps(legs).distanceM, 2680, 1);
   });
 
-  test("keeps running at the runner's own speed, as behind a pushchair", () => {
-    expectWithin(replayWithSteps([4000, 4.4]).distanceM, 5000, 1);
+  test("keeps running at the runner's own speed after a ride, as behind a pushchair", () => {
+    expectWithin(
+      replayWithEarlySteps([
+        [3000, 10],
+        [4000, 4],
+      ]).distanceM,
+      5000,
+      1,
+    );
+  });
+
+  test('keeps fast running whose cadence is undercounted', () => {
+    expectWithin(replayWithEarlySteps([[3000, 6]], 120).distanceM, 4000, 1);
   });
 });
