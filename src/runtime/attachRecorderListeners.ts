@@ -17,7 +17,10 @@ export function createCoreListeners(core: Core): RecorderListener[] {
     createDraftWriter({
       ...core,
       drafts: database.drafts,
-      onFlushed: () => liveRunStore.setState({ isFlushFailing: false }),
+      onFlushed: () => {
+        if (liveRunStore.getState().isFlushFailing)
+          liveRunStore.setState({ isFlushFailing: false });
+      },
       onFlushFailed: (error) => {
         if (!liveRunStore.getState().isFlushFailing) logError(error);
         liveRunStore.setState({ isFlushFailing: true });

@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import type { Draft } from '../types/liveRun';
 import { DEVICES, RUN_MODES } from '../types/run';
@@ -6,7 +5,7 @@ import type { Sample } from '../types/sample';
 import { createDraftFromSamples, joinChunks } from './damagedDrafts';
 import { InvalidValueError, type JsonStore, mapInvalidValueToNull } from './JsonStore';
 import { upgradeRecord } from './migrations';
-import { decodeChunk, encodeChunk, sampleChunkSchema, SAMPLES_PER_CHUNK } from './sampleChunks';
+import { ChunkSerializer, decodeChunk, sampleChunkSchema, SAMPLES_PER_CHUNK } from './sampleChunks';
 import { countStoredChunks, type RecordingId, type SampleRepository } from './SampleRepository';
 import { commandsSchema, idSchema, raceReferenceSchema, timestampSchema } from './schemas';
 
@@ -37,6 +36,21 @@ function getRecordingId(runId: string): RecordingId {
   return { id: runId, sampleSource: 'phone', sampleRevision: 0 };
 }
 
+function getHeader(draft: Draft): Omit<Draft, 'samples'> {
+  return {
+    runId: draft.runId,
+    mode: draft.mode,
+    startedAt: draft.startedAt,
+    utcOffsetMinutes: draft.utcOffsetMinutes,
+    originDevice: draft.originDevice,
+    autoPause: draft.autoPause,
+    race: draft.race,
+    commands: draft.commands,
+    movingMs: draft.movingMs,
+    lastFlushAt: draft.lastFlushAt,
+  };
+}
+
 export function listDraftRunIds(allKeys: readonly string[]): string[] {
   return allKeys
     .filter((key) => key.startsWith(KEY_PREFIX))
@@ -48,7 +62,7 @@ export function listDraftRunIds(allKeys: readonly string[]): string[] {
  * atomic write, preceded by a second only when a chunk has filled.
  */
 export class DraftRepository {
-  private readonly writeMutex = new Mutex();
+  private lastWrite = Promise.resolve();
 
   constructor(
     private readonly store: JsonStore,
@@ -77,31 +91,47 @@ export class DraftRepository {
   }
 
   /** provisionalSamples stand for the fixes that the engine has not decided on. Each flush replaces them. */
-  writeDraft(
-    { samples, ...header }: Draft,
-    provisionalSamples: readonly Sample[] = [],
-  ): Promise<void> {
-    // Encoded before any await, because samples grows while an earlier write is pending.
+  writeDraft(draft: Draft, provisionalSamples: readonly Sample[] = []): Promise<void> {
+    const { runId, samples } = draft;
+    // Serialized before any await, because samples grows while an earlier write is pending.
     const fullChunkCount = Math.floor(samples.length / SAMPLES_PER_CHUNK);
-    const hasPartialChunk = samples.length % SAMPLES_PER_CHUNK > 0;
-    const lastChunk = hasPartialChunk ? this.samples.encodeChunk(samples, fullChunkCount) : null;
-    const provisionalChunk =
-      provisionalSamples.length > 0 ? encodeChunk(provisionalSamples, 0) : null;
-    return this.writeMutex.runExclusive(async () => {
-      await this.samples.writeChunks(getRecordingId(header.runId), samples, fullChunkCount);
-      await this.store.write(KEY_PREFIX + header.runId, {
-        ...header,
-        fullChunkCount,
-        lastChunk,
-        provisionalChunk,
-      });
+    const json = this.serializeDraft(draft, fullChunkCount, provisionalSamples);
+    return this.enqueueWrite(async () => {
+      await this.samples.writeChunks(getRecordingId(runId), samples, fullChunkCount);
+      await this.store.writeJson(KEY_PREFIX + runId, json);
     });
   }
 
   /** Waits for pending writes, so that none of them can recreate a removed Draft. */
   removeDrafts(runIds: readonly string[]): Promise<void> {
-    return this.writeMutex.runExclusive(() =>
-      this.store.remove(runIds.map((runId) => KEY_PREFIX + runId)),
+    return this.enqueueWrite(() => this.store.remove(runIds.map((runId) => KEY_PREFIX + runId)));
+  }
+
+  /** Calls write once every earlier write has succeeded or failed. */
+  private enqueueWrite(write: () => Promise<void>): Promise<void> {
+    this.lastWrite = this.lastWrite.then(write, write);
+    return this.lastWrite;
+  }
+
+  /** Returns JSON for storedDraftSchema. The chunks are JSON already, and are inserted as text. */
+  private serializeDraft(
+    draft: Draft,
+    fullChunkCount: number,
+    provisionalSamples: readonly Sample[],
+  ): string {
+    const { samples } = draft;
+    const header = JSON.stringify(getHeader(draft)).slice(1, -1);
+    const hasPartialChunk = samples.length % SAMPLES_PER_CHUNK > 0;
+    const lastChunk = hasPartialChunk
+      ? this.samples.serializeChunk(samples, fullChunkCount)
+      : 'null';
+    const provisionalChunk =
+      provisionalSamples.length > 0
+        ? new ChunkSerializer(0).serializeChunk(provisionalSamples)
+        : 'null';
+    return (
+      `{${header},"fullChunkCount":${fullChunkCount},` +
+      `"lastChunk":${lastChunk},"provisionalChunk":${provisionalChunk}}`
     );
   }
 

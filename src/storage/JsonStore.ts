@@ -46,7 +46,12 @@ export class JsonStore {
   }
 
   write(key: string, data: unknown): Promise<void> {
-    return this.keyValueStore.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data }));
+    return this.writeJson(key, JSON.stringify(data));
+  }
+
+  /** Like write, for data that is already serialized. */
+  writeJson(key: string, dataJson: string): Promise<void> {
+    return this.keyValueStore.setItem(key, `{"version":${FORMAT_VERSION},"data":${dataJson}}`);
   }
 
   async remove(keys: readonly string[]): Promise<void> {

@@ -1,11 +1,10 @@
 import type { Sample } from '../types/sample';
 import { type JsonStore, mapInvalidValueToNull } from './JsonStore';
 import {
+  ChunkSerializer,
   countChunks,
   decodeChunk,
-  encodeChunk,
   type SampleChunk,
-  SampleChunkEncoder,
   sampleChunkSchema,
   SAMPLES_PER_CHUNK,
 } from './sampleChunks';
@@ -39,7 +38,7 @@ export class SampleRepository {
   /** By the key prefix of each unfinished recording, the chunks that need no further write. */
   private readonly storedChunkCounts = new Map<string, number>();
   /** By the first sample of each chunk that is not stored yet. */
-  private readonly encoders = new WeakMap<Sample, SampleChunkEncoder>();
+  private readonly serializers = new WeakMap<Sample, ChunkSerializer>();
 
   constructor(private readonly store: JsonStore) {}
 
@@ -80,12 +79,12 @@ export class SampleRepository {
     return decodedChunks;
   }
 
-  /** Encodes only the samples that were appended to the chunk since the last call. */
-  encodeChunk(samples: readonly Sample[], chunkIndex: number): SampleChunk {
+  /** Returns the chunk's JSON. It reads only the samples that were appended since the last call. */
+  serializeChunk(samples: readonly Sample[], chunkIndex: number): string {
     const firstSample = samples[chunkIndex * SAMPLES_PER_CHUNK];
-    const encoder = this.encoders.get(firstSample) ?? new SampleChunkEncoder();
-    this.encoders.set(firstSample, encoder);
-    return encodeChunk(samples, chunkIndex, encoder);
+    const serializer = this.serializers.get(firstSample) ?? new ChunkSerializer(chunkIndex);
+    this.serializers.set(firstSample, serializer);
+    return serializer.serializeChunk(samples);
   }
 
   /** Writes those of the first chunkCount chunks that are not stored yet. */
@@ -97,8 +96,11 @@ export class SampleRepository {
     const prefix = getRecordingPrefix(recordingId);
     const storedChunkCount = this.storedChunkCounts.get(prefix) ?? 0;
     for (let chunkIndex = storedChunkCount; chunkIndex < chunkCount; chunkIndex += 1) {
-      await this.store.write(`${prefix}${chunkIndex}`, this.encodeChunk(samples, chunkIndex));
-      this.encoders.delete(samples[chunkIndex * SAMPLES_PER_CHUNK]);
+      await this.store.writeJson(
+        `${prefix}${chunkIndex}`,
+        this.serializeChunk(samples, chunkIndex),
+      );
+      this.serializers.delete(samples[chunkIndex * SAMPLES_PER_CHUNK]);
       this.storedChunkCounts.set(prefix, chunkIndex + 1);
     }
   }

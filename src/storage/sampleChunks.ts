@@ -42,52 +42,57 @@ export const sampleChunkSchema: z.ZodType<SampleChunk> = z.object({
   pausedDistM: columnSchema,
 });
 
-class ColumnEncoder {
-  private readonly entries: Column = [];
-  private lengthWithoutRepeats = 0;
+class ColumnSerializer {
+  /** The serialized entries, without brackets. */
+  private entriesJson = '';
+  /** Between calls, the repeats of lastEntry, which are serialized once another entry follows. */
+  private readonly pendingEntries: Column = [];
   private lastEntry: number | null | undefined;
   private lastInteger = 0;
   private readonly scale: number;
 
-  constructor(readonly field: keyof Sample) {
+  constructor(private readonly field: keyof Sample) {
     this.scale = SAMPLE_SCALES[field];
   }
 
-  append(samples: readonly Sample[]): void {
-    const { entries, field, scale } = this;
+  /** Returns the whole column so far, as a member of a JSON object. */
+  appendSamples(samples: readonly Sample[]): string {
+    const { pendingEntries, field, scale } = this;
     const { round } = Math;
     let { lastEntry, lastInteger } = this;
+    let lengthWithoutRepeats = 0;
     for (let index = 0; index < samples.length; index += 1) {
       const value = samples[index][field];
       const entry = value === null ? null : round(value * scale) - lastInteger;
-      const length = entries.push(entry);
-      if (entry !== lastEntry) this.lengthWithoutRepeats = length;
+      const length = pendingEntries.push(entry);
+      if (entry !== lastEntry) lengthWithoutRepeats = length;
       lastEntry = entry;
       lastInteger += entry ?? 0;
     }
     this.lastEntry = lastEntry;
     this.lastInteger = lastInteger;
-  }
-
-  getColumn(): Column {
-    return this.entries.slice(0, this.lengthWithoutRepeats);
+    if (lengthWithoutRepeats > 0) {
+      const json = JSON.stringify(pendingEntries.splice(0, lengthWithoutRepeats)).slice(1, -1);
+      this.entriesJson = this.entriesJson === '' ? json : [this.entriesJson, json].join(',');
+    }
+    return `"${field}":[${this.entriesJson}]`;
   }
 }
 
-/** Builds one chunk incrementally, so that a Draft flush encodes only the new samples. */
-export class SampleChunkEncoder {
-  count = 0;
-  private readonly columnEncoders = SAMPLE_FIELDS.map((field) => new ColumnEncoder(field));
+/** Builds the JSON of one SampleChunk incrementally, so that a Draft flush formats only new samples. */
+export class ChunkSerializer {
+  private count = 0;
+  private readonly columns = SAMPLE_FIELDS.map((field) => new ColumnSerializer(field));
 
-  append(samples: readonly Sample[]): void {
-    for (const columnEncoder of this.columnEncoders) columnEncoder.append(samples);
-    this.count += samples.length;
-  }
+  constructor(private readonly chunkIndex: number) {}
 
-  getChunk(): SampleChunk {
-    const chunk = { count: this.count } as SampleChunk;
-    for (const encoder of this.columnEncoders) chunk[encoder.field] = encoder.getColumn();
-    return chunk;
+  /** samples is the whole recording. Only those added since the last call are read. */
+  serializeChunk(samples: readonly Sample[]): string {
+    const startIndex = this.chunkIndex * SAMPLES_PER_CHUNK;
+    const newSamples = samples.slice(startIndex + this.count, startIndex + SAMPLES_PER_CHUNK);
+    this.count += newSamples.length;
+    const members = this.columns.map((column) => column.appendSamples(newSamples));
+    return `{"count":${this.count},${members.join(',')}}`;
   }
 }
 
@@ -95,15 +100,9 @@ export function countChunks(sampleCount: number): number {
   return Math.ceil(sampleCount / SAMPLES_PER_CHUNK);
 }
 
-/** Encodes the part of samples that belongs to chunkIndex. encoder can already hold its start. */
-export function encodeChunk(
-  samples: readonly Sample[],
-  chunkIndex: number,
-  encoder = new SampleChunkEncoder(),
-): SampleChunk {
-  const startIndex = chunkIndex * SAMPLES_PER_CHUNK;
-  encoder.append(samples.slice(startIndex + encoder.count, startIndex + SAMPLES_PER_CHUNK));
-  return encoder.getChunk();
+/** Encodes the part of samples that belongs to chunkIndex. */
+export function encodeChunk(samples: readonly Sample[], chunkIndex: number): SampleChunk {
+  return JSON.parse(new ChunkSerializer(chunkIndex).serializeChunk(samples)) as SampleChunk;
 }
 
 export function decodeChunk(chunk: SampleChunk): Sample[] {

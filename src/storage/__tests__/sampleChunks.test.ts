@@ -1,6 +1,12 @@
 import * as fc from 'fast-check';
 import { createSamples } from '../../../test/support/factories';
-import { decodeChunk, encodeChunk, sampleChunkSchema, SAMPLES_PER_CHUNK } from '../sampleChunks';
+import {
+  ChunkSerializer,
+  decodeChunk,
+  encodeChunk,
+  sampleChunkSchema,
+  SAMPLES_PER_CHUNK,
+} from '../sampleChunks';
 
 const createScaledArbitrary = (min, max, scale) =>
   fc.integer({ min: min * scale, max: max * scale }).map((integer) => integer / scale);
@@ -24,6 +30,20 @@ test('samples survive encoding, JSON and decoding unchanged', () => {
     fc.property(fc.array(sampleArbitrary, { minLength: 1 }), (samples) => {
       const json = JSON.stringify(encodeChunk(samples, 0));
       expect(decodeChunk(sampleChunkSchema.parse(JSON.parse(json)))).toEqual(samples);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('serializing a growing chunk gives the same JSON as serializing it at once', () => {
+  fc.assert(
+    fc.property(sampleArbitrary, fc.array(fc.array(sampleArbitrary)), (firstSample, batches) => {
+      const serializer = new ChunkSerializer(0);
+      const samples = [firstSample];
+      for (const batch of batches) {
+        samples.push(...batch);
+        expect(serializer.serializeChunk(samples)).toBe(JSON.stringify(encodeChunk(samples, 0)));
+      }
     }),
     { seed: 1 },
   );
