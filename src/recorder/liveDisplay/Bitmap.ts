@@ -1,38 +1,50 @@
 import type { EncodedBitmap } from '../../services/liveDisplay/LiveDisplay';
 import type { Cell } from '../../types/cell';
-import type { GridSize } from '../../utils/pixelLine';
+import { type GridSize, tracePolyline } from '../../utils/pixelLine';
 
-export function listRectCells(left: number, top: number, width: number, height: number): Cell[] {
-  return Array.from({ length: width * height }, (_, index) => ({
-    x: left + (index % width),
-    y: top + Math.floor(index / width),
-  }));
-}
-
-/** A one-bit image. Everything drawn must lie inside it. */
+/** A one-bit image whose columnCount is a multiple of 8. Everything drawn must lie inside it. */
 export class Bitmap {
   constructor(
     private readonly size: GridSize,
-    private readonly bytes = Array<number>(Math.ceil((size.columnCount * size.rowCount) / 8)).fill(
-      0,
-    ),
+    private readonly bytes = Array<number>((size.columnCount / 8) * size.rowCount).fill(0),
   ) {}
 
   clone(): Bitmap {
     return new Bitmap(this.size, this.bytes.slice());
   }
 
-  drawCells(cells: readonly Cell[], left = 0, top = 0): this {
+  drawPixel(x: number, y: number): void {
+    this.bytes[(y * this.size.columnCount + x) >> 3] |= 0x80 >> (x & 7);
+  }
+
+  drawRect(left: number, top: number, width: number, height: number): this {
+    for (let y = top; y < top + height; y += 1) {
+      for (let x = left; x < left + width; x += 1) this.drawPixel(x, y);
+    }
+    return this;
+  }
+
+  drawPolyline(vertices: readonly Cell[]): void {
+    tracePolyline(vertices, this.size, (x, y) => this.drawPixel(x, y));
+  }
+
+  /** Adds the dark pixels of source. Each of its bytes overlaps two bytes of this bitmap. */
+  drawBitmap(source: Bitmap, left: number, top: number): this {
     const { bytes } = this;
-    const { columnCount } = this.size;
-    for (const { x, y } of cells) {
-      const bitIndex = (top + y) * columnCount + left + x;
-      bytes[bitIndex >> 3] |= 0x80 >> (bitIndex & 7);
+    const { columnCount, rowCount } = source.size;
+    for (let y = 0; y < rowCount; y += 1) {
+      for (let x = 0; x < columnCount; x += 8) {
+        const bits = source.bytes[(y * columnCount + x) >> 3] << (8 - (left & 7));
+        const index = ((top + y) * this.size.columnCount + left + x) >> 3;
+        bytes[index] |= bits >> 8;
+        if (bits & 0xff) bytes[index + 1] |= bits & 0xff;
+      }
     }
     return this;
   }
 
   encode(): EncodedBitmap {
-    return { ...this.size, base64: btoa(String.fromCharCode(...this.bytes)) };
+    const { columnCount, rowCount } = this.size;
+    return { columnCount, rowCount, base64: btoa(String.fromCharCode(...this.bytes)) };
   }
 }

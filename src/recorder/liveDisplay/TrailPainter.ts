@@ -2,20 +2,13 @@ import type { EncodedBitmap } from '../../services/liveDisplay/LiveDisplay';
 import type { Cell } from '../../types/cell';
 import type { Coordinate, Trail } from '../../types/geo';
 import type { RunMetrics } from '../../types/liveRun';
-import { rasterizePolylines } from '../../utils/pixelLine';
-import {
-  clampCell,
-  fitViewport,
-  locateCell,
-  rasterizeTrail,
-  type Viewport,
-} from '../../utils/pixelTrail';
-import { Bitmap, listRectCells } from './Bitmap';
+import { clampCell, fitViewport, locateCell, type Viewport } from '../../utils/pixelTrail';
+import { Bitmap } from './Bitmap';
 
 // All lengths are in bitmap pixels.
 const SIZE = { columnCount: 48, rowCount: 48 };
 const MARKER_RADIUS = 2;
-const MARKER = listRectCells(-MARKER_RADIUS, -MARKER_RADIUS, 5, 5);
+const MARKER = new Bitmap({ columnCount: 8, rowCount: 5 }).drawRect(0, 0, 5, 5);
 /** The trail can grow by the difference to MARKER_RADIUS before it is fitted again. */
 const MARGIN = 5;
 /** About one point per two pixels of a loop that fills the bitmap. */
@@ -45,14 +38,20 @@ function downsampleTrail(trail: Trail): Trail {
 function createDrawing(trail: Trail, position: Coordinate): Drawing | null {
   const segments = downsampleTrail(trail);
   const viewport = fitViewport([...segments, [position]], SIZE, MARGIN);
-  return (
-    viewport && {
-      viewport,
-      bitmap: new Bitmap(SIZE).drawCells(rasterizeTrail(segments, viewport)),
-      segmentCount: trail.length,
-      markerCell: locateCell(position, viewport),
-    }
-  );
+  if (!viewport) return null;
+  const bitmap = new Bitmap(SIZE);
+  for (const segment of segments) {
+    bitmap.drawPolyline(segment.map((point) => locateCell(point, viewport)));
+  }
+  const markerCell = locateCell(position, viewport);
+  return { viewport, bitmap, segmentCount: trail.length, markerCell };
+}
+
+function encodeDrawing({ bitmap, markerCell: { x, y } }: Drawing): EncodedBitmap {
+  return bitmap
+    .clone()
+    .drawBitmap(MARKER, x - MARKER_RADIUS, y - MARKER_RADIUS)
+    .encode();
 }
 
 /** Draws one run's trail and position. It extends its last drawing for as long as that fits. */
@@ -77,15 +76,14 @@ export class TrailPainter {
     if (!isInView || metrics.status === 'paused' || metrics.isRiding) {
       return this.setDrawing(createDrawing(trail, position));
     }
-    drawing.bitmap.drawCells(rasterizePolylines([[drawing.markerCell, markerCell]], SIZE));
-    return this.setDrawing({ ...drawing, markerCell });
+    drawing.bitmap.drawPolyline([drawing.markerCell, markerCell]);
+    drawing.markerCell = markerCell;
+    return this.setDrawing(drawing);
   }
 
   private setDrawing(drawing: Drawing | null): EncodedBitmap | null {
     this.drawing = drawing;
-    this.encodedBitmap =
-      drawing &&
-      drawing.bitmap.clone().drawCells(MARKER, drawing.markerCell.x, drawing.markerCell.y).encode();
+    this.encodedBitmap = drawing && encodeDrawing(drawing);
     return this.encodedBitmap;
   }
 }

@@ -4,10 +4,9 @@ import { getSpriteLayers, type SpriteGrid } from '../../sprites/spriteGrid';
 import { clamp } from '../../engine/interpolation';
 import type { EncodedBitmap } from '../../services/liveDisplay/LiveDisplay';
 import { TONES } from '../../theme/colors';
-import type { Cell } from '../../types/cell';
 import type { EquipmentId } from '../../types/profile';
 import { memoizeLast } from '../../utils/memoizeLast';
-import { Bitmap, listRectCells } from './Bitmap';
+import { Bitmap } from './Bitmap';
 
 // All lengths are in bitmap pixels.
 const SPRITE_SIZE = GHOST_GRID.length;
@@ -23,25 +22,25 @@ const SEGMENT_SPACING = 8;
 /** The ground that the track covers in a race with no end. */
 const CHASE_LENGTH_M = 500;
 
-const PASSED_SEGMENT = listRectCells(1, 1, 6, 3);
-const REMAINING_SEGMENT = listRectCells(2, 2, 4, 1);
-
-const darkCellCache = new WeakMap<SpriteGrid, Cell[]>();
+const SEGMENT_SIZE = { columnCount: SEGMENT_SPACING, rowCount: TRACK_HEIGHT };
+const PASSED_SEGMENT = new Bitmap(SEGMENT_SIZE).drawRect(1, 1, 6, 3);
+const REMAINING_SEGMENT = new Bitmap(SEGMENT_SIZE).drawRect(2, 2, 4, 1);
 
 /** Reduces a sprite to one bit by keeping its two dark tones. */
-function getDarkCells(grid: SpriteGrid): Cell[] {
-  const cells =
-    darkCellCache.get(grid) ??
-    getSpriteLayers(grid)
-      .filter(({ color }) => color === TONES.dark || color === TONES.darkest)
-      .flatMap((layer) => layer.cells);
-  darkCellCache.set(grid, cells);
-  return cells;
+function drawSprite(grid: SpriteGrid): Bitmap {
+  const bitmap = new Bitmap(ICON_SIZE);
+  const darkCells = getSpriteLayers(grid)
+    .filter(({ color }) => color === TONES.dark || color === TONES.darkest)
+    .flatMap((layer) => layer.cells);
+  for (const { x, y } of darkCells) bitmap.drawPixel(x, y);
+  return bitmap;
 }
 
-function getHareCells(equipmentId: EquipmentId | null): Cell[] {
-  return getDarkCells(getHareGrid('run1', equipmentId));
-}
+const GHOST = drawSprite(GHOST_GRID);
+
+const drawHare = memoizeLast((equipmentId: EquipmentId | null): Bitmap =>
+  drawSprite(getHareGrid('run1', equipmentId)),
+);
 
 function getTrackOffset(progress: number): number {
   return Math.round(clamp(progress, 0, 1) * TRACK_LENGTH);
@@ -51,7 +50,7 @@ const drawTrack = memoizeLast((passedSegmentCount: number): Bitmap => {
   const bitmap = new Bitmap(STRIP_SIZE);
   for (let index = 0; index < TRACK_LENGTH / SEGMENT_SPACING; index += 1) {
     const segment = index < passedSegmentCount ? PASSED_SEGMENT : REMAINING_SEGMENT;
-    bitmap.drawCells(segment, SPRITE_SIZE / 2 + index * SEGMENT_SPACING, SPRITE_SIZE);
+    bitmap.drawBitmap(segment, SPRITE_SIZE / 2 + index * SEGMENT_SPACING, SPRITE_SIZE);
   }
   return bitmap;
 });
@@ -63,16 +62,14 @@ const drawStrip = memoizeLast(
     ghostOffset: number | null,
     equipmentId: EquipmentId | null,
   ): EncodedBitmap => {
-    const bitmap = track.clone().drawCells(getHareCells(equipmentId), hareOffset);
-    if (ghostOffset !== null) {
-      bitmap.drawCells(getDarkCells(GHOST_GRID), ghostOffset, SPRITE_SIZE + TRACK_HEIGHT);
-    }
+    const bitmap = track.clone().drawBitmap(drawHare(equipmentId), hareOffset, 0);
+    if (ghostOffset !== null) bitmap.drawBitmap(GHOST, ghostOffset, SPRITE_SIZE + TRACK_HEIGHT);
     return bitmap.encode();
   },
 );
 
 export const drawIcon = memoizeLast((equipmentId: EquipmentId | null): EncodedBitmap =>
-  new Bitmap(ICON_SIZE).drawCells(getHareCells(equipmentId)).encode(),
+  drawHare(equipmentId).encode(),
 );
 
 /** A race from its start to its finish. Both progress values are from 0 to 1. */
