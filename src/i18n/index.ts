@@ -21,4 +21,4 @@ void i18n.use(initReactI18next).init({
 });
 
 /** Translates outside React. Components call useTranslation. */
-export const t = i18n.getFixedT('en');
+export const t = i18n.t.bind(i18n);

@@ -55,10 +55,12 @@ export function formatDuration(durationMs: number | null): string {
   return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
+const ZERO_DURATION = formatDuration(0);
+
 /** Formats gapMs as `+0:12` or `-0:12`. A gap that rounds to zero has no sign. */
 export function formatGap(gapMs: number | null): string {
   const duration = formatDuration(gapMs);
-  if (!isPresent(gapMs) || duration === formatDuration(0)) return duration;
+  if (!isPresent(gapMs) || duration === ZERO_DURATION) return duration;
   return `${gapMs > 0 ? '+' : '-'}${duration}`;
 }
 

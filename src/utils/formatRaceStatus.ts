@@ -83,15 +83,18 @@ function formatProgress(
   };
 }
 
-function formatResult({ raceMs, gapMs }: RaceMetrics, plan: RacePlan): RaceStatus {
-  const finishKind = classifyFinish(raceMs, plan);
-  const opponent = formatOpponent(plan);
-  return {
-    headline: t(`run.race.${finishKind}`, { time: formatDuration(raceMs) }),
-    detail: opponent === null ? t('run.race.finishHint') : `${formatGap(gapMs)} ${opponent}`,
-    standing: finishKind === 'finished' ? getStanding(gapMs ?? 0) : 'ahead',
-  };
-}
+/** Cached like formatRunTitle, because a result stays until FINISH. */
+const formatResult = memoizeLast(
+  (raceMs: number, gapMs: number | null, plan: RacePlan): RaceStatus => {
+    const finishKind = classifyFinish(raceMs, plan);
+    const opponent = formatOpponent(plan);
+    return {
+      headline: t(`run.race.${finishKind}`, { time: formatDuration(raceMs) }),
+      detail: opponent === null ? t('run.race.finishHint') : `${formatGap(gapMs)} ${opponent}`,
+      standing: finishKind === 'finished' ? getStanding(gapMs ?? 0) : 'ahead',
+    };
+  },
+);
 
 /** Returns null unless run is a race. Directions take precedence over the gap. */
 export function formatRaceStatus(run: LiveRun, units: Units): RaceStatus | null {
@@ -121,7 +124,7 @@ export function formatRaceStatus(run: LiveRun, units: Units): RaceStatus | null 
         detail: race.gapMs === null ? t('run.race.firstGhost') : formatGapWithDirection(race.gapMs),
       };
     case 'complete':
-      return formatResult(race, plan);
+      return formatResult(race.raceMs, race.gapMs, plan);
     case 'incomplete':
       return { headline: t('run.race.incomplete'), detail: t('run.race.skipped') };
   }
