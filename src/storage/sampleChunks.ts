@@ -105,19 +105,47 @@ export function encodeChunk(samples: readonly Sample[], chunkIndex: number): Sam
   return JSON.parse(new ChunkSerializer(chunkIndex).serializeChunk(samples)) as SampleChunk;
 }
 
-export function decodeChunk(chunk: SampleChunk): Sample[] {
-  const rows = Array.from({ length: chunk.count }, (): Record<string, number | null> => ({}));
-  for (const field of SAMPLE_FIELDS) {
-    const column = chunk[field];
-    const scale = SAMPLE_SCALES[field];
-    const lastIndex = column.length - 1;
-    let integer = 0;
-    for (let index = 0; index < chunk.count; index += 1) {
-      const entry = column[index < lastIndex ? index : lastIndex];
-      integer += entry ?? 0;
-      rows[index][field] = entry === null ? null : integer / scale;
-    }
+function decodeColumn<Field extends keyof Sample>(
+  chunk: SampleChunk,
+  field: Field,
+): Sample[Field][] {
+  const column = chunk[field];
+  const scale = SAMPLE_SCALES[field];
+  const lastIndex = column.length - 1;
+  const values = Array<number | null>(chunk.count);
+  let integer = 0;
+  for (let index = 0; index < values.length; index += 1) {
+    const entry = column[index < lastIndex ? index : lastIndex];
+    integer += entry ?? 0;
+    values[index] = entry === null ? null : integer / scale;
   }
-  // Every field is now set, and sampleChunkSchema allows null only where Sample does.
-  return rows as unknown as Sample[];
+  // sampleChunkSchema allows null only where Sample does.
+  return values as Sample[Field][];
+}
+
+/** One literal gives decoded and recorded samples the same layout, which the engine reads faster. */
+export function decodeChunk(chunk: SampleChunk): Sample[] {
+  const lat = decodeColumn(chunk, 'lat');
+  const lon = decodeColumn(chunk, 'lon');
+  const altM = decodeColumn(chunk, 'altM');
+  const accuracyM = decodeColumn(chunk, 'accuracyM');
+  const hr = decodeColumn(chunk, 'hr');
+  const cadence = decodeColumn(chunk, 'cadence');
+  const distM = decodeColumn(chunk, 'distM');
+  const movingMs = decodeColumn(chunk, 'movingMs');
+  const segmentIndex = decodeColumn(chunk, 'segmentIndex');
+  const pausedDistM = decodeColumn(chunk, 'pausedDistM');
+  return decodeColumn(chunk, 't').map((t, index) => ({
+    t,
+    lat: lat[index],
+    lon: lon[index],
+    altM: altM[index],
+    accuracyM: accuracyM[index],
+    hr: hr[index],
+    cadence: cadence[index],
+    distM: distM[index],
+    movingMs: movingMs[index],
+    segmentIndex: segmentIndex[index],
+    pausedDistM: pausedDistM[index],
+  }));
 }
