@@ -62,12 +62,13 @@ function computeSegmentFraction({ fromM, toM }: Segment, offsetM: number): numbe
 
 /** Returns null when an adjacent segment is closer, so that each pass has one match. */
 function matchSegment(segment: Segment, query: SegmentQuery): CourseMatch | null {
-  const { from, direction, previousDirection, planarLengthM, fromM, toM } = segment;
-  if (toM < query.fromM || fromM > query.toM) return null;
+  const { from, direction, planarLengthM } = segment;
   const x = query.point.x - from.x;
   const y = query.point.y - from.y;
   const alongM = x * direction.x + y * direction.y;
   if (alongM > planarLengthM && !segment.isLast) return null;
+  const { previousDirection, fromM, toM } = segment;
+  if (toM < query.fromM || fromM > query.toM) return null;
   const isBeforeSegment = alongM < 0 && previousDirection !== null && fromM > query.fromM;
   if (isBeforeSegment && x * previousDirection.x + y * previousDirection.y < 0) return null;
 
