@@ -67,7 +67,9 @@ export class AnyPathRace implements Race {
   getReference(): RaceReference {
     const { history, lastSampleMs: timeMs } = this;
     if (timeMs - this.draftLog.endMs >= DRAFT_LOG_INTERVAL_MS) this.draftLog = history.encode();
-    return { kind: 'anyPath', checkpoint: { ...history.totals, gapLog: this.draftLog, timeMs } };
+    const { racedM, gapMs } = history.totals;
+    const checkpoint = { racedM, gapMs, gapLog: this.draftLog, timeMs };
+    return { kind: 'anyPath', checkpoint };
   }
 
   /** isScored is true for a step that the checkpoint already includes. */

@@ -2,7 +2,7 @@ import type { GhostTrack } from '../../types/anyPath';
 import { followTrack, matchStep, type TrackMatch } from './followTrack';
 import { hasSimilarPace } from './hasSimilarPace';
 import { STEP_LENGTH_M, type RunnerStep } from './runnerSteps';
-import { findPassIndices, hasAnyCell, listCellKeys } from './trackGrid';
+import { findNearbyIndices, findTracksInCells, hasAnyCell, listCellKeys } from './trackGrid';
 
 /** A track is found once it has stayed within SEARCH_RADIUS_M for the runner's last WINDOW_M. */
 const WINDOW_M = 40;
@@ -21,6 +21,23 @@ export function getSearchWindow(steps: readonly RunnerStep[], lastIndex: number)
   // The direction in which the runner arrived at the window is not part of it.
   const firstStep = { ...steps[firstIndex], heading: steps[firstIndex + 1].heading };
   return [firstStep, ...steps.slice(firstIndex + 1, lastIndex + 1)];
+}
+
+/** The cell keys of the first and the last step of a window. */
+interface WindowKeys {
+  first: readonly number[];
+  last: readonly number[];
+}
+
+function listWindowKeys(window: readonly RunnerStep[]): WindowKeys {
+  return { first: listCellKeys(window[0]), last: listCellKeys(window[window.length - 1]) };
+}
+
+/** Returns the first index of each sequence of consecutive indices, which is one pass. */
+function selectPassIndices(indices: number[]): number[] {
+  return indices
+    .sort((left, right) => left - right)
+    .filter((index, rank) => rank === 0 || index > indices[rank - 1] + 1);
 }
 
 /** Follows the pass that begins at index through the window. Returns null when it departs. */
@@ -45,15 +62,16 @@ function followPass(
     : null;
 }
 
-/**
- * Returns the matches of the window on track, or null when the track does not cover it. Of several
- * passes it takes the one whose offset is nearest the runner's, so that lap 2 races lap 2.
- */
-export function matchWindow(track: GhostTrack, window: readonly RunnerStep[]): TrackMatch[] | null {
-  if (window.length === 0) return null;
-  const passIndices = findPassIndices(track, window[0]);
-  if (passIndices.length === 0) return null;
-  if (findPassIndices(track, window[window.length - 1]).length === 0) return null;
+/** Takes the pass whose offset is nearest the runner's, so that lap 2 races lap 2. */
+function matchBestPass(
+  track: GhostTrack,
+  window: readonly RunnerStep[],
+  keys: WindowKeys,
+): TrackMatch[] | null {
+  const nearbyIndices = findNearbyIndices(track, window[0], keys.first);
+  if (nearbyIndices.length === 0) return null;
+  if (findNearbyIndices(track, window[window.length - 1], keys.last).length === 0) return null;
+  const passIndices = selectPassIndices(nearbyIndices);
   const { offsetM } = window[0];
   const getOffsetErrorM = (index: number): number =>
     Math.abs(track.points[index].offsetM - offsetM);
@@ -65,6 +83,11 @@ export function matchWindow(track: GhostTrack, window: readonly RunnerStep[]): T
   return null;
 }
 
+/** Returns the matches of the window on track, or null when the track does not cover it. */
+export function matchWindow(track: GhostTrack, window: readonly RunnerStep[]): TrackMatch[] | null {
+  return window.length === 0 ? null : matchBestPass(track, window, listWindowKeys(window));
+}
+
 /** Returns the matches of the runner's last steps on the first of tracks that covers them. */
 export function findGhost(
   tracks: readonly GhostTrack[],
@@ -72,11 +95,10 @@ export function findGhost(
 ): TrackMatch[] {
   const window = getSearchWindow(steps, steps.length - 1);
   if (window.length === 0) return [];
-  const firstKeys = listCellKeys(window[0]);
-  const lastKeys = listCellKeys(window[window.length - 1]);
-  for (const track of tracks) {
-    if (!hasAnyCell(track, firstKeys) || !hasAnyCell(track, lastKeys)) continue;
-    const matches = matchWindow(track, window);
+  const keys = listWindowKeys(window);
+  for (const track of findTracksInCells(tracks, keys.first)) {
+    if (!hasAnyCell(track, keys.last)) continue;
+    const matches = matchBestPass(track, window, keys);
     if (matches && hasSimilarPace(matches[matches.length - 1], steps)) return matches;
   }
   return [];

@@ -67,16 +67,33 @@ export function hasAnyCell({ grid }: GhostTrack, keys: readonly number[]): boole
   return false;
 }
 
-/** Returns the first point index of each pass of the track by step, roughly in its direction. */
-export function findPassIndices(
+/** By list of tracks. A runner stays in the same cells for several searches. */
+const lastSearches = new WeakMap<object, { keys: readonly number[]; result: GhostTrack[] }>();
+
+/** Returns the tracks that have a point in any of the cells, in their order. */
+export function findTracksInCells(
+  tracks: readonly GhostTrack[],
+  keys: readonly number[],
+): readonly GhostTrack[] {
+  const last = lastSearches.get(tracks);
+  if (last?.keys.every((key, index) => key === keys[index])) return last.result;
+  const result = tracks.filter((track) => hasAnyCell(track, keys));
+  lastSearches.set(tracks, { keys, result });
+  return result;
+}
+
+/** Returns the unordered indices of the points near step that lead roughly in its direction. */
+export function findNearbyIndices(
   { points, grid, projection }: GhostTrack,
   step: RunnerStep,
+  keys: readonly number[],
 ): number[] {
   const point = projection.toPlanar(step.sample);
   const indices: number[] = [];
-  for (const key of listCellKeys(step)) indices.push(...(grid.get(key) ?? []));
-  return indices
-    .filter((index) => computePlanarDistanceM(points[index], point) <= PASS_RADIUS_M)
-    .sort((left, right) => left - right)
-    .filter((index, rank, sortedIndices) => rank === 0 || index > sortedIndices[rank - 1] + 1);
+  for (const key of keys) {
+    grid.get(key)?.forEach((index) => {
+      if (computePlanarDistanceM(points[index], point) <= PASS_RADIUS_M) indices.push(index);
+    });
+  }
+  return indices;
 }

@@ -19,11 +19,13 @@ export class PathShape {
     this.paths = trail.map((path) =>
       path.map((coordinate) => this.projection.toPlanar(coordinate)),
     );
-    for (const { x, y } of this.paths.flat()) {
-      bounds.minX = Math.min(bounds.minX, x);
-      bounds.maxX = Math.max(bounds.maxX, x);
-      bounds.minY = Math.min(bounds.minY, y);
-      bounds.maxY = Math.max(bounds.maxY, y);
+    for (const path of this.paths) {
+      for (const { x, y } of path) {
+        if (x < bounds.minX) bounds.minX = x;
+        if (x > bounds.maxX) bounds.maxX = x;
+        if (y < bounds.minY) bounds.minY = y;
+        if (y > bounds.maxY) bounds.maxY = y;
+      }
     }
   }
 
