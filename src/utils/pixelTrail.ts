@@ -35,10 +35,10 @@ export function findCorners(trail: Trail): Coordinate[] {
   return [southWest, northEast];
 }
 
-/** Centres trail in grid with marginCellCount free cells on each side. Null for an empty trail. */
+/** Centres trail in a grid with marginCellCount free cells on each side. Null for an empty trail. */
 export function fitViewport(
   trail: Trail,
-  grid: GridSize,
+  { columnCount, rowCount }: GridSize,
   marginCellCount: number,
 ): Viewport | null {
   const corners = findCorners(trail);
@@ -48,17 +48,15 @@ export function fitViewport(
   const { x: widthM, y: heightM } = projection.toPlanar(corners[1]);
   const fitAxis = (extentM: number, cellCount: number): number =>
     Math.max(extentM, MIN_EXTENT_M) / Math.max(cellCount - 1 - 2 * marginCellCount, 1);
-  const metersPerCell = Math.max(
-    fitAxis(widthM, grid.columnCount),
-    fitAxis(heightM, grid.rowCount),
-  );
+  const metersPerCell = Math.max(fitAxis(widthM, columnCount), fitAxis(heightM, rowCount));
 
   return {
-    ...grid,
+    columnCount,
+    rowCount,
     projection,
     metersPerCell,
-    westM: (widthM - (grid.columnCount - 1) * metersPerCell) / 2,
-    northM: (heightM + (grid.rowCount - 1) * metersPerCell) / 2,
+    westM: (widthM - (columnCount - 1) * metersPerCell) / 2,
+    northM: (heightM + (rowCount - 1) * metersPerCell) / 2,
   };
 }
 

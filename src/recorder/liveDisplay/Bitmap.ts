@@ -28,16 +28,19 @@ export class Bitmap {
     tracePolyline(vertices, this.size, (x, y) => this.drawPixel(x, y));
   }
 
-  /** Adds the dark pixels of source. Each of its bytes overlaps two bytes of this bitmap. */
-  drawBitmap(source: Bitmap, left: number, top: number): this {
+  /** Adds the dark pixels of another bitmap. Each of its bytes overlaps up to two bytes here. */
+  drawBitmap({ size, bytes: sourceBytes }: Bitmap, left: number, top: number): this {
     const { bytes } = this;
-    const { columnCount, rowCount } = source.size;
+    const { columnCount, rowCount } = size;
+    const shift = left & 7;
     for (let y = 0; y < rowCount; y += 1) {
+      const firstBitIndex = (top + y) * this.size.columnCount + left;
       for (let x = 0; x < columnCount; x += 8) {
-        const bits = source.bytes[(y * columnCount + x) >> 3] << (8 - (left & 7));
-        const index = ((top + y) * this.size.columnCount + left + x) >> 3;
-        bytes[index] |= bits >> 8;
-        if (bits & 0xff) bytes[index + 1] |= bits & 0xff;
+        const sourceByte = sourceBytes[(y * columnCount + x) >> 3];
+        const index = (firstBitIndex + x) >> 3;
+        const overflowByte = (sourceByte << (8 - shift)) & 0xff;
+        bytes[index] |= sourceByte >> shift;
+        if (overflowByte > 0) bytes[index + 1] |= overflowByte;
       }
     }
     return this;
