@@ -1,7 +1,7 @@
 import { computePlanarDistanceM } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
 import type { SegmentQuery } from '../geo/SegmentTree';
-import { computeAlignment, type Course, MIN_ALIGNMENT } from '../race/Course';
+import { computeAlignment, type Course, type CourseMatch, MIN_ALIGNMENT } from '../race/Course';
 
 const SEARCH_INTERVAL_COUNT = 16;
 const SEARCH_RESOLUTION_M = 10;
@@ -25,14 +25,22 @@ export function findNearestPoint(course: Course, { point, fromM, toM }: SegmentQ
   });
 }
 
-/** The distance to the nearest pass that runs along heading. Infinity when none is near. */
-export function findParallelLateralM(
+/** Returns the nearest pass that runs along heading, or null when none is near. */
+export function findParallelPass(
   course: Course,
   query: SegmentQuery,
   heading: PlanarPoint,
-): number {
-  const match = course.findBestMatch(query, (pass) =>
+): CourseMatch | null {
+  return course.findBestMatch(query, (pass) =>
     computeAlignment(pass, heading) >= MIN_ALIGNMENT ? pass.lateralM : Infinity,
   );
-  return match?.lateralM ?? Infinity;
+}
+
+/** Returns the nearest pass that runs against heading, or null when none is near. */
+export function findOpposingPass(
+  course: Course,
+  query: SegmentQuery,
+  heading: PlanarPoint,
+): CourseMatch | null {
+  return findParallelPass(course, query, { x: -heading.x, y: -heading.y });
 }

@@ -4,7 +4,7 @@ import { computeCumulativeDistancesM } from '../geo/distance';
 import { computeDirection, computePlanarDistanceM } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
 import type { Course } from '../race/Course';
-import { findParallelLateralM, getCoursePoint } from './coursePoints';
+import { findParallelPass, getCoursePoint } from './coursePoints';
 import { computeAngleDeg } from './directions';
 
 /** An angle is measured between chords of this length, so that GPS noise makes no turn. */
@@ -54,7 +54,8 @@ function isRepeated(course: Course, { offsetM }: Corner): boolean {
   return [offsetM - CHORD_LENGTH_M, offsetM + CHORD_LENGTH_M].every((chordOffsetM) => {
     const query = { point: getCoursePoint(course, chordOffsetM), fromM: 0, toM };
     const heading = getChordDirection(course, chordOffsetM);
-    return findParallelLateralM(course, query, heading) <= SAME_PATH_WIDTH_M;
+    const pass = findParallelPass(course, query, heading);
+    return pass !== null && pass.lateralM <= SAME_PATH_WIDTH_M;
   });
 }
 
