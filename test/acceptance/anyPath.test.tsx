@@ -177,10 +177,9 @@ test('a saved route that the run completed is offered as an attempt', async () =
 
 test('the result is in a backup', async () => {
   const phone = await launchWithTwoRuns();
-  await phone.recordRun(new RunScript().moveTo(300, 0), {
-    mode: 'ghost',
-    race: { kind: 'anyPath', checkpoint: null },
-  });
+  const request = { mode: 'ghost', race: { kind: 'anyPath', checkpoint: null } };
+  await phone.runtime.liveRunStore.getState().startRun(request);
+  await playScript(phone, new RunScript().moveTo(300, 0));
   const { anyPathRace } = await phone.saveRun();
   await openTab(phone, 'SETTINGS');
   await pressControl(/^BACK UP/);

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RunScript } from '../../dev/synthetic/RunScript';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/hooks/useDoubleTapGuard';
-import { launchPhone, restartPhone } from './launchPhone';
+import { flushPromises, launchPhone, restartPhone } from './launchPhone';
 import { performAction, pressControl, renderApp } from './renderApp';
 
 const HOLD_DURATION_MS = 1500;
@@ -38,9 +38,18 @@ export async function restartApp(phone) {
   return restartedPhone;
 }
 
-/** Moves the runner, and waits for the screens. */
-export function playScript(phone, script, options = {}) {
-  return performAction(() => phone.playScript(script, options));
+/**
+ * Moves the runner, and waits for the screens. Background work, such as loading a ghost, settles
+ * after each fix. Otherwise the number of fixes that it misses would depend on its count of awaits.
+ */
+export async function playScript(phone, script, options = {}) {
+  const { location } = phone.services;
+  const deliverFixes = location.deliverFixes.bind(location);
+  const spy = jest
+    .spyOn(location, 'deliverFixes')
+    .mockImplementation((fixes) => deliverFixes(fixes).then(flushPromises));
+  await performAction(() => phone.playScript(script, options));
+  spy.mockRestore();
 }
 
 /** Delivers one fix, by default an accurate one at the origin of the synthetic courses. */
