@@ -1,5 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
-import { getNextMidnightMs, type CalendarContext } from '../engine/history/calendar';
+import {
+  getNextMidnightMs,
+  isSameCalendarDay,
+  type CalendarContext,
+} from '../engine/history/calendar';
 import { getUtcOffsetMinutes } from '../utils/timestamps';
 import { runInForeground } from './runInForeground';
 import { useRefreshOnReturn } from './useRefreshOnReturn';
@@ -17,12 +21,17 @@ export function useCalendar(): CalendarContext {
     };
   }, [clock, locale]);
   const [calendar, setCalendar] = useState(readCalendar);
-  const refreshCalendar = useCallback(() => setCalendar(readCalendar()), [readCalendar]);
 
-  useRefreshOnReturn(refreshCalendar);
+  useRefreshOnReturn(
+    useCallback(() => {
+      const currentCalendar = readCalendar();
+      // A new object would render the whole screen again.
+      if (!isSameCalendarDay(calendar, currentCalendar)) setCalendar(currentCalendar);
+    }, [calendar, readCalendar]),
+  );
   useEffect(() => {
     const getDelayMs = (): number => Math.max(0, getNextMidnightMs(calendar) - clock.now());
-    return runInForeground(() => clock.setTimer(refreshCalendar, getDelayMs()));
-  }, [calendar, clock, refreshCalendar]);
+    return runInForeground(() => clock.setTimer(() => setCalendar(readCalendar()), getDelayMs()));
+  }, [calendar, clock, readCalendar]);
   return calendar;
 }

@@ -4,7 +4,10 @@ import type { GeoPoint } from '../types/geo';
 import { runInForeground } from './runInForeground';
 import { useRuntime } from './useRuntime';
 
-/** An error is only logged, because the caller already shows that there is no fix. */
+/**
+ * Never prompts for permission. An error is only logged, because the caller already shows that
+ * there is no fix.
+ */
 function useFixListener(isEnabled: boolean, onFix: (fix: GeoPoint) => void): void {
   const { location, logError } = useRuntime();
   // Stopping is asynchronous, so a fix can still arrive after isEnabled turns false.
@@ -15,7 +18,12 @@ function useFixListener(isEnabled: boolean, onFix: (fix: GeoPoint) => void): voi
   useEffect(() => {
     if (!isEnabled) return undefined;
     return runInForeground(() => {
-      const subscription = location.watchFixes((fix) => handleFix(fix), logError).catch(logError);
+      const subscription = location
+        .getPermissions()
+        .then(({ foreground }) =>
+          foreground === 'granted' ? location.watchFixes((fix) => handleFix(fix), logError) : null,
+        )
+        .catch(logError);
       return () => void subscription.then((stopWatching) => stopWatching?.());
     });
   }, [isEnabled, location, logError]);
@@ -42,19 +50,10 @@ export function useRecentFix(isEnabled: boolean): GeoPoint | null {
   return recentFix;
 }
 
-/** Returns the first fix that arrives while isEnabled. It never prompts for permission. */
+/** Returns the first fix that arrives while isEnabled. */
 export function useFirstFix(isEnabled: boolean): GeoPoint | null {
-  const { location, logError } = useRuntime();
-  const [isGranted, setIsGranted] = useState(false);
   const [firstFix, setFirstFix] = useState<GeoPoint | null>(null);
-
-  useEffect(() => {
-    location
-      .getPermissions()
-      .then(({ foreground }) => setIsGranted(foreground === 'granted'), logError);
-  }, [location, logError]);
-
-  useFixListener(isEnabled && isGranted && firstFix === null, (fix) =>
+  useFixListener(isEnabled && firstFix === null, (fix) =>
     setFirstFix((previousFix) => previousFix ?? fix),
   );
 

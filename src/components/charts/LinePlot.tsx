@@ -5,6 +5,7 @@ import { COLORS } from '../../theme/colors';
 import { BORDER_WIDTH } from '../../theme/spacing';
 import type { Cell } from '../../types/cell';
 import { createCellPath, createRectPath } from '../../utils/pixelPath';
+import FilledPath from '../common/FilledPath';
 import { computeLineChartLayout, type PlotData } from './lineChartLayout';
 
 const CELL_SIZE = 4;
@@ -42,9 +43,9 @@ export default function LinePlot({ data, hasMarkers, size }: LinePlotProps): Rea
 
   return (
     <Svg {...size} viewBox={`${-CELL_SIZE} ${-CELL_SIZE} ${size.width} ${size.height}`}>
-      <Path d={createAreaPath(cellsAbove, baselineY)} fill={COLORS.tertiaryFill} />
-      <Path d={createAreaPath(cellsBelow, baselineY)} fill={COLORS.secondaryFill} />
-      <Path d={createCellPath(dots, CELL_SIZE, DOT_SIZE)} fill={COLORS.secondaryFill} />
+      <FilledPath d={createAreaPath(cellsAbove, baselineY)} fill={COLORS.tertiaryFill} />
+      <FilledPath d={createAreaPath(cellsBelow, baselineY)} fill={COLORS.secondaryFill} />
+      <FilledPath d={createCellPath(dots, CELL_SIZE, DOT_SIZE)} fill={COLORS.secondaryFill} />
       {data.axisKind === 'signed' && (
         <Path
           d={`M0 ${baselineY}h${grid.columnCount * CELL_SIZE}`}
@@ -52,14 +53,14 @@ export default function LinePlot({ data, hasMarkers, size }: LinePlotProps): Rea
           strokeWidth={BORDER_WIDTH}
         />
       )}
-      <Path
+      <FilledPath
         d={
           createCellPath(line, CELL_SIZE) +
           createCellPath(markers, CELL_SIZE, MARKER_CELL_COUNT * CELL_SIZE)
         }
         fill={COLORS.primaryFill}
       />
-      <Path d={createCellPath(markers, CELL_SIZE)} fill={COLORS.background} />
+      <FilledPath d={createCellPath(markers, CELL_SIZE)} fill={COLORS.background} />
     </Svg>
   );
 }

@@ -1,14 +1,13 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { TEXT_COLORS } from '../../theme/colors';
 import { ICON_SIZE, SPACING } from '../../theme/spacing';
 import { TEXT_VARIANTS } from '../../theme/typography';
 import type { IconName } from '../../sprites/icons';
 import PixelIcon from '../sprites/PixelIcon';
-import { fitFontSize } from './fitFontSize';
 import PixelText, { type PixelTextProps } from './PixelText';
+import { useFittedFontSize } from './useFittedFontSize';
 
 const UNIT_SIZE_RATIO = 0.4;
 const JUSTIFICATIONS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
@@ -27,7 +26,7 @@ interface FittedTextProps extends Pick<PixelTextProps, 'variant' | 'color' | 'al
  * A number or a label that shrinks from its variant's size to fit on one line, and wraps only at
  * the minimum size. It takes its width from its parent: in a row, give it `flex` through style.
  */
-export default function FittedText({
+export default memo(function FittedText({
   children,
   unit,
   icon,
@@ -38,7 +37,6 @@ export default function FittedText({
   role,
   style,
 }: FittedTextProps): ReactElement {
-  const [size, handleLayout] = useLayoutSize();
   const { fontScale } = useWindowDimensions();
 
   const metrics = TEXT_VARIANTS[variant];
@@ -51,7 +49,7 @@ export default function FittedText({
   );
   const reservedWidth = suffix.length * suffixFontSize + (icon ? ICON_SIZE + SPACING.sm : 0);
   const glyphCount = Math.max(children.toUpperCase().length, minGlyphCount);
-  const fontSize = fitFontSize(glyphCount, (size?.width ?? Infinity) - reservedWidth, maxFontSize);
+  const [fontSize, handleLayout] = useFittedFontSize(glyphCount, reservedWidth, maxFontSize);
   const lineHeight = Math.ceil((fontSize * metrics.lineHeight) / metrics.fontSize);
   const minHeight = metrics.lineHeight * scale;
   const textProps = { color, align, allowFontScaling: false };
@@ -66,7 +64,7 @@ export default function FittedText({
         {...textProps}
         role={role}
         // The unfitted text of the first frame must not wrap and move its neighbours.
-        numberOfLines={size ? undefined : 1}
+        numberOfLines={fontSize === Math.floor(maxFontSize) ? 1 : undefined}
         style={{ fontSize, lineHeight }}
       >
         {children}
@@ -78,7 +76,7 @@ export default function FittedText({
       </PixelText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

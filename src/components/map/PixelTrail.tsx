@@ -1,10 +1,11 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import type { LayoutSize } from '../../hooks/useLayoutSize';
 import { COLORS } from '../../theme/colors';
 import type { Trail } from '../../types/geo';
 import { createCellPath } from '../../utils/pixelPath';
 import { rasterizeTrail, type Viewport } from '../../utils/pixelTrail';
+import FilledPath from '../common/FilledPath';
 import { TRAIL_METRICS, type MapVariant } from './trailMetrics';
 
 const BACKGROUND_DOT_SIZE = 2;
@@ -39,7 +40,7 @@ function createLinePath(
     : '';
 }
 
-/** Three SVG paths for a run of any length. Each is rasterized only when its own input changes. */
+/** At most three SVG paths for a run of any length. Each is rasterized only when its own input changes. */
 export default memo(function PixelTrail({
   size,
   variant,
@@ -59,9 +60,12 @@ export default memo(function PixelTrail({
 
   return (
     <Svg {...size}>
-      <Path d={backgroundPath} fill={COLORS.background} />
-      <Path d={coursePath} fill={COLORS.secondaryFill} />
-      <Path d={createLinePath(trail, viewport, cellSize, cellSize)} fill={COLORS.primaryFill} />
+      <FilledPath d={backgroundPath} fill={COLORS.background} />
+      <FilledPath d={coursePath} fill={COLORS.secondaryFill} />
+      <FilledPath
+        d={createLinePath(trail, viewport, cellSize, cellSize)}
+        fill={COLORS.primaryFill}
+      />
     </Svg>
   );
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findPreviousBestMs } from '../../engine/history/attempts';
 import { useUnits } from '../../hooks/useProfile';
@@ -20,7 +20,7 @@ interface RaceResultCardProps {
 }
 
 /** Renders nothing for a run that was not a race. */
-export default function RaceResultCard({ run }: RaceResultCardProps): ReactElement | null {
+export default memo(function RaceResultCard({ run }: RaceResultCardProps): ReactElement | null {
   const units = useUnits();
   const previousBestMs = useLibraryStore((state) => findPreviousBestMs(run, state.runs));
   const route = useSavedRoute(run.routeId);
@@ -55,7 +55,7 @@ export default function RaceResultCard({ run }: RaceResultCardProps): ReactEleme
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sprites: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xl },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canMakeRoute, canTrim } from '../../engine/history/runActions';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -16,7 +16,10 @@ interface RunActionsProps {
   areSamplesReadable: boolean;
 }
 
-export default function RunActions({ run, areSamplesReadable }: RunActionsProps): ReactElement {
+export default memo(function RunActions({
+  run,
+  areSamplesReadable,
+}: RunActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { deleteRun } = useRuntime().library;
@@ -48,4 +51,4 @@ export default function RunActions({ run, areSamplesReadable }: RunActionsProps)
       </ButtonRow>
     </>
   );
-}
+});

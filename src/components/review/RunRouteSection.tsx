@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removeCountedAttempt } from '../../engine/history/attemptOffers';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -21,7 +21,7 @@ interface RunRouteSectionProps {
  * Links an attempt to its route. The route's source run also offers the runs that complete it, and
  * a run that was counted from an offer can be removed from the route again.
  */
-export default function RunRouteSection({ run, route }: RunRouteSectionProps): ReactElement {
+export default memo(function RunRouteSection({ run, route }: RunRouteSectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const runs = useLibraryStore((state) => state.runs);
@@ -55,4 +55,4 @@ export default function RunRouteSection({ run, route }: RunRouteSectionProps): R
       )}
     </>
   );
-}
+});

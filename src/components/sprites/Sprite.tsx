@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { PixelRatio, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { createRectPath } from '../../utils/pixelPath';
@@ -31,7 +31,7 @@ function getLayerPaths(grid: SpriteGrid): LayerPath[] {
 }
 
 /** Draws grid as one SVG path per tone. Screen readers skip it, so its parent needs the label. */
-export default function Sprite({ grid, size, color }: SpriteProps): ReactElement {
+export default memo(function Sprite({ grid, size, color }: SpriteProps): ReactElement {
   const rowCount = grid.length;
   const columnCount = grid[0].length;
   const pixelSize = PixelRatio.roundToNearestPixel(size / rowCount);
@@ -48,4 +48,4 @@ export default function Sprite({ grid, size, color }: SpriteProps): ReactElement
       </Svg>
     </View>
   );
-}
+});

@@ -18,6 +18,15 @@ export function getNextMidnightMs({ nowMs, utcOffsetMinutes }: CalendarContext):
   return tomorrowIndex * millisecondsInDay - utcOffsetMinutes * millisecondsInMinute;
 }
 
+/** Whether the two contexts differ at most in their time of day. */
+export function isSameCalendarDay(left: CalendarContext, right: CalendarContext): boolean {
+  return (
+    left.utcOffsetMinutes === right.utcOffsetMinutes &&
+    left.firstWeekday === right.firstWeekday &&
+    getNextMidnightMs(left) === getNextMidnightMs(right)
+  );
+}
+
 /** Omits the runs that a wrong clock dated after today. */
 export function listRunsUntilToday(
   runs: readonly RunSummary[],

@@ -46,7 +46,7 @@ test.each([[[0]], [[0, 0, 0]], [[5000, 5000]]])('draws %j with finite coordinate
 
 test('draws 10,000 points with as many paths as two points', () => {
   const values = Array.from({ length: 10_000 }, (_, index) => 9000 * Math.sin(index));
-  expect(renderGapChart(values)).toHaveLength(renderGapChart([0, 9000]).length);
+  expect(renderGapChart(values)).toHaveLength(renderGapChart([-9000, 9000]).length);
 });
 
 test('a line chart without points shows the empty state', () => {

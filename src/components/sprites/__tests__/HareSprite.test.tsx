@@ -13,7 +13,7 @@ test('wears the equipped item in both run frames', async () => {
     </EquipmentContext>,
   );
 
-  expect(screen.UNSAFE_getAllByType(Sprite).map(({ props }) => props.grid)).toEqual([
+  expect(screen.UNSAFE_getAllByType(Sprite.type).map(({ props }) => props.grid)).toEqual([
     getHareGrid('run1', 'cape'),
     getHareGrid('run2', 'cape'),
   ]);
