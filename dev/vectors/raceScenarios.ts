@@ -71,6 +71,11 @@ export function createRaceScenarios(): Record<string, EngineScenario> {
       repeatLaps(LOOP, 10),
       new RunScript(40, 50).moveTo(0, 50).followPath(LOOP),
     ),
+    'race-finish-from-side': createRace(
+      LINE,
+      new RunScript().moveTo(150, 0).moveTo(150, 70).moveTo(297, 70).moveTo(297, -20),
+      { intervalMs: 3000 },
+    ),
     'race-not-started': createRace(LINE, new RunScript(120, 0).moveTo(0, 0)),
     'race-figure-eight': createRace(figureEight, followCourse(figureEight), {
       intervalMs: 3000,

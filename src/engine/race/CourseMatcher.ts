@@ -109,9 +109,10 @@ export class CourseMatcher {
     const unchangedM = this.isOffCourse ? null : this.progressM;
     if (this.isJump && displacementM < JUMP_CONFIRMATION_M) return unchangedM;
     const needsAlignment = this.isJump || match.offsetM === this.course.lengthM;
-    if (!needsAlignment || computeAlignment(match, this.heading) >= MIN_ALIGNMENT)
-      return match.offsetM;
     const isNearEnd = match.offsetM >= this.course.lengthM - MAX_LATERAL_M;
+    if (!needsAlignment || computeAlignment(match, this.heading) >= MIN_ALIGNMENT) {
+      return isNearEnd ? Math.min(match.offsetM, this.measureMaxOffsetM(step)) : match.offsetM;
+    }
     return (isNearEnd ? this.matchFinish(step) : null) ?? unchangedM;
   }
 
@@ -125,6 +126,14 @@ export class CourseMatcher {
         OFFSET_COST_PER_M * Math.abs(candidate.offsetM - expectedM) +
         HEADING_COST * this.headingWeight * (1 - computeAlignment(candidate, this.heading)),
     );
+  }
+
+  /** A runner who heads for the finish from its side has that distance still to go. */
+  private measureMaxOffsetM({ to: { point } }: RaceStep): number {
+    const { endPoint, lengthM } = this.course;
+    const aheadM =
+      (endPoint.x - point.x) * this.heading.x + (endPoint.y - point.y) * this.heading.y;
+    return lengthM - aheadM;
   }
 
   /**

@@ -16,6 +16,8 @@ const MAX_FIRST_FIX_DISTANCE_M = 50;
 const MAX_JOIN_FRACTION = 0.5;
 /** Two passes of a route that are this close to each other can be the same path. */
 const SAME_PATH_M = 20;
+/** A detour has joined the route after this far along it. A corner taken backwards gives less. */
+const MIN_JOIN_M = 50;
 /** A runner who follows the route this far beyond the start zone has missed the start. */
 const MISSED_START_M = 100;
 
@@ -64,12 +66,12 @@ export class StartDetector {
     const offsetM = this.findOriginOffsetM(step, endM);
     if (offsetM >= endM) return null;
     const leadInM = computeReachM(MAX_SUSTAINED_SPEED_MPS, leadInMs);
-    if (offsetM <= leadInM || !isApproachingLine(this.course, offsetM)) {
-      const zoneM = this.course.maxSkippedM + leadInM;
-      if (offsetM <= zoneM) return this.createStart(step, offsetM, leadInMs);
-      this.missedM += step.straightM;
-    }
-    return this.detectDetour(to, endM, firstSample);
+    if (offsetM > leadInM && isApproachingLine(this.course, offsetM)) return null;
+    const zoneM = this.course.maxSkippedM + leadInM;
+    if (offsetM <= zoneM) return this.createStart(step, offsetM, leadInMs);
+
+    this.missedM += step.straightM;
+    return this.missedM >= MIN_JOIN_M ? this.detectDetour(to, endM, firstSample) : null;
   }
 
   /** A runner who left from the start line, and has run at least offsetM since, started there. */

@@ -96,6 +96,13 @@ describe('start', () => {
     expect(replayRace(LINE, script).run.raceMs).toBe(300_000);
   });
 
+  test('does not happen at the far corner of a loop that is run backwards', () => {
+    const course = createLoop(600, 400);
+    const script = new RunScript().followPath([...course].reverse(), 3.3);
+    const { run } = replayRace(course, script, { noiseM: 6, seed: 2 });
+    expect(run.incompleteReason).toBe('notStarted');
+  });
+
   test('is reported as missed after 100 m along the route beyond 10%', () => {
     const { ticks } = replayRace(LINE, new RunScript(150, 0).moveTo(300, 0));
     expect([ticks[20].phase, ticks[30].phase]).toEqual(['toStart', 'incomplete']);
@@ -126,6 +133,15 @@ describe('distance that was not run is estimated at the average pace', () => {
 });
 
 describe('completion', () => {
+  test('times a detour all the way to a finish that it reaches from the side', () => {
+    const script = new RunScript()
+      .moveTo(700, 0)
+      .moveTo(700, 100)
+      .moveTo(998, 100)
+      .moveTo(998, -20);
+    expectWithin(replayRace(LINE, script).run.raceMs, 300_000, 1000);
+  });
+
   test('needs 98% of the route', () => {
     expect(replayRace(LINE, new RunScript().moveTo(976, 0)).run).toMatchObject({
       result: 'incomplete',
