@@ -76,6 +76,15 @@ export function createRaceScenarios(): Record<string, EngineScenario> {
       new RunScript().moveTo(150, 0).moveTo(150, 70).moveTo(297, 70).moveTo(297, -20),
       { intervalMs: 3000 },
     ),
+    'race-shorter-detour-from-start': createRace(
+      [
+        [0, 0],
+        [100, 0],
+        [100, 400],
+      ],
+      new RunScript().moveTo(0, 60).moveTo(30, 100).moveTo(100, 100).moveTo(100, 400),
+    ),
+    'race-crash-over-finish': addCrash(createRace(LINE, new RunScript().moveTo(500, 0)), 10, 22),
     'race-not-started': createRace(LINE, new RunScript(120, 0).moveTo(0, 0)),
     'race-figure-eight': createRace(figureEight, followCourse(figureEight), {
       intervalMs: 3000,

@@ -45,9 +45,10 @@ export function replayCrashedRace(
   script: RunScript,
   crashS: number,
   resumeS: number,
+  signal: SignalOptions = {},
 ) {
   const plan = createRunPlan({ race: createCourseRacePlan(course) });
-  const events = generateEvents(script);
+  const events = generateEvents(script, signal);
   const [crashMs, resumeMs] = [crashS, resumeS].map((second) => events[0].t + second * 1000);
   const { engine } = replayEvents(
     events.filter(({ t }) => t <= crashMs),

@@ -93,17 +93,27 @@ export class Attempt {
     return advanceM > computeReachM(STOP_SPEED_MPS, movingMs);
   }
 
-  private recordProgress({ from, to }: RaceStep): void {
+  private recordProgress(step: RaceStep): void {
     const { course, matcher } = this;
+    const { from, to } = step;
     this.isFinal = course.lengthM - matcher.progressM <= END_TOLERANCE_M;
     let { movingMs } = to.sample;
     if (this.isFinal) {
-      // The part of the step that lies beyond the finish line is not race time.
-      const fraction = clamp(computeLineFraction(course.endPoint, from.point, to.point), 0, 1);
+      const fraction = this.measureFinishFraction(step);
       movingMs = interpolateLinear(from.sample.movingMs, movingMs, fraction);
+      this.timer.shortenGap(step, fraction);
     }
     this.timer.recordProgress(matcher.progressM, movingMs);
     this.progressSample = to.sample;
+  }
+
+  /** The part of the last step that lies before the finish line. The rest is not race time. */
+  private measureFinishFraction({ from, to, straightM, gapM }: RaceStep): number {
+    const fraction = clamp(computeLineFraction(this.course.endPoint, from.point, to.point), 0, 1);
+    if (gapM === 0) return fraction;
+    // In a gap the runner followed the route, which can be much longer than the straight line.
+    const beforeM = this.course.lengthM - this.timer.progressM;
+    return beforeM / (beforeM + (1 - fraction) * straightM);
   }
 
   private updatePhase({ to }: RaceStep): void {

@@ -112,10 +112,14 @@ export class Course {
   }
 
   getCoordinate(offsetM: number): Coordinate {
+    return this.projection.toCoordinate(this.getPoint(offsetM));
+  }
+
+  getPoint(offsetM: number): PlanarPoint {
     const nextIndex = findLowerBound(this.offsetsM, offsetM);
     const segment = this.segments[clamp(nextIndex - 1, 0, this.segments.length - 1)];
     const fraction = computeSegmentFraction(segment, offsetM);
-    return this.projection.toCoordinate(interpolatePoint(segment.from, segment.to, fraction));
+    return interpolatePoint(segment.from, segment.to, fraction);
   }
 
   /** Returns the pass within MAX_LATERAL_M that has the lowest cost. A tie gives the earlier one. */

@@ -13,7 +13,7 @@ import {
   type CourseMatch,
 } from './Course';
 import { estimateHiddenM } from './hiddenLaps';
-import type { RaceStep } from './raceStep';
+import type { RacePosition, RaceStep } from './raceStep';
 
 const WINDOW_GROWTH_FACTOR = 1.5;
 const WINDOW_AHEAD_M = 100;
@@ -45,13 +45,13 @@ export class CourseMatcher {
   isJump = false;
   /** The runner's position when progress last increased. pathM and expectedExtraM count from it. */
   progressPoint: PlanarPoint;
+  heading: PlanarPoint = { x: 0, y: 0 };
+  headingOrigin: RacePosition;
+  lastStep: RaceStep;
   private pathM = 0;
   private expectedExtraM = 0;
   private windowEndM = 0;
-  private heading: PlanarPoint = { x: 0, y: 0 };
   private headingWeight = 1;
-  private headingOrigin: PlanarPoint;
-  private lastStep: RaceStep;
   private readonly maxReturnProgressM: number;
 
   constructor(
@@ -62,7 +62,7 @@ export class CourseMatcher {
     this.progressM = offsetM;
     this.offsetM = offsetM;
     this.progressPoint = firstStep.from.point;
-    this.headingOrigin = firstStep.from.point;
+    this.headingOrigin = firstStep.from;
     this.lastStep = firstStep;
     this.maxReturnProgressM =
       offsetM + firstStep.pathM + Math.max(MIN_RETURN_DISTANCE_M, course.maxSkippedM);
@@ -71,9 +71,7 @@ export class CourseMatcher {
   addStep(step: RaceStep): void {
     this.pathM += step.pathM;
     this.expectedExtraM +=
-      step.kind === 'unobserved'
-        ? estimateHiddenM(this.course, this.progressM, this.lastStep, step)
-        : step.expectedExtraM;
+      step.kind === 'unobserved' ? estimateHiddenM(this.course, this, step) : step.expectedExtraM;
     this.lastStep = step;
     const reachM = this.progressM + WINDOW_GROWTH_FACTOR * this.pathM + WINDOW_AHEAD_M;
     this.windowEndM = Math.max(this.windowEndM, reachM);
@@ -90,12 +88,12 @@ export class CourseMatcher {
     this.expectedExtraM = 0;
   }
 
-  private updateHeading({ to: { point }, straightM, expectedExtraM }: RaceStep): void {
+  private updateHeading({ to, straightM, expectedExtraM }: RaceStep): void {
     // A step that hides a turn says little about the direction at its end.
     this.headingWeight = expectedExtraM > 0 ? (straightM / (straightM + expectedExtraM)) ** 2 : 1;
-    if (computePlanarDistanceM(this.headingOrigin, point) < HEADING_BASELINE_M) return;
-    this.heading = computeDirection(this.headingOrigin, point);
-    this.headingOrigin = point;
+    if (computePlanarDistanceM(this.headingOrigin.point, to.point) < HEADING_BASELINE_M) return;
+    this.heading = computeDirection(this.headingOrigin.point, to.point);
+    this.headingOrigin = to;
   }
 
   /** Returns the runner's offset: null off course. An unconfirmed jump changes nothing. */
@@ -111,9 +109,10 @@ export class CourseMatcher {
     const needsAlignment = this.isJump || match.offsetM === this.course.lengthM;
     const isNearEnd = match.offsetM >= this.course.lengthM - MAX_LATERAL_M;
     if (!needsAlignment || computeAlignment(match, this.heading) >= MIN_ALIGNMENT) {
-      return isNearEnd ? Math.min(match.offsetM, this.measureMaxOffsetM(step)) : match.offsetM;
+      return match.offsetM - (isNearEnd ? this.measureApproachM(step.to.point, match) : 0);
     }
-    return (isNearEnd ? this.matchFinish(step) : null) ?? unchangedM;
+    const finishM = isNearEnd ? this.matchFinish(step) : null;
+    return finishM === null ? unchangedM : Math.min(finishM, match.offsetM);
   }
 
   private findMatch(point: PlanarPoint, displacementM: number): CourseMatch | null {
@@ -128,12 +127,10 @@ export class CourseMatcher {
     );
   }
 
-  /** A runner who heads for the finish from its side has that distance still to go. */
-  private measureMaxOffsetM({ to: { point } }: RaceStep): number {
-    const { endPoint, lengthM } = this.course;
-    const aheadM =
-      (endPoint.x - point.x) * this.heading.x + (endPoint.y - point.y) * this.heading.y;
-    return lengthM - aheadM;
+  /** How far a runner who heads for the route from its side has still to go to reach it. */
+  private measureApproachM(point: PlanarPoint, { offsetM }: CourseMatch): number {
+    const { x, y } = this.course.getPoint(offsetM);
+    return Math.max(0, (x - point.x) * this.heading.x + (y - point.y) * this.heading.y);
   }
 
   /**

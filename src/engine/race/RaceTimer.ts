@@ -23,6 +23,8 @@ const MIN_GAP_ADVANCE_M = 50;
 interface Gap {
   step: RaceStep;
   progressM: number;
+  /** The part of it that lies before the finish line. */
+  fraction: number;
 }
 
 /** Measures race time. Course distance that was not run is estimated at the race's average pace. */
@@ -67,15 +69,21 @@ export class RaceTimer {
       this.onFootM += Math.min(step.straightM, MIN_GAP_ADVANCE_M);
     }
     if (step.gapM === 0) return;
-    this.openGaps.push({ step, progressM: this.progressM });
+    this.openGaps.push({ step, progressM: this.progressM, fraction: 1 });
     // The straight line of a gap that is not a ride was covered on foot.
     if (kind === 'moving') this.onFootM += Math.max(0, step.straightM - step.timedM);
+  }
+
+  /** If `step` is an open gap, only this fraction of it is timed. */
+  shortenGap(step: RaceStep, fraction: number): void {
+    const gap = this.openGaps.at(-1);
+    if (gap?.step === step) gap.fraction = fraction;
   }
 
   recordProgress(progressM: number, movingMs: number): void {
     let gapM = 0;
     while (this.openGaps.length > 0 && progressM - this.openGaps[0].progressM > MIN_GAP_ADVANCE_M) {
-      gapM += this.closeGap(this.openGaps[0].step, progressM);
+      gapM += this.closeGap(this.openGaps[0], progressM);
       this.openGaps.shift();
     }
     const untimedM = progressM - Math.max(this.accountedM, this.progressM) - this.timedM;
@@ -110,16 +118,17 @@ export class RaceTimer {
   }
 
   /** Returns gapM if the runner moved in the gap. An unobserved one is then timed by the clock. */
-  private closeGap(
-    { kind, durationMs, movingMs, timedM, gapM }: RaceStep,
-    progressM: number,
-  ): number {
+  private closeGap({ step, fraction }: Gap, progressM: number): number {
+    const { kind, durationMs, movingMs, timedM, gapM } = step;
     if (kind !== 'unobserved') return gapM;
     const advanceM = progressM - this.progressM - this.timedM;
-    const driftM = Math.max(MIN_GAP_ADVANCE_M, computeReachM(STOP_SPEED_MPS, durationMs));
+    const driftM = Math.max(
+      MIN_GAP_ADVANCE_M,
+      computeReachM(STOP_SPEED_MPS, fraction * durationMs),
+    );
     if (advanceM <= driftM) return 0;
-    this.unobservedMs += durationMs - movingMs;
-    this.timedM += gapM - timedM;
-    return gapM;
+    this.unobservedMs += fraction * (durationMs - movingMs);
+    this.timedM += fraction * (gapM - timedM);
+    return fraction * gapM;
   }
 }

@@ -74,12 +74,12 @@ export class StartDetector {
     return this.missedM >= MIN_JOIN_M ? this.detectDetour(to, endM, firstSample) : null;
   }
 
-  /** A runner who left from the start line, and has run at least offsetM since, started there. */
+  /** A runner who left from the start line, and has run about offsetM since, started there. */
   private detectDetour(to: RacePosition, offsetM: number, firstSample: Sample): RaceStart | null {
     if (this.linePosition === null) return null;
     const step = createRaceStep(this.linePosition, to, firstSample);
     const pathM = to.sample.distM - step.from.sample.distM;
-    if (step.kind !== 'moving' || pathM < offsetM) return null;
+    if (step.kind !== 'moving' || pathM < offsetM - this.course.maxSkippedM) return null;
     return this.createStart({ ...step, pathM, timedM: pathM, gapM: 0, expectedExtraM: 0 }, 0, 0);
   }
 
@@ -106,9 +106,9 @@ export class StartDetector {
     const heading = movingMs < SIGNAL_GAP_MS ? computeDirection(from.point, to.point) : null;
     const isAligned = (pass: CourseMatch): boolean =>
       heading === null || computeAlignment(pass, heading) >= MIN_ALIGNMENT;
-    const match = this.course.findBestMatch(
-      { point: to.point, fromM: 0, toM: this.course.lengthM * MAX_JOIN_FRACTION + pathM },
-      (pass) => (isAligned(pass) ? pass.lateralM + OFFSET_COST_PER_M * pass.offsetM : Infinity),
+    const toM = this.course.lengthM * MAX_JOIN_FRACTION + MIN_JOIN_M + pathM;
+    const match = this.course.findBestMatch({ point: to.point, fromM: 0, toM }, (pass) =>
+      isAligned(pass) ? pass.lateralM + OFFSET_COST_PER_M * pass.offsetM : Infinity,
     );
     return match === null || this.isNearerToOtherPass(to, match) ? null : match.offsetM;
   }

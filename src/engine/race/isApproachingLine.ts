@@ -1,4 +1,4 @@
-import { computeDistanceM } from '../geo/distance';
+import { computePlanarDistanceM } from '../geo/planar';
 import { MAX_LATERAL_M, type Course } from './Course';
 
 export const START_LINE_RADIUS_M = 25;
@@ -15,7 +15,7 @@ export function isApproachingLine(course: Course, offsetM: number): boolean {
     ({ lateralM }) => (lateralM <= START_LINE_RADIUS_M ? lateralM : Infinity),
   );
   if (lapEnd === null) return false;
-  const firstMidpoint = course.getCoordinate(0.5 * lapEnd.offsetM);
-  const secondMidpoint = course.getCoordinate(1.5 * lapEnd.offsetM);
-  return computeDistanceM(firstMidpoint, secondMidpoint) <= MAX_LATERAL_M;
+  const firstMidpoint = course.getPoint(0.5 * lapEnd.offsetM);
+  const secondMidpoint = course.getPoint(1.5 * lapEnd.offsetM);
+  return computePlanarDistanceM(firstMidpoint, secondMidpoint) <= MAX_LATERAL_M;
 }

@@ -80,6 +80,24 @@ describe('a crash', () => {
     expect(replayCrashedRace(LINE, script, 260, 550).run.raceMs).toBe(LINE_MS);
   });
 
+  test('adds only its time before the finish line', () => {
+    expect(replayCrashedRace(LINE, new RunScript().moveTo(5500, 0), 1220, 1340).run.raceMs).toBe(
+      LINE_MS,
+    );
+  });
+
+  test('does not finish a race that is resumed just before the line', () => {
+    const course = repeatLaps(createLoop(120, 80), 5);
+    const script = new RunScript().followPath(course.slice(0, -1)).moveTo(0, 40).moveTo(0, 0, 2);
+    expect(replayCrashedRace(course, script, 410, 490).run.raceMs).toBe(510_000);
+  });
+
+  test('keeps a lap when jitter shortens the last step before it', () => {
+    const signal = displaceFixes(109, 111, -3, 0);
+    const { run } = replayCrashedRace(TRACK_LAPS, followCourse(TRACK_LAPS), 110, 210, signal);
+    expectWithin(run.raceMs, 500_000, 1000);
+  });
+
   test('voids a race when it hides a ride', () => {
     const script = new RunScript().moveTo(1000, 0).moveTo(4000, 0, 10).moveTo(5000, 0);
     expect(replayCrashedRace(LINE, script, 250, 550).run.incompleteReason).toBe('skipped');

@@ -96,6 +96,37 @@ describe('start', () => {
     expect(replayRace(LINE, script).run.raceMs).toBe(300_000);
   });
 
+  test('is timed from the line when a detour is a little shorter than the route', () => {
+    const course = [
+      [0, 0],
+      [300, 0],
+      [300, 1000],
+    ];
+    const script = new RunScript()
+      .moveTo(0, 210)
+      .moveTo(30, 250)
+      .moveTo(300, 250)
+      .moveTo(300, 1000);
+    expect(replayRace(course, script).run.raceMs).toBe(320_000);
+  });
+
+  test('is not timed from the line after a shortcut of over 10%', () => {
+    const course = [
+      [0, 0],
+      [300, 0],
+      [300, 200],
+      [-700, 200],
+    ];
+    const script = new RunScript().moveTo(0, 200).moveTo(-700, 200);
+    expect(replayRace(course, script).run.incompleteReason).toBe('notStarted');
+  });
+
+  test('happens late on an opening loop that the route does not repeat', () => {
+    const course = [...createLoop(120, 80), [0, -4000]];
+    const { ticks } = replayRace(course, new RunScript(0, 80).moveTo(0, 60));
+    expectWithin(ticks.at(-1).progressM, 340, 1);
+  });
+
   test('does not happen at the far corner of a loop that is run backwards', () => {
     const course = createLoop(600, 400);
     const script = new RunScript().followPath([...course].reverse(), 3.3);
@@ -133,13 +164,14 @@ describe('distance that was not run is estimated at the average pace', () => {
 });
 
 describe('completion', () => {
-  test('times a detour all the way to a finish that it reaches from the side', () => {
+  test.each([960, 998, 1010])('times all of a detour that rejoins from the side at %i m', (x) => {
     const script = new RunScript()
       .moveTo(700, 0)
       .moveTo(700, 100)
-      .moveTo(998, 100)
-      .moveTo(998, -20);
-    expectWithin(replayRace(LINE, script).run.raceMs, 300_000, 1000);
+      .moveTo(x, 100)
+      .moveTo(x, 0)
+      .moveTo(1020, 0);
+    expectWithin(replayRace(LINE, script).run.raceMs, 250 * (Math.max(x, 1000) + 200), 1000);
   });
 
   test('needs 98% of the route', () => {
