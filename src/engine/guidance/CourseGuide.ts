@@ -62,9 +62,11 @@ export class CourseGuide {
     this.stepStart = { point, progressM };
     this.heading = computeDirection(start.point, point);
     this.returnPoint = null;
-    // Progress also increases in a step that turns back, and when the race jumps to a later pass.
     const advanceM = progressM - start.progressM;
-    if (isAdvancing && advanceM >= stepM / 2 && advanceM <= 2 * stepM) {
+    // Progress also increases in a step that turns back, and when the race jumps to a later pass.
+    // Neither ends a warning.
+    const isSteady = isAdvancing && advanceM <= 2 * stepM;
+    if (advanceM >= stepM / 2 && (isSteady || !this.wrongWayDetector.isWrongWay)) {
       this.detourM = 0;
       this.wrongWayDetector.acceptStep(progressM);
       return;

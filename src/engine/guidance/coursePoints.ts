@@ -6,18 +6,14 @@ import { computeAlignment, type Course, type CourseMatch, MIN_ALIGNMENT } from '
 const SEARCH_INTERVAL_COUNT = 16;
 const SEARCH_RESOLUTION_M = 10;
 
-export function getCoursePoint(course: Course, offsetM: number): PlanarPoint {
-  return course.projection.toPlanar(course.getCoordinate(offsetM));
-}
-
 /** Returns the point of the query's range that is nearest, by a coarse-to-fine search. */
 export function findNearestPoint(course: Course, { point, fromM, toM }: SegmentQuery): PlanarPoint {
   const intervalM = (toM - fromM) / SEARCH_INTERVAL_COUNT;
   const distancesM = Array.from({ length: SEARCH_INTERVAL_COUNT + 1 }, (_, index) =>
-    computePlanarDistanceM(point, getCoursePoint(course, fromM + index * intervalM)),
+    computePlanarDistanceM(point, course.getPoint(fromM + index * intervalM)),
   );
   const offsetM = fromM + distancesM.indexOf(Math.min(...distancesM)) * intervalM;
-  if (intervalM <= SEARCH_RESOLUTION_M) return getCoursePoint(course, offsetM);
+  if (intervalM <= SEARCH_RESOLUTION_M) return course.getPoint(offsetM);
   return findNearestPoint(course, {
     point,
     fromM: Math.max(fromM, offsetM - intervalM),

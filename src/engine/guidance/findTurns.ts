@@ -4,7 +4,7 @@ import { computeCumulativeDistancesM } from '../geo/distance';
 import { computeDirection, computePlanarDistanceM } from '../geo/planar';
 import type { PlanarPoint } from '../geo/projection';
 import type { Course } from '../race/Course';
-import { findParallelPass, getCoursePoint } from './coursePoints';
+import { findParallelPass } from './coursePoints';
 import { computeAngleDeg } from './directions';
 
 /** An angle is measured between chords of this length, so that GPS noise makes no turn. */
@@ -24,8 +24,8 @@ interface Corner {
 }
 
 function getChordDirection(course: Course, fromM: number): PlanarPoint {
-  const to = getCoursePoint(course, fromM + CHORD_LENGTH_M);
-  return computeDirection(getCoursePoint(course, fromM), to);
+  const to = course.getPoint(fromM + CHORD_LENGTH_M);
+  return computeDirection(course.getPoint(fromM), to);
 }
 
 function measureCorner(course: Course, offsetM: number): Corner {
@@ -52,7 +52,7 @@ function mergeCorners(corners: readonly Corner[]): Corner[] {
 function isRepeated(course: Course, { offsetM }: Corner): boolean {
   const toM = offsetM - TURNAROUND_LEG_LENGTH_M;
   return [offsetM - CHORD_LENGTH_M, offsetM + CHORD_LENGTH_M].every((chordOffsetM) => {
-    const query = { point: getCoursePoint(course, chordOffsetM), fromM: 0, toM };
+    const query = { point: course.getPoint(chordOffsetM), fromM: 0, toM };
     const heading = getChordDirection(course, chordOffsetM);
     const pass = findParallelPass(course, query, heading);
     return pass !== null && pass.lateralM <= SAME_PATH_WIDTH_M;
@@ -62,8 +62,8 @@ function isRepeated(course: Course, { offsetM }: Corner): boolean {
 function classifyTurn(course: Course, { offsetM, angleDeg }: Corner): Turn['direction'] {
   if (Math.abs(angleDeg) < MIN_SHARP_ANGLE_DEG) return angleDeg > 0 ? 'right' : 'left';
   const separationM = computePlanarDistanceM(
-    getCoursePoint(course, offsetM - TURNAROUND_LEG_LENGTH_M),
-    getCoursePoint(course, offsetM + TURNAROUND_LEG_LENGTH_M),
+    course.getPoint(offsetM - TURNAROUND_LEG_LENGTH_M),
+    course.getPoint(offsetM + TURNAROUND_LEG_LENGTH_M),
   );
   if (separationM <= SAME_PATH_WIDTH_M) return 'around';
   return angleDeg > 0 ? 'sharpRight' : 'sharpLeft';

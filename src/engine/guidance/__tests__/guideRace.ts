@@ -5,8 +5,12 @@ import { RunEngine } from '../../RunEngine';
 import { CourseGuide } from '../CourseGuide';
 
 /** Returns the guidance after each fix, with the runner's distance at that fix. */
-export function guideRace(course, script, { bestMs = 1, ...signalOptions } = {}) {
-  const race = { ...createCourseRacePlan(course), bestMs };
+export function guideRace(
+  course,
+  script,
+  { bestMs = 1, plan = createCourseRacePlan(course), ...signalOptions } = {},
+) {
+  const race = { ...plan, bestMs };
   const engine = new RunEngine(createRunPlan({ race }));
   const guide = new CourseGuide(race);
   return generateEvents(script, signalOptions)

@@ -7,8 +7,13 @@ import {
   createTrack,
   repeatLaps,
 } from '../../../../dev/synthetic/courses';
-import { generateFixes } from '../../../../dev/synthetic/generateEvents';
-import { createCourseRacePlan } from '../../../../dev/synthetic/plans';
+import { generateEvents, generateFixes } from '../../../../dev/synthetic/generateEvents';
+import {
+  createCourseRacePlan,
+  createRacePlan,
+  createRunPlan,
+  recordRun,
+} from '../../../../dev/synthetic/plans';
 import { RunScript } from '../../../../dev/synthetic/RunScript';
 import { CourseGuide } from '../CourseGuide';
 import { guideRace } from './guideRace';
@@ -173,6 +178,15 @@ describe('there is no warning', () => {
     ['hairpins', createHairpins(6, 150, 15)],
   ])('while following %s', (_, course) => {
     expect(listWarnings(course, createScript(course))).toEqual([]);
+  });
+
+  test.each([1, 2, 3, 4, 5])('on the outward side of a noisy out-and-back, seed %i', (seed) => {
+    const course = createOutAndBack(2500, 25);
+    const events = generateEvents(createScript(course), { noiseM: 5, seed: 100 + seed });
+    const plan = createRacePlan(recordRun(createRunPlan({ mode: 'build' }), events));
+    const script = createScript(createOutAndBack(2500, 0));
+
+    expect(listWarnings(course, script, { plan, noiseM: 5, seed })).toEqual([]);
   });
 
   test('on the way back to the start, where that leads away from it at first', () => {
