@@ -6,6 +6,7 @@ import { ICON_SIZE, SPACING } from '../../theme/spacing';
 import { TEXT_VARIANTS } from '../../theme/typography';
 import type { IconName } from '../../sprites/icons';
 import PixelIcon from '../sprites/PixelIcon';
+import { MIN_FONT_SIZE } from './fitFontSize';
 import PixelText, { type PixelTextProps } from './PixelText';
 import { useFittedFontSize } from './useFittedFontSize';
 
@@ -64,7 +65,9 @@ export default memo(function FittedText({
         {...textProps}
         role={role}
         // The unfitted text of the first frame must not wrap and move its neighbours.
-        numberOfLines={fontSize === Math.floor(maxFontSize) ? 1 : undefined}
+        numberOfLines={
+          fontSize === Math.floor(maxFontSize) && fontSize > MIN_FONT_SIZE ? 1 : undefined
+        }
         style={{ fontSize, lineHeight }}
       >
         {children}

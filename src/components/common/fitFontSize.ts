@@ -1,4 +1,4 @@
-const MIN_FONT_SIZE = 9;
+export const MIN_FONT_SIZE = 9;
 
 /** Android rounds a font size up to a whole device pixel, which widens every glyph. */
 const GLYPH_ROUNDING_MARGIN = 0.5;

@@ -1,6 +1,11 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { Dimensions } from 'react-native';
 import FittedText from '../FittedText';
+
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 
 function emitLayout(text, width) {
   fireEvent(screen.getByText(text), 'layout', { nativeEvent: { layout: { width, height: 48 } } });
@@ -23,6 +28,14 @@ test('shrinks a text that outgrows its view after the layout', () => {
 
 test('wraps a text that does not fit at the minimum size', () => {
   render(<FittedText>A LONG ROUTE NAME</FittedText>);
+  emitLayout('A LONG ROUTE NAME', 100);
+
+  expect(screen.getByText('A LONG ROUTE NAME').props.numberOfLines).toBeUndefined();
+});
+
+test('wraps a label that small system text has already put at the minimum size', () => {
+  Dimensions.set({ window: { ...DEFAULT_WINDOW, fontScale: 0.941 } });
+  render(<FittedText variant="label">A LONG ROUTE NAME</FittedText>);
   emitLayout('A LONG ROUTE NAME', 100);
 
   expect(screen.getByText('A LONG ROUTE NAME').props.numberOfLines).toBeUndefined();
