@@ -63,12 +63,15 @@ export class CourseGuide {
     this.heading = computeDirection(start.point, point);
     this.returnPoint = null;
     const advanceM = progressM - start.progressM;
+    const hasAdvanced = advanceM >= stepM / 2;
     // Progress also increases in a step that turns back, and when the race jumps to a later pass.
-    // Neither ends a warning.
-    const isSteady = isAdvancing && advanceM <= 2 * stepM;
-    if (advanceM >= stepM / 2 && (isSteady || !this.wrongWayDetector.isWrongWay)) {
+    const isSteady = hasAdvanced && isAdvancing && advanceM <= 2 * stepM;
+    const { wrongWayDetector } = this;
+    // Under noise, progress comes in bursts. They prevent a warning, but do not end one.
+    if (wrongWayDetector.isWrongWay ? isSteady : hasAdvanced)
+      wrongWayDetector.acceptStep(progressM);
+    if (isSteady) {
       this.detourM = 0;
-      this.wrongWayDetector.acceptStep(progressM);
       return;
     }
 
@@ -78,7 +81,7 @@ export class CourseGuide {
       phase === 'racing'
         ? this.createReachQuery(point, progressM)
         : { point, fromM: 0, toM: this.course.lengthM };
-    this.wrongWayDetector.classifyStep(reachQuery, this.heading, stepM);
+    wrongWayDetector.classifyStep(reachQuery, this.heading, stepM);
   }
 
   /** The part of the route that the runner can have reached without a shortcut. */

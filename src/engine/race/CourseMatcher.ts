@@ -106,9 +106,8 @@ export class CourseMatcher {
     this.isJump = match.offsetM - this.progressM > explainedM + JUMP_THRESHOLD_M;
     const unchangedM = this.isOffCourse ? null : this.progressM;
     if (this.isJump && displacementM < JUMP_CONFIRMATION_M) return unchangedM;
-    const needsAlignment = this.isJump || match.offsetM === this.course.lengthM;
     const isNearEnd = match.offsetM >= this.course.lengthM - MAX_LATERAL_M;
-    if (!needsAlignment || computeAlignment(match, this.heading) >= MIN_ALIGNMENT) {
+    if (!this.isJump || computeAlignment(match, this.heading) >= MIN_ALIGNMENT) {
       return match.offsetM - (isNearEnd ? this.measureApproachM(step.to.point, match) : 0);
     }
     const finishM = isNearEnd ? this.matchFinish(step) : null;

@@ -116,6 +116,18 @@ describe('the warning begins within 100 m', () => {
   });
 });
 
+test('counts a step back whose progress dates from before the turn', () => {
+  const guide = new CourseGuide(createCourseRacePlan(createLoop(1000, 200)));
+  const guidances = generateFixes(new RunScript(500, 200).moveTo(564, 200)).map((position, index) =>
+    guide.updateGuidance({
+      race: { phase: 'racing', progressM: index === 0 ? 1690 : 1700 },
+      position,
+    }),
+  );
+
+  expect(guidances.at(-1).isWrongWay).toBe(true);
+});
+
 describe('the warning is continuous', () => {
   test.each(LOOPS)('to the end of %s run backwards', (_, course) => {
     const guidances = guideRace(course, createScript(reversePath(course)), NOISE);
