@@ -1,5 +1,5 @@
 import type { Clock } from '../../src/services/clock/Clock';
-import { countChunks, encodeChunk } from '../../src/storage/sampleChunks';
+import { countChunks } from '../../src/storage/sampleChunks';
 import type {
   MessageHeader,
   MessageToPhone,
@@ -13,6 +13,7 @@ import { PROFILE_ENTITY_ID } from '../../src/sync/replica';
 import { RetryTimer } from '../../src/sync/RetryTimer';
 import type { Run } from '../../src/types/run';
 import { createTimestamp } from '../../src/utils/timestamps';
+import { encodeChunk } from '../synthetic/encodeChunk';
 
 type ReplicaMessage = ToWatch<'profileUpsert' | 'routeUpsert' | 'runUpsert' | 'delete'>;
 type OutboxMessage = ToPhone<'hello' | 'runUpsert'>;

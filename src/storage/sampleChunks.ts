@@ -100,11 +100,6 @@ export function countChunks(sampleCount: number): number {
   return Math.ceil(sampleCount / SAMPLES_PER_CHUNK);
 }
 
-/** Encodes the part of samples that belongs to chunkIndex. */
-export function encodeChunk(samples: readonly Sample[], chunkIndex: number): SampleChunk {
-  return JSON.parse(new ChunkSerializer(chunkIndex).serializeChunk(samples)) as SampleChunk;
-}
-
 function decodeColumn<Field extends keyof Sample>(
   chunk: SampleChunk,
   field: Field,

@@ -1,4 +1,4 @@
-import { encodeChunk } from '../../src/storage/sampleChunks';
+import { encodeChunk } from '../../dev/synthetic/encodeChunk';
 import { NEW_RUN_DEFAULTS } from '../../src/types/run';
 import { createTimestamp } from '../../src/utils/timestamps';
 

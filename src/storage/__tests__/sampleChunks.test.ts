@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
+import { encodeChunk } from '../../../dev/synthetic/encodeChunk';
 import { createSamples } from '../../../test/support/factories';
 import {
   ChunkSerializer,
   decodeChunk,
-  encodeChunk,
   sampleChunkSchema,
   SAMPLES_PER_CHUNK,
 } from '../sampleChunks';
