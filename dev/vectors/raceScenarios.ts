@@ -69,7 +69,7 @@ export function createRaceScenarios(): Record<string, EngineScenario> {
     ),
     'race-start-on-first-lap': createRace(
       repeatLaps(LOOP, 10),
-      new RunScript(40, 50).moveTo(0, 50).followPath(LOOP),
+      new RunScript(0, 40).followPath(LOOP),
     ),
     'race-finish-from-side': createRace(
       LINE,
@@ -85,6 +85,10 @@ export function createRaceScenarios(): Record<string, EngineScenario> {
       new RunScript().moveTo(0, 60).moveTo(30, 100).moveTo(100, 100).moveTo(100, 400),
     ),
     'race-crash-over-finish': addCrash(createRace(LINE, new RunScript().moveTo(500, 0)), 10, 22),
+    'race-wait-after-approach': createRace(
+      repeatLaps(LOOP, 10),
+      new RunScript(40, 50).moveTo(0, 50).moveTo(0, 0).standStill(20).moveTo(60, 0),
+    ),
     'race-not-started': createRace(LINE, new RunScript(120, 0).moveTo(0, 0)),
     'race-figure-eight': createRace(figureEight, followCourse(figureEight), {
       intervalMs: 3000,

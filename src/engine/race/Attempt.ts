@@ -6,7 +6,8 @@ import { MIN_STOP_MS } from '../samples/intervals';
 import { computeReachM, MAX_SUSTAINED_SPEED_MPS, STOP_SPEED_MPS } from '../samples/speed';
 import { MAX_LATERAL_M, type Course } from './Course';
 import { CourseMatcher } from './CourseMatcher';
-import type { RaceStep } from './raceStep';
+import { mayApproachLine, START_LINE_RADIUS_M } from './mayApproachLine';
+import type { RacePosition, RaceStep } from './raceStep';
 import { RaceTimer } from './RaceTimer';
 import type { RaceStart } from './StartDetector';
 
@@ -59,6 +60,7 @@ export class Attempt {
 
   /** Whether the runner is back at the start, or waits there, so that the race has yet to begin. */
   isFalseStart({ kind, movingMs, to }: RaceStep): boolean {
+    if (kind !== 'moving' && this.isWaitAfterApproach(to)) return true;
     const { matcher } = this;
     const fromStartM = matcher.offsetM - this.timer.start.offsetM;
     if (fromStartM > WAIT_ZONE_M || matcher.isOffCourse || matcher.isJump) return false;
@@ -81,6 +83,17 @@ export class Attempt {
   getFinishRaceMs(): number {
     // With whole seconds, a displayed gap is the difference of the two displayed times.
     return roundToSecond(this.timer.getPaceMsPerM() * this.course.lengthM);
+  }
+
+  /** A wait at the first arrival at the line shows that a late start was only the way there. */
+  private isWaitAfterApproach({ sample, point }: RacePosition): boolean {
+    const { offsetM } = this.timer.start;
+    return (
+      this.timer.progressM - offsetM <= offsetM &&
+      sample.t - this.progressSample.t >= MIN_STOP_MS &&
+      computePlanarDistanceM(point, this.course.startPoint) <= START_LINE_RADIUS_M &&
+      mayApproachLine(this.course, offsetM)
+    );
   }
 
   private hasAdvanced({ kind, to }: RaceStep): boolean {

@@ -4,9 +4,15 @@ import { clamp, interpolateLinear } from '../interpolation';
 import { SIGNAL_GAP_MS } from '../recording/gpsState';
 import { MIN_STOP_MS } from '../samples/intervals';
 import { computeReachM, MAX_SUSTAINED_SPEED_MPS } from '../samples/speed';
-import { computeAlignment, MIN_ALIGNMENT, type Course, type CourseMatch } from './Course';
+import {
+  computeAlignment,
+  MAX_LATERAL_M,
+  MIN_ALIGNMENT,
+  type Course,
+  type CourseMatch,
+} from './Course';
 import { OFFSET_COST_PER_M } from './CourseMatcher';
-import { isApproachingLine, START_LINE_RADIUS_M } from './isApproachingLine';
+import { mayApproachLine, START_LINE_RADIUS_M } from './mayApproachLine';
 import { createRaceStep, type RacePosition, type RaceStep } from './raceStep';
 
 const MIN_START_STEP_M = 5;
@@ -66,12 +72,18 @@ export class StartDetector {
     const offsetM = this.findOriginOffsetM(step, endM);
     if (offsetM >= endM) return null;
     const leadInM = computeReachM(MAX_SUSTAINED_SPEED_MPS, leadInMs);
-    if (offsetM > leadInM && isApproachingLine(this.course, offsetM)) return null;
     const zoneM = this.course.maxSkippedM + leadInM;
+    if (offsetM > leadInM && this.isApproach(origin, offsetM, zoneM)) return null;
     if (offsetM <= zoneM) return this.createStart(step, offsetM, leadInMs);
 
     this.missedM += step.straightM;
     return this.missedM >= MIN_JOIN_M ? this.detectDetour(to, endM, firstSample) : null;
+  }
+
+  /** The end of a lap is no late start close to the line, and no missed start anywhere. */
+  private isApproach({ point }: RacePosition, offsetM: number, zoneM: number): boolean {
+    const isNearLine = computePlanarDistanceM(point, this.course.startPoint) <= MAX_LATERAL_M;
+    return (isNearLine || offsetM > zoneM) && mayApproachLine(this.course, offsetM);
   }
 
   /** A runner who left from the start line, and has run about offsetM since, started there. */

@@ -11,7 +11,8 @@ import { replayRace } from '../../__tests__/replay';
 
 const LINE = createLine(1000);
 const LOOP = createLoop(300, 200);
-const LAPS = repeatLaps(createLoop(120, 80), 12);
+const LAP = createLoop(120, 80);
+const LAPS = repeatLaps(LAP, 12);
 /** Either course at the scripts' default speed. The ghost needs 300 s. */
 const RACE_MS = 250_000;
 
@@ -76,14 +77,19 @@ describe('start', () => {
   test.each([20, 70])(
     'happens at the line of many laps, for a runner %i m before it',
     (distanceM) => {
-      const script = new RunScript(0, distanceM).moveTo(0, 0, 1.4).standStill(30).moveTo(100, 0);
-      expectWithin(replayRace(LAPS, script).ticks.at(-1).progressM, 100, 1);
+      const script = new RunScript(0, distanceM).moveTo(0, 0, 1.4).standStill(30).followPath(LAPS);
+      expectWithin(replayRace(LAPS, script).run.raceMs, 1_200_000, 2000);
     },
   );
 
-  test('happens late in the first half of a lap', () => {
-    const script = new RunScript(80, 0).moveTo(110, 0);
-    expectWithin(replayRace(LAPS, script).ticks.at(-1).progressM, 110, 1);
+  test('happens late in the second half of a lap for a runner who does not wait at the line', () => {
+    const script = new RunScript(0, 70).followPath(repeatLaps(LAP, 11));
+    expect(replayRace(LAPS, script).run.raceMs).toBe(1_200_000);
+  });
+
+  test('is not missed on the way to the line of a few laps', () => {
+    const script = new RunScript(90, 80).moveTo(0, 80).moveTo(0, 20);
+    expect(replayRace(repeatLaps(LAP, 3), script).ticks.at(-1).phase).toBe('toStart');
   });
 
   test('happens beyond 10% when weak first fixes explain it', () => {

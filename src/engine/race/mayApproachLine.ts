@@ -7,9 +7,9 @@ const MIN_LAP_M = 100;
 
 /**
  * Whether the route has laps, and offsetM is within half a lap of the end of the first one. A runner
- * there is on the way to the start line, and has not started most of a lap late.
+ * there has started most of a lap late, or is on the way to the start line.
  */
-export function isApproachingLine(course: Course, offsetM: number): boolean {
+export function mayApproachLine(course: Course, offsetM: number): boolean {
   const lapEnd = course.findBestMatch(
     { point: course.startPoint, fromM: Math.max(MIN_LAP_M, offsetM / 1.5), toM: offsetM / 0.5 },
     ({ lateralM }) => (lateralM <= START_LINE_RADIUS_M ? lateralM : Infinity),
