@@ -63,12 +63,11 @@ export class CourseGuide {
     this.heading = computeDirection(start.point, point);
     this.returnPoint = null;
     const advanceM = progressM - start.progressM;
-    const hasAdvanced = advanceM >= stepM / 2;
     // Progress also increases in a step that turns back, and when the race jumps to a later pass.
-    const isSteady = hasAdvanced && isAdvancing && advanceM <= 2 * stepM;
+    const isSteady = isAdvancing && advanceM >= stepM / 2 && advanceM <= 2 * stepM;
     const { wrongWayDetector } = this;
     // Under noise, progress comes in bursts. They prevent a warning, but do not end one.
-    if (wrongWayDetector.isWrongWay ? isSteady : hasAdvanced)
+    if (wrongWayDetector.isWrongWay ? isSteady : advanceM > 0)
       wrongWayDetector.acceptStep(progressM);
     if (isSteady) {
       this.detourM = 0;

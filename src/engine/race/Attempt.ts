@@ -7,7 +7,7 @@ import { computeReachM, MAX_SUSTAINED_SPEED_MPS, STOP_SPEED_MPS } from '../sampl
 import { MAX_LATERAL_M, type Course } from './Course';
 import { CourseMatcher } from './CourseMatcher';
 import { mayApproachLine, START_LINE_RADIUS_M } from './mayApproachLine';
-import type { RacePosition, RaceStep } from './raceStep';
+import type { RaceStep } from './raceStep';
 import { RaceTimer } from './RaceTimer';
 import type { RaceStart } from './StartDetector';
 
@@ -60,7 +60,6 @@ export class Attempt {
 
   /** Whether the runner is back at the start, or waits there, so that the race has yet to begin. */
   isFalseStart({ kind, movingMs, to }: RaceStep): boolean {
-    if (kind !== 'moving' && this.isWaitAfterApproach(to)) return true;
     const { matcher } = this;
     const fromStartM = matcher.offsetM - this.timer.start.offsetM;
     if (fromStartM > WAIT_ZONE_M || matcher.isOffCourse || matcher.isJump) return false;
@@ -70,6 +69,19 @@ export class Attempt {
     }
     const backM = computePlanarDistanceM(matcher.progressPoint, to.point);
     return fromStartM <= LINE_TOLERANCE_M && backM >= LINE_TOLERANCE_M;
+  }
+
+  /** A wait at the first arrival at the line shows that a late start was only the way there. */
+  isWaitAfterApproach({ kind, to }: RaceStep): boolean {
+    if (kind === 'moving') return false;
+    const { offsetM } = this.timer.start;
+    return (
+      this.timer.progressM - offsetM <= offsetM &&
+      this.measureLateStartM(false) > 0 &&
+      to.sample.t - this.progressSample.t >= MIN_STOP_MS &&
+      computePlanarDistanceM(to.point, this.course.startPoint) <= START_LINE_RADIUS_M &&
+      mayApproachLine(this.course, offsetM)
+    );
   }
 
   /** A runner who stops just short of the end has finished, and may walk over the line later. */
@@ -83,17 +95,6 @@ export class Attempt {
   getFinishRaceMs(): number {
     // With whole seconds, a displayed gap is the difference of the two displayed times.
     return roundToSecond(this.timer.getPaceMsPerM() * this.course.lengthM);
-  }
-
-  /** A wait at the first arrival at the line shows that a late start was only the way there. */
-  private isWaitAfterApproach({ sample, point }: RacePosition): boolean {
-    const { offsetM } = this.timer.start;
-    return (
-      this.timer.progressM - offsetM <= offsetM &&
-      sample.t - this.progressSample.t >= MIN_STOP_MS &&
-      computePlanarDistanceM(point, this.course.startPoint) <= START_LINE_RADIUS_M &&
-      mayApproachLine(this.course, offsetM)
-    );
   }
 
   private hasAdvanced({ kind, to }: RaceStep): boolean {
@@ -126,7 +127,9 @@ export class Attempt {
     if (gapM === 0) return fraction;
     // In a gap the runner followed the route, which can be much longer than the straight line.
     const beforeM = this.course.lengthM - this.timer.progressM;
-    return beforeM / (beforeM + (1 - fraction) * straightM);
+    const lengthM = beforeM + (1 - fraction) * straightM;
+    // What the runner's own speed does not explain is assumed to lie beyond the line.
+    return Math.min(1, beforeM / Math.min(lengthM, gapM));
   }
 
   private updatePhase({ to }: RaceStep): void {

@@ -20,7 +20,7 @@ export class RaceTracker {
   readonly course: Course;
   /** Null until the race starts, and again after a false start. */
   attempt: Attempt | null = null;
-  /** The furthest progress of any attempt, so it never decreases. */
+  /** The furthest progress of any attempt, except one that was only the way to the line. */
   progressM = 0;
   /** The moving time of the last sample that has a position. */
   movingMs = 0;
@@ -67,7 +67,8 @@ export class RaceTracker {
 
   private continueAttempt(attempt: Attempt, step: RaceStep): void {
     attempt.addStep(step);
-    this.progressM = Math.max(this.progressM, attempt.matcher.progressM);
-    this.attempt = attempt.isFalseStart(step) ? null : attempt;
+    const wasApproach = attempt.isWaitAfterApproach(step);
+    this.progressM = wasApproach ? 0 : Math.max(this.progressM, attempt.matcher.progressM);
+    this.attempt = wasApproach || attempt.isFalseStart(step) ? null : attempt;
   }
 }

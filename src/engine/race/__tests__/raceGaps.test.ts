@@ -86,6 +86,11 @@ describe('a crash', () => {
     );
   });
 
+  test('gains no time from faster travel beyond the finish line', () => {
+    const script = new RunScript().moveTo(5000, 0).moveTo(7000, 0, 6);
+    expect(replayCrashedRace(LINE, script, 1050, 1550).run.raceMs).toBe(LINE_MS);
+  });
+
   test('does not finish a race that is resumed just before the line', () => {
     const course = repeatLaps(createLoop(120, 80), 5);
     const script = new RunScript().followPath(course.slice(0, -1)).moveTo(0, 40).moveTo(0, 0, 2);

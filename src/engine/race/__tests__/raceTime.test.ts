@@ -87,6 +87,16 @@ describe('start', () => {
     expect(replayRace(LAPS, script).run.raceMs).toBe(1_200_000);
   });
 
+  test('counts progress from the line after a wait there', () => {
+    const script = new RunScript(0, 70).moveTo(0, 0, 1.4).standStill(30).moveTo(100, 0);
+    expectWithin(replayRace(LAPS, script).ticks.at(-1).progressM, 100, 1);
+  });
+
+  test('is not cancelled by a rest after a first lap that began without fixes', () => {
+    const script = new RunScript().followPath(LAP).standStill(20).followPath(repeatLaps(LAP, 11));
+    expect(replayRace(LAPS, script, overrideFixes(-1, 60, null)).run.raceMs).toBe(1_200_000);
+  });
+
   test('is not missed on the way to the line of a few laps', () => {
     const script = new RunScript(90, 80).moveTo(0, 80).moveTo(0, 20);
     expect(replayRace(repeatLaps(LAP, 3), script).ticks.at(-1).phase).toBe('toStart');
