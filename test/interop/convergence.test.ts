@@ -19,7 +19,7 @@ function selectItem(items, choice) {
 }
 
 function createFastRun(choice) {
-  return createShortRun(8 + (choice % 7) / 2);
+  return createShortRun(6 + (choice % 7) / 2);
 }
 
 function listSortedIds(records) {
