@@ -89,6 +89,16 @@ export function createRaceScenarios(): Record<string, EngineScenario> {
       repeatLaps(LOOP, 10),
       new RunScript(40, 50).moveTo(0, 50).moveTo(0, 0).standStill(20).moveTo(60, 0),
     ),
+    'race-fast-travel-after-finish': addCrash(
+      createRace(LINE, new RunScript().moveTo(300, 0, 3).moveTo(750, 0, 4)),
+      14,
+      38,
+    ),
+    'race-rest-after-lead-in': createRace(
+      repeatLaps(LOOP, 10),
+      followCourse(LOOP).standStill(20).moveTo(60, 0),
+      overrideFixes(-1, 35, null),
+    ),
     'race-not-started': createRace(LINE, new RunScript(120, 0).moveTo(0, 0)),
     'race-figure-eight': createRace(figureEight, followCourse(figureEight), {
       intervalMs: 3000,

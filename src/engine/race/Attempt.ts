@@ -75,8 +75,10 @@ export class Attempt {
   isWaitAfterApproach({ kind, to }: RaceStep): boolean {
     if (kind === 'moving') return false;
     const { offsetM } = this.timer.start;
+    // An approach begins in the second half of lap 1, so that lap ends by twice its offset.
+    const isFirstArrival = this.timer.progressM <= 2 * offsetM;
     return (
-      this.timer.progressM - offsetM <= offsetM &&
+      isFirstArrival &&
       this.measureLateStartM(false) > 0 &&
       to.sample.t - this.progressSample.t >= MIN_STOP_MS &&
       computePlanarDistanceM(to.point, this.course.startPoint) <= START_LINE_RADIUS_M &&

@@ -12,7 +12,7 @@ import {
   type Course,
   type CourseMatch,
 } from './Course';
-import { estimateHiddenM } from './hiddenLaps';
+import { estimateHiddenDistanceM } from './hiddenLaps';
 import type { RacePosition, RaceStep } from './raceStep';
 
 const WINDOW_GROWTH_FACTOR = 1.5;
@@ -71,7 +71,9 @@ export class CourseMatcher {
   addStep(step: RaceStep): void {
     this.pathM += step.pathM;
     this.expectedExtraM +=
-      step.kind === 'unobserved' ? estimateHiddenM(this.course, this, step) : step.expectedExtraM;
+      step.kind === 'unobserved'
+        ? estimateHiddenDistanceM(this.course, this, step)
+        : step.expectedExtraM;
     this.lastStep = step;
     const reachM = this.progressM + WINDOW_GROWTH_FACTOR * this.pathM + WINDOW_AHEAD_M;
     this.windowEndM = Math.max(this.windowEndM, reachM);

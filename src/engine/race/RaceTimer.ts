@@ -24,7 +24,7 @@ interface Gap {
   step: RaceStep;
   progressM: number;
   /** The part of it that lies before the finish line. */
-  fraction: number;
+  timedFraction: number;
 }
 
 /** Measures race time. Course distance that was not run is estimated at the race's average pace. */
@@ -69,15 +69,15 @@ export class RaceTimer {
       this.onFootM += Math.min(step.straightM, MIN_GAP_ADVANCE_M);
     }
     if (step.gapM === 0) return;
-    this.openGaps.push({ step, progressM: this.progressM, fraction: 1 });
+    this.openGaps.push({ step, progressM: this.progressM, timedFraction: 1 });
     // The straight line of a gap that is not a ride was covered on foot.
     if (kind === 'moving') this.onFootM += Math.max(0, step.straightM - step.timedM);
   }
 
   /** If `step` is an open gap, only this fraction of it is timed. */
-  shortenGap(step: RaceStep, fraction: number): void {
+  shortenGap(step: RaceStep, timedFraction: number): void {
     const gap = this.openGaps.at(-1);
-    if (gap?.step === step) gap.fraction = fraction;
+    if (gap?.step === step) gap.timedFraction = timedFraction;
   }
 
   recordProgress(progressM: number, movingMs: number): void {
@@ -118,17 +118,17 @@ export class RaceTimer {
   }
 
   /** Returns gapM if the runner moved in the gap. An unobserved one is then timed by the clock. */
-  private closeGap({ step, fraction }: Gap, progressM: number): number {
+  private closeGap({ step, timedFraction }: Gap, progressM: number): number {
     const { kind, durationMs, movingMs, timedM, gapM } = step;
     if (kind !== 'unobserved') return gapM;
     const advanceM = progressM - this.progressM - this.timedM;
     const driftM = Math.max(
       MIN_GAP_ADVANCE_M,
-      computeReachM(STOP_SPEED_MPS, fraction * durationMs),
+      computeReachM(STOP_SPEED_MPS, timedFraction * durationMs),
     );
     if (advanceM <= driftM) return 0;
-    this.unobservedMs += fraction * (durationMs - movingMs);
-    this.timedM += fraction * (gapM - timedM);
-    return fraction * gapM;
+    this.unobservedMs += timedFraction * (durationMs - movingMs);
+    this.timedM += timedFraction * (gapM - timedM);
+    return timedFraction * gapM;
   }
 }

@@ -18,7 +18,7 @@ import { createRaceStep, type RacePosition, type RaceStep } from './raceStep';
 const MIN_START_STEP_M = 5;
 /** The time before the first fix explains a late start that comes this soon after that fix. */
 const MAX_FIRST_FIX_DISTANCE_M = 50;
-/** No race begins, and no detour from the start line ends, beyond this fraction of the route. */
+/** A start is searched for in this fraction of the route, plus MIN_JOIN_M to confirm a detour. */
 const MAX_JOIN_FRACTION = 0.5;
 /** Two passes of a route that are this close to each other can be the same path. */
 const SAME_PATH_M = 20;
@@ -80,7 +80,7 @@ export class StartDetector {
     return this.missedM >= MIN_JOIN_M ? this.detectDetour(to, endM, firstSample) : null;
   }
 
-  /** The end of a lap is no late start close to the line, and no missed start anywhere. */
+  /** Near the end of lap 1, a runner close to the line or beyond zoneM is approaching the start. */
   private isApproach({ point }: RacePosition, offsetM: number, zoneM: number): boolean {
     const isNearLine = computePlanarDistanceM(point, this.course.startPoint) <= MAX_LATERAL_M;
     return (isNearLine || offsetM > zoneM) && mayApproachLine(this.course, offsetM);

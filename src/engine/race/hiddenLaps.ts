@@ -2,7 +2,7 @@ import type { PlanarPoint } from '../geo/projection';
 import { computeAlignment, MIN_ALIGNMENT, type Course, type CourseMatch } from './Course';
 import type { RacePosition, RaceStep } from './raceStep';
 
-const MIN_LAP_M = 200;
+const MIN_HIDDEN_LAP_M = 200;
 /** A runner who runs on keeps their average speed to within this fraction. */
 const SPEED_TOLERANCE = 0.2;
 /** Two laps follow the same line to within this distance. */
@@ -39,12 +39,16 @@ function hasRunIntoGap(
  * Returns how much further than its straight line an unobserved step is expected to lead. It is a
  * rest, unless the runner entered it on the run and it leads elsewhere or fits whole laps.
  */
-export function estimateHiddenM(course: Course, runner: MatchedRunner, step: RaceStep): number {
+export function estimateHiddenDistanceM(
+  course: Course,
+  runner: MatchedRunner,
+  step: RaceStep,
+): number {
   const { from, to, straightM, pathM, expectedExtraM } = step;
   const isCrash = to.sample.segmentIndex !== from.sample.segmentIndex;
   if (isCrash && expectedExtraM > 0) return expectedExtraM;
   if (!(isCrash ? wasRunningAtCrash(runner, step) : hasRunIntoGap(runner, step))) return 0;
-  if (expectedExtraM > 0 || pathM < MIN_LAP_M) return expectedExtraM;
+  if (expectedExtraM > 0 || pathM < MIN_HIDDEN_LAP_M) return expectedExtraM;
 
   const { progressM, heading } = runner;
   // The runner can have gone round a bend, but an opposite pass is a return leg.

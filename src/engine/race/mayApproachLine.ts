@@ -11,7 +11,7 @@ const MIN_LAP_M = 100;
  */
 export function mayApproachLine(course: Course, offsetM: number): boolean {
   const lapEnd = course.findBestMatch(
-    { point: course.startPoint, fromM: Math.max(MIN_LAP_M, offsetM / 1.5), toM: offsetM / 0.5 },
+    { point: course.startPoint, fromM: Math.max(MIN_LAP_M, offsetM / 1.5), toM: 2 * offsetM },
     ({ lateralM }) => (lateralM <= START_LINE_RADIUS_M ? lateralM : Infinity),
   );
   if (lapEnd === null) return false;

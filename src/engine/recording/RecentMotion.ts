@@ -35,7 +35,7 @@ export class RecentMotion {
   }
 
   /** Caps a briefly measured speed at the average, unless it is too fast to be jitter. */
-  discountJitter(speedMps: number): number {
+  capSpeedMps(speedMps: number): number {
     return speedMps >= RUNNING_SPEED_MPS ? speedMps : Math.min(speedMps, this.averageSpeedMps);
   }
 
@@ -53,7 +53,7 @@ export class RecentMotion {
     return speedMps >= this.lastSpeedMps / 2 && speedMps >= MIN_MOVING_SPEED_MPS;
   }
 
-  /** One long, slow interval after a brisk pace is a rest. A second one is a slow climb. */
+  /** One long, slow interval after movement above RESUME_SPEED_MPS is a rest. A second is not. */
   isRestInGap(from: RunFix, to: RunFix): boolean {
     const durationMs = to.t - from.t;
     const isSlow = to.stepM < computeReachM(STOP_SPEED_MPS, durationMs);

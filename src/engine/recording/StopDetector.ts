@@ -135,7 +135,7 @@ export class StopDetector {
       return this.releaseUpTo(fix, true);
     }
     const isConfirmed = this.isStopConfirmed();
-    const speedMps = motion.discountJitter(measureEndSpeedMps(fixes));
+    const speedMps = motion.capSpeedMps(measureEndSpeedMps(fixes));
     const setOffIndex = findSetOffIndex(fixes, speedMps, isConfirmed ? 0 : marginM);
     const isTurnaround = !isConfirmed && setOffIndex === 1 && motion.isTurnaround(fixes[1], fix);
     if (!isTurnaround) this.releaseStop(fixes.slice(0, setOffIndex + 1));

@@ -3,7 +3,14 @@ import type { EncodedBitmap, LiveDisplayContent } from '../../services/liveDispl
 import type { LiveRun } from '../../types/liveRun';
 import type { EquipmentId, Profile, Units } from '../../types/profile';
 import type { RaceMetrics } from '../../types/race';
-import { formatDistance, formatDuration, formatGap, formatPace } from '../../utils/format';
+import {
+  formatDistance,
+  formatDuration,
+  formatGap,
+  formatPace,
+  getDistanceUnitLabel,
+  getPaceUnitLabel,
+} from '../../utils/format';
 import { formatGapWithDirection } from '../../utils/formatRace';
 import { formatPathGhost, formatRaceStatus, formatRunTitle } from '../../utils/formatRaceStatus';
 import { type DisplayStatus, selectDisplayStatus } from './displayStatus';
@@ -12,7 +19,6 @@ import type { TrailPainter } from './TrailPainter';
 
 // Constant text is translated once, because t is slow on an interpreter.
 const TEXT = t('liveDisplay.content', { returnObjects: true });
-const UNIT_LABELS = t('common.units', { returnObjects: true });
 const STATUS_LABELS = {
   paused: t('run.live.paused'),
   autoPaused: t('run.live.autoPaused'),
@@ -34,8 +40,8 @@ function formatMetrics(run: LiveRun, { liveStyle, units }: DisplaySettings): Met
   const { race, currentPaceSPerKm, distanceM } = run.metrics;
   const pace = formatPace(currentPaceSPerKm, units);
   const distance = formatDistance(distanceM, units);
-  const paceText = pace + UNIT_LABELS[units].pace;
-  const distanceText = `${distance} ${UNIT_LABELS[units].distance}`;
+  const paceText = pace + getPaceUnitLabel(units);
+  const distanceText = `${distance} ${getDistanceUnitLabel(units)}`;
   const gapMs = race?.gapMs ?? null;
 
   if (liveStyle === 'strip' && gapMs !== null) {

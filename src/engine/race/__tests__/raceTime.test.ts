@@ -97,6 +97,19 @@ describe('start', () => {
     expect(replayRace(LAPS, script, overrideFixes(-1, 60, null)).run.raceMs).toBe(1_200_000);
   });
 
+  test('is not cancelled by a rest at the second arrival at the line', () => {
+    const script = new RunScript(0, 72)
+      .followPath(LAP)
+      .standStill(20)
+      .followPath(repeatLaps(LAP, 10));
+    expect(replayRace(LAPS, script).run.raceMs).toBe(1_200_000);
+  });
+
+  test('is timed from the line when a detour joins just before halfway', () => {
+    const script = new RunScript().moveTo(0, 100).moveTo(480, 100).moveTo(480, 0).moveTo(1000, 0);
+    expect(replayRace(LINE, script).run.raceMs).toBe(300_000);
+  });
+
   test('is not missed on the way to the line of a few laps', () => {
     const script = new RunScript(90, 80).moveTo(0, 80).moveTo(0, 20);
     expect(replayRace(repeatLaps(LAP, 3), script).ticks.at(-1).phase).toBe('toStart');

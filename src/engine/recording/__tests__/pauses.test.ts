@@ -34,10 +34,13 @@ describe('auto-pause', () => {
     expectWithin(run.movingMs, 100_000 + 200_000 / speedMps, 1000);
   });
 
-  test.each([1, 2, 3, 4])('keeps the time of a climb at 0.43 m/s under noise, seed %i', (seed) => {
-    const script = new RunScript().moveTo(400, 0).moveTo(830, 0, 0.43).moveTo(1230, 0);
-    expectWithin(replayScript(script, { noiseM: 1.5, seed }).run.movingMs, 1_200_000, 2000);
-  });
+  test.each([1, 2, 3, 4, 5, 6])(
+    'keeps the time of a climb at 0.43 m/s under noise, seed %i',
+    (seed) => {
+      const script = new RunScript().moveTo(400, 0).moveTo(830, 0, 0.43).moveTo(1230, 0);
+      expectWithin(replayScript(script, { noiseM: 2, seed }).run.movingMs, 1_200_000, 2000);
+    },
+  );
 
   test('finds a wait in one long interval of a recorder that writes every 12 m', () => {
     const script = new RunScript().moveTo(390, 0).standStill(27).moveTo(792, 0);
